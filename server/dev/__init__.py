@@ -1,0 +1,1 @@
+"""Development tooling. Production runs with this package deleted."""

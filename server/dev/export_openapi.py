@@ -1,0 +1,14 @@
+"""`python -m dev.export_openapi`: writes `openapi.json` from the production routes."""
+
+import json
+from pathlib import Path
+
+from dev.settings import create_dev_settings
+from duru.app import create_app
+
+OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+
+if __name__ == "__main__":
+    document = create_app(create_dev_settings()).api_doc
+    text = json.dumps(document, indent=2, sort_keys=True, ensure_ascii=False)
+    OPENAPI_PATH.write_text(text + "\n", encoding="utf-8")

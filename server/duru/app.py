@@ -1,0 +1,68 @@
+"""The application factory."""
+
+from collections.abc import Iterator
+from importlib import import_module
+from types import ModuleType
+
+from flask_compress import Compress
+from flask_openapi.openapi import OpenAPI
+from werkzeug.middleware.proxy_fix import ProxyFix
+from werkzeug.utils import find_modules
+
+from duru.core.database import init_database
+from duru.core.error_handlers import handle_validation_error, init_error_handlers
+from duru.core.jobs import init_jobs
+from duru.core.rate_limits import init_rate_limits
+from duru.core.request_logging import init_request_logging
+from duru.core.schemas import ErrorResponse
+from duru.core.settings import Settings
+from duru.core.sockets import init_sockets
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings, socket_async_mode: str = "threading") -> OpenAPI:
+    app = OpenAPI(
+        "duru",
+        info={"title": "Duru API", "version": "1"},
+        validation_error_model=ErrorResponse,
+        validation_error_callback=handle_validation_error,
+        doc_ui=False,
+        static_folder=None,
+    )
+    app.openapi_version = "3.1.0"
+    app.config.update(
+        SETTINGS=settings,
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        COMPRESS_MIN_SIZE=8192,
+    )
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)
+
+    init_request_logging(app)
+    Compress(app)
+    init_error_handlers(app)
+    init_database(app, settings.database_url)
+    init_rate_limits(app, settings.redis_url)
+    init_jobs(app, settings.redis_url)
+    _register_domains(app)
+    init_sockets(app, settings.redis_url, socket_async_mode)
+    return app
+
+
+def _register_domains(app: OpenAPI) -> None:
+    """Register each domain package's modules by their conventional names."""
+    # These register their tables, tasks and event handlers on import.
+    list(_import_domain_modules("models", "tasks", "socket_events"))
+    for module in _import_domain_modules("extension"):
+        module.init_app(app)
+    for module in _import_domain_modules("routes"):
+        app.register_api(module.blueprint)
+    for module in _import_domain_modules("commands"):
+        app.cli.add_command(module.cli)
+
+
+def _import_domain_modules(*module_names: str) -> Iterator[ModuleType]:
+    for import_path in find_modules("duru", recursive=True):
+        if import_path.rpartition(".")[2] in module_names:
+            yield import_module(import_path)

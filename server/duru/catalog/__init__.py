@@ -1,0 +1,1 @@
+"""Static travel data: its files, their validation, and the loaded snapshot."""

@@ -1,0 +1,2 @@
+- {id: oebb, name: ÖBB, url: "https://shop.oebbtickets.at", salesOpenDays: 180}
+- {id: westbahn, name: WESTbahn, url: "https://westbahn.at"}

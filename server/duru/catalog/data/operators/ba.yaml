@@ -1,0 +1,1 @@
+- {id: zfbh, name: ŽFBH, url: "https://zfbh.ba"}

@@ -1,0 +1,1 @@
+- {id: sncb, name: SNCB, url: "https://belgiantrain.be"}

@@ -1,0 +1,1 @@
+- {id: bdz, name: BDŽ, url: "https://bdz.bg"}

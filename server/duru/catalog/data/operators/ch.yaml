@@ -1,0 +1,3 @@
+- {id: sbb, name: SBB, url: "https://sbb.ch"}
+- {id: postauto, name: PostAuto, url: "https://postauto.ch"}
+- {id: rhb, name: Rhaetian Railway, url: "https://rhb.ch"}

@@ -1,0 +1,2 @@
+- {id: cd, name: České dráhy, url: "https://cd.cz"}
+- {id: regiojet, name: RegioJet, url: "https://regiojet.com"}

@@ -1,0 +1,1 @@
+- {id: db, name: Deutsche Bahn, url: "https://int.bahn.de", salesOpenDays: 180}

@@ -1,0 +1,1 @@
+- {id: dsb, name: DSB, url: "https://dsb.dk"}

@@ -1,0 +1,1 @@
+- {id: elron, name: Elron, url: "https://elron.ee"}

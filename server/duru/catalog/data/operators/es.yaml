@@ -1,0 +1,3 @@
+- {id: renfe, name: Renfe, url: "https://renfe.com", salesOpenDays: 90}
+- {id: iryo, name: iryo, url: "https://iryo.eu"}
+- {id: alsa, name: ALSA, url: "https://alsa.com"}

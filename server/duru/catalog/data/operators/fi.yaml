@@ -1,0 +1,1 @@
+- {id: vr, name: VR, url: "https://vr.fi"}

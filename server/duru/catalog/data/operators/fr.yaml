@@ -1,0 +1,2 @@
+- {id: sncf, name: SNCF, url: "https://sncf-connect.com", salesOpenDays: 120}
+- {id: ouigo, name: OUIGO, url: "https://ouigo.com"}

@@ -1,0 +1,1 @@
+- {id: national-rail, name: National Rail, url: "https://nationalrail.co.uk", salesOpenDays: 84}

@@ -1,0 +1,1 @@
+- {id: hellenic-train, name: Hellenic Train, url: "https://newtickets.hellenictrain.gr"}

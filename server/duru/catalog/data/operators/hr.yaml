@@ -1,0 +1,2 @@
+- {id: hzpp, name: HŽPP, url: "https://hzpp.hr"}
+- {id: jadrolinija, name: Jadrolinija, url: "https://jadrolinija.hr"}

@@ -1,0 +1,1 @@
+- {id: mav, name: MÁV, url: "https://jegy.mav.hu", salesOpenDays: 60}

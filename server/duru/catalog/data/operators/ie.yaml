@@ -1,0 +1,1 @@
+- {id: irish-rail, name: Irish Rail, url: "https://irishrail.ie"}

@@ -1,0 +1,4 @@
+- {id: eurostar, name: Eurostar, url: "https://eurostar.com", salesOpenDays: 210}
+- {id: tgv-lyria, name: TGV Lyria, url: "https://tgv-lyria.com", salesOpenDays: 180}
+- {id: flixbus, name: FlixBus, url: "https://flixbus.com"}
+- {id: tallink, name: Tallink Silja, url: "https://tallink.com"}

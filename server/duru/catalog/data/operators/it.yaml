@@ -1,0 +1,2 @@
+- {id: trenitalia, name: Trenitalia, url: "https://trenitalia.com", salesOpenDays: 120}
+- {id: italo, name: Italo, url: "https://italotreno.com", salesOpenDays: 120}

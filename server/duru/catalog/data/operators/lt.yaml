@@ -1,0 +1,1 @@
+- {id: ltg-link, name: LTG Link, url: "https://ltglink.lt", salesOpenDays: 30}

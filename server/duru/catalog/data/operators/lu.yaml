@@ -1,0 +1,1 @@
+- {id: cfl, name: CFL, url: "https://cfl.lu"}

@@ -1,0 +1,1 @@
+- {id: vivi, name: Vivi, url: "https://vivi.lv"}

@@ -1,0 +1,1 @@
+- {id: zpcg, name: ŽPCG, url: "https://zpcg.me"}

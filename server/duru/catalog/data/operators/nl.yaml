@@ -1,0 +1,1 @@
+- {id: ns, name: NS, url: "https://ns.nl"}

@@ -1,0 +1,1 @@
+- {id: vy, name: Vy, url: "https://vy.no", salesOpenDays: 90}

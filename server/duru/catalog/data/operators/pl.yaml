@@ -1,0 +1,1 @@
+- {id: pkp-intercity, name: PKP Intercity, url: "https://intercity.pl"}

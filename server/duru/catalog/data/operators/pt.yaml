@@ -1,0 +1,2 @@
+- {id: cp, name: Comboios de Portugal, url: "https://cp.pt"}
+- {id: rede-expressos, name: Rede Expressos, url: "https://rede-expressos.pt"}

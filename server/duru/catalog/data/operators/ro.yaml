@@ -1,0 +1,1 @@
+- {id: cfr, name: CFR Călători, url: "https://cfrcalatori.ro"}

@@ -1,0 +1,1 @@
+- {id: srbijavoz, name: Srbijavoz, url: "https://srbijavoz.rs"}

@@ -1,0 +1,1 @@
+- {id: sj, name: SJ, url: "https://sj.se"}

@@ -1,0 +1,1 @@
+- {id: sz, name: Slovenian Railways, url: "https://potniski.sz.si"}

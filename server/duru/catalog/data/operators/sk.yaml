@@ -1,0 +1,1 @@
+- {id: zssk, name: ZSSK, url: "https://zssk.sk"}

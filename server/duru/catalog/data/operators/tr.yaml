@@ -1,0 +1,1 @@
+- {id: tcdd, name: TCDD, url: "https://tcddtasimacilik.gov.tr"}

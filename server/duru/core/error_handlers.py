@@ -1,0 +1,70 @@
+"""Turns every failure into the one error shape, `{code, message, fields?}`."""
+
+import structlog
+from flask import Flask, Response
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from werkzeug.exceptions import HTTPException
+
+from duru.core.errors import (
+    ConflictError,
+    DomainError,
+    ForbiddenError,
+    InvalidInputError,
+    NotFoundError,
+    RateLimitError,
+    UnauthorizedError,
+)
+from duru.core.schemas import ErrorResponse
+
+logger = structlog.get_logger()
+
+STATUS_BY_ERROR_TYPE: dict[type[DomainError], int] = {
+    UnauthorizedError: 401,
+    ForbiddenError: 403,
+    NotFoundError: 404,
+    ConflictError: 409,
+    InvalidInputError: 422,
+    RateLimitError: 429,
+}
+
+
+def init_error_handlers(app: Flask) -> None:
+    app.register_error_handler(DomainError, handle_domain_error)
+    app.register_error_handler(OperationalError, _handle_database_outage)
+    # Flask wraps an unhandled exception in InternalServerError after logging it.
+    app.register_error_handler(HTTPException, _handle_http_error)
+
+
+def handle_domain_error(error: DomainError) -> Response:
+    status = next(code for kind, code in STATUS_BY_ERROR_TYPE.items() if isinstance(error, kind))
+    body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
+    response = _make_error_response(body, status)
+    if isinstance(error, RateLimitError):
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
+    return response
+
+
+def handle_validation_error(error: ValidationError) -> Response:
+    fields = {
+        ".".join(map(str, detail["loc"])) or "body": detail["msg"] for detail in error.errors()
+    }
+    return handle_domain_error(InvalidInputError(fields))
+
+
+def _handle_database_outage(error: OperationalError) -> Response:
+    logger.error("database_unavailable", exc_info=error)
+    body = ErrorResponse(code="service_unavailable", message="The database is unavailable.")
+    return _make_error_response(body, 503)
+
+
+def _handle_http_error(error: HTTPException) -> Response:
+    code = error.name.lower().replace(" ", "_")
+    body = ErrorResponse(code=code, message=error.description or error.name)
+    response = _make_error_response(body, error.code or 500)
+    response.headers.extend(header for header in error.get_headers() if header[0] != "Content-Type")
+    return response
+
+
+def _make_error_response(body: ErrorResponse, status: int) -> Response:
+    return Response(body.model_dump_json(exclude_none=True), status, mimetype="application/json")

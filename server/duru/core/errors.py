@@ -1,0 +1,45 @@
+"""Domain errors. Services raise them; `error_handlers` maps each kind to an HTTP status."""
+
+from typing import ClassVar
+
+
+class DomainError(Exception):
+    """`code` selects the app's translated text; `message` is for developers."""
+
+    code: ClassVar[str]
+
+    def __init__(self, message: str, fields: dict[str, str] | None = None) -> None:
+        super().__init__(message)
+        self.message = message
+        self.fields = fields
+
+
+class UnauthorizedError(DomainError):
+    code = "unauthorized"
+
+
+class ForbiddenError(DomainError):
+    code = "forbidden"
+
+
+class NotFoundError(DomainError):
+    code = "not_found"
+
+
+class ConflictError(DomainError):
+    code = "conflict"
+
+
+class InvalidInputError(DomainError):
+    code = "invalid_input"
+
+    def __init__(self, fields: dict[str, str]) -> None:
+        super().__init__("; ".join(f"{name}: {cause}" for name, cause in fields.items()), fields)
+
+
+class RateLimitError(DomainError):
+    code = "too_many_requests"
+
+    def __init__(self, message: str, retry_after_seconds: int) -> None:
+        super().__init__(message)
+        self.retry_after_seconds = retry_after_seconds

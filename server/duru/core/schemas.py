@@ -1,0 +1,42 @@
+"""Base classes and field types for the API's JSON."""
+
+from typing import Annotated, Literal
+
+from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic.alias_generators import to_camel
+
+Language = Literal["en", "ko"]
+Companions = Literal["solo", "couple", "family", "friends"]
+
+Slug = Annotated[str, StringConstraints(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=80)]
+# PostgreSQL text cannot hold NUL.
+UserText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+
+
+class ApiModel(BaseModel):
+    """snake_case in Python, camelCase in JSON. The class name is the OpenAPI schema name."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        populate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class LocalizedText(ApiModel):
+    model_config = ConfigDict(frozen=True, extra="forbid", str_min_length=1)
+
+    en: str
+    ko: str
+
+
+class ErrorResponse(ApiModel):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
+    code: str
+    message: str
+    fields: dict[str, str] | None = None
+    required_pack: Literal["self", "aiSelf"] | None = None
