@@ -11,6 +11,7 @@ from werkzeug.utils import find_modules
 
 from duru.core.database import init_database
 from duru.core.error_handlers import handle_validation_error, init_error_handlers
+from duru.core.http import document_security
 from duru.core.jobs import init_jobs
 from duru.core.rate_limits import init_rate_limits
 from duru.core.request_logging import init_request_logging
@@ -25,6 +26,7 @@ def create_app(settings: Settings, socket_async_mode: str = "threading") -> Open
     app = OpenAPI(
         "duru",
         info={"title": "Duru API", "version": "1"},
+        security_schemes={"bearer": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}},
         validation_error_model=ErrorResponse,
         validation_error_callback=handle_validation_error,
         doc_ui=False,
@@ -58,6 +60,7 @@ def _register_domains(app: OpenAPI) -> None:
         module.init_app(app)
     for module in _import_domain_modules("routes"):
         app.register_api(module.blueprint)
+    document_security(app)
     for module in _import_domain_modules("commands"):
         app.cli.add_command(module.cli)
 

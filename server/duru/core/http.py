@@ -1,10 +1,12 @@
 """What a domain's `routes.py` is built from."""
 
+import re
 from collections.abc import Callable
 from typing import TypeVar
 
 from flask import Response, current_app, request
 from flask_openapi.blueprint import APIBlueprint
+from flask_openapi.openapi import OpenAPI
 
 from duru.core.schemas import ApiModel, ErrorResponse
 
@@ -29,6 +31,16 @@ def allow_guests(view: View) -> View:
 def is_guest_endpoint() -> bool:
     view = current_app.view_functions.get(request.endpoint or "")
     return getattr(view, "allows_guests", False)
+
+
+def document_security(app: OpenAPI) -> None:
+    """Declare the bearer token in the OpenAPI document: optional where guests are allowed."""
+    for rule in app.url_map.iter_rules():
+        allows_guests = getattr(app.view_functions[rule.endpoint], "allows_guests", False)
+        path_item = app.paths[re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)]
+        for method in (rule.methods or set()) - {"HEAD", "OPTIONS"}:
+            if operation := getattr(path_item, method.lower()):
+                operation.security = [{}, {"bearer": []}] if allows_guests else [{"bearer": []}]
 
 
 def make_json_response(body: ApiModel, status: int = 200) -> Response:

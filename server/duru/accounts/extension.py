@@ -1,0 +1,12 @@
+from flask_login import LoginManager
+from flask_openapi.openapi import OpenAPI
+
+from duru.accounts.authentication import load_user, require_authentication
+
+
+def init_app(app: OpenAPI) -> None:
+    login_manager = LoginManager(app)
+    # With a request loader and no session protection, Flask-Login sets no cookie.
+    login_manager.session_protection = None  # pyright: ignore[reportAttributeAccessIssue]
+    login_manager.request_loader(load_user)
+    app.before_request(require_authentication)
