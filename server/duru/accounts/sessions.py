@@ -20,7 +20,7 @@ def create_session(user_id: UUID) -> str:
     """Start a session for `user_id` and return its bearer token."""
     expires_at = get_now() + SESSION_LIFETIME
     claims = {"sid": str(repository.insert_session(user_id, expires_at)), "exp": expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_token_key(), TOKEN_ALGORITHM)
 
 
 def find_token_user(token: str) -> CurrentUser | None:
@@ -28,7 +28,7 @@ def find_token_user(token: str) -> CurrentUser | None:
     try:
         claims = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            _load_token_key(),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sid", "exp"]},
         )
@@ -50,3 +50,7 @@ def list_user_socket_ids(user_id: UUID) -> list[str]:
 def get_user_room(user_id: UUID) -> str:
     """The Socket.IO room that holds every socket of `user_id`."""
     return f"user:{user_id}"
+
+
+def _load_token_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
