@@ -1,0 +1,1 @@
+"""The intercity graph, the legs of a route and the optimal order of its stops."""
