@@ -22,22 +22,11 @@ activities:
   - {en: Montmartre, ko: 몽마르트르}
   - {en: Seine cruise, ko: 센강 유람선}
 nearby:
-  - {name: Versailles, nameKo: 베르사유, lat: 48.8049, lng: 2.1204, travelMinutes: 45}
-  - {name: Giverny, nameKo: 지베르니, lat: 49.0755, lng: 1.5337, travelMinutes: 75}
+  - {name: Versailles, nameKo: 베르사유, lat: 48.8036, lng: 2.1342, travelMinutes: 45}
+  - {name: Giverny, nameKo: 지베르니, lat: 49.0769, lng: 1.53, travelMinutes: 75}
 passInfo:
   mainStation: Paris Gare de Lyon
   passes: [eurailGlobal, eurailOneCountry]
   reservations:
     en: TGV, Lyria and Eurostar need a seat reservation; TER trains do not.
     ko: TGV, 리리아, 유로스타는 좌석 예약이 필요하고 TER은 예약 없이 타요.
-places:
-  - id: louvre
-    name: Louvre Museum
-    nameKo: 루브르 박물관
-    kind: gallery
-    lat: 48.86111
-    lng: 2.33583
-    visitMinutes: 180
-    closedOn: [tue]
-    bookAhead: true
-    description: {en: "Mona Lisa and Winged Victory in a royal palace", ko: "옛 왕궁에서 만나는 모나리자와 니케"}
