@@ -1,0 +1,1 @@
+"""SVG images of the catalog: posters, locator maps and route maps."""
