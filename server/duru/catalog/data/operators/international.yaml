@@ -2,3 +2,40 @@
 - {id: tgv-lyria, name: TGV Lyria, url: "https://tgv-lyria.com", salesOpenDays: 180}
 - {id: flixbus, name: FlixBus, url: "https://flixbus.com"}
 - {id: tallink, name: Tallink Silja, url: "https://tallink.com"}
+- {id: alilauro, name: Alilauro, url: "https://alilauro.it"}
+- {id: arriva-croatia, name: Arriva Croatia, url: "https://arriva.com.hr"}
+- {id: arriva-slovenia, name: Arriva Slovenia, url: "https://arriva.si"}
+- {id: autolinee-toscane, name: Autolinee Toscane, url: "https://at-bus.it"}
+- {id: avanza, name: Avanza, url: "https://avanzabus.com"}
+- {id: balearia, name: Baleària, url: "https://balearia.com"}
+- {id: blue-star-ferries, name: Blue Star Ferries, url: "https://bluestarferries.com"}
+- {id: caledonian-sleeper, name: Caledonian Sleeper, url: "https://sleeper.scot"}
+- {id: ck-shuttle, name: CK Shuttle, url: "https://ckshuttle.cz"}
+- {id: cortina-express, name: Cortina Express, url: "https://cortinaexpress.it"}
+- {id: damas, name: Damas, url: "https://damas-sa.es"}
+- {id: eav, name: EAV, url: "https://eavsrl.it"}
+- {id: european-sleeper, name: European Sleeper, url: "https://europeansleeper.eu"}
+- {id: gnv, name: GNV, url: "https://gnv.it"}
+- {id: go-nordic-cruiseline, name: Go Nordic Cruiseline, url: "https://gonordiccruiseline.com"}
+- {id: grimaldi-lines, name: Grimaldi Lines, url: "https://grimaldi-lines.com"}
+- {id: interbus, name: Interbus, url: "https://interbus.it"}
+- {id: jungfrau-railways, name: Jungfrau Railways, url: "https://jungfrau.ch"}
+- {id: krilo, name: Krilo, url: "https://krilo.hr"}
+- {id: lux-express, name: Lux Express, url: "https://luxexpress.eu"}
+- {id: metro-turizm, name: Metro Turizm, url: "https://metroturizm.com.tr"}
+- {id: mob, name: MOB, url: "https://mob.ch"}
+- {id: nlg, name: NLG, url: "https://nlg.it"}
+- {id: oresundstag, name: Öresundståg, url: "https://oresundstag.se"}
+- {id: postbus, name: Postbus, url: "https://postbus.at"}
+- {id: sais-autolinee, name: SAIS Autolinee, url: "https://saisautolinee.it"}
+- {id: seajets, name: SeaJets, url: "https://seajets.com"}
+- {id: sita-sud, name: SITA Sud, url: "https://sitasudtrasporti.it"}
+- {id: sj-nord, name: SJ Nord, url: "https://sj.no"}
+- {id: snav, name: SNAV, url: "https://snav.it"}
+- {id: stena-line, name: Stena Line, url: "https://stenaline.co.uk"}
+- {id: suedtirolmobil, name: südtirolmobil, url: "https://suedtirolmobil.info"}
+- {id: swiss-tours, name: Swiss Tours}
+- {id: travelmar, name: Travelmar, url: "https://travelmar.it"}
+- {id: trenord, name: Trenord, url: "https://trenord.it"}
+- {id: virtu-ferries, name: Virtu Ferries, url: "https://virtuferries.com"}
+- {id: zentralbahn, name: Zentralbahn, url: "https://zentralbahn.ch"}

@@ -1,0 +1,390 @@
+- id: munich-budapest-train
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {munich: 0, salzburg: 90, vienna: 243, budapest: 410}
+  fareEur: 95
+  isPassCovered: true
+
+- id: vienna-salzburg-train
+  mode: train
+  operatorId: westbahn
+  service: WESTbahn
+  calls: {vienna: 0, salzburg: 148}
+  fareEur: 39
+  isPassCovered: true
+  isApproximate: true
+
+- id: vienna-innsbruck-train
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {vienna: 0, salzburg: 145, innsbruck: 255}
+  fareEur: 75
+  isPassCovered: true
+  isApproximate: true
+
+- id: vienna-venice-train
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {vienna: 0, venice: 430}
+  fareEur: 70
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: munich-venice-train
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {munich: 0, innsbruck: 104, bolzano: 233, verona: 324, venice: 410}
+  fareEur: 75
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: munich-bologna-train
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {munich: 0, innsbruck: 104, bolzano: 233, verona: 324, bologna: 395}
+  fareEur: 80
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: salzburg-hallstatt-train
+  mode: train
+  operatorId: oebb
+  service: Railjet and Regionalexpress
+  calls: {salzburg: 0, hallstatt: 145}
+  fareEur: 32
+  isPassCovered: true
+  changeAt: [Attnang-Puchheim, Hallstatt Bahnhof (ferry)]
+  isApproximate: true
+
+- id: vienna-hallstatt-train
+  mode: train
+  operatorId: oebb
+  service: Railjet and Regionalexpress
+  calls: {vienna: 0, hallstatt: 220}
+  fareEur: 52
+  isPassCovered: true
+  changeAt: [Attnang-Puchheim, Hallstatt Bahnhof (ferry)]
+  isApproximate: true
+
+- id: salzburg-hallstatt-bus
+  mode: bus
+  operatorId: postbus
+  service: Bus 150
+  calls: {salzburg: 0, hallstatt: 140}
+  fareEur: 18
+  changeAt: [Bad Ischl]
+  isApproximate: true
+
+- id: cesky-krumlov-hallstatt-bus
+  mode: bus
+  operatorId: ck-shuttle
+  service: Shared shuttle
+  calls: {cesky-krumlov: 0, hallstatt: 180}
+  fareEur: 45
+  isApproximate: true
+
+- id: cesky-krumlov-salzburg-bus
+  mode: bus
+  operatorId: ck-shuttle
+  service: Shared shuttle
+  calls: {cesky-krumlov: 0, salzburg: 180}
+  fareEur: 45
+  isApproximate: true
+
+- id: cesky-krumlov-vienna-bus
+  mode: bus
+  operatorId: ck-shuttle
+  service: Shared shuttle
+  calls: {cesky-krumlov: 0, vienna: 195}
+  fareEur: 45
+  isApproximate: true
+
+- id: prague-cesky-krumlov-bus
+  mode: bus
+  operatorId: regiojet
+  calls: {prague: 0, cesky-krumlov: 170}
+  fareEur: 10
+  isApproximate: true
+
+- id: prague-cesky-krumlov-train
+  mode: train
+  operatorId: cd
+  service: InterCity
+  calls: {prague: 0, cesky-krumlov: 162}
+  fareEur: 15
+  isPassCovered: true
+  isApproximate: true
+
+- id: prague-salzburg-train
+  mode: train
+  operatorId: cd
+  service: EuroCity and Railjet
+  calls: {prague: 0, salzburg: 325}
+  fareEur: 45
+  isPassCovered: true
+  changeAt: [Linz]
+  isApproximate: true
+
+- id: prague-vienna-train
+  mode: train
+  operatorId: cd
+  service: Railjet
+  calls: {prague: 0, vienna: 243}
+  fareEur: 35
+  isPassCovered: true
+  isApproximate: true
+
+- id: prague-budapest-train
+  mode: train
+  operatorId: cd
+  service: EuroCity
+  calls: {prague: 0, bratislava: 255, budapest: 405}
+  fareEur: 40
+  isPassCovered: true
+
+- id: hamburg-prague-train
+  mode: train
+  operatorId: cd
+  service: Railjet
+  calls: {hamburg: 0, berlin: 115, dresden: 228, prague: 365}
+  fareEur: 60
+  isPassCovered: true
+
+- id: prague-munich-train
+  mode: train
+  operatorId: cd
+  service: EuroCity
+  calls: {prague: 0, munich: 340}
+  fareEur: 35
+  isPassCovered: true
+  isApproximate: true
+
+- id: vienna-bratislava-train
+  mode: train
+  operatorId: oebb
+  service: Regionalexpress
+  calls: {vienna: 0, bratislava: 58}
+  fareEur: 12
+  isPassCovered: true
+  isApproximate: true
+
+- id: vienna-budapest-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {vienna: 0, budapest: 170}
+  fareEur: 15
+  isApproximate: true
+
+- id: vienna-ljubljana-train
+  mode: train
+  operatorId: oebb
+  service: EuroCity
+  calls: {vienna: 0, ljubljana: 340}
+  fareEur: 45
+  isPassCovered: true
+
+- id: vienna-zagreb-train
+  mode: train
+  operatorId: oebb
+  service: EuroCity
+  calls: {vienna: 0, zagreb: 393}
+  fareEur: 45
+  isPassCovered: true
+
+- id: munich-zagreb-train
+  mode: train
+  operatorId: oebb
+  service: EuroCity
+  calls: {munich: 0, salzburg: 100, bled: 312, ljubljana: 353, zagreb: 495}
+  fareEur: 55
+  isPassCovered: true
+
+- id: vienna-zagreb-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {vienna: 0, zagreb: 305}
+  fareEur: 25
+  isApproximate: true
+
+- id: vienna-ljubljana-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {vienna: 0, ljubljana: 310}
+  fareEur: 25
+  isApproximate: true
+
+- id: budapest-zagreb-train
+  mode: train
+  operatorId: mav
+  service: InterCity
+  calls: {budapest: 0, zagreb: 384}
+  fareEur: 30
+  isPassCovered: true
+
+- id: budapest-ljubljana-train
+  mode: train
+  operatorId: mav
+  service: InterCity
+  calls: {budapest: 0, ljubljana: 455}
+  fareEur: 30
+  isPassCovered: true
+  isApproximate: true
+
+- id: budapest-zagreb-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {budapest: 0, zagreb: 265}
+  fareEur: 22
+  isApproximate: true
+
+- id: budapest-ljubljana-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {budapest: 0, ljubljana: 370}
+  fareEur: 28
+  isApproximate: true
+
+- id: berlin-warsaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {berlin: 0, warsaw: 306}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 1
+
+- id: berlin-krakow-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {berlin: 0, wroclaw: 239, krakow: 415}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 1
+
+- id: wroclaw-krakow-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {wroclaw: 0, krakow: 214}
+  fareEur: 20
+  isPassCovered: true
+  reservationEur: 1
+  isApproximate: true
+
+- id: dresden-wroclaw-train
+  mode: train
+  operatorId: db
+  service: Regional-Express
+  calls: {dresden: 0, wroclaw: 200}
+  fareEur: 30
+  isPassCovered: true
+  changeAt: [Zgorzelec]
+
+- id: krakow-warsaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: Express InterCity Premium
+  calls: {krakow: 0, warsaw: 143}
+  fareEur: 26
+  isPassCovered: true
+  reservationEur: 10
+
+- id: warsaw-wroclaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: Express InterCity Premium
+  calls: {warsaw: 0, wroclaw: 220}
+  fareEur: 38
+  isPassCovered: true
+  reservationEur: 10
+
+- id: vienna-warsaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {vienna: 0, warsaw: 445}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 3
+
+- id: vienna-krakow-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {vienna: 0, krakow: 335}
+  fareEur: 40
+  isPassCovered: true
+  reservationEur: 3
+  isApproximate: true
+
+- id: vienna-wroclaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {vienna: 0, wroclaw: 316}
+  fareEur: 40
+  isPassCovered: true
+  reservationEur: 3
+
+- id: prague-warsaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {prague: 0, warsaw: 486}
+  fareEur: 40
+  isPassCovered: true
+  reservationEur: 3
+
+- id: prague-krakow-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {prague: 0, krakow: 370}
+  fareEur: 35
+  isPassCovered: true
+  reservationEur: 3
+  isApproximate: true
+
+- id: prague-wroclaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: Baltic Express
+  calls: {prague: 0, wroclaw: 240}
+  fareEur: 21
+  isPassCovered: true
+  reservationEur: 3
+
+- id: budapest-warsaw-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {budapest: 0, bratislava: 148, warsaw: 620}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 3
+
+- id: bratislava-krakow-train
+  mode: train
+  operatorId: pkp-intercity
+  service: EuroCity
+  calls: {bratislava: 0, krakow: 345}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 3
+  changeAt: [Břeclav]
+
+- id: budapest-krakow-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {budapest: 0, krakow: 410}
+  fareEur: 25
+  isApproximate: true

@@ -1,0 +1,527 @@
+- id: paris-lyon-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, lyon: 116}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 10
+
+- id: paris-marseille-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, avignon: 160, aix-en-provence: 182, marseille: 196}
+  fareEur: 80
+  isPassCovered: true
+  reservationEur: 10
+
+- id: paris-nice-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, nice: 342}
+  fareEur: 95
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: lyon-nice-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {lyon: 0, avignon: 65, aix-en-provence: 88, marseille: 103, nice: 268}
+  fareEur: 70
+  isPassCovered: true
+  reservationEur: 10
+
+- id: paris-bordeaux-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, bordeaux: 126}
+  fareEur: 33
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-tours-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, tours: 68}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: tours-bordeaux-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {tours: 0, bordeaux: 135}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-colmar-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, strasbourg: 107, colmar: 142}
+  fareEur: 75
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-luxembourg-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, luxembourg: 133}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-annecy-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, annecy: 224}
+  fareEur: 70
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: strasbourg-marseille-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {strasbourg: 0, colmar: 30, lyon: 226, avignon: 297, aix-en-provence: 320, marseille: 335}
+  fareEur: 105
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: lyon-marseille-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {lyon: 0, avignon: 70, aix-en-provence: 92, marseille: 108}
+  fareEur: 34
+  isPassCovered: true
+  reservationEur: 10
+
+- id: tours-bordeaux-sncf
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {tours: 0, bordeaux: 110}
+  fareEur: 37
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: strasbourg-bordeaux-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {strasbourg: 0, tours: 240, bordeaux: 345}
+  fareEur: 95
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: lyon-tours-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {lyon: 0, tours: 180}
+  fareEur: 56
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: lyon-bordeaux-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {lyon: 0, bordeaux: 315}
+  fareEur: 95
+  isPassCovered: true
+  reservationEur: 20
+  changeAt: [Massy TGV]
+  isApproximate: true
+
+- id: bordeaux-marseille-train
+  mode: train
+  operatorId: sncf
+  service: Intercités
+  calls: {bordeaux: 0, marseille: 378}
+  fareEur: 60
+  isPassCovered: true
+  reservationEur: 10
+
+- id: marseille-nice-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {marseille: 0, nice: 158}
+  fareEur: 39
+  isPassCovered: true
+
+- id: nice-monaco-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {nice: 0, monaco: 24}
+  fareEur: 4
+  isPassCovered: true
+  isApproximate: true
+
+- id: avignon-marseille-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {avignon: 0, marseille: 72}
+  fareEur: 25
+  isPassCovered: true
+  isApproximate: true
+
+- id: marseille-aix-en-provence-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {marseille: 0, aix-en-provence: 40}
+  fareEur: 9
+  isPassCovered: true
+  isApproximate: true
+
+- id: strasbourg-basel-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {strasbourg: 0, colmar: 31, basel: 78}
+  fareEur: 32
+  isPassCovered: true
+  isApproximate: true
+
+- id: lyon-annecy-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {lyon: 0, annecy: 118}
+  fareEur: 30
+  isPassCovered: true
+  isApproximate: true
+
+- id: lyon-geneva-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {lyon: 0, geneva: 113}
+  fareEur: 31
+  isPassCovered: true
+  isApproximate: true
+
+- id: paris-tours-sncf
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {paris: 0, tours: 124}
+  fareEur: 38
+  isPassCovered: true
+  isApproximate: true
+
+- id: annecy-chamonix-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {annecy: 0, chamonix: 150}
+  fareEur: 25
+  isPassCovered: true
+  changeAt: [Saint-Gervais]
+  isApproximate: true
+
+- id: lyon-chamonix-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {lyon: 0, chamonix: 240}
+  fareEur: 46
+  isPassCovered: true
+  changeAt: [Bellegarde, Saint-Gervais]
+  isApproximate: true
+
+- id: paris-chamonix-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI and TER
+  calls: {paris: 0, chamonix: 345}
+  fareEur: 90
+  isPassCovered: true
+  reservationEur: 10
+  changeAt: [Bellegarde, Saint-Gervais]
+  isApproximate: true
+
+- id: geneva-annecy-train
+  mode: train
+  operatorId: sncf
+  service: Léman Express
+  calls: {geneva: 0, annecy: 88}
+  fareEur: 17
+  isPassCovered: true
+  isApproximate: true
+
+- id: paris-mont-saint-michel-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI and coach
+  calls: {paris: 0, mont-saint-michel: 185}
+  fareEur: 80
+  isPassCovered: true
+  reservationEur: 10
+  changeAt: [Rennes]
+  isApproximate: true
+
+- id: paris-mont-saint-michel-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {paris: 0, mont-saint-michel: 300}
+  fareEur: 30
+  isApproximate: true
+
+- id: geneva-annecy-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {geneva: 0, annecy: 55}
+  fareEur: 12
+  isApproximate: true
+
+- id: geneva-chamonix-bus
+  mode: bus
+  operatorId: swiss-tours
+  calls: {geneva: 0, chamonix: 80}
+  fareEur: 25
+  isApproximate: true
+
+- id: lyon-chamonix-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {lyon: 0, annecy: 115, chamonix: 220}
+  fareEur: 22
+  isApproximate: true
+
+- id: aix-en-provence-nice-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {aix-en-provence: 0, nice: 140}
+  fareEur: 20
+  isApproximate: true
+
+- id: chamonix-milan-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {chamonix: 0, milan: 235}
+  fareEur: 28
+  isApproximate: true
+
+- id: lyon-turin-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {lyon: 0, turin: 265}
+  fareEur: 28
+  isApproximate: true
+
+- id: nice-milan-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {nice: 0, milan: 300}
+  fareEur: 22
+  isApproximate: true
+
+- id: nice-turin-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {nice: 0, turin: 225}
+  fareEur: 22
+  isApproximate: true
+
+- id: paris-lausanne-train
+  mode: train
+  operatorId: tgv-lyria
+  service: TGV Lyria
+  calls: {paris: 0, geneva: 193, lausanne: 237}
+  fareEur: 95
+  isPassCovered: true
+  reservationEur: 29
+  isApproximate: true
+
+- id: paris-lausanne-tgv-lyria
+  mode: train
+  operatorId: tgv-lyria
+  service: TGV Lyria
+  calls: {paris: 0, lausanne: 221}
+  fareEur: 95
+  isPassCovered: true
+  reservationEur: 29
+  isApproximate: true
+
+- id: paris-zurich-train
+  mode: train
+  operatorId: tgv-lyria
+  service: TGV Lyria
+  calls: {paris: 0, basel: 184, zurich: 244}
+  fareEur: 110
+  isPassCovered: true
+  reservationEur: 29
+  isApproximate: true
+
+- id: paris-interlaken-train
+  mode: train
+  operatorId: tgv-lyria
+  service: TGV Lyria and InterCity
+  calls: {paris: 0, interlaken: 320}
+  fareEur: 135
+  isPassCovered: true
+  reservationEur: 29
+  changeAt: [Basel SBB]
+  isApproximate: true
+
+- id: paris-milan-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, turin: 338, milan: 414}
+  fareEur: 80
+  isPassCovered: true
+  reservationEur: 31
+
+- id: paris-milan-train-via-lyon
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {paris: 0, lyon: 120, turin: 350, milan: 410}
+  fareEur: 79
+
+- id: paris-barcelona-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, barcelona: 408}
+  fareEur: 110
+  isPassCovered: true
+  reservationEur: 35
+  isApproximate: true
+
+- id: lyon-barcelona-train
+  mode: train
+  operatorId: renfe
+  service: AVE
+  calls: {lyon: 0, barcelona: 299}
+  fareEur: 69
+  isPassCovered: true
+  reservationEur: 10
+
+- id: marseille-madrid-train
+  mode: train
+  operatorId: renfe
+  service: AVE
+  calls: {marseille: 0, aix-en-provence: 14, avignon: 38, barcelona: 274, madrid: 460}
+  fareEur: 99
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: bordeaux-bilbao-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {bordeaux: 0, bilbao: 285}
+  fareEur: 28
+  isApproximate: true
+
+- id: paris-frankfurt-train
+  mode: train
+  operatorId: db
+  service: ICE and TGV
+  calls: {paris: 0, strasbourg: 106, frankfurt: 225}
+  fareEur: 90
+  isPassCovered: true
+  reservationEur: 19
+  isApproximate: true
+
+- id: paris-munich-train
+  mode: train
+  operatorId: db
+  service: ICE and TGV
+  calls: {paris: 0, strasbourg: 106, stuttgart: 190, munich: 337}
+  fareEur: 110
+  isPassCovered: true
+  reservationEur: 19
+  isApproximate: true
+
+- id: paris-berlin-train
+  mode: train
+  operatorId: db
+  service: ICE
+  calls: {paris: 0, strasbourg: 106, frankfurt: 232, berlin: 485}
+  fareEur: 110
+  isPassCovered: true
+  reservationEur: 19
+  isApproximate: true
+
+- id: frankfurt-marseille-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls:
+    frankfurt: 0
+    strasbourg: 125
+    lyon: 355
+    avignon: 428
+    aix-en-provence: 450
+    marseille: 468
+  fareEur: 130
+  isPassCovered: true
+  reservationEur: 19
+
+- id: paris-heidelberg-train
+  mode: train
+  operatorId: db
+  service: ICE and S-Bahn
+  calls: {paris: 0, heidelberg: 205}
+  fareEur: 90
+  isPassCovered: true
+  reservationEur: 19
+  changeAt: [Mannheim]
+  isApproximate: true
+
+- id: brussels-marseille-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {brussels: 0, lyon: 220, avignon: 292, aix-en-provence: 315, marseille: 333}
+  fareEur: 120
+  isPassCovered: true
+  reservationEur: 20
+
+- id: brussels-strasbourg-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {brussels: 0, strasbourg: 225}
+  fareEur: 80
+  isPassCovered: true
+  reservationEur: 20
+  isApproximate: true
+
+- id: strasbourg-luxembourg-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {strasbourg: 0, luxembourg: 135}
+  fareEur: 45
+  isPassCovered: true
+  isApproximate: true

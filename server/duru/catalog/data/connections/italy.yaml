@@ -1,0 +1,392 @@
+- id: turin-naples-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {turin: 0, milan: 60, bologna: 135, florence: 175, rome: 277, naples: 357}
+  fareEur: 84
+  isPassCovered: true
+  reservationEur: 13
+
+- id: turin-naples-train-via-milan
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {turin: 0, milan: 60, rome: 252, naples: 333}
+  fareEur: 85
+  isPassCovered: true
+  reservationEur: 13
+
+- id: milan-rome-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {milan: 0, bologna: 64, florence: 110, rome: 215}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: florence-naples-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {florence: 0, rome: 93, naples: 176}
+  fareEur: 50
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: rome-naples-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {rome: 0, naples: 71}
+  fareEur: 22
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: venice-naples-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {venice: 0, bologna: 92, florence: 133, rome: 238, naples: 320}
+  fareEur: 85
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: turin-venice-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {turin: 0, milan: 62, verona: 145, venice: 218}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: bolzano-rome-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {bolzano: 0, verona: 92, bologna: 150, florence: 190, rome: 295}
+  fareEur: 75
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: milan-bolzano-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {milan: 0, verona: 73, bolzano: 182}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: milan-bologna-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {milan: 0, bologna: 80}
+  fareEur: 14
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: pisa-rome-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciabianca
+  calls: {pisa: 0, rome: 170}
+  fareEur: 33
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: milan-pisa-train
+  mode: train
+  operatorId: trenitalia
+  service: Intercity
+  calls: {milan: 0, cinque-terre: 180, pisa: 250}
+  fareEur: 35
+  isPassCovered: true
+  reservationEur: 3
+  isApproximate: true
+
+- id: milan-nice-train
+  mode: train
+  operatorId: trenitalia
+  service: Intercity and TER
+  calls: {milan: 0, nice: 305}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 3
+  changeAt: [Ventimiglia]
+
+- id: milan-monaco-train
+  mode: train
+  operatorId: trenitalia
+  service: Intercity and TER
+  calls: {milan: 0, monaco: 280}
+  fareEur: 42
+  isPassCovered: true
+  reservationEur: 3
+  changeAt: [Ventimiglia]
+  isApproximate: true
+
+- id: cinque-terre-nice-train
+  mode: train
+  operatorId: trenitalia
+  service: Intercity and TER
+  calls: {cinque-terre: 0, nice: 300}
+  fareEur: 42
+  isPassCovered: true
+  reservationEur: 3
+  changeAt: [Genova Piazza Principe, Ventimiglia]
+  isApproximate: true
+
+- id: turin-nice-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale and TER
+  calls: {turin: 0, nice: 295}
+  fareEur: 32
+  isPassCovered: true
+  changeAt: [Savona, Ventimiglia]
+  isApproximate: true
+
+- id: turin-pisa-train
+  mode: train
+  operatorId: trenitalia
+  service: Intercity
+  calls: {turin: 0, cinque-terre: 205, pisa: 280}
+  fareEur: 32
+  isPassCovered: true
+  reservationEur: 3
+  isApproximate: true
+
+- id: florence-pisa-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale Veloce
+  calls: {florence: 0, pisa: 55}
+  fareEur: 7
+  isPassCovered: true
+  isApproximate: true
+
+- id: pisa-cinque-terre-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale
+  calls: {pisa: 0, cinque-terre: 85}
+  fareEur: 14
+  isPassCovered: true
+  changeAt: [La Spezia Centrale]
+  isApproximate: true
+
+- id: florence-cinque-terre-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale
+  calls: {florence: 0, cinque-terre: 150}
+  fareEur: 21
+  isPassCovered: true
+  changeAt: [La Spezia Centrale]
+  isApproximate: true
+
+- id: rome-cinque-terre-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciabianca and Regionale
+  calls: {rome: 0, cinque-terre: 245}
+  fareEur: 50
+  isPassCovered: true
+  reservationEur: 10
+  changeAt: [La Spezia Centrale]
+  isApproximate: true
+
+- id: florence-siena-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale
+  calls: {florence: 0, siena: 88}
+  fareEur: 11
+  isPassCovered: true
+  isApproximate: true
+
+- id: florence-siena-bus
+  mode: bus
+  operatorId: autolinee-toscane
+  service: Bus 131R
+  calls: {florence: 0, siena: 75}
+  fareEur: 10
+  isApproximate: true
+
+- id: pisa-siena-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale
+  calls: {pisa: 0, siena: 108}
+  fareEur: 12
+  isPassCovered: true
+  changeAt: [Empoli]
+  isApproximate: true
+
+- id: rome-siena-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {rome: 0, siena: 170}
+  fareEur: 16
+  isApproximate: true
+
+- id: florence-assisi-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale Veloce
+  calls: {florence: 0, assisi: 152}
+  fareEur: 17
+  isPassCovered: true
+  isApproximate: true
+
+- id: rome-assisi-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale Veloce
+  calls: {rome: 0, assisi: 128}
+  fareEur: 12
+  isPassCovered: true
+  isApproximate: true
+
+- id: florence-rome-train
+  mode: train
+  operatorId: trenitalia
+  service: Intercity
+  calls: {florence: 0, rome: 185}
+  fareEur: 30
+  isPassCovered: true
+  reservationEur: 3
+  isApproximate: true
+
+- id: milan-como-train
+  mode: train
+  operatorId: trenord
+  service: Regionale
+  calls: {milan: 0, como: 40}
+  fareEur: 6
+  isPassCovered: true
+  isApproximate: true
+
+- id: verona-venice-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale Veloce
+  calls: {verona: 0, venice: 86}
+  fareEur: 10
+  isPassCovered: true
+  isApproximate: true
+
+- id: venice-cortina-d-ampezzo-bus
+  mode: bus
+  operatorId: cortina-express
+  calls: {venice: 0, cortina-d-ampezzo: 150}
+  fareEur: 25
+  isApproximate: true
+
+- id: bolzano-cortina-d-ampezzo-bus
+  mode: bus
+  operatorId: suedtirolmobil
+  service: Regional train and bus 445
+  calls: {bolzano: 0, cortina-d-ampezzo: 185}
+  fareEur: 20
+  changeAt: [Fortezza, Dobbiaco]
+  isApproximate: true
+
+- id: innsbruck-cortina-d-ampezzo-bus
+  mode: bus
+  operatorId: suedtirolmobil
+  service: Regional train and bus 445
+  calls: {innsbruck: 0, cortina-d-ampezzo: 205}
+  fareEur: 30
+  changeAt: [Fortezza, Dobbiaco]
+  isApproximate: true
+
+- id: naples-sorrento-train
+  mode: train
+  operatorId: eav
+  service: Circumvesuviana
+  calls: {naples: 0, sorrento: 72}
+  fareEur: 5
+  isApproximate: true
+
+- id: sorrento-amalfi-bus
+  mode: bus
+  operatorId: sita-sud
+  calls: {sorrento: 0, positano: 50, amalfi: 100}
+  fareEur: 4
+  isApproximate: true
+
+- id: naples-amalfi-bus
+  mode: bus
+  operatorId: sita-sud
+  calls: {naples: 0, amalfi: 125}
+  fareEur: 6
+  isApproximate: true
+
+- id: rome-amalfi-train
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa and SITA bus
+  calls: {rome: 0, amalfi: 205}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 13
+  changeAt: [Salerno]
+  isApproximate: true
+
+- id: rome-naples-trenitalia
+  mode: train
+  operatorId: trenitalia
+  service: Frecciarossa
+  calls: {rome: 0, naples: 72}
+  fareEur: 16
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: palermo-taormina-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale
+  calls: {palermo: 0, taormina: 240}
+  fareEur: 18
+  isPassCovered: true
+  changeAt: [Messina Centrale]
+  isApproximate: true
+
+- id: palermo-taormina-bus
+  mode: bus
+  operatorId: interbus
+  calls: {palermo: 0, taormina: 245}
+  fareEur: 20
+  changeAt: [Catania]
+  isApproximate: true
+
+- id: venice-zagreb-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {venice: 0, ljubljana: 225, zagreb: 365}
+  fareEur: 22
+  isApproximate: true
+
+- id: venice-ljubljana-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale and EuroCity
+  calls: {venice: 0, ljubljana: 315}
+  fareEur: 26
+  isPassCovered: true
+  changeAt: [Trieste Centrale]
+  isApproximate: true

@@ -1,0 +1,30 @@
+- {id: aegean, name: Aegean Airlines, url: "https://aegeanair.com"}
+- {id: aer-lingus, name: Aer Lingus, url: "https://aerlingus.com"}
+- {id: air-europa, name: Air Europa, url: "https://aireuropa.com"}
+- {id: air-france, name: Air France, url: "https://airfrance.com"}
+- {id: airbaltic, name: airBaltic, url: "https://airbaltic.com"}
+- {id: austrian, name: Austrian Airlines, url: "https://austrian.com"}
+- {id: british-airways, name: British Airways, url: "https://britishairways.com"}
+- {id: brussels-airlines, name: Brussels Airlines, url: "https://brusselsairlines.com"}
+- {id: croatia-airlines, name: Croatia Airlines, url: "https://croatiaairlines.com"}
+- {id: easyjet, name: easyJet, url: "https://easyjet.com"}
+- {id: finnair, name: Finnair, url: "https://finnair.com"}
+- {id: iberia, name: Iberia, url: "https://iberia.com"}
+- {id: icelandair, name: Icelandair, url: "https://icelandair.com"}
+- {id: ita-airways, name: ITA Airways, url: "https://ita-airways.com"}
+- {id: klm, name: KLM, url: "https://klm.com"}
+- {id: km-malta-airlines, name: KM Malta Airlines, url: "https://kmmaltairlines.com"}
+- {id: lot, name: LOT Polish Airlines, url: "https://lot.com"}
+- {id: lufthansa, name: Lufthansa, url: "https://lufthansa.com"}
+- {id: luxair, name: Luxair, url: "https://luxair.lu"}
+- {id: norwegian, name: Norwegian, url: "https://norwegian.com"}
+- {id: ryanair, name: Ryanair, url: "https://ryanair.com"}
+- {id: sas, name: SAS, url: "https://flysas.com"}
+- {id: swiss, name: SWISS, url: "https://swiss.com"}
+- {id: tap, name: TAP Air Portugal, url: "https://flytap.com"}
+- {id: transavia, name: Transavia, url: "https://transavia.com"}
+- {id: turkish-airlines, name: Turkish Airlines, url: "https://turkishairlines.com"}
+- {id: volotea, name: Volotea, url: "https://volotea.com"}
+- {id: vueling, name: Vueling, url: "https://vueling.com"}
+- {id: wideroe, name: Widerøe, url: "https://wideroe.no"}
+- {id: wizz-air, name: Wizz Air, url: "https://wizzair.com"}
