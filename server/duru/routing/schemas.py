@@ -1,10 +1,12 @@
 from datetime import date
 from decimal import Decimal
 
-from pydantic import ConfigDict
+from pydantic import ConfigDict, Field
 
 from duru.catalog.connection import TravelMode
-from duru.core.schemas import ApiModel, LocalizedText
+from duru.core.clock import get_today
+from duru.core.schemas import ApiModel, LocalizedText, Slug
+from duru.core.trip_limits import MAX_STOP_COUNT, Nights, StartDate
 
 
 class Ride(ApiModel):
@@ -87,3 +89,51 @@ class RouteSchedule(ApiModel):
     legs: list[Leg]
     # The nights at stops and on overnight legs.
     total_nights: int
+
+
+class RouteStopInput(ApiModel):
+    city_id: Slug
+    nights: Nights = 0
+    outbound_connection_id: Slug | None = None
+
+
+class RouteRequest(ApiModel):
+    stops: list[RouteStopInput] = Field(max_length=MAX_STOP_COUNT)
+    start_date: StartDate = Field(default_factory=get_today)
+
+
+class LegWithAlternatives(Leg):
+    # The fastest leg of each other mode, such as a night train.
+    alternatives: list[Leg]
+
+
+class RouteLegs(ApiModel):
+    stop_dates: list[StopDates]
+    legs: list[LegWithAlternatives]
+    # None when there are no stops.
+    flights: RouteFlights | None
+    total_nights: int
+    # The legs' door-to-door minutes, without the Incheon flights.
+    total_minutes: int
+
+
+class InsertionRequest(RouteRequest):
+    city_id: Slug
+
+
+class Insertion(ApiModel):
+    index: int
+    added_minutes: int
+
+
+class OptimizationRequest(RouteRequest):
+    is_first_fixed: bool = False
+    is_last_fixed: bool = False
+
+
+class Optimization(ApiModel):
+    # Indexes into the request's stops, in the new order.
+    order: list[int]
+    # Door to door, the Incheon flights included.
+    minutes_saved: int
+    is_optimal: bool

@@ -1,0 +1,1 @@
+"""What other travellers chose, aggregated from saved trips and imported history."""

@@ -1,0 +1,1 @@
+"""Turns picked cities into a route, and tastes into cities to pick."""

@@ -1,0 +1,1 @@
+"""The shortest Hamiltonian path, with a cost for its first and last node."""
