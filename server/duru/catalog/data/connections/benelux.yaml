@@ -178,3 +178,21 @@
   fareEur: 50
   isPassCovered: true
   changeAt: [Koblenz]
+
+- id: antwerp-cologne-train
+  mode: train
+  operatorId: db
+  service: InterCity and ICE
+  calls: {antwerp: 0, cologne: 155}
+  fareEur: 45
+  isPassCovered: true
+  changeAt: [Brussels-North]
+
+- id: rotterdam-hamburg-train
+  mode: train
+  operatorId: db
+  service: Intercity and ICE
+  calls: {rotterdam: 0, hamburg: 335}
+  fareEur: 60
+  isPassCovered: true
+  changeAt: [Amersfoort, Osnabrück]

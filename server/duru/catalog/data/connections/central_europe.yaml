@@ -388,3 +388,14 @@
   calls: {budapest: 0, krakow: 410}
   fareEur: 25
   isApproximate: true
+
+- id: salzburg-venice-train
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {salzburg: 0, venice: 365}
+  fareEur: 60
+  isPassCovered: true
+  reservationEur: 10
+  changeAt: [Villach]
+  isApproximate: true

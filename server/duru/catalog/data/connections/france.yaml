@@ -525,3 +525,13 @@
   fareEur: 45
   isPassCovered: true
   isApproximate: true
+
+- id: bordeaux-barcelona-train
+  mode: train
+  operatorId: sncf
+  service: Intercités and AVE
+  calls: {bordeaux: 0, barcelona: 385}
+  fareEur: 95
+  isPassCovered: true
+  reservationEur: 20
+  changeAt: [Narbonne]

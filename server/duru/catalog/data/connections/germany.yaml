@@ -375,3 +375,13 @@
   calls: {munich: 0, ljubljana: 315, zagreb: 450}
   fareEur: 28
   isApproximate: true
+
+- id: stuttgart-basel-train
+  mode: train
+  operatorId: db
+  service: InterCity and ICE
+  calls: {stuttgart: 0, basel: 160}
+  fareEur: 50
+  isPassCovered: true
+  changeAt: [Karlsruhe]
+  isApproximate: true

@@ -2,7 +2,7 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {turin: 0, milan: 60, bologna: 135, florence: 175, rome: 277, naples: 357}
+  calls: {turin: 0, milan: 60, bologna: 135, florence: 173, rome: 275, naples: 357}
   fareEur: 84
   isPassCovered: true
   reservationEur: 13
@@ -20,7 +20,7 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {milan: 0, bologna: 64, florence: 110, rome: 215}
+  calls: {milan: 0, bologna: 64, florence: 108, rome: 212}
   fareEur: 65
   isPassCovered: true
   reservationEur: 13
@@ -50,7 +50,7 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {venice: 0, bologna: 92, florence: 133, rome: 238, naples: 320}
+  calls: {venice: 0, bologna: 93, florence: 133, rome: 238, naples: 320}
   fareEur: 85
   isPassCovered: true
   reservationEur: 13
@@ -70,7 +70,7 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {bolzano: 0, verona: 92, bologna: 150, florence: 190, rome: 295}
+  calls: {bolzano: 0, verona: 92, bologna: 152, florence: 190, rome: 295}
   fareEur: 75
   isPassCovered: true
   reservationEur: 13
@@ -100,8 +100,8 @@
   mode: train
   operatorId: trenitalia
   service: Frecciabianca
-  calls: {pisa: 0, rome: 170}
-  fareEur: 33
+  calls: {pisa: 0, rome: 160}
+  fareEur: 32
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
