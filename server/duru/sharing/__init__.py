@@ -1,0 +1,1 @@
+"""Share links, membership changes and the read-only web page."""

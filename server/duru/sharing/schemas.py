@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from duru.core.schemas import ApiModel
+from duru.trips.permissions import ShareRole
+from duru.trips.schemas import TripPath
+
+
+class ShareTokenPath(ApiModel):
+    token: str
+
+
+class MemberPath(TripPath):
+    user_id: UUID
+
+
+class ShareRoleRequest(ApiModel):
+    role: ShareRole
+
+
+class ShareLink(ApiModel):
+    token: str
+    url: str
+    # The role of whoever opens the link in the app.
+    role: ShareRole

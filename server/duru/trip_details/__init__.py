@@ -1,0 +1,1 @@
+"""A trip with everything that the app needs offline."""

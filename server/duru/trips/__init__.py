@@ -1,0 +1,1 @@
+"""Trips, their stops and members, merging, and the one permission check."""
