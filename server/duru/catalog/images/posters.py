@@ -48,7 +48,7 @@ def render_scene(city_id: str, scene: Scene, palette: Palette) -> str:
 
 @cache
 def _read_templates(scene: Scene) -> list[Template]:
-    paths = sorted((SCENE_DIRECTORY / scene).glob("*.svg")) or [SCENE_DIRECTORY / "old-town/1.svg"]
+    paths = sorted((SCENE_DIRECTORY / scene).glob("*.svg"))
     return [Template(path.read_text(encoding="utf-8")) for path in paths]
 
 
