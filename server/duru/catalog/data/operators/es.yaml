@@ -1,3 +1,15 @@
 - {id: renfe, name: Renfe, url: "https://renfe.com", salesOpenDays: 90}
 - {id: iryo, name: iryo, url: "https://iryo.eu"}
 - {id: alsa, name: ALSA, url: "https://alsa.com"}
+- {id: moventis, name: Moventis Sarfa}
+- {id: fgc, name: FGC}
+- {id: samar, name: Samar}
+- {id: lurraldebus, name: Lurraldebus}
+- {id: la-union, name: Autobuses La Unión}
+- {id: la-estellesa, name: La Estellesa}
+- {id: autobuses-jimenez, name: Autobuses Jiménez}
+- {id: comes, name: Transportes Comes}
+- {id: tram-alacant, name: TRAM d'Alacant}
+- {id: tib, name: TIB}
+- {id: tren-de-soller, name: Tren de Sóller}
+- {id: fred-olsen, name: Fred. Olsen Express}

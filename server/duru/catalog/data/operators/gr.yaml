@@ -1,1 +1,7 @@
 - {id: hellenic-train, name: Hellenic Train, url: "https://newtickets.hellenictrain.gr"}
+- {id: ktel, name: KTEL}
+- {id: superfast, name: Superfast Ferries}
+- {id: minoan-lines, name: Minoan Lines}
+- {id: dodekanisos-seaways, name: Dodekanisos Seaways}
+- {id: olympic-air, name: Olympic Air}
+- {id: saronic-ferries, name: Saronic Ferries}

@@ -1,2 +1,18 @@
 - {id: trenitalia, name: Trenitalia, url: "https://trenitalia.com", salesOpenDays: 120}
 - {id: italo, name: Italo, url: "https://italotreno.com", salesOpenDays: 120}
+- {id: liberty-lines, name: Liberty Lines}
+- {id: caremar, name: Caremar}
+- {id: fal, name: Ferrovie Appulo Lucane}
+- {id: fse, name: Ferrovie del Sud Est}
+- {id: etna-trasporti, name: Etna Trasporti}
+- {id: sais-trasporti, name: SAIS Trasporti}
+- {id: segesta, name: Segesta Autolinee}
+- {id: aeroitalia, name: Aeroitalia}
+- {id: busitalia, name: Busitalia}
+- {id: atc-la-spezia, name: ATC La Spezia}
+- {id: golfo-dei-poeti, name: Navigazione Golfo dei Poeti}
+- {id: bonelli-bus, name: Bonelli Bus}
+- {id: arriva-italia, name: Arriva Italia}
+- {id: navigazione-laghi, name: Navigazione Laghi}
+- {id: trentino-trasporti, name: Trentino Trasporti}
+- {id: atv-verona, name: ATV Verona}

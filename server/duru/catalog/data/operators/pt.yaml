@@ -1,2 +1,6 @@
 - {id: cp, name: Comboios de Portugal, url: "https://cp.pt"}
 - {id: rede-expressos, name: Rede Expressos, url: "https://rede-expressos.pt"}
+- {id: carris-metropolitana, name: Carris Metropolitana}
+- {id: rodoviaria-do-oeste, name: Rodoviária do Oeste}
+- {id: rodoviaria-do-tejo, name: Rodoviária do Tejo}
+- {id: rodoviaria-do-lis, name: Rodoviária do Lis}

@@ -2,7 +2,6 @@ id: barcelona
 name: Barcelona
 nameKo: 바르셀로나
 localName: Barcelona
-aliases: [바르샤]
 country: ES
 area: southern
 lat: 41.387
@@ -23,9 +22,9 @@ activities:
   - {en: Park Güell, ko: 구엘 공원}
   - {en: Tapas bars, ko: 타파스 투어}
 nearby:
-  - {name: Montserrat, nameKo: 몬세라트, lat: 41.6054, lng: 1.8115, travelMinutes: 90}
-  - {name: Sitges, nameKo: 시체스, lat: 41.2351, lng: 1.8119, travelMinutes: 40}
-  - {name: Girona, nameKo: 지로나, lat: 41.9831, lng: 2.8249, travelMinutes: 40}
+  - {name: Montserrat, nameKo: 몬세라트, lat: 41.5933, lng: 1.8376, travelMinutes: 90}
+  - {name: Sitges, nameKo: 시체스, lat: 41.236, lng: 1.811, travelMinutes: 40}
+  - {name: Girona, nameKo: 지로나, lat: 41.985, lng: 2.825, travelMinutes: 40}
 passInfo:
   mainStation: Barcelona Sants
   passes: [eurailGlobal, eurailOneCountry]

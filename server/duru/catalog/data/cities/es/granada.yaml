@@ -22,6 +22,7 @@ activities:
   - {en: Albaicín sunset, ko: 알바이신 노을}
   - {en: Tapas bars, ko: 타파스 투어}
 nearby:
+  - {name: Nerja, nameKo: 네르하, lat: 36.7455, lng: -3.8765, travelMinutes: 120}
   - {name: Guadix, nameKo: 과디스, lat: 37.2993, lng: -3.1392, travelMinutes: 60}
 passInfo:
   mainStation: Granada

@@ -22,7 +22,8 @@ activities:
   - {en: Picasso Museum, ko: 피카소 미술관}
   - {en: Malagueta beach, ko: 말라게타 해변}
 nearby:
-  - {name: Mijas, nameKo: 미하스, lat: 36.5958, lng: -4.6373, travelMinutes: 60}
+  - {name: Nerja, nameKo: 네르하, lat: 36.7455, lng: -3.8765, travelMinutes: 70}
+  - {name: Mijas, nameKo: 미하스, lat: 36.596, lng: -4.637, travelMinutes: 60}
   - {name: Ronda, nameKo: 론다, lat: 36.7423, lng: -5.1664, travelMinutes: 120}
 passInfo:
   mainStation: Málaga María Zambrano

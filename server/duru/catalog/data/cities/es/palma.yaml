@@ -24,4 +24,4 @@ activities:
   - {en: Cove swimming, ko: 해변 물놀이}
 nearby:
   - {name: Valldemossa, nameKo: 발데모사, lat: 39.7104, lng: 2.6223, travelMinutes: 35}
-  - {name: Sóller, nameKo: 소예르, lat: 39.7662, lng: 2.7152, travelMinutes: 60}
+  - {name: Sóller, nameKo: 소예르, lat: 39.7662, lng: 2.715, travelMinutes: 60}

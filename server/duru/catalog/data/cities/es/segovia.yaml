@@ -23,7 +23,7 @@ activities:
   - {en: Cochinillo, ko: 코치니요}
 nearby:
   - {name: La Granja, nameKo: 라 그란하, lat: 40.8975, lng: -4.0047, travelMinutes: 25}
-  - {name: Ávila, nameKo: 아빌라, lat: 40.6572, lng: -4.6995, travelMinutes: 60}
+  - {name: Ávila, nameKo: 아빌라, lat: 40.656, lng: -4.699, travelMinutes: 60}
 passInfo:
   mainStation: Segovia-Guiomar
   passes: [eurailGlobal, eurailOneCountry]

@@ -24,7 +24,7 @@ activities:
   - {en: Flamenco, ko: 플라멩코}
 nearby:
   - {name: Córdoba, nameKo: 코르도바, lat: 37.8815, lng: -4.779, travelMinutes: 45}
-  - {name: Cádiz, nameKo: 카디스, lat: 36.5267, lng: -6.2891, travelMinutes: 100}
+  - {name: Cádiz, nameKo: 카디스, lat: 36.531, lng: -6.296, travelMinutes: 100}
   - {name: Ronda, nameKo: 론다, lat: 36.7423, lng: -5.1664, travelMinutes: 135}
 passInfo:
   mainStation: Sevilla Santa Justa

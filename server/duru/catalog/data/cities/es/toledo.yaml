@@ -21,6 +21,8 @@ activities:
   - {en: Cathedral, ko: 톨레도 대성당}
   - {en: Valley viewpoint, ko: 바예 전망대}
   - {en: El Greco, ko: 엘 그레코}
+nearby:
+  - {name: Consuegra, nameKo: 콘수에그라, lat: 39.461, lng: -3.608, travelMinutes: 75}
 passInfo:
   mainStation: Toledo
   passes: [eurailGlobal, eurailOneCountry]

@@ -24,7 +24,7 @@ activities:
   - {en: Lycabettus sunset, ko: 리카비토스 노을}
 nearby:
   - {name: Cape Sounion, nameKo: 수니온곶, lat: 37.6502, lng: 24.0245, travelMinutes: 110}
-  - {name: Aegina, nameKo: 에기나섬, lat: 37.7467, lng: 23.4275, travelMinutes: 70}
+  - {name: Aegina, nameKo: 에기나, lat: 37.7467, lng: 23.4275, travelMinutes: 70}
 passInfo:
   mainStation: Athens (Larissa Station)
   passes: [eurailGlobal, eurailOneCountry]

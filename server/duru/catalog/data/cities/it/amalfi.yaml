@@ -23,5 +23,5 @@ activities:
   - {en: Ravello gardens, ko: 라벨로 정원}
   - {en: Lemon sorbet, ko: 레몬 셔벗}
 nearby:
-  - {name: Ravello, nameKo: 라벨로, lat: 40.6493, lng: 14.6117, travelMinutes: 30}
+  - {name: Ravello, nameKo: 라벨로, lat: 40.6492, lng: 14.6117, travelMinutes: 30}
   - {name: Positano, nameKo: 포지타노, lat: 40.6293, lng: 14.4866, travelMinutes: 25}

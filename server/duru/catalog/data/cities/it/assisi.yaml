@@ -24,7 +24,7 @@ activities:
   - {en: Old lanes, ko: 골목 산책}
 nearby:
   - {name: Spello, nameKo: 스펠로, lat: 42.9923, lng: 12.6663, travelMinutes: 25}
-  - {name: Perugia, nameKo: 페루자, lat: 43.1122, lng: 12.3888, travelMinutes: 40}
+  - {name: Perugia, nameKo: 페루자, lat: 43.1115, lng: 12.389, travelMinutes: 40}
 passInfo:
   mainStation: Assisi
   passes: [eurailGlobal, eurailOneCountry]

@@ -22,9 +22,9 @@ activities:
   - {en: Piazza Maggiore, ko: 마조레 광장}
   - {en: Portico walk, ko: 회랑 산책}
 nearby:
-  - {name: Modena, nameKo: 모데나, lat: 44.6478, lng: 10.9254, travelMinutes: 30}
-  - {name: Ravenna, nameKo: 라벤나, lat: 44.4134, lng: 12.2012, travelMinutes: 70}
-  - {name: Parma, nameKo: 파르마, lat: 44.7993, lng: 10.3262, travelMinutes: 55}
+  - {name: Modena, nameKo: 모데나, lat: 44.6462, lng: 10.926, travelMinutes: 30}
+  - {name: Ravenna, nameKo: 라벤나, lat: 44.418, lng: 12.2, travelMinutes: 70}
+  - {name: Parma, nameKo: 파르마, lat: 44.8025, lng: 10.329, travelMinutes: 55}
 passInfo:
   mainStation: Bologna Centrale
   passes: [eurailGlobal, eurailOneCountry]

@@ -23,8 +23,8 @@ activities:
   - {en: Renon cable car, ko: 레논 케이블카}
   - {en: Lake Carezza, ko: 카레차 호수}
 nearby:
-  - {name: Ortisei, nameKo: 오르티세이, lat: 46.576, lng: 11.6718, travelMinutes: 60}
-  - {name: Merano, nameKo: 메라노, lat: 46.6682, lng: 11.1595, travelMinutes: 40}
+  - {name: Ortisei, nameKo: 오르티세이, lat: 46.5747, lng: 11.6717, travelMinutes: 60}
+  - {name: Merano, nameKo: 메라노, lat: 46.671, lng: 11.162, travelMinutes: 40}
 passInfo:
   mainStation: Bolzano/Bozen
   passes: [eurailGlobal, eurailOneCountry]

@@ -2,7 +2,7 @@ id: cinque-terre
 name: Cinque Terre
 nameKo: 친퀘테레
 localName: Cinque Terre
-aliases: [친퀘 테레, 친퀘테라, Manarola, Vernazza, 마나롤라]
+aliases: [친퀘 테레, Manarola, Vernazza, 마나롤라]
 country: IT
 area: southern
 lat: 44.135
@@ -24,7 +24,7 @@ activities:
   - {en: Monterosso beach, ko: 몬테로소 해변}
 nearby:
   - {name: Porto Venere, nameKo: 포르토베네레, lat: 44.0508, lng: 9.8346, travelMinutes: 70}
-  - {name: La Spezia, nameKo: 라스페치아, lat: 44.103, lng: 9.8238, travelMinutes: 20}
+  - {name: La Spezia, nameKo: 라스페치아, lat: 44.1045, lng: 9.824, travelMinutes: 20}
 passInfo:
   mainStation: Monterosso
   passes: [eurailGlobal, eurailOneCountry]

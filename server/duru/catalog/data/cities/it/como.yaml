@@ -23,7 +23,7 @@ activities:
   - {en: Brunate funicular, ko: 브루나테 푸니쿨라}
   - {en: Villa gardens, ko: 빌라 정원}
 nearby:
-  - {name: Bellagio, nameKo: 벨라조, lat: 45.9877, lng: 9.2618, travelMinutes: 50}
+  - {name: Bellagio, nameKo: 벨라조, lat: 45.9875, lng: 9.2617, travelMinutes: 50}
   - {name: Lugano, nameKo: 루가노, lat: 46.0101, lng: 8.96, travelMinutes: 35}
 passInfo:
   mainStation: Como San Giovanni

@@ -25,7 +25,7 @@ activities:
 nearby:
   - {name: Pisa, nameKo: 피사, lat: 43.719, lng: 10.4, travelMinutes: 60}
   - {name: Siena, nameKo: 시에나, lat: 43.3184, lng: 11.3316, travelMinutes: 75}
-  - {name: San Gimignano, nameKo: 산지미냐노, lat: 43.4738, lng: 11.0297, travelMinutes: 90}
+  - {name: San Gimignano, nameKo: 산지미냐노, lat: 43.4677, lng: 11.0432, travelMinutes: 90}
 passInfo:
   mainStation: Firenze Santa Maria Novella
   passes: [eurailGlobal, eurailOneCountry]

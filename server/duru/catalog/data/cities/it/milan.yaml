@@ -24,7 +24,7 @@ activities:
   - {en: Galleria shopping, ko: 갈레리아 쇼핑}
 nearby:
   - {name: Como, nameKo: 코모, lat: 45.8115, lng: 9.083, travelMinutes: 40}
-  - {name: Bergamo, nameKo: 베르가모, lat: 45.696, lng: 9.6672, travelMinutes: 50}
+  - {name: Bergamo, nameKo: 베르가모, lat: 45.704, lng: 9.663, travelMinutes: 50}
 passInfo:
   mainStation: Milano Centrale
   passes: [eurailGlobal, eurailOneCountry]

@@ -23,7 +23,7 @@ activities:
   - {en: Spaccanapoli, ko: 스파카나폴리}
   - {en: Archaeological Museum, ko: 고고학 박물관}
 nearby:
-  - {name: Pompei, nameKo: 폼페이, lat: 40.7457, lng: 14.497, travelMinutes: 40}
+  - {name: Pompeii, nameKo: 폼페이, lat: 40.749, lng: 14.495, travelMinutes: 40}
   - {name: Capri, nameKo: 카프리, lat: 40.5507, lng: 14.2429, travelMinutes: 50}
   - {name: Caserta, nameKo: 카세르타, lat: 41.0726, lng: 14.3323, travelMinutes: 45}
 passInfo:

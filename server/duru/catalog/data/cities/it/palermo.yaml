@@ -24,7 +24,7 @@ activities:
   - {en: Mondello beach, ko: 몬델로 해변}
 nearby:
   - {name: Monreale, nameKo: 몬레알레, lat: 38.0817, lng: 13.2889, travelMinutes: 40}
-  - {name: Cefalù, nameKo: 체팔루, lat: 38.0386, lng: 14.0229, travelMinutes: 55}
+  - {name: Cefalù, nameKo: 체팔루, lat: 38.0385, lng: 14.0225, travelMinutes: 55}
 passInfo:
   mainStation: Palermo Centrale
   passes: [eurailGlobal, eurailOneCountry]

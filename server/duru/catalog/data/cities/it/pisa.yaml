@@ -22,7 +22,7 @@ activities:
   - {en: Cathedral, ko: 피사 대성당}
   - {en: Arno walk, ko: 아르노 강변}
 nearby:
-  - {name: Lucca, nameKo: 루카, lat: 43.8437, lng: 10.5045, travelMinutes: 30}
+  - {name: Lucca, nameKo: 루카, lat: 43.8435, lng: 10.504, travelMinutes: 30}
 passInfo:
   mainStation: Pisa Centrale
   passes: [eurailGlobal, eurailOneCountry]

@@ -22,8 +22,8 @@ activities:
   - {en: Vatican Museums, ko: 바티칸 박물관}
   - {en: Trevi Fountain, ko: 트레비 분수}
 nearby:
-  - {name: Tivoli, nameKo: 티볼리, lat: 41.9595, lng: 12.8016, travelMinutes: 60}
-  - {name: Orvieto, nameKo: 오르비에토, lat: 42.7192, lng: 12.1125, travelMinutes: 80}
+  - {name: Tivoli, nameKo: 티볼리, lat: 41.963, lng: 12.798, travelMinutes: 60}
+  - {name: Orvieto, nameKo: 오르비에토, lat: 42.718, lng: 12.111, travelMinutes: 80}
 passInfo:
   mainStation: Roma Termini
   passes: [eurailGlobal, eurailOneCountry]

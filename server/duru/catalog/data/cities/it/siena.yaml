@@ -22,7 +22,7 @@ activities:
   - {en: Duomo, ko: 시에나 대성당}
   - {en: Chianti tasting, ko: 키안티 와인}
 nearby:
-  - {name: San Gimignano, nameKo: 산지미냐노, lat: 43.4738, lng: 11.0297, travelMinutes: 70}
+  - {name: San Gimignano, nameKo: 산지미냐노, lat: 43.4677, lng: 11.0432, travelMinutes: 70}
   - {name: Monteriggioni, nameKo: 몬테리조니, lat: 43.367, lng: 11.218, travelMinutes: 25}
 passInfo:
   mainStation: Siena

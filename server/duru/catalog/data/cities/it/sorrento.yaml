@@ -25,4 +25,4 @@ activities:
 nearby:
   - {name: Capri, nameKo: 카프리, lat: 40.5507, lng: 14.2429, travelMinutes: 25}
   - {name: Positano, nameKo: 포지타노, lat: 40.6293, lng: 14.4866, travelMinutes: 50}
-  - {name: Pompei, nameKo: 폼페이, lat: 40.7457, lng: 14.497, travelMinutes: 30}
+  - {name: Pompeii, nameKo: 폼페이, lat: 40.749, lng: 14.495, travelMinutes: 30}

@@ -23,7 +23,7 @@ activities:
   - {en: Etna trip, ko: 에트나 화산}
 nearby:
   - {name: Castelmola, nameKo: 카스텔몰라, lat: 37.8586, lng: 15.2775, travelMinutes: 15}
-  - {name: Catania, nameKo: 카타니아, lat: 37.4922, lng: 15.0704, travelMinutes: 70}
+  - {name: Catania, nameKo: 카타니아, lat: 37.5025, lng: 15.0872, travelMinutes: 70}
 passInfo:
   mainStation: Taormina-Giardini
   passes: [eurailGlobal, eurailOneCountry]

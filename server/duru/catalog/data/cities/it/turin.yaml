@@ -22,6 +22,9 @@ activities:
   - {en: Egyptian Museum, ko: 이집트 박물관}
   - {en: Mole Antonelliana, ko: 몰레 안토넬리아나}
   - {en: Historic cafés, ko: 카페 순례}
+nearby:
+  - {name: Venaria Reale, nameKo: 베나리아 레알레, lat: 45.1358, lng: 7.6236, travelMinutes: 40}
+  - {name: Alba, nameKo: 알바, lat: 44.7, lng: 8.036, travelMinutes: 75}
 passInfo:
   mainStation: Torino Porta Nuova
   passes: [eurailGlobal, eurailOneCountry]

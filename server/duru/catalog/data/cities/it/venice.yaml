@@ -24,6 +24,7 @@ activities:
   - {en: Burano, ko: 부라노섬}
 nearby:
   - {name: Burano, nameKo: 부라노, lat: 45.4855, lng: 12.417, travelMinutes: 45}
+  - {name: Padua, nameKo: 파도바, lat: 45.407, lng: 11.876, travelMinutes: 30}
   - {name: Verona, nameKo: 베로나, lat: 45.442, lng: 10.997, travelMinutes: 75}
 passInfo:
   mainStation: Venezia Santa Lucia

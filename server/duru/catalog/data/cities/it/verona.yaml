@@ -22,8 +22,8 @@ activities:
   - {en: Juliet's House, ko: 줄리엣의 집}
   - {en: Castel San Pietro, ko: 산 피에트로 언덕}
 nearby:
-  - {name: Sirmione, nameKo: 시르미오네, lat: 45.4974, lng: 10.6051, travelMinutes: 60}
-  - {name: Mantova, nameKo: 만토바, lat: 45.1603, lng: 10.7978, travelMinutes: 50}
+  - {name: Sirmione, nameKo: 시르미오네, lat: 45.4925, lng: 10.6083, travelMinutes: 60}
+  - {name: Mantua, nameKo: 만토바, lat: 45.1595, lng: 10.796, travelMinutes: 50}
 passInfo:
   mainStation: Verona Porta Nuova
   passes: [eurailGlobal, eurailOneCountry]

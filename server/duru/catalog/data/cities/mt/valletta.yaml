@@ -23,5 +23,5 @@ activities:
   - {en: Barrakka Gardens, ko: 어퍼 바라카 정원}
   - {en: Harbour boat, ko: 항구 보트}
 nearby:
-  - {name: Mdina, nameKo: 임디나, lat: 35.8858, lng: 14.4031, travelMinutes: 35}
+  - {name: Mdina, nameKo: 임디나, lat: 35.886, lng: 14.403, travelMinutes: 35}
   - {name: Marsaxlokk, nameKo: 마샤슬록, lat: 35.8417, lng: 14.5447, travelMinutes: 35}

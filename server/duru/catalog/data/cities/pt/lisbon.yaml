@@ -24,8 +24,8 @@ activities:
   - {en: Alfama fado, ko: 알파마 파두}
 nearby:
   - {name: Sintra, nameKo: 신트라, lat: 38.7972, lng: -9.3904, travelMinutes: 40}
-  - {name: Cascais, nameKo: 카스카이스, lat: 38.6968, lng: -9.4215, travelMinutes: 40}
-  - {name: Óbidos, nameKo: 오비두스, lat: 39.3606, lng: -9.1567, travelMinutes: 65}
+  - {name: Cascais, nameKo: 카스카이스, lat: 38.697, lng: -9.421, travelMinutes: 40}
+  - {name: Óbidos, nameKo: 오비두스, lat: 39.3606, lng: -9.1572, travelMinutes: 65}
 passInfo:
   mainStation: Lisboa Oriente
   passes: [eurailGlobal, eurailOneCountry]

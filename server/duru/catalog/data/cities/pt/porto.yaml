@@ -23,9 +23,9 @@ activities:
   - {en: Port cellars, ko: 와이너리 투어}
   - {en: Livraria Lello, ko: 렐루 서점}
 nearby:
-  - {name: Aveiro, nameKo: 아베이루, lat: 40.6443, lng: -8.6455, travelMinutes: 70}
-  - {name: Guimarães, nameKo: 기마랑이스, lat: 41.4444, lng: -8.2962, travelMinutes: 70}
-  - {name: Braga, nameKo: 브라가, lat: 41.5503, lng: -8.42, travelMinutes: 60}
+  - {name: Aveiro, nameKo: 아베이루, lat: 40.6412, lng: -8.6545, travelMinutes: 70}
+  - {name: Guimarães, nameKo: 기마랑이스, lat: 41.443, lng: -8.293, travelMinutes: 70}
+  - {name: Braga, nameKo: 브라가, lat: 41.5505, lng: -8.426, travelMinutes: 60}
 passInfo:
   mainStation: Porto Campanhã
   passes: [eurailGlobal, eurailOneCountry]

@@ -23,7 +23,7 @@ activities:
   - {en: Cabo da Roca, ko: 호카곶}
 nearby:
   - {name: Cabo da Roca, nameKo: 호카곶, lat: 38.7804, lng: -9.4989, travelMinutes: 40}
-  - {name: Cascais, nameKo: 카스카이스, lat: 38.6968, lng: -9.4215, travelMinutes: 40}
+  - {name: Cascais, nameKo: 카스카이스, lat: 38.697, lng: -9.421, travelMinutes: 40}
 passInfo:
   mainStation: Sintra
   passes: [eurailGlobal, eurailOneCountry]

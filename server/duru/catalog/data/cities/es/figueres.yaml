@@ -1,0 +1,60 @@
+id: figueres
+name: Figueres
+nameKo: 피게레스
+localName: Figueres
+aliases: [피게라스]
+country: ES
+area: southern
+lat: 42.267
+lng: 2.961
+timezone: Europe/Madrid
+rank: 350
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [4, 5, 6, 9, 10]
+suits: [solo, couple]
+tastes: [art]
+scene: castle
+palette: sunset
+description:
+  en: Dalí turned his home town's theatre into a museum topped with eggs. He is buried under its stage.
+  ko: 달리가 고향의 극장을 통째로 작품으로 만들었어요. 지붕 위 달걀부터 예사롭지 않아요.
+activities:
+  - {en: Dalí Theatre-Museum, ko: 달리 극장 미술관}
+  - {en: Sant Ferran fortress, ko: 산 페란 요새}
+nearby:
+  - {name: Cadaqués, nameKo: 카다케스, lat: 42.2888, lng: 3.278, travelMinutes: 60}
+  - {name: Girona, nameKo: 지로나, lat: 41.985, lng: 2.825, travelMinutes: 30}
+passInfo:
+  mainStation: Figueres-Vilafant
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: AVE, Alvia and other long-distance Renfe trains need a reservation.
+    ko: AVE, 알비아 등 렌페 장거리 열차는 예약이 필요해요.
+connections:
+  - id: madrid-figueres-train
+    mode: train
+    operatorId: renfe
+    service: AVE
+    calls: {madrid: 0, zaragoza: 82, barcelona: 172, girona: 225, figueres: 242}
+    fareEur: 80
+    isPassCovered: true
+    reservationEur: 10
+    isApproximate: true
+  - id: barcelona-figueres-train
+    mode: train
+    operatorId: renfe
+    service: Avant
+    calls: {barcelona: 0, girona: 38, figueres: 55}
+    fareEur: 22
+    isPassCovered: true
+    reservationEur: 4
+    isApproximate: true
+  - id: barcelona-lyon-train
+    mode: train
+    operatorId: renfe
+    service: AVE
+    calls: {barcelona: 0, girona: 40, figueres: 57, lyon: 299}
+    fareEur: 69
+    isPassCovered: true
+    reservationEur: 10
+    isApproximate: true

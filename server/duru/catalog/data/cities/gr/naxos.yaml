@@ -1,0 +1,39 @@
+id: naxos
+name: Naxos
+nameKo: 낙소스
+localName: Νάξος
+country: GR
+area: southern
+lat: 37.1055
+lng: 25.376
+timezone: Europe/Athens
+rank: 350
+nights: {min: 2, usual: 3, max: 5}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [couple, family]
+tastes: [beach, villages, food]
+scene: ruins
+palette: sunset
+description:
+  en: A lone marble doorway greets the ferry. The largest Cycladic island has long sands and farming villages.
+  ko: 항구에 들어서면 거대한 대리석 문이 맞아 줘요. 얕고 긴 해변이 많아 아이와 가기 좋아요.
+activities:
+  - {en: Portara sunset, ko: 포르타라 노을}
+  - {en: Plaka beach, ko: 플라카 해변}
+  - {en: Mountain villages, ko: 산골 마을}
+nearby:
+  - {name: Paros, nameKo: 파로스, lat: 37.085, lng: 25.15, travelMinutes: 45}
+connections:
+  - id: athens-santorini-ferry-via-paros
+    mode: ferry
+    operatorId: blue-star-ferries
+    calls: {athens: 0, paros: 255, naxos: 320, santorini: 465}
+    fareEur: 55
+    isApproximate: true
+  - id: mykonos-santorini-ferry-via-naxos
+    mode: ferry
+    operatorId: seajets
+    calls: {mykonos: 0, naxos: 45, santorini: 140}
+    fareEur: 90
+    months: [4, 5, 6, 7, 8, 9, 10]
+    isApproximate: true

@@ -1,0 +1,49 @@
+id: arezzo
+name: Arezzo
+nameKo: 아레초
+localName: Arezzo
+country: IT
+area: southern
+lat: 43.465
+lng: 11.882
+timezone: Europe/Rome
+rank: 350
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [4, 5, 6, 9, 10]
+suits: [solo, couple]
+tastes: [art, history, shopping]
+scene: old-town
+palette: golden
+description:
+  en: Life Is Beautiful was filmed on its sloping square. Piero della Francesca's great frescoes are steps away.
+  ko: 영화 인생은 아름다워의 광장이 있는 도시예요. 매달 첫 주말엔 골동품 시장이 열려요.
+activities:
+  - {en: Piazza Grande, ko: 그란데 광장}
+  - {en: Piero's frescoes, ko: 피에로의 벽화}
+  - {en: Antiques fair, ko: 골동품 시장}
+nearby:
+  - {name: Cortona, nameKo: 코르토나, lat: 43.2752, lng: 11.9852, travelMinutes: 40}
+passInfo:
+  mainStation: Arezzo
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Frecce and Intercity trains need a reservation; regional trains do not.
+    ko: 프레체와 인터시티는 예약이 필요하고 지역 열차는 예약 없이 타요.
+connections:
+  - id: rome-florence-train
+    mode: train
+    operatorId: trenitalia
+    service: Regionale
+    calls: {rome: 0, orvieto: 75, cortona: 140, arezzo: 160, florence: 225}
+    fareEur: 24
+    isPassCovered: true
+    isApproximate: true
+  - id: rome-arezzo-train
+    mode: train
+    operatorId: trenitalia
+    service: Intercity
+    calls: {rome: 0, orvieto: 65, arezzo: 130}
+    fareEur: 25
+    isPassCovered: true
+    reservationEur: 3
+    isApproximate: true

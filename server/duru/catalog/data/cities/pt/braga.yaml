@@ -1,0 +1,48 @@
+id: braga
+name: Braga
+nameKo: 브라가
+localName: Braga
+country: PT
+area: southern
+lat: 41.5505
+lng: -8.426
+timezone: Europe/Lisbon
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [4, 5, 6, 9, 10]
+suits: [solo, couple, family]
+tastes: [history]
+scene: cathedral
+palette: spring
+description:
+  en: Portugal's oldest cathedral anchors a city of bells. A zigzag baroque stair climbs to Bom Jesus.
+  ko: 포르투갈에서 가장 오래된 대성당이 있어요. 지그재그 계단을 올라 봉 제수스 성지에 가요.
+activities:
+  - {en: Bom Jesus, ko: 봉 제수스}
+  - {en: Cathedral, ko: 브라가 대성당}
+  - {en: Santa Bárbara garden, ko: 산타 바르바라 정원}
+nearby:
+  - {name: Guimarães, nameKo: 기마랑이스, lat: 41.443, lng: -8.293, travelMinutes: 30}
+passInfo:
+  mainStation: Braga
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Alfa Pendular and Intercidades trains need a reservation; regional and urban trains do not.
+    ko: 알파 펜둘라르와 IC는 예약이 필요하고 지역·근교 열차는 예약 없이 타요.
+connections:
+  - id: lisbon-braga-train
+    mode: train
+    operatorId: cp
+    service: Alfa Pendular
+    calls: {lisbon: 0, coimbra: 98, aveiro: 125, porto: 172, braga: 212}
+    fareEur: 37
+    isPassCovered: true
+    reservationEur: 5
+    isApproximate: true
+  - id: porto-braga-train
+    mode: train
+    operatorId: cp
+    calls: {porto: 0, braga: 62}
+    fareEur: 3.5
+    isPassCovered: true
+    isApproximate: true

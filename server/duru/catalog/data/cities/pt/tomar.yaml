@@ -1,0 +1,45 @@
+id: tomar
+name: Tomar
+nameKo: 토마르
+localName: Tomar
+aliases: [투마르]
+country: PT
+area: southern
+lat: 39.6037
+lng: -8.415
+timezone: Europe/Lisbon
+rank: 350
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [4, 5, 6, 9, 10]
+suits: [solo, couple]
+tastes: [history]
+scene: castle
+palette: autumn
+description:
+  en: The Templars' round church sits inside a hilltop convent of many cloisters. A quiet river town lies below.
+  ko: 템플 기사단의 본거지였던 수도원이 언덕을 지켜요. 원형 예배당의 금빛 장식이 압권이에요.
+activities:
+  - {en: Convent of Christ, ko: 그리스도 수도원}
+  - {en: Pegões Aqueduct, ko: 페공이스 수도교}
+nearby:
+  - {name: Fátima, nameKo: 파티마, lat: 39.631, lng: -8.673, travelMinutes: 45}
+passInfo:
+  mainStation: Tomar
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: The regional trains that serve the town need no reservation.
+    ko: 이곳을 오가는 지역 열차는 예약 없이 타요.
+connections:
+  - id: fatima-tomar-bus
+    mode: bus
+    operatorId: rodoviaria-do-tejo
+    calls: {fatima: 0, tomar: 55}
+    fareEur: 5
+    isApproximate: true
+  - id: lisbon-tomar-train
+    mode: train
+    operatorId: cp
+    calls: {lisbon: 0, tomar: 115}
+    fareEur: 11
+    isPassCovered: true
+    isApproximate: true

@@ -1,0 +1,1 @@
+- {id: intercity-buses, name: Intercity Buses}

@@ -1,0 +1,3 @@
+- {id: malta-public-transport, name: Malta Public Transport}
+- {id: valletta-ferry, name: Valletta Ferry Services}
+- {id: gozo-highspeed, name: Gozo Highspeed}
