@@ -1,1 +1,4 @@
 - {id: dsb, name: DSB, url: "https://dsb.dk"}
+- {id: oresundslinjen, name: Øresundslinjen, url: "https://oresundslinjen.dk"}
+- {id: midttrafik, name: Midttrafik, url: "https://midttrafik.dk"}
+- {id: nordjyske-jernbaner, name: Nordjyske Jernbaner, url: "https://nj.dk"}

@@ -1,1 +1,4 @@
 - {id: vr, name: VR, url: "https://vr.fi"}
+- {id: viking-line, name: Viking Line, url: "https://vikingline.com"}
+- {id: onnibus, name: OnniBus, url: "https://onnibus.com"}
+- {id: matkahuolto, name: Matkahuolto, url: "https://matkahuolto.fi"}

@@ -1,2 +1,13 @@
 - {id: sncf, name: SNCF, url: "https://sncf-connect.com", salesOpenDays: 120}
 - {id: ouigo, name: OUIGO, url: "https://ouigo.com"}
+- {id: nomad-car, name: Nomad Car, url: "https://nomad.normandie.fr"}
+- {id: keolis-armor, name: Keolis Armor, url: "https://keolis-armor.com"}
+- {id: breizhgo, name: BreizhGo, url: "https://breizhgo.bzh"}
+- {id: zou, name: ZOU!, url: "https://zou.maregionsud.fr"}
+- {id: trans-cote-azur, name: Trans Côte d'Azur, url: "https://trans-cote-azur.com"}
+- {id: lignes-d-azur, name: Lignes d'Azur, url: "https://lignesdazur.com"}
+- {id: fluo, name: Fluo Grand Est, url: "https://fluo.eu"}
+- {id: cgn, name: CGN, url: "https://cgn.ch"}
+- {id: air-corsica, name: Air Corsica, url: "https://aircorsica.com"}
+- {id: corsica-linea, name: Corsica Linea, url: "https://corsicalinea.com"}
+- {id: eurocorse, name: Eurocorse}

@@ -1,1 +1,5 @@
 - {id: national-rail, name: National Rail, url: "https://nationalrail.co.uk", salesOpenDays: 84}
+- {id: stagecoach, name: Stagecoach, url: "https://stagecoachbus.com"}
+- {id: coastliner, name: Coastliner, url: "https://transdevbus.co.uk"}
+- {id: scottish-citylink, name: Scottish Citylink, url: "https://citylink.co.uk"}
+- {id: translink, name: Translink, url: "https://translink.co.uk"}

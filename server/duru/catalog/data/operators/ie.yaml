@@ -1,1 +1,2 @@
 - {id: irish-rail, name: Irish Rail, url: "https://irishrail.ie"}
+- {id: bus-eireann, name: Bus Éireann, url: "https://buseireann.ie"}

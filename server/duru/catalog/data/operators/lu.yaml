@@ -1,1 +1,2 @@
 - {id: cfl, name: CFL, url: "https://cfl.lu"}
+- {id: rgtr, name: RGTR, url: "https://mobiliteit.lu"}

@@ -1,1 +1,4 @@
 - {id: ns, name: NS, url: "https://ns.nl"}
+- {id: ebs, name: EBS}
+- {id: qbuzz, name: Qbuzz, url: "https://qbuzz.nl"}
+- {id: keukenhof-bus, name: KeukenhofBuzz, url: "https://keukenhof.nl"}

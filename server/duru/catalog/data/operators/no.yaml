@@ -1,1 +1,12 @@
 - {id: vy, name: Vy, url: "https://vy.no", salesOpenDays: 90}
+- {id: nor-way, name: NOR-WAY, url: "https://nor-way.no"}
+- {id: norled, name: Norled, url: "https://norled.no"}
+- {id: go-ahead-nordic, name: Go-Ahead Nordic, url: "https://go-aheadnordic.no"}
+- {id: skyss, name: Skyss, url: "https://skyss.no"}
+- {id: fram, name: FRAM, url: "https://frammr.no"}
+- {id: geiranger-fjordservice, name: Geiranger Fjordservice, url: "https://geirangerfjord.no"}
+- {id: reis-nordland, name: Reis Nordland, url: "https://reisnordland.no"}
+- {id: torghatten, name: Torghatten, url: "https://torghatten.no"}
+- {id: svipper, name: Svipper, url: "https://svipper.no"}
+- {id: hurtigruten, name: Hurtigruten, url: "https://hurtigruten.com"}
+- {id: snelandia, name: Snelandia, url: "https://snelandia.no"}

@@ -1,1 +1,4 @@
 - {id: sj, name: SJ, url: "https://sj.se"}
+- {id: skanetrafiken, name: Skånetrafiken, url: "https://skanetrafiken.se"}
+- {id: destination-gotland, name: Destination Gotland, url: "https://destinationgotland.se"}
+- {id: lanstrafiken-norrbotten, name: Länstrafiken Norrbotten, url: "https://ltnbd.se"}

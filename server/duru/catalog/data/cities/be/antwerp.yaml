@@ -23,7 +23,7 @@ activities:
   - {en: Central Station, ko: 중앙역}
   - {en: Fashion district, ko: 패션 거리}
 nearby:
-  - {name: Mechelen, nameKo: 메헬렌, lat: 51.0257, lng: 4.4776, travelMinutes: 20}
+  - {name: Mechelen, nameKo: 메헬렌, lat: 51.028, lng: 4.48, travelMinutes: 20}
   - {name: Ghent, nameKo: 겐트, lat: 51.0543, lng: 3.722, travelMinutes: 55}
 passInfo:
   mainStation: Antwerpen-Centraal

@@ -24,7 +24,7 @@ activities:
   - {en: Markt, ko: 마르크트 광장}
 nearby:
   - {name: Ghent, nameKo: 겐트, lat: 51.0543, lng: 3.722, travelMinutes: 25}
-  - {name: Ostend, nameKo: 오스텐더, lat: 51.2155, lng: 2.927, travelMinutes: 15}
+  - {name: Ostend, nameKo: 오스텐더, lat: 51.23, lng: 2.918, travelMinutes: 15}
 passInfo:
   mainStation: Brugge
   passes: [eurailGlobal, eurailOneCountry]

@@ -25,7 +25,7 @@ activities:
 nearby:
   - {name: Ghent, nameKo: 겐트, lat: 51.0543, lng: 3.722, travelMinutes: 30}
   - {name: Bruges, nameKo: 브뤼헤, lat: 51.2085, lng: 3.2247, travelMinutes: 60}
-  - {name: Dinant, nameKo: 디낭, lat: 50.2581, lng: 4.9117, travelMinutes: 95}
+  - {name: Dinant, nameKo: 디낭, lat: 50.2605, lng: 4.9125, travelMinutes: 95}
 passInfo:
   mainStation: Bruxelles-Midi
   passes: [eurailGlobal, eurailOneCountry]

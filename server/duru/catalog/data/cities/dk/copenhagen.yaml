@@ -23,8 +23,8 @@ activities:
   - {en: Design shops, ko: 디자인 숍}
 nearby:
   - {name: Louisiana Museum, nameKo: 루이지애나 미술관, lat: 55.9694, lng: 12.5431, travelMinutes: 45}
-  - {name: Helsingør, nameKo: 헬싱외르, lat: 56.0361, lng: 12.6136, travelMinutes: 45}
-  - {name: Malmö, nameKo: 말뫼, lat: 55.6059, lng: 13.0007, travelMinutes: 40}
+  - {name: Helsingør, nameKo: 헬싱외르, lat: 56.036, lng: 12.613, travelMinutes: 45}
+  - {name: Malmö, nameKo: 말뫼, lat: 55.605, lng: 13.001, travelMinutes: 40}
 passInfo:
   mainStation: København H
   passes: [eurailGlobal, eurailOneCountry]

@@ -23,7 +23,7 @@ activities:
   - {en: Suomenlinna, ko: 수오멘린나}
   - {en: Design District, ko: 디자인 지구}
 nearby:
-  - {name: Porvoo, nameKo: 포르보, lat: 60.3923, lng: 25.6651, travelMinutes: 55}
+  - {name: Porvoo, nameKo: 포르보, lat: 60.3945, lng: 25.66, travelMinutes: 55}
   - {name: Nuuksio, nameKo: 눅시오 국립공원, lat: 60.31, lng: 24.47, travelMinutes: 70}
 passInfo:
   mainStation: Helsinki Central

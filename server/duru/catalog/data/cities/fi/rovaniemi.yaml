@@ -24,7 +24,7 @@ activities:
   - {en: Northern lights, ko: 오로라}
 nearby:
   - {name: Ranua, nameKo: 라누아, lat: 65.944, lng: 26.466, travelMinutes: 70}
-  - {name: Kemi, nameKo: 케미, lat: 65.7364, lng: 24.5637, travelMinutes: 85}
+  - {name: Kemi, nameKo: 케미, lat: 65.736, lng: 24.564, travelMinutes: 85}
 passInfo:
   mainStation: Rovaniemi
   passes: [eurailGlobal, eurailOneCountry]

@@ -22,8 +22,8 @@ activities:
   - {en: Pont d'Avignon, ko: 생베네제 다리}
   - {en: Lavender tour, ko: 라벤더 투어}
 nearby:
-  - {name: Arles, nameKo: 아를, lat: 43.6768, lng: 4.6303, travelMinutes: 20}
-  - {name: Gordes, nameKo: 고르드, lat: 43.9129, lng: 5.1989, travelMinutes: 55}
+  - {name: Arles, nameKo: 아를, lat: 43.6768, lng: 4.628, travelMinutes: 20}
+  - {name: Gordes, nameKo: 고르드, lat: 43.9113, lng: 5.2002, travelMinutes: 55}
   - {name: Pont du Gard, nameKo: 퐁뒤가르, lat: 43.9473, lng: 4.5355, travelMinutes: 45}
 passInfo:
   mainStation: Avignon TGV

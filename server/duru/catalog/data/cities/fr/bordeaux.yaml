@@ -22,7 +22,7 @@ activities:
   - {en: Water Mirror, ko: 물의 거울}
   - {en: Cité du Vin, ko: 와인 박물관}
 nearby:
-  - {name: Saint-Émilion, nameKo: 생테밀리옹, lat: 44.8926, lng: -0.1561, travelMinutes: 35}
+  - {name: Saint-Émilion, nameKo: 생테밀리옹, lat: 44.8937, lng: -0.1556, travelMinutes: 35}
   - {name: Dune du Pilat, nameKo: 필라 사구, lat: 44.5893, lng: -1.2133, travelMinutes: 85}
 passInfo:
   mainStation: Bordeaux Saint-Jean

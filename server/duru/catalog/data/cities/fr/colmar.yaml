@@ -23,7 +23,7 @@ activities:
   - {en: Maison Pfister, ko: 메종 피스테르}
   - {en: Alsace wine, ko: 알자스 와인}
 nearby:
-  - {name: Riquewihr, nameKo: 리크위르, lat: 48.1667, lng: 7.2971, travelMinutes: 30}
+  - {name: Riquewihr, nameKo: 리크위르, lat: 48.1667, lng: 7.2975, travelMinutes: 30}
   - {name: Eguisheim, nameKo: 에기스하임, lat: 48.0428, lng: 7.3061, travelMinutes: 15}
 passInfo:
   mainStation: Colmar

@@ -23,7 +23,7 @@ activities:
   - {en: Calanques, ko: 칼랑크}
   - {en: Bouillabaisse, ko: 부야베스}
 nearby:
-  - {name: Cassis, nameKo: 카시스, lat: 43.2157, lng: 5.5385, travelMinutes: 40}
+  - {name: Cassis, nameKo: 카시스, lat: 43.2148, lng: 5.5381, travelMinutes: 40}
   - {name: Aix-en-Provence, nameKo: 엑상프로방스, lat: 43.5283, lng: 5.4474, travelMinutes: 40}
 passInfo:
   mainStation: Marseille Saint-Charles

@@ -23,7 +23,7 @@ activities:
   - {en: Night view, ko: 야경}
   - {en: Bay walk, ko: 갯벌 걷기}
 nearby:
-  - {name: Saint-Malo, nameKo: 생말로, lat: 48.6474, lng: -2.0088, travelMinutes: 75}
+  - {name: Saint-Malo, nameKo: 생말로, lat: 48.6493, lng: -2.0257, travelMinutes: 75}
   - {name: Cancale, nameKo: 캉칼, lat: 48.6766, lng: -1.8522, travelMinutes: 50}
 passInfo:
   mainStation: Pontorson-Mont-Saint-Michel

@@ -22,7 +22,7 @@ activities:
   - {en: Castle Hill, ko: 캐슬 힐}
   - {en: Saleya market, ko: 살레야 시장}
 nearby:
-  - {name: Èze, nameKo: 에즈, lat: 43.728, lng: 7.3619, travelMinutes: 35}
+  - {name: Èze, nameKo: 에즈, lat: 43.7278, lng: 7.3617, travelMinutes: 35}
   - {name: Monaco, nameKo: 모나코, lat: 43.7384, lng: 7.4246, travelMinutes: 22}
   - {name: Saint-Paul-de-Vence, nameKo: 생폴드방스, lat: 43.6969, lng: 7.1222, travelMinutes: 55}
 passInfo:

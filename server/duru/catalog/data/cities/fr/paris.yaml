@@ -22,8 +22,8 @@ activities:
   - {en: Montmartre, ko: 몽마르트르}
   - {en: Seine cruise, ko: 센강 유람선}
 nearby:
-  - {name: Versailles, nameKo: 베르사유, lat: 48.8036, lng: 2.1342, travelMinutes: 45}
-  - {name: Giverny, nameKo: 지베르니, lat: 49.0769, lng: 1.53, travelMinutes: 75}
+  - {name: Versailles, nameKo: 베르사유, lat: 48.8049, lng: 2.1304, travelMinutes: 45}
+  - {name: Giverny, nameKo: 지베르니, lat: 49.076, lng: 1.532, travelMinutes: 75}
 passInfo:
   mainStation: Paris Gare de Lyon
   passes: [eurailGlobal, eurailOneCountry]

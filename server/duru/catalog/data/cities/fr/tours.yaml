@@ -23,7 +23,7 @@ activities:
   - {en: Villandry gardens, ko: 빌랑드리 정원}
   - {en: Place Plumereau, ko: 플뤼므로 광장}
 nearby:
-  - {name: Amboise, nameKo: 앙부아즈, lat: 47.4125, lng: 0.9827, travelMinutes: 20}
+  - {name: Amboise, nameKo: 앙부아즈, lat: 47.4125, lng: 0.984, travelMinutes: 20}
   - {name: Chenonceau, nameKo: 슈농소성, lat: 47.3249, lng: 1.0703, travelMinutes: 30}
   - {name: Villandry, nameKo: 빌랑드리, lat: 47.3402, lng: 0.5105, travelMinutes: 30}
 passInfo:

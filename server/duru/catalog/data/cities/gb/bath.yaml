@@ -25,7 +25,7 @@ activities:
 nearby:
   - {name: Stonehenge, nameKo: 스톤헨지, lat: 51.1789, lng: -1.8261, travelMinutes: 60}
   - {name: Castle Combe, nameKo: 캐슬 쿰, lat: 51.4934, lng: -2.229, travelMinutes: 35}
-  - {name: Bristol, nameKo: 브리스틀, lat: 51.4552, lng: -2.5966, travelMinutes: 15}
+  - {name: Bristol, nameKo: 브리스틀, lat: 51.453, lng: -2.597, travelMinutes: 15}
 passInfo:
   mainStation: Bath Spa
   passes: [eurailGlobal, britRail]

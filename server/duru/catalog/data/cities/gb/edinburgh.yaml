@@ -23,9 +23,9 @@ activities:
   - {en: Royal Mile, ko: 로열 마일}
   - {en: Calton Hill, ko: 칼튼 힐}
 nearby:
-  - {name: Stirling, nameKo: 스털링, lat: 56.119, lng: -3.9368, travelMinutes: 45}
+  - {name: Stirling, nameKo: 스털링, lat: 56.119, lng: -3.94, travelMinutes: 45}
   - {name: St Andrews, nameKo: 세인트앤드루스, lat: 56.3398, lng: -2.7967, travelMinutes: 85}
-  - {name: Glasgow, nameKo: 글래스고, lat: 55.8651, lng: -4.2576, travelMinutes: 50}
+  - {name: Glasgow, nameKo: 글래스고, lat: 55.8609, lng: -4.2514, travelMinutes: 50}
 passInfo:
   mainStation: Edinburgh Waverley
   passes: [eurailGlobal, britRail]

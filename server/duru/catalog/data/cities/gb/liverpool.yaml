@@ -22,7 +22,7 @@ activities:
   - {en: Albert Dock, ko: 앨버트 독}
   - {en: Anfield, ko: 안필드}
 nearby:
-  - {name: Chester, nameKo: 체스터, lat: 53.1905, lng: -2.8919, travelMinutes: 45}
+  - {name: Chester, nameKo: 체스터, lat: 53.1905, lng: -2.8915, travelMinutes: 45}
   - {name: Manchester, nameKo: 맨체스터, lat: 53.4808, lng: -2.2426, travelMinutes: 40}
 passInfo:
   mainStation: Liverpool Lime Street

@@ -22,7 +22,7 @@ activities:
   - {en: West End musical, ko: 웨스트엔드 뮤지컬}
   - {en: Tower Bridge, ko: 타워 브리지}
 nearby:
-  - {name: Windsor, nameKo: 윈저, lat: 51.4839, lng: -0.6044, travelMinutes: 40}
+  - {name: Windsor, nameKo: 윈저, lat: 51.4825, lng: -0.608, travelMinutes: 40}
   - {name: Oxford, nameKo: 옥스퍼드, lat: 51.7534, lng: -1.256, travelMinutes: 55}
   - {name: Seven Sisters, nameKo: 세븐 시스터즈, lat: 50.756, lng: 0.16, travelMinutes: 130}
 passInfo:

@@ -23,7 +23,7 @@ activities:
   - {en: Northern Quarter, ko: 노던 쿼터}
 nearby:
   - {name: Liverpool, nameKo: 리버풀, lat: 53.4055, lng: -2.987, travelMinutes: 40}
-  - {name: Chester, nameKo: 체스터, lat: 53.1905, lng: -2.8919, travelMinutes: 60}
+  - {name: Chester, nameKo: 체스터, lat: 53.1905, lng: -2.8915, travelMinutes: 60}
   - {name: Castleton, nameKo: 캐슬턴, lat: 53.3432, lng: -1.7757, travelMinutes: 70}
 passInfo:
   mainStation: Manchester Piccadilly

@@ -23,8 +23,8 @@ activities:
   - {en: Bock Casemates, ko: 보크 포대}
   - {en: Grund, ko: 그룬트}
 nearby:
-  - {name: Vianden, nameKo: 비안덴, lat: 49.935, lng: 6.2089, travelMinutes: 70}
-  - {name: Echternach, nameKo: 에히터나흐, lat: 49.8121, lng: 6.4185, travelMinutes: 50}
+  - {name: Vianden, nameKo: 비안덴, lat: 49.934, lng: 6.206, travelMinutes: 70}
+  - {name: Echternach, nameKo: 에히터나흐, lat: 49.8117, lng: 6.4217, travelMinutes: 50}
 passInfo:
   mainStation: Luxembourg
   passes: [eurailGlobal, eurailOneCountry]

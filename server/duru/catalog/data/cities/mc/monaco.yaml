@@ -23,8 +23,8 @@ activities:
   - {en: Prince's Palace, ko: 대공궁}
   - {en: Port Hercule, ko: 에르퀼 항구}
 nearby:
-  - {name: Èze, nameKo: 에즈, lat: 43.728, lng: 7.3619, travelMinutes: 25}
-  - {name: Menton, nameKo: 망통, lat: 43.7765, lng: 7.5043, travelMinutes: 12}
+  - {name: Èze, nameKo: 에즈, lat: 43.7278, lng: 7.3617, travelMinutes: 25}
+  - {name: Menton, nameKo: 망통, lat: 43.776, lng: 7.505, travelMinutes: 12}
 passInfo:
   mainStation: Monaco-Monte-Carlo
   passes: [eurailGlobal, eurailOneCountry]

@@ -25,7 +25,7 @@ activities:
 nearby:
   - {name: Zaanse Schans, nameKo: 잔세스칸스, lat: 52.4739, lng: 4.8164, travelMinutes: 35}
   - {name: Keukenhof, nameKo: 쾨켄호프, lat: 52.2689, lng: 4.5472, travelMinutes: 60}
-  - {name: Haarlem, nameKo: 하를럼, lat: 52.3808, lng: 4.6368, travelMinutes: 15}
+  - {name: Haarlem, nameKo: 하를럼, lat: 52.3812, lng: 4.636, travelMinutes: 15}
 passInfo:
   mainStation: Amsterdam Centraal
   passes: [eurailGlobal, eurailOneCountry]

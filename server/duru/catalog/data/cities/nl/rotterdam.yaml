@@ -23,8 +23,8 @@ activities:
   - {en: Kinderdijk windmills, ko: 킨더다이크 풍차}
 nearby:
   - {name: Kinderdijk, nameKo: 킨더다이크, lat: 51.8858, lng: 4.6319, travelMinutes: 40}
-  - {name: Delft, nameKo: 델프트, lat: 52.0067, lng: 4.3556, travelMinutes: 12}
-  - {name: Gouda, nameKo: 하우다, lat: 52.0167, lng: 4.7083, travelMinutes: 20}
+  - {name: Delft, nameKo: 델프트, lat: 52.0116, lng: 4.359, travelMinutes: 12}
+  - {name: Gouda, nameKo: 하우다, lat: 52.0117, lng: 4.7105, travelMinutes: 20}
 passInfo:
   mainStation: Rotterdam Centraal
   passes: [eurailGlobal, eurailOneCountry]

@@ -22,7 +22,7 @@ activities:
   - {en: Fløyen funicular, ko: 플뢰엔 전망대}
   - {en: Fjord cruise, ko: 피오르 크루즈}
 nearby:
-  - {name: Voss, nameKo: 보스, lat: 60.6287, lng: 6.4147, travelMinutes: 75}
+  - {name: Voss, nameKo: 보스, lat: 60.629, lng: 6.417, travelMinutes: 75}
   - {name: Flåm, nameKo: 플롬, lat: 60.8628, lng: 7.1137, travelMinutes: 165}
 passInfo:
   mainStation: Bergen

@@ -22,7 +22,7 @@ activities:
   - {en: Vasa Museum, ko: 바사 박물관}
   - {en: Metro art, ko: 지하철 예술}
 nearby:
-  - {name: Uppsala, nameKo: 웁살라, lat: 59.8588, lng: 17.6389, travelMinutes: 40}
+  - {name: Uppsala, nameKo: 웁살라, lat: 59.8586, lng: 17.6389, travelMinutes: 40}
   - {name: Vaxholm, nameKo: 박스홀름, lat: 59.4023, lng: 18.3532, travelMinutes: 60}
 passInfo:
   mainStation: Stockholm Central

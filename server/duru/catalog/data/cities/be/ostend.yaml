@@ -1,0 +1,42 @@
+id: ostend
+name: Ostend
+nameKo: 오스텐더
+localName: Oostende
+aliases: [오스텐드]
+country: BE
+area: western
+lat: 51.23
+lng: 2.918
+timezone: Europe/Brussels
+rank: 500
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [6, 7, 8, 9]
+suits: [family, friends]
+tastes: [beach, art, food]
+scene: beach
+palette: sunset
+description:
+  en: The train stops almost on the sand. Shrimp croquettes and Ensor's masks are the local specialities.
+  ko: 기차에서 내리면 바로 북해 해변이에요. 새우 크로켓을 먹고 해안 트램을 타 보세요.
+activities:
+  - {en: Beach, ko: 해변}
+  - {en: Coast tram, ko: 해안 트램}
+  - {en: Ensor House, ko: 앙소르의 집}
+nearby:
+  - {name: De Haan, nameKo: 더 한, lat: 51.2726, lng: 3.0345, travelMinutes: 25}
+  - {name: Bruges, nameKo: 브뤼헤, lat: 51.2085, lng: 3.2247, travelMinutes: 15}
+passInfo:
+  mainStation: Oostende
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Belgian InterCity and local trains take no reservations.
+    ko: 벨기에 인터시티와 완행열차는 예약 없이 타요.
+connections:
+  - id: ostend-liege-intercity
+    mode: train
+    operatorId: sncb
+    service: InterCity
+    calls: {ostend: 0, bruges: 14, ghent: 40, brussels: 70, leuven: 97, liege: 132}
+    fareEur: 27
+    isPassCovered: true
+    isApproximate: true

@@ -1,0 +1,56 @@
+id: kemi
+name: Kemi
+nameKo: 케미
+localName: Kemi
+country: FI
+area: northern
+lat: 65.736
+lng: 24.564
+timezone: Europe/Helsinki
+rank: 500
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [1, 2, 3]
+suits: [couple, family]
+tastes: [nature]
+scene: arctic
+palette: noon
+description:
+  en: Ride an icebreaker into the frozen gulf and float in its wake. Ashore, the walls are made of snow.
+  ko: 쇄빙선을 타고 얼어붙은 바다로 나가요. 방수복을 입고 얼음 사이에 떠 볼 수도 있어요.
+activities:
+  - {en: Icebreaker cruise, ko: 쇄빙선 크루즈}
+  - {en: SnowCastle, ko: 눈의 성}
+nearby:
+  - {name: Tornio, nameKo: 토르니오, lat: 65.848, lng: 24.147, travelMinutes: 30}
+passInfo:
+  mainStation: Kemi
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Seats are optional on VR day trains; cabins on Lapland night trains must be reserved.
+    ko: VR 주간 열차의 좌석 예약은 선택이고, 라플란드 야간열차 침대칸은 예약이 필요해요.
+connections:
+  - id: lulea-kemi-bus
+    mode: bus
+    operatorId: lanstrafiken-norrbotten
+    calls: {lulea: 0, kemi: 200}
+    fareEur: 28
+    changeAt: [Haparanda]
+    isApproximate: true
+  - id: helsinki-rovaniemi-intercity
+    mode: train
+    operatorId: vr
+    service: InterCity
+    calls: {helsinki: 0, tampere: 100, kemi: 415, rovaniemi: 495}
+    fareEur: 70
+    isPassCovered: true
+    isApproximate: true
+  - id: helsinki-rovaniemi-santa-claus-express
+    mode: nightTrain
+    operatorId: vr
+    service: Santa Claus Express
+    calls: {helsinki: 0, tampere: 150, kemi: 615, rovaniemi: 710}
+    fareEur: 90
+    isPassCovered: true
+    reservationEur: 49
+    isOvernight: true
+    isApproximate: true

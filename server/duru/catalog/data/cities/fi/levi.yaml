@@ -1,0 +1,39 @@
+id: levi
+name: Levi
+nameKo: 레비
+localName: Levi
+aliases: [Sirkka, 키틸라]
+country: FI
+area: northern
+lat: 67.805
+lng: 24.808
+timezone: Europe/Helsinki
+rank: 350
+nights: {min: 2, usual: 3, max: 4}
+bestMonths: [1, 2, 3, 4, 12]
+suits: [couple, family, friends]
+tastes: [nature, nightlife]
+scene: arctic
+palette: sunset
+description:
+  en: Lapland's liveliest ski resort wraps around one round fell. Snow turns the summit trees into sculptures.
+  ko: 라플란드에서 가장 활기찬 스키 마을이에요. 정상의 나무들은 눈 조각처럼 얼어붙어요.
+activities:
+  - {en: Skiing, ko: 스키}
+  - {en: Reindeer sleigh, ko: 순록 썰매}
+  - {en: Northern lights, ko: 오로라}
+nearby:
+  - {name: Äkäslompolo, nameKo: 윌래스, lat: 67.604, lng: 24.153, travelMinutes: 50}
+connections:
+  - id: rovaniemi-levi-bus
+    mode: bus
+    operatorId: matkahuolto
+    calls: {rovaniemi: 0, levi: 140}
+    fareEur: 35
+    isApproximate: true
+  - id: helsinki-levi-flight
+    mode: flight
+    operatorId: finnair
+    calls: {helsinki: 0, levi: 90}
+    fareEur: 150
+    isApproximate: true

@@ -1,0 +1,51 @@
+id: antibes
+name: Antibes
+nameKo: 앙티브
+localName: Antibes
+aliases: [앙띠브]
+country: FR
+area: western
+lat: 43.5808
+lng: 7.126
+timezone: Europe/Paris
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 9, 10]
+suits: [solo, couple, family]
+tastes: [art, beach, food]
+scene: harbour
+palette: noon
+description:
+  en: Picasso worked in the castle on the sea wall. Below it are a covered market and sandy coves.
+  ko: 피카소가 작업실로 쓴 성이 바닷가 성벽 위에 있어요. 아래로는 시장과 모래 해변이 이어져요.
+activities:
+  - {en: Picasso Museum, ko: 피카소 미술관}
+  - {en: Provençal market, ko: 프로방스 시장}
+  - {en: Cape walk, ko: 해안 산책로}
+nearby:
+  - {name: Biot, nameKo: 비오, lat: 43.6283, lng: 7.0956, travelMinutes: 20}
+  - {name: Nice, nameKo: 니스, lat: 43.6975, lng: 7.2708, travelMinutes: 25}
+passInfo:
+  mainStation: Antibes
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: TGV INOUI needs a seat reservation; most TER trains do not. OUIGO does not take passes.
+    ko: TGV INOUI는 좌석 예약이 필요하고 TER은 대부분 예약 없이 타요. OUIGO는 패스로 탈 수 없어요.
+connections:
+  - id: marseille-nice-ter
+    mode: train
+    operatorId: sncf
+    service: TER
+    calls: {marseille: 0, cannes: 125, antibes: 136, nice: 158}
+    fareEur: 39
+    isPassCovered: true
+    isApproximate: true
+  - id: paris-nice-tgv-inoui
+    mode: train
+    operatorId: sncf
+    service: TGV INOUI
+    calls: {paris: 0, cannes: 310, antibes: 322, nice: 342}
+    fareEur: 95
+    isPassCovered: true
+    reservationEur: 10
+    isApproximate: true

@@ -1,0 +1,41 @@
+id: fontainebleau
+name: Fontainebleau
+nameKo: 퐁텐블로
+localName: Fontainebleau
+country: FR
+area: western
+lat: 48.4047
+lng: 2.7016
+timezone: Europe/Paris
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [4, 5, 6, 9, 10]
+suits: [solo, couple, family]
+tastes: [history, art, nature]
+scene: castle
+palette: autumn
+description:
+  en: Kings came to hunt and Napoleon to say farewell. The palace is far quieter than Versailles.
+  ko: 왕들의 사냥터이자 나폴레옹이 사랑한 궁전이에요. 베르사유보다 훨씬 한적해요.
+activities:
+  - {en: Palace, ko: 퐁텐블로궁}
+  - {en: Forest walk, ko: 숲 산책}
+  - {en: Barbizon, ko: 바르비종}
+nearby:
+  - {name: Barbizon, nameKo: 바르비종, lat: 48.4453, lng: 2.6044, travelMinutes: 15}
+  - {name: Moret-sur-Loing, nameKo: 모레쉬르루앙, lat: 48.3725, lng: 2.8172, travelMinutes: 15}
+passInfo:
+  mainStation: Fontainebleau-Avon
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: The TER trains that call here need no reservation.
+    ko: 이 역에 서는 TER 열차는 예약 없이 타요.
+connections:
+  - id: paris-fontainebleau-transilien
+    mode: train
+    operatorId: sncf
+    service: Transilien
+    calls: {paris: 0, fontainebleau: 40}
+    fareEur: 2.55
+    isPassCovered: true
+    isApproximate: true

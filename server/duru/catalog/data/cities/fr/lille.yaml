@@ -1,0 +1,75 @@
+id: lille
+name: Lille
+nameKo: 릴
+localName: Lille
+country: FR
+area: western
+lat: 50.637
+lng: 3.0635
+timezone: Europe/Paris
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 7, 8, 9, 12]
+suits: [solo, couple, friends]
+tastes: [art, food, shopping]
+scene: old-town
+palette: dusk
+description:
+  en: Flemish gables and beer halls give it a Belgian accent. Paris, London and Brussels are all close.
+  ko: 플랑드르풍 건물과 맥주가 반기는 북부 도시예요. 파리와 런던, 브뤼셀을 잇는 길목이에요.
+activities:
+  - {en: Vieux-Lille, ko: 릴 구시가}
+  - {en: Fine Arts Palace, ko: 릴 미술관}
+  - {en: Méert waffles, ko: 메르 와플}
+nearby:
+  - {name: Roubaix, nameKo: 루베, lat: 50.6942, lng: 3.1746, travelMinutes: 20}
+  - {name: Lens, nameKo: 랑스, lat: 50.433, lng: 2.8279, travelMinutes: 40}
+passInfo:
+  mainStation: Lille-Europe
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: TGV, Lyria and Eurostar need a seat reservation; TER trains do not.
+    ko: TGV, 리리아, 유로스타는 좌석 예약이 필요하고 TER은 예약 없이 타요.
+connections:
+  - id: paris-lille-tgv-inoui
+    mode: train
+    operatorId: sncf
+    service: TGV INOUI
+    calls: {paris: 0, lille: 62}
+    fareEur: 45
+    isPassCovered: true
+    reservationEur: 10
+  - id: london-brussels-train-via-lille
+    mode: train
+    operatorId: eurostar
+    calls: {london: 0, lille: 83, brussels: 118}
+    fareEur: 90
+    isPassCovered: true
+    reservationEur: 30
+  - id: lille-lyon-tgv-inoui
+    mode: train
+    operatorId: sncf
+    service: TGV INOUI
+    calls: {lille: 0, lyon: 180}
+    fareEur: 90
+    isPassCovered: true
+    reservationEur: 10
+    isApproximate: true
+  - id: lille-ghent-intercity
+    mode: train
+    operatorId: sncb
+    service: InterCity
+    calls: {lille: 0, ghent: 78}
+    fareEur: 21
+    isPassCovered: true
+    changeAt: [Kortrijk]
+    isApproximate: true
+  - id: lille-bruges-intercity
+    mode: train
+    operatorId: sncb
+    service: InterCity
+    calls: {lille: 0, bruges: 90}
+    fareEur: 20
+    isPassCovered: true
+    changeAt: [Kortrijk]
+    isApproximate: true

@@ -1,0 +1,52 @@
+id: menton
+name: Menton
+nameKo: 망통
+localName: Menton
+aliases: [멍통]
+country: FR
+area: western
+lat: 43.776
+lng: 7.505
+timezone: Europe/Paris
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [2, 4, 5, 6, 9, 10]
+suits: [solo, couple, family]
+tastes: [beach, villages, food]
+scene: harbour
+palette: sunrise
+description:
+  en: Lemon-coloured houses climb from the last bay before Italy. February brings floats made of citrus.
+  ko: 이탈리아 국경 앞의 레몬빛 바닷가 마을이에요. 2월에는 레몬 축제가 열려요.
+activities:
+  - {en: Old town steps, ko: 구시가 계단}
+  - {en: Sablettes beach, ko: 사블레트 해변}
+  - {en: Lemon festival, ko: 레몬 축제}
+nearby:
+  - {name: Monaco, nameKo: 모나코, lat: 43.7384, lng: 7.4246, travelMinutes: 12}
+  - {name: Roquebrune-Cap-Martin, nameKo: 로크브륀, lat: 43.7641, lng: 7.4821, travelMinutes: 15}
+passInfo:
+  mainStation: Menton
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: The TER trains that call here need no reservation.
+    ko: 이 역에 서는 TER 열차는 예약 없이 타요.
+connections:
+  - id: cannes-menton-ter
+    mode: train
+    operatorId: sncf
+    service: TER
+    calls: {cannes: 0, antibes: 12, nice: 38, monaco: 63, menton: 75}
+    fareEur: 14
+    isPassCovered: true
+    isApproximate: true
+  - id: menton-milan-intercity
+    mode: train
+    operatorId: trenitalia
+    service: Intercity
+    calls: {menton: 0, milan: 260}
+    fareEur: 40
+    isPassCovered: true
+    reservationEur: 3
+    changeAt: [Ventimiglia]
+    isApproximate: true

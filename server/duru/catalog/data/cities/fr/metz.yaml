@@ -1,0 +1,59 @@
+id: metz
+name: Metz
+nameKo: 메스
+localName: Metz
+aliases: [메츠]
+country: FR
+area: western
+lat: 49.1193
+lng: 6.1757
+timezone: Europe/Paris
+rank: 500
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 7, 8, 9, 12]
+suits: [solo, couple]
+tastes: [art, history]
+scene: river-city
+palette: autumn
+description:
+  en: A yellow stone cathedral is more glass than wall, some of it Chagall's. The Pompidou has a branch here.
+  ko: 샤갈의 스테인드글라스가 빛나는 대성당이 있어요. 퐁피두 센터 분관도 만날 수 있어요.
+activities:
+  - {en: Cathedral glass, ko: 대성당}
+  - {en: Centre Pompidou-Metz, ko: 퐁피두 메스}
+  - {en: Moselle walk, ko: 모젤 강변}
+nearby:
+  - {name: Nancy, nameKo: 낭시, lat: 48.6936, lng: 6.1832, travelMinutes: 38}
+  - {name: Luxembourg, nameKo: 룩셈부르크, lat: 49.6116, lng: 6.1319, travelMinutes: 50}
+passInfo:
+  mainStation: Metz-Ville
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: TGV INOUI needs a seat reservation; most TER trains do not. OUIGO does not take passes.
+    ko: TGV INOUI는 좌석 예약이 필요하고 TER은 대부분 예약 없이 타요. OUIGO는 패스로 탈 수 없어요.
+connections:
+  - id: paris-luxembourg-tgv-inoui
+    mode: train
+    operatorId: sncf
+    service: TGV INOUI
+    calls: {paris: 0, metz: 84, luxembourg: 133}
+    fareEur: 70
+    isPassCovered: true
+    reservationEur: 10
+    isApproximate: true
+  - id: nancy-luxembourg-ter
+    mode: train
+    operatorId: sncf
+    service: TER
+    calls: {nancy: 0, metz: 38, luxembourg: 92}
+    fareEur: 27
+    isPassCovered: true
+    isApproximate: true
+  - id: metz-strasbourg-ter
+    mode: train
+    operatorId: sncf
+    service: TER
+    calls: {metz: 0, strasbourg: 85}
+    fareEur: 29
+    isPassCovered: true
+    isApproximate: true

@@ -1,0 +1,65 @@
+id: aberdeen
+name: Aberdeen
+nameKo: 애버딘
+localName: Aberdeen
+country: GB
+area: western
+lat: 57.147
+lng: -2.097
+timezone: Europe/London
+rank: 500
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [solo, couple]
+tastes: [history, nature]
+scene: harbour
+palette: autumn
+description:
+  en: Silver granite sparkles after rain. Dolphins play at the harbour mouth and castles line the Dee.
+  ko: 비가 그치면 화강암 건물이 은빛으로 반짝여요. 절벽 위 던노타성이 가까워요.
+activities:
+  - {en: Dunnottar Castle, ko: 던노타성}
+  - {en: Old Aberdeen, ko: 올드 애버딘}
+  - {en: Footdee, ko: 푸티 마을}
+nearby:
+  - {name: Stonehaven, nameKo: 스톤헤이븐, lat: 56.9637, lng: -2.2118, travelMinutes: 18}
+  - {name: Balmoral Castle, nameKo: 밸모럴성, lat: 57.0407, lng: -3.2302, travelMinutes: 75}
+connections:
+  - id: glasgow-aberdeen-scotrail
+    mode: train
+    operatorId: national-rail
+    service: ScotRail
+    calls: {glasgow: 0, stirling: 28, aberdeen: 158}
+    fareEur: 50
+    isPassCovered: true
+    isApproximate: true
+  - id: edinburgh-aberdeen-scotrail
+    mode: train
+    operatorId: national-rail
+    service: ScotRail
+    calls: {edinburgh: 0, aberdeen: 143}
+    fareEur: 45
+    isPassCovered: true
+  - id: aberdeen-inverness-scotrail
+    mode: train
+    operatorId: national-rail
+    service: ScotRail
+    calls: {aberdeen: 0, inverness: 135}
+    fareEur: 36
+    isPassCovered: true
+    isApproximate: true
+  - id: aberdeen-st-andrews-scotrail
+    mode: train
+    operatorId: national-rail
+    service: ScotRail
+    calls: {aberdeen: 0, st-andrews: 105}
+    fareEur: 35
+    isPassCovered: true
+    changeAt: [Leuchars]
+    isApproximate: true
+  - id: london-aberdeen-flight
+    mode: flight
+    operatorId: british-airways
+    calls: {london: 0, aberdeen: 95}
+    fareEur: 100
+    isApproximate: true

@@ -1,0 +1,49 @@
+id: cardiff
+name: Cardiff
+nameKo: 카디프
+localName: Cardiff
+aliases: [Caerdydd, 웨일스]
+country: GB
+area: western
+lat: 51.481
+lng: -3.179
+timezone: Europe/London
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [solo, family, friends]
+tastes: [history, shopping, nightlife]
+scene: castle
+palette: spring
+description:
+  en: The Welsh capital keeps a castle and a stadium in its very centre. Glass-roofed arcades link the streets.
+  ko: 도심 한복판에 성과 럭비 경기장이 있는 웨일스의 수도예요. 유리 지붕 아케이드도 걸어 보세요.
+activities:
+  - {en: Cardiff Castle, ko: 카디프성}
+  - {en: Cardiff Bay, ko: 카디프 베이}
+  - {en: Arcades, ko: 아케이드}
+nearby:
+  - {name: Caerphilly, nameKo: 케어필리, lat: 51.5745, lng: -3.218, travelMinutes: 20}
+passInfo:
+  mainStation: Cardiff Central
+  passes: [eurailGlobal, britRail]
+  reservations:
+    en: Daytime trains need no reservation; where seats can be reserved, it is free at a station.
+    ko: 주간 열차는 예약 없이 타요. 지정석이 있는 열차는 역에서 무료로 예약할 수 있어요.
+connections:
+  - id: london-cardiff-gwr
+    mode: train
+    operatorId: national-rail
+    service: GWR
+    calls: {london: 0, cardiff: 110}
+    fareEur: 65
+    isPassCovered: true
+    isApproximate: true
+  - id: cardiff-manchester-transport-for-wales
+    mode: train
+    operatorId: national-rail
+    service: Transport for Wales
+    calls: {cardiff: 0, manchester: 205}
+    fareEur: 55
+    isPassCovered: true
+    isApproximate: true

@@ -1,0 +1,52 @@
+id: rye
+name: Rye
+nameKo: 라이
+localName: Rye
+country: GB
+area: western
+lat: 50.9505
+lng: 0.733
+timezone: Europe/London
+rank: 350
+nights: {min: 0, usual: 1, max: 1}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [solo, couple]
+tastes: [villages, romance]
+scene: hill-town
+palette: spring
+description:
+  en: The sea left this smugglers' port stranded on its hill. Cobbled lanes hide inns and tea rooms.
+  ko: 밀수꾼이 드나들던 언덕 위 옛 항구 마을이에요. 자갈길에 오래된 여관과 찻집이 숨어 있어요.
+activities:
+  - {en: Mermaid Street, ko: 머메이드 거리}
+  - {en: Cream tea, ko: 크림 티}
+nearby:
+  - {name: Camber Sands, nameKo: 캠버 샌즈, lat: 50.9332, lng: 0.7961, travelMinutes: 15}
+  - {name: Hastings, nameKo: 헤이스팅스, lat: 50.8552, lng: 0.5729, travelMinutes: 20}
+connections:
+  - id: eastbourne-rye-southern
+    mode: train
+    operatorId: national-rail
+    service: Southern
+    calls: {eastbourne: 0, rye: 52}
+    fareEur: 16
+    isPassCovered: true
+    isApproximate: true
+  - id: london-rye-southeastern
+    mode: train
+    operatorId: national-rail
+    service: Southeastern
+    calls: {london: 0, rye: 70}
+    fareEur: 42
+    isPassCovered: true
+    changeAt: [Ashford International]
+    isApproximate: true
+  - id: canterbury-rye-southeastern
+    mode: train
+    operatorId: national-rail
+    service: Southeastern
+    calls: {canterbury: 0, rye: 55}
+    fareEur: 18
+    isPassCovered: true
+    changeAt: [Ashford International]
+    isApproximate: true

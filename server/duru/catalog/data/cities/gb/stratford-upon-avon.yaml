@@ -1,0 +1,59 @@
+id: stratford-upon-avon
+name: Stratford-upon-Avon
+nameKo: 스트랫퍼드어폰에이번
+localName: Stratford-upon-Avon
+aliases: [스트랫포드]
+country: GB
+area: western
+lat: 52.192
+lng: -1.707
+timezone: Europe/London
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [4, 5, 6, 7, 8, 9]
+suits: [solo, couple, family]
+tastes: [history, art]
+scene: old-town
+palette: spring
+description:
+  en: Shakespeare was born and buried among these Tudor beams. His plays run nightly by the river.
+  ko: 셰익스피어가 태어나고 잠든 마을이에요. 강변 극장에서 그의 연극을 볼 수 있어요.
+activities:
+  - {en: Shakespeare's Birthplace, ko: 셰익스피어 생가}
+  - {en: RSC play, ko: 연극 관람}
+  - {en: Avon boating, ko: 에이번강 보트}
+nearby:
+  - {name: Warwick, nameKo: 워릭, lat: 52.2833, lng: -1.5833, travelMinutes: 25}
+  - {name: Chipping Campden, nameKo: 치핑 캠든, lat: 52.05, lng: -1.78, travelMinutes: 35}
+passInfo:
+  mainStation: Stratford-upon-Avon
+  passes: [eurailGlobal, britRail]
+  reservations:
+    en: Daytime trains need no reservation; where seats can be reserved, it is free at a station.
+    ko: 주간 열차는 예약 없이 타요. 지정석이 있는 열차는 역에서 무료로 예약할 수 있어요.
+connections:
+  - id: stratford-upon-avon-bourton-on-the-water-bus
+    mode: bus
+    operatorId: stagecoach
+    calls: {stratford-upon-avon: 0, bourton-on-the-water: 115}
+    fareEur: 7
+    changeAt: [Moreton-in-Marsh]
+    isApproximate: true
+  - id: london-stratford-upon-avon-chiltern-railways
+    mode: train
+    operatorId: national-rail
+    service: Chiltern Railways
+    calls: {london: 0, stratford-upon-avon: 130}
+    fareEur: 40
+    isPassCovered: true
+    changeAt: [Leamington Spa]
+    isApproximate: true
+  - id: oxford-stratford-upon-avon-chiltern-railways
+    mode: train
+    operatorId: national-rail
+    service: Chiltern Railways
+    calls: {oxford: 0, stratford-upon-avon: 85}
+    fareEur: 30
+    isPassCovered: true
+    changeAt: [Leamington Spa]
+    isApproximate: true

@@ -1,0 +1,40 @@
+id: lisse
+name: Lisse
+nameKo: 리세
+localName: Lisse
+aliases: [쾨켄호프, Keukenhof, 큐켄호프]
+country: NL
+area: western
+lat: 52.26
+lng: 4.557
+timezone: Europe/Amsterdam
+rank: 250
+nights: {min: 0, usual: 1, max: 1}
+bestMonths: [4, 5]
+suits: [solo, couple, family]
+tastes: [nature, romance]
+scene: vineyard
+palette: spring
+description:
+  en: For eight weeks in spring the fields are striped with tulips. Keukenhof opens only then.
+  ko: 봄이면 들판이 튤립 줄무늬로 물들어요. 쾨켄호프 정원은 이때 8주 동안만 열어요.
+activities:
+  - {en: Keukenhof, ko: 쾨켄호프}
+  - {en: Tulip field cycling, ko: 튤립밭 자전거}
+nearby:
+  - {name: Noordwijk, nameKo: 노르트베이크, lat: 52.24, lng: 4.44, travelMinutes: 20}
+  - {name: Leiden, nameKo: 레이던, lat: 52.159, lng: 4.492, travelMinutes: 30}
+connections:
+  - id: haarlem-lisse-bus
+    mode: bus
+    operatorId: qbuzz
+    calls: {haarlem: 0, lisse: 45}
+    fareEur: 6
+    isApproximate: true
+  - id: amsterdam-lisse-bus
+    mode: bus
+    operatorId: keukenhof-bus
+    calls: {amsterdam: 0, lisse: 50}
+    fareEur: 12
+    months: [4, 5]
+    isApproximate: true

@@ -1,0 +1,52 @@
+id: flam
+name: Flåm
+nameKo: 플롬
+localName: Flåm
+aliases: [Flam, 플람, 송네 피오르]
+country: "NO"
+area: northern
+lat: 60.8628
+lng: 7.1137
+timezone: Europe/Oslo
+rank: 150
+nights: {min: 1, usual: 1, max: 2}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [solo, couple, family]
+tastes: [nature, villages]
+scene: fjord
+palette: noon
+description:
+  en: A mountain railway drops past waterfalls to the fjord's edge. Silent boats continue into the Nærøyfjord.
+  ko: 산악열차가 폭포를 지나 피오르 물가까지 내려와요. 배로 갈아타고 네뢰위 피오르로 들어가요.
+activities:
+  - {en: Flåm Railway, ko: 플롬 산악열차}
+  - {en: Nærøyfjord cruise, ko: 피오르 크루즈}
+  - {en: Stegastein, ko: 스테가스테인 전망대}
+nearby:
+  - {name: Gudvangen, nameKo: 구드방엔, lat: 60.879, lng: 6.84, travelMinutes: 20}
+  - {name: Undredal, nameKo: 운드레달, lat: 60.951, lng: 7.104, travelMinutes: 20}
+passInfo:
+  mainStation: Flåm
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Reserve the Bergen Line to Myrdal. The Flåm Railway needs its own ticket.
+    ko: 뮈르달까지 베르겐선은 예약하세요. 플롬 산악열차는 표를 따로 사야 해요.
+  benefits:
+    en: Eurail holders get a discount on the Flåm Railway.
+    ko: 유레일 패스가 있으면 플롬 산악열차를 할인받아요.
+connections:
+  - id: oslo-flam-flam-railway
+    mode: train
+    operatorId: vy
+    service: Flåm Railway
+    calls: {oslo: 0, flam: 355}
+    fareEur: 125
+    changeAt: [Myrdal]
+    isApproximate: true
+  - id: bergen-flam-ferry
+    mode: ferry
+    operatorId: norled
+    calls: {bergen: 0, flam: 325}
+    fareEur: 105
+    months: [4, 5, 6, 7, 8, 9, 10]
+    isApproximate: true

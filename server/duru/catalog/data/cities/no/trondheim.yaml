@@ -1,0 +1,55 @@
+id: trondheim
+name: Trondheim
+nameKo: 트론헤임
+localName: Trondheim
+aliases: [트론하임]
+country: "NO"
+area: northern
+lat: 63.4305
+lng: 10.3951
+timezone: Europe/Oslo
+rank: 250
+nights: {min: 1, usual: 2, max: 3}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [solo, couple]
+tastes: [history, food]
+scene: river-city
+palette: autumn
+description:
+  en: Painted warehouses stand on stilts in the river. Pilgrims still walk to the Viking king's cathedral.
+  ko: 강 위로 색색의 목조 창고가 늘어선 옛 수도예요. 니다로스 대성당으로 순례자가 찾아와요.
+activities:
+  - {en: Nidaros Cathedral, ko: 니다로스 대성당}
+  - {en: Old Town Bridge, ko: 구시가 다리}
+  - {en: Bakklandet, ko: 바클란데}
+nearby:
+  - {name: Røros, nameKo: 뢰로스, lat: 62.5747, lng: 11.3842, travelMinutes: 150}
+passInfo:
+  mainStation: Trondheim S
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Reserve long-distance trains ahead; they fill up in summer.
+    ko: 장거리 열차는 미리 예약하세요. 여름에는 자리가 빨리 차요.
+connections:
+  - id: oslo-trondheim-dovre-line-via-sj-nord
+    mode: nightTrain
+    operatorId: sj-nord
+    service: Dovre Line
+    calls: {oslo: 0, trondheim: 461}
+    fareEur: 80
+    isPassCovered: true
+    reservationEur: 5
+    isOvernight: true
+  - id: oslo-trondheim-flight
+    mode: flight
+    operatorId: sas
+    calls: {oslo: 0, trondheim: 55}
+    fareEur: 80
+    isApproximate: true
+  - id: bergen-trondheim-ferry
+    mode: ferry
+    operatorId: hurtigruten
+    calls: {bergen: 0, alesund: 795, trondheim: 2235}
+    fareEur: 330
+    isOvernight: true
+    isApproximate: true

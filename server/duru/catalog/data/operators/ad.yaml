@@ -1,0 +1,2 @@
+- {id: andbus, name: Andbus, url: "https://andbus.net"}
+- {id: direct-bus, name: Direct Bus, url: "https://andorradirectbus.es"}

@@ -1,0 +1,1 @@
+- {id: straeto, name: Strætó, url: "https://straeto.is"}
