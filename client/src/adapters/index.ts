@@ -1,0 +1,18 @@
+import { type ComponentType, createContext, useContext } from "react";
+import type { MapViewProps } from "./map";
+import type { Network } from "./network";
+
+/** Everything that an entry point hands to the app. */
+export type Adapters = {
+  apiUrl: string;
+  MapView: ComponentType<MapViewProps>;
+  network: Network;
+};
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) throw new Error("useAdapters was called outside AdaptersContext.");
+  return adapters;
+}

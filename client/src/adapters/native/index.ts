@@ -1,0 +1,11 @@
+import type { Adapters } from "..";
+import { GoogleMapView } from "./GoogleMapView";
+import { createNativeNetwork } from "./network";
+
+export function createNativeAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    MapView: GoogleMapView,
+    network: createNativeNetwork(apiUrl),
+  };
+}

@@ -1,0 +1,23 @@
+import { sendRequest } from "./client";
+import { createOfflineQuery } from "./queryClient";
+import type { Schemas } from "./types";
+
+export type City = Schemas["CitySummary"];
+export type CityDetail = Schemas["CityDetail"];
+export type Region = Schemas["RegionSummary"];
+export type Template = Schemas["TemplateSummary"];
+export type Companions = Template["companions"];
+
+export const citiesQuery = createOfflineQuery(["catalog", "cities"], () =>
+  sendRequest("get", "/cities", {}),
+);
+
+export const templatesQuery = createOfflineQuery(["catalog", "templates"], () =>
+  sendRequest("get", "/templates", {}),
+);
+
+export function getCityDetailQuery(cityId: string) {
+  return createOfflineQuery(["catalog", "city", cityId], () =>
+    sendRequest("get", "/cities/{cityId}", { path: { cityId } }),
+  );
+}

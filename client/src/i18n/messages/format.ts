@@ -1,0 +1,48 @@
+import { defineMessages } from "../defineMessages";
+
+export const format = defineMessages({
+  en: {
+    patterns: {
+      day: "d",
+      dayMonth: "d MMM",
+      dayMonthYear: "d MMM yyyy",
+      weekday: "EEE",
+      weekdayDayMonth: "EEE d MMM",
+      month: "MMM",
+      monthYear: "MMMM yyyy",
+      time: "HH:mm",
+    },
+    range: "{{start}}–{{end}}",
+    minutes: "{{minutes}} min",
+    hours: "{{hours}}h",
+    hoursMinutes: "{{hours}}h {{minutes}}m",
+    nights_one: "{{count}} night",
+    nights_other: "{{count}} nights",
+    nightsRange: "{{min}}–{{max}} nights",
+    days_one: "{{count}} day",
+    days_other: "{{count}} days",
+    tripLength: "{{nights}}, {{days}}",
+    won: "₩{{amount}}",
+  },
+  ko: {
+    patterns: {
+      day: "d일",
+      dayMonth: "M월 d일",
+      dayMonthYear: "yyyy년 M월 d일",
+      weekday: "EEE",
+      weekdayDayMonth: "M월 d일 (EEE)",
+      month: "M월",
+      monthYear: "yyyy년 M월",
+      time: "HH:mm",
+    },
+    range: "{{start}}~{{end}}",
+    minutes: "{{minutes}}분",
+    hours: "{{hours}}시간",
+    hoursMinutes: "{{hours}}시간 {{minutes}}분",
+    nights_other: "{{count}}박",
+    nightsRange: "{{min}}~{{max}}박",
+    days_other: "{{count}}일",
+    tripLength: "{{nights}} {{days}}",
+    won: "{{amount}}원",
+  },
+});

@@ -1,0 +1,33 @@
+import { createStaticNavigation, DefaultTheme } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+import * as SplashScreen from "expo-splash-screen";
+import { useTranslation } from "react-i18next";
+import { useAdapters } from "../adapters";
+import { colors } from "../ui";
+import { navigationRef } from "./navigationRef";
+import { RootStack } from "./RootStack";
+
+const Navigation = createStaticNavigation(RootStack);
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.accent },
+};
+
+export function AppNavigation() {
+  const { apiUrl } = useAdapters();
+  // Re-renders on a change of language, which recomputes the tab labels.
+  useTranslation();
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={theme}
+      linking={{
+        enabled: true,
+        prefixes: [createURL("/"), apiUrl],
+        config: { initialRouteName: "Main" },
+      }}
+      onReady={SplashScreen.hide}
+    />
+  );
+}

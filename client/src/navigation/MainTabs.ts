@@ -1,0 +1,16 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import House from "lucide-react-native/icons/house";
+import { StartScreen } from "../screens/start/StartScreen";
+import { colors } from "../ui";
+import { createTabOptions } from "./tabOptions";
+
+export const MainTabs = createBottomTabNavigator({
+  screenOptions: {
+    headerShown: false,
+    tabBarLabelPosition: "below-icon",
+    tabBarStyle: { borderTopColor: colors.divider },
+  },
+  screens: {
+    Start: { screen: StartScreen, options: createTabOptions("start", House), linking: "" },
+  },
+});

@@ -1,0 +1,37 @@
+import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { i18next } from "../i18n";
+import type { common } from "../i18n/messages";
+import { Icon, type LucideIcon, Text } from "../ui";
+
+type TabName = keyof (typeof common)["en"]["tabs"];
+
+/** A function of no arguments, so that the label follows a change of language. */
+export function createTabOptions(
+  name: TabName,
+  icon: LucideIcon,
+): () => BottomTabNavigationOptions {
+  return () => {
+    const title = i18next.t(`common.tabs.${name}`);
+    return {
+      title,
+      tabBarAccessibilityLabel: title,
+      tabBarIcon: ({ focused }) => (
+        <Icon
+          icon={icon}
+          size={24}
+          color={focused ? "accent" : "muted"}
+          strokeWidth={focused ? 2.2 : 1.7}
+        />
+      ),
+      tabBarLabel: ({ focused }) => (
+        <Text
+          variant={focused ? "microStrong" : "micro"}
+          color={focused ? "accent" : "muted"}
+          allowFontScaling={false}
+        >
+          {title}
+        </Text>
+      ),
+    };
+  };
+}

@@ -1,0 +1,27 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { loadAsync as loadFonts } from "expo-font";
+import { getDefaultStore } from "jotai";
+import { AppState } from "react-native";
+import type { Adapters } from "./adapters";
+import { httpClient } from "./api/client";
+import { i18next, resolveLanguage } from "./i18n";
+import { languagePreferenceAtom } from "./state/language";
+import { restorePersistedAtoms } from "./state/persistedAtom";
+import { fontSources } from "./ui";
+
+/** Everything that precedes the first screen. It needs no network. */
+export async function startApp(adapters: Adapters): Promise<void> {
+  httpClient.defaults.baseURL = adapters.apiUrl;
+  onlineManager.setEventListener(adapters.network.subscribe);
+  focusManager.setEventListener((setFocused) => {
+    const listener = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+    return () => listener.remove();
+  });
+  await Promise.all([loadFonts(fontSources), restorePersistedAtoms()]);
+  applyLanguagePreference();
+  getDefaultStore().sub(languagePreferenceAtom, applyLanguagePreference);
+}
+
+function applyLanguagePreference(): void {
+  void i18next.changeLanguage(resolveLanguage(getDefaultStore().get(languagePreferenceAtom)));
+}
