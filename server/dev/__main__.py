@@ -12,7 +12,9 @@ from werkzeug.serving import is_running_from_reloader, run_simple
 from dev.app import create_app
 from dev.database import add_database_suffix, create_database, prepare_database
 from dev.jobs import run_jobs_in_process, start_worker
-from dev.settings import create_dev_settings, get_port
+from dev.mail_sink import MailSink, add_inbox_route
+from dev.samples import seed_sample_data
+from dev.settings import create_dev_settings, get_mail_sink_port, get_port
 from duru.core.request_logging import configure_logging
 
 
@@ -38,6 +40,10 @@ def serve(is_scratch: bool) -> None:
     # With the reloader, the parent process only watches files and its child serves.
     if is_scratch or is_running_from_reloader():
         prepare_database(app)
+        seed_sample_data(app)
+        mail_sink = MailSink()
+        mail_sink.start_server(get_mail_sink_port())
+        add_inbox_route(app, mail_sink)
         if settings.redis_url:
             atexit.register(start_worker().terminate)
         else:

@@ -12,6 +12,10 @@ def get_port() -> int:
     return int(os.environ.get("PORT", "8000"))
 
 
+def get_mail_sink_port() -> int:
+    return get_port() + 1
+
+
 def create_dev_settings(**overrides: object) -> Settings:
     defaults = {
         "database_url": DEFAULT_DATABASE_URL,
@@ -20,9 +24,12 @@ def create_dev_settings(**overrides: object) -> Settings:
         "public_url": f"http://localhost:{get_port()}",
         "storage_directory": Path(__file__).parent.parent / "instance" / "storage",
         "smtp_host": "127.0.0.1",
-        "smtp_port": get_port() + 1,
+        "smtp_port": get_mail_sink_port(),
         "smtp_use_tls": False,
         "mail_sender": "Duru <no-reply@example.com>",
+        # End-to-end tests sign in many times from one address.
+        "sign_in_rate_limit": "1000/minute",
+        "email_rate_limit": "30/minute",
     }
     unset_defaults = {
         key: value for key, value in defaults.items() if key.upper() not in os.environ

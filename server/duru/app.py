@@ -13,6 +13,7 @@ from duru.core.database import init_database
 from duru.core.error_handlers import handle_validation_error, init_error_handlers
 from duru.core.http import document_security
 from duru.core.jobs import init_jobs
+from duru.core.mail import init_mail
 from duru.core.rate_limits import init_rate_limits
 from duru.core.request_logging import init_request_logging
 from duru.core.schemas import ErrorResponse
@@ -47,6 +48,7 @@ def create_app(settings: Settings, socket_async_mode: str = "threading") -> Open
     init_database(app, settings.database_url)
     init_rate_limits(app, settings.redis_url)
     init_jobs(app, settings.redis_url)
+    init_mail(app, settings)
     _register_domains(app)
     init_sockets(app, settings.redis_url, socket_async_mode)
     return app

@@ -1,7 +1,7 @@
 """A socket authenticates once, on connect, with `auth={"token": ...}`."""
 
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from duru.accounts import repository
 from duru.accounts.sessions import find_token_user, get_user_room

@@ -1,13 +1,14 @@
 """The SQLAlchemy session, with one transaction per request."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable, Sequence
 from datetime import datetime
 from pathlib import Path
-from typing import ClassVar
+from typing import ClassVar, cast
 
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import Connection, sql
 from sqlalchemy import URL, DateTime, MetaData, Text, event, make_url
 from sqlalchemy.orm import DeclarativeBase, Session
 
@@ -49,6 +50,15 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     # Without an open transaction, a rollback would fire no event to discard the callback.
     db.session.connection()
     db.session.info.setdefault(COMMIT_CALLBACKS_KEY, []).append(callback)
+
+
+def copy_rows(table_name: str, rows: Iterable[Sequence[object]]) -> None:
+    """Stream `rows`, with values in the table's column order, through PostgreSQL's COPY."""
+    statement = sql.SQL("COPY {} FROM STDIN").format(sql.Identifier(table_name))
+    connection = cast(Connection, db.session.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            copy.write_row(row)
 
 
 def _end_transaction(response: Response) -> Response:

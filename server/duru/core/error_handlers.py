@@ -12,8 +12,10 @@ from duru.core.errors import (
     ForbiddenError,
     InvalidInputError,
     NotFoundError,
+    PackRequiredError,
     RateLimitError,
     UnauthorizedError,
+    UnavailableError,
 )
 from duru.core.schemas import ErrorResponse
 
@@ -21,11 +23,13 @@ logger = structlog.get_logger()
 
 STATUS_BY_ERROR_TYPE: dict[type[DomainError], int] = {
     UnauthorizedError: 401,
+    PackRequiredError: 402,
     ForbiddenError: 403,
     NotFoundError: 404,
     ConflictError: 409,
     InvalidInputError: 422,
     RateLimitError: 429,
+    UnavailableError: 503,
 }
 
 
@@ -39,6 +43,8 @@ def init_error_handlers(app: Flask) -> None:
 def handle_domain_error(error: DomainError) -> Response:
     status = next(code for kind, code in STATUS_BY_ERROR_TYPE.items() if isinstance(error, kind))
     body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
+    if isinstance(error, PackRequiredError):
+        body.required_pack = error.required_pack
     response = _make_error_response(body, status)
     if isinstance(error, RateLimitError):
         response.headers["Retry-After"] = str(error.retry_after_seconds)

@@ -2,6 +2,8 @@
 
 from typing import ClassVar
 
+from duru.core.schemas import Pack
+
 
 class DomainError(Exception):
     """`code` selects the app's translated text; `message` is for developers."""
@@ -16,6 +18,14 @@ class DomainError(Exception):
 
 class UnauthorizedError(DomainError):
     code = "unauthorized"
+
+
+class PackRequiredError(DomainError):
+    code = "pack_required"
+
+    def __init__(self, required_pack: Pack) -> None:
+        super().__init__(f"This call requires the pack {required_pack!r}.")
+        self.required_pack: Pack = required_pack
 
 
 class ForbiddenError(DomainError):
@@ -43,3 +53,7 @@ class RateLimitError(DomainError):
     def __init__(self, message: str, retry_after_seconds: int) -> None:
         super().__init__(message)
         self.retry_after_seconds = retry_after_seconds
+
+
+class UnavailableError(DomainError):
+    code = "service_unavailable"

@@ -8,7 +8,7 @@ from flask import Response, current_app, request
 from flask_openapi.blueprint import APIBlueprint
 from flask_openapi.openapi import OpenAPI
 
-from duru.core.schemas import ApiModel, ErrorResponse
+from duru.core.schemas import ApiModel, ErrorResponse, Language
 
 View = TypeVar("View", bound=Callable[..., object])
 
@@ -31,6 +31,10 @@ def allow_guests(view: View) -> View:
 def is_guest_endpoint() -> bool:
     view = current_app.view_functions.get(request.endpoint or "")
     return getattr(view, "allows_guests", False)
+
+
+def get_request_language() -> Language:
+    return "ko" if request.accept_languages.best_match(["en", "ko"]) == "ko" else "en"
 
 
 def document_security(app: OpenAPI) -> None:

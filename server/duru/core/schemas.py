@@ -5,6 +5,7 @@ from typing import Annotated, Literal
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
+Pack = Literal["self", "aiSelf"]
 Language = Literal["en", "ko"]
 Companions = Literal["solo", "couple", "family", "friends"]
 
@@ -39,4 +40,4 @@ class ErrorResponse(ApiModel):
     code: str
     message: str
     fields: dict[str, str] | None = None
-    required_pack: Literal["self", "aiSelf"] | None = None
+    required_pack: Pack | None = None

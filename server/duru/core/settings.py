@@ -3,14 +3,29 @@
 from pathlib import Path
 
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class AppStoreSettings(BaseModel):
+    bundle_id: str
+    issuer_id: str
+    key_id: str
+    private_key_file: Path
+    api_url: str = "https://api.storekit.apple.com"
+    sandbox_api_url: str = "https://api.storekit-sandbox.apple.com"
+
+
+class GooglePlaySettings(BaseModel):
+    package_name: str
+    service_account_file: Path
+    api_url: str = "https://androidpublisher.googleapis.com"
 
 
 class Settings(BaseSettings):
     """A field without a default is required: the process refuses to start without it."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_nested_delimiter="__")
 
     database_url: str
     # The environment cannot express None. Only a single-process entry point passes it.
@@ -26,8 +41,15 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: str
 
+    # A store without settings refuses purchases; one with partial settings stops the process.
+    app_store: AppStoreSettings | None = None
+    google_play: GooglePlaySettings | None = None
+    sandbox_tester_emails: list[str] = []
+
     trusted_proxy_count: int = Field(default=0, ge=0)
     guest_rate_limit: str = "120/minute"
+    sign_in_rate_limit: str = "20/minute;200/hour"
+    email_rate_limit: str = "5/15 minutes;20/day"
 
 
 def get_settings() -> Settings:

@@ -1,0 +1,1 @@
+"""Packs, store purchases and usage limits."""

@@ -1,0 +1,1 @@
+"""The user with their entitlements; data export; account deletion."""
