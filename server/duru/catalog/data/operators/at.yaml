@@ -1,2 +1,4 @@
 - {id: oebb, name: ÖBB, url: "https://shop.oebbtickets.at", salesOpenDays: 180}
 - {id: westbahn, name: WESTbahn, url: "https://westbahn.at"}
+- {id: ddsg, name: DDSG Blue Danube, url: "https://ddsg-blue-danube.at"}
+- {id: wolfgangsee-schifffahrt, name: WolfgangseeSchifffahrt}

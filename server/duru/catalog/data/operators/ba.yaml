@@ -1,1 +1,3 @@
 - {id: zfbh, name: ŽFBH, url: "https://zfbh.ba"}
+- {id: globtour, name: Globtour}
+- {id: centrotrans, name: Centrotrans, url: "https://centrotrans.com"}

@@ -1,1 +1,3 @@
 - {id: bdz, name: BDŽ, url: "https://bdz.bg"}
+- {id: matpu, name: Matpu}
+- {id: union-ivkoni, name: Union Ivkoni}

@@ -1,3 +1,10 @@
 - {id: sbb, name: SBB, url: "https://sbb.ch"}
 - {id: postauto, name: PostAuto, url: "https://postauto.ch"}
 - {id: rhb, name: Rhaetian Railway, url: "https://rhb.ch"}
+- {id: bls, name: BLS, url: "https://bls.ch"}
+- {id: sgv, name: Lake Lucerne Navigation Company, url: "https://lakelucerne.ch"}
+- {id: thurbo, name: Thurbo, url: "https://thurbo.ch"}
+- {id: sob, name: Südostbahn, url: "https://sob.ch"}
+- {id: appenzeller-bahnen, name: Appenzeller Bahnen, url: "https://appenzellerbahnen.ch"}
+- {id: tpf, name: TPF, url: "https://tpf.ch"}
+- {id: llb, name: LLB}

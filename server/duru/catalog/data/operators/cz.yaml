@@ -1,2 +1,3 @@
 - {id: cd, name: České dráhy, url: "https://cd.cz"}
 - {id: regiojet, name: RegioJet, url: "https://regiojet.com"}
+- {id: gw-train-regio, name: GW Train Regio, url: "https://gwtr.cz"}

@@ -1,1 +1,8 @@
 - {id: db, name: Deutsche Bahn, url: "https://int.bahn.de", salesOpenDays: 180}
+- {id: vias, name: VIAS}
+- {id: metronom, name: metronom, url: "https://der-metronom.de"}
+- {id: erixx, name: erixx, url: "https://erixx.de"}
+- {id: odeg, name: ODEG, url: "https://odeg.de"}
+- {id: brb, name: Bayerische Regiobahn, url: "https://brb.de"}
+- {id: rvo, name: Regionalverkehr Oberbayern}
+- {id: trilex, name: trilex}

@@ -1,2 +1,3 @@
 - {id: hzpp, name: HŽPP, url: "https://hzpp.hr"}
 - {id: jadrolinija, name: Jadrolinija, url: "https://jadrolinija.hr"}
+- {id: libertas, name: Libertas Dubrovnik}

@@ -1,1 +1,2 @@
 - {id: mav, name: MÁV, url: "https://jegy.mav.hu", salesOpenDays: 60}
+- {id: volanbusz, name: Volánbusz}

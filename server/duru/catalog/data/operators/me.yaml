@@ -1,1 +1,2 @@
 - {id: zpcg, name: ŽPCG, url: "https://zpcg.me"}
+- {id: blue-line, name: Blue Line}

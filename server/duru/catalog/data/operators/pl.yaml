@@ -1,1 +1,2 @@
 - {id: pkp-intercity, name: PKP Intercity, url: "https://intercity.pl"}
+- {id: polregio, name: Polregio, url: "https://polregio.pl"}

@@ -1,1 +1,2 @@
 - {id: cfr, name: CFR Călători, url: "https://cfrcalatori.ro"}
+- {id: fany, name: Fany}

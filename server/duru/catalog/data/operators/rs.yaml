@@ -1,1 +1,2 @@
 - {id: srbijavoz, name: Srbijavoz, url: "https://srbijavoz.rs"}
+- {id: lasta, name: Lasta}

@@ -1,1 +1,5 @@
 - {id: tcdd, name: TCDD, url: "https://tcddtasimacilik.gov.tr"}
+- {id: budo, name: BUDO}
+- {id: kamil-koc, name: Kâmil Koç, url: "https://kamilkoc.com.tr"}
+- {id: pamukkale-turizm, name: Pamukkale Turizm, url: "https://pamukkale.com.tr"}
+- {id: bati-antalya, name: Batı Antalya}

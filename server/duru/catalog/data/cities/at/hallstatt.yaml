@@ -23,4 +23,14 @@ activities:
   - {en: Salt mine, ko: 소금 광산}
   - {en: Five Fingers, ko: 파이브 핑거스}
 nearby:
+  - {name: Bad Ischl, nameKo: 바트이슐, lat: 47.7117, lng: 13.6231, travelMinutes: 45}
   - {name: Gosausee, nameKo: 고사우 호수, lat: 47.5325, lng: 13.497, travelMinutes: 45}
+passInfo:
+  mainStation: Hallstatt
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Regional trains serve the station and need no reservation.
+    ko: 지역 열차가 다니는 역이라 예약 없이 타요.
+  benefits:
+    en: The ferry from the station to the village is paid separately.
+    ko: 역에서 마을로 건너가는 배는 요금을 따로 내요.

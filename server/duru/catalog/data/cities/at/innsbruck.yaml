@@ -23,4 +23,11 @@ activities:
   - {en: Golden Roof, ko: 황금 지붕}
   - {en: Swarovski Worlds, ko: 스와로브스키 월드}
 nearby:
+  - {name: Seefeld, nameKo: 제펠트, lat: 47.3297, lng: 11.1878, travelMinutes: 37}
   - {name: Hall in Tirol, nameKo: 할 인 티롤, lat: 47.2833, lng: 11.5167, travelMinutes: 10}
+passInfo:
+  mainStation: Innsbruck Hbf
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Railjet reservations are optional in Austria; Nightjet needs one, and trains to Italy charge a supplement.
+    ko: 오스트리아 안에서 레일젯은 예약이 선택이에요. 나이트젯은 예약이, 이탈리아행은 추가 요금이 필요해요.

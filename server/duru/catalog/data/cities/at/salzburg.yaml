@@ -23,4 +23,12 @@ activities:
   - {en: Mirabell Gardens, ko: 미라벨 정원}
   - {en: Mozart's birthplace, ko: 모차르트 생가}
 nearby:
+  - {name: St. Gilgen, nameKo: 장크트길겐, lat: 47.7667, lng: 13.3644, travelMinutes: 50}
+  - {name: Berchtesgaden, nameKo: 베르히테스가덴, lat: 47.6318, lng: 13.0022, travelMinutes: 50}
   - {name: Hallstatt, nameKo: 할슈타트, lat: 47.5622, lng: 13.6493, travelMinutes: 135}
+passInfo:
+  mainStation: Salzburg Hbf
+  passes: [eurailGlobal, eurailOneCountry, germanRail]
+  reservations:
+    en: Railjet reservations are optional in Austria; Nightjet needs one, and trains to Italy charge a supplement.
+    ko: 오스트리아 안에서 레일젯은 예약이 선택이에요. 나이트젯은 예약이, 이탈리아행은 추가 요금이 필요해요.

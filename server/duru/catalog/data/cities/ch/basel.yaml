@@ -24,3 +24,13 @@ activities:
   - {en: Rhine ferry, ko: 라인강 나룻배}
 nearby:
   - {name: Colmar, nameKo: 콜마르, lat: 48.0808, lng: 7.3558, travelMinutes: 45}
+  - {name: Freiburg, nameKo: 프라이부르크, lat: 47.9955, lng: 7.8522, travelMinutes: 40}
+passInfo:
+  mainStation: Basel SBB
+  passes: [eurailGlobal, swissTravel, germanRail]
+  reservations:
+    en: Domestic trains need no reservation; TGV Lyria to Paris and EuroCity to Milan do.
+    ko: 국내선은 예약 없이 타고 파리행 리리아와 밀라노행 유로시티는 예약이 필요해요.
+  benefits:
+    en: The Swiss Travel Pass also covers city transport and many museums.
+    ko: 스위스 트래블 패스로 시내 교통과 여러 박물관도 이용해요.

@@ -26,3 +26,12 @@ nearby:
   - {name: Lausanne, nameKo: 로잔, lat: 46.5197, lng: 6.6323, travelMinutes: 40}
   - {name: Yvoire, nameKo: 이부아르, lat: 46.3665, lng: 6.3302, travelMinutes: 70}
   - {name: Annecy, nameKo: 안시, lat: 45.9088, lng: 6.1257, travelMinutes: 70}
+passInfo:
+  mainStation: Genève
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: Domestic trains need no reservation; TGV Lyria to Paris and EuroCity to Milan do.
+    ko: 국내선은 예약 없이 타고 파리행 리리아와 밀라노행 유로시티는 예약이 필요해요.
+  benefits:
+    en: The Swiss Travel Pass covers the Lake Geneva boats.
+    ko: 스위스 트래블 패스로 레만 호수 유람선을 탈 수 있어요.

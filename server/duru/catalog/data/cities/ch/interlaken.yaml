@@ -25,3 +25,13 @@ activities:
 nearby:
   - {name: Grindelwald, nameKo: 그린델발트, lat: 46.6242, lng: 8.0414, travelMinutes: 35}
   - {name: Lauterbrunnen, nameKo: 라우터브루넨, lat: 46.5935, lng: 7.9091, travelMinutes: 20}
+  - {name: Spiez, nameKo: 슈피츠, lat: 46.6884, lng: 7.6822, travelMinutes: 20}
+passInfo:
+  mainStation: Interlaken Ost
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: No reservation is required; one is recommended on the GoldenPass Express.
+    ko: 예약 없이 탈 수 있고 골든패스 익스프레스는 예약을 권해요.
+  benefits:
+    en: Both passes cover the boats on Lake Thun and Lake Brienz.
+    ko: 두 패스 모두 툰 호수와 브리엔츠 호수 유람선을 탈 수 있어요.

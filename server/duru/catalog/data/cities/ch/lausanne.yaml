@@ -22,4 +22,14 @@ activities:
   - {en: Lavaux vineyards, ko: 라보 포도밭}
   - {en: Cathedral, ko: 로잔 대성당}
 nearby:
+  - {name: Vevey, nameKo: 브베, lat: 46.4603, lng: 6.8428, travelMinutes: 15}
   - {name: Évian-les-Bains, nameKo: 에비앙, lat: 46.4011, lng: 6.5879, travelMinutes: 35}
+passInfo:
+  mainStation: Lausanne
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: Domestic trains need no reservation; TGV Lyria to Paris and EuroCity to Milan do.
+    ko: 국내선은 예약 없이 타고 파리행 리리아와 밀라노행 유로시티는 예약이 필요해요.
+  benefits:
+    en: The Swiss Travel Pass covers the Lake Geneva boats.
+    ko: 스위스 트래블 패스로 레만 호수 유람선을 탈 수 있어요.

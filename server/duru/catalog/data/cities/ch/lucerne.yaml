@@ -21,3 +21,16 @@ activities:
   - {en: Chapel Bridge, ko: 카펠교}
   - {en: Mount Rigi, ko: 리기산}
   - {en: Lake steamer, ko: 호수 유람선}
+nearby:
+  - {name: Engelberg, nameKo: 엥겔베르크, lat: 46.8211, lng: 8.4013, travelMinutes: 45}
+  - {name: Weggis, nameKo: 베기스, lat: 47.0318, lng: 8.4326, travelMinutes: 40}
+  - {name: Lungern, nameKo: 룽게른, lat: 46.786, lng: 8.159, travelMinutes: 55}
+passInfo:
+  mainStation: Luzern
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: Reservations on the Luzern-Interlaken Express are optional.
+    ko: 루체른-인터라켄 익스프레스는 좌석 예약이 선택이에요.
+  benefits:
+    en: The Swiss Travel Pass covers lake boats and Rigi, and halves the Pilatus fare.
+    ko: 스위스 트래블 패스로 유람선과 리기산은 무료, 필라투스는 반값이에요.

@@ -24,3 +24,10 @@ activities:
   - {en: Skiing, ko: 스키}
 nearby:
   - {name: Pontresina, nameKo: 폰트레시나, lat: 46.4955, lng: 9.9013, travelMinutes: 10}
+  - {name: Tirano, nameKo: 티라노, lat: 46.2156, lng: 10.1675, travelMinutes: 140}
+passInfo:
+  mainStation: St. Moritz
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: The Glacier and Bernina Express need a paid reservation; regional trains on the same lines do not.
+    ko: 빙하 특급과 베르니나 특급은 유료 예약이 필요하고 일반 열차는 예약 없이 타요.

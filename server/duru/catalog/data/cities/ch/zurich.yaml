@@ -22,3 +22,16 @@ activities:
   - {en: Old Town, ko: 구시가 산책}
   - {en: Lindt museum, ko: 린트 초콜릿 박물관}
   - {en: Lake Zurich, ko: 취리히 호수}
+nearby:
+  - {name: Schaffhausen, nameKo: 샤프하우젠, lat: 47.6967, lng: 8.6349, travelMinutes: 40}
+  - {name: Rapperswil, nameKo: 라퍼스빌, lat: 47.2267, lng: 8.8167, travelMinutes: 40}
+  - {name: Stein am Rhein, nameKo: 슈타인암라인, lat: 47.6594, lng: 8.8597, travelMinutes: 65}
+passInfo:
+  mainStation: Zürich HB
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: Domestic trains need no reservation; TGV Lyria to Paris and EuroCity to Milan do.
+    ko: 국내선은 예약 없이 타고 파리행 리리아와 밀라노행 유로시티는 예약이 필요해요.
+  benefits:
+    en: The Swiss Travel Pass also covers city transport and many museums.
+    ko: 스위스 트래블 패스로 시내 교통과 여러 박물관도 이용해요.

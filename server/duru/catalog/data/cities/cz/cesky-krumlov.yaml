@@ -23,4 +23,11 @@ activities:
   - {en: Cloak Bridge, ko: 망토 다리}
   - {en: River rafting, ko: 블타바 래프팅}
 nearby:
+  - {name: České Budějovice, nameKo: 체스케부데요비체, lat: 48.9745, lng: 14.4743, travelMinutes: 30}
   - {name: Hluboká Castle, nameKo: 흘루보카성, lat: 49.0508, lng: 14.4419, travelMinutes: 70}
+passInfo:
+  mainStation: Český Krumlov
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Reservations are optional on České dráhy trains to Prague.
+    ko: 프라하행 체코 철도 열차는 좌석 예약이 선택이에요.

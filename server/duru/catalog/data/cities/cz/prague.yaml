@@ -22,4 +22,12 @@ activities:
   - {en: Prague Castle, ko: 프라하성}
   - {en: Czech beer, ko: 체코 맥주}
 nearby:
+  - {name: Kutná Hora, nameKo: 쿠트나호라, lat: 49.9484, lng: 15.2682, travelMinutes: 55}
+  - {name: Karlovy Vary, nameKo: 카를로비바리, lat: 50.2251, lng: 12.8823, travelMinutes: 130}
   - {name: Karlštejn Castle, nameKo: 카를슈테인성, lat: 49.9395, lng: 14.1879, travelMinutes: 45}
+passInfo:
+  mainStation: Praha hlavní nádraží
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Reservations are optional on most České dráhy trains; RegioJet requires one.
+    ko: 체코 철도는 대부분 예약이 선택이고 레지오젯은 예약이 필요해요.

@@ -21,3 +21,15 @@ activities:
   - {en: Brandenburg Gate, ko: 브란덴부르크 문}
   - {en: Museum Island, ko: 박물관 섬}
   - {en: East Side Gallery, ko: 이스트 사이드 갤러리}
+nearby:
+  - {name: Potsdam, nameKo: 포츠담, lat: 52.3989, lng: 13.0657, travelMinutes: 30}
+  - {name: Leipzig, nameKo: 라이프치히, lat: 51.3397, lng: 12.3731, travelMinutes: 75}
+passInfo:
+  mainStation: Berlin Hbf
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: ICE reservations are optional; night trains and trains to Poland require one.
+    ko: ICE는 예약이 선택이고 야간열차와 폴란드행 열차는 예약이 필요해요.
+  benefits:
+    en: The pass covers the S-Bahn, but not the U-Bahn, trams or buses.
+    ko: 패스로 S반은 탈 수 있고 U반과 트램, 버스는 탈 수 없어요.

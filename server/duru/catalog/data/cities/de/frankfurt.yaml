@@ -24,3 +24,14 @@ activities:
   - {en: Apple wine, ko: 사과 와인}
 nearby:
   - {name: Heidelberg, nameKo: 하이델베르크, lat: 49.4106, lng: 8.7064, travelMinutes: 55}
+  - {name: Rüdesheim, nameKo: 뤼데스하임, lat: 49.9787, lng: 7.9234, travelMinutes: 70}
+  - {name: Mainz, nameKo: 마인츠, lat: 49.9995, lng: 8.2742, travelMinutes: 35}
+passInfo:
+  mainStation: Frankfurt (Main) Hbf
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: Domestic trains need no reservation; TGV and ICE trains to Paris do.
+    ko: 독일 국내선은 예약 없이 타고 파리행 TGV와 ICE는 예약이 필요해요.
+  benefits:
+    en: The pass covers the S-Bahn, but not the U-Bahn, trams or buses.
+    ko: 패스로 S반은 탈 수 있고 U반과 트램, 버스는 탈 수 없어요.

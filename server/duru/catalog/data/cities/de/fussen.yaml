@@ -23,4 +23,14 @@ activities:
   - {en: Marienbrücke, ko: 마리엔 다리}
   - {en: Alpsee, ko: 알프 호수}
 nearby:
+  - {name: Oberammergau, nameKo: 오버아머가우, lat: 47.5979, lng: 11.0672, travelMinutes: 90}
   - {name: Wieskirche, nameKo: 비스 순례 성당, lat: 47.6806, lng: 10.9004, travelMinutes: 45}
+passInfo:
+  mainStation: Füssen
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: Regional trains serve the station and need no reservation.
+    ko: 지역 열차가 다니는 역이라 예약 없이 타요.
+  benefits:
+    en: The bus from the station to the castles is paid separately.
+    ko: 역에서 성으로 가는 버스는 요금을 따로 내요.

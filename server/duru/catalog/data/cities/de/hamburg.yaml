@@ -21,3 +21,16 @@ activities:
   - {en: Elbphilharmonie, ko: 엘프필하모니}
   - {en: Miniatur Wunderland, ko: 미니어처 원더랜드}
   - {en: Harbour ferry, ko: 항구 페리}
+nearby:
+  - {name: Lübeck, nameKo: 뤼베크, lat: 53.8667, lng: 10.6847, travelMinutes: 45}
+  - {name: Bremen, nameKo: 브레멘, lat: 53.0758, lng: 8.8072, travelMinutes: 55}
+  - {name: Lüneburg, nameKo: 뤼네부르크, lat: 53.2493, lng: 10.4079, travelMinutes: 35}
+passInfo:
+  mainStation: Hamburg Hbf
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: ICE reservations are optional; night trains and summer trains to Copenhagen require one.
+    ko: ICE는 예약이 선택이고 야간열차와 여름철 코펜하겐행은 예약이 필요해요.
+  benefits:
+    en: The pass covers the S-Bahn, but not the U-Bahn, trams or buses.
+    ko: 패스로 S반은 탈 수 있고 U반과 트램, 버스는 탈 수 없어요.

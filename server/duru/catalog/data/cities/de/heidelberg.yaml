@@ -23,5 +23,11 @@ activities:
   - {en: Philosophers' Walk, ko: 철학자의 길}
   - {en: Old Bridge, ko: 카를 테오도어 다리}
 nearby:
-  - {name: Speyer, nameKo: 슈파이어, lat: 49.3208, lng: 8.4311, travelMinutes: 50}
+  - {name: Speyer, nameKo: 슈파이어, lat: 49.3173, lng: 8.4376, travelMinutes: 50}
   - {name: Schwetzingen, nameKo: 슈베칭겐, lat: 49.3822, lng: 8.5823, travelMinutes: 30}
+passInfo:
+  mainStation: Heidelberg Hbf
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: ICE and IC seat reservations are optional; regional trains take none.
+    ko: ICE와 IC는 좌석 예약이 선택이고 지역 열차는 예약 없이 타요.

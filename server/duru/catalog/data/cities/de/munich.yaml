@@ -24,4 +24,14 @@ activities:
   - {en: BMW Welt, ko: BMW 벨트}
 nearby:
   - {name: Füssen, nameKo: 퓌센, lat: 47.5696, lng: 10.7004, travelMinutes: 120}
+  - {name: Garmisch-Partenkirchen, nameKo: 가르미슈파르텐키르헨, lat: 47.4921, lng: 11.0958, travelMinutes: 80}
   - {name: Salzburg, nameKo: 잘츠부르크, lat: 47.8, lng: 13.0445, travelMinutes: 95}
+passInfo:
+  mainStation: München Hbf
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: ICE reservations are optional; night trains and the TGV need one, and trains to Italy charge a supplement.
+    ko: ICE는 예약이 선택이에요. 야간열차와 TGV는 예약이, 이탈리아행은 추가 요금이 필요해요.
+  benefits:
+    en: The pass covers the S-Bahn, but not the U-Bahn, trams or buses.
+    ko: 패스로 S반은 탈 수 있고 U반과 트램, 버스는 탈 수 없어요.

@@ -22,3 +22,12 @@ activities:
   - {en: Plönlein, ko: 플뢴라인}
   - {en: Wall walk, ko: 성벽 걷기}
   - {en: Christmas Village, ko: 크리스마스 상점}
+nearby:
+  - {name: Würzburg, nameKo: 뷔르츠부르크, lat: 49.7939, lng: 9.9294, travelMinutes: 70}
+  - {name: Nuremberg, nameKo: 뉘른베르크, lat: 49.4539, lng: 11.0775, travelMinutes: 75}
+passInfo:
+  mainStation: Rothenburg ob der Tauber
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: Regional trains serve the station and need no reservation.
+    ko: 지역 열차가 다니는 역이라 예약 없이 타요.

@@ -23,3 +23,10 @@ activities:
   - {en: Telliskivi, ko: 텔리스키비}
 nearby:
   - {name: Lahemaa National Park, nameKo: 라헤마 국립공원, lat: 59.5713, lng: 25.8, travelMinutes: 70}
+  - {name: Pärnu, nameKo: 패르누, lat: 58.3859, lng: 24.4971, travelMinutes: 110}
+passInfo:
+  mainStation: Balti jaam
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Elron trains need no reservation in standard class.
+    ko: 엘론 열차 일반석은 예약 없이 타요.

@@ -22,3 +22,7 @@ activities:
   - {en: City walls, ko: 성벽 투어}
   - {en: Mount Srđ, ko: 스르지산 전망}
   - {en: Sea kayaking, ko: 바다 카약}
+nearby:
+  - {name: Cavtat, nameKo: 차브타트, lat: 42.5817, lng: 18.2175, travelMinutes: 35}
+  - {name: Kotor, nameKo: 코토르, lat: 42.4247, lng: 18.7712, travelMinutes: 130}
+  - {name: Mostar, nameKo: 모스타르, lat: 43.3373, lng: 17.815, travelMinutes: 195}

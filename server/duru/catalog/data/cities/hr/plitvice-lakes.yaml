@@ -22,3 +22,5 @@ activities:
   - {en: Great Waterfall, ko: 벨리키 폭포}
   - {en: Boardwalk trails, ko: 호수 트레킹}
   - {en: Lake boat, ko: 코자크 호수 보트}
+nearby:
+  - {name: Rastoke, nameKo: 라스토케, lat: 45.1211, lng: 15.5872, travelMinutes: 35}

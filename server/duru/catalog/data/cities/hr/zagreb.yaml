@@ -22,4 +22,12 @@ activities:
   - {en: Dolac Market, ko: 돌라츠 시장}
   - {en: Upper Town, ko: 그라데츠 산책}
 nearby:
+  - {name: Rastoke, nameKo: 라스토케, lat: 45.1211, lng: 15.5872, travelMinutes: 100}
   - {name: Plitvice Lakes, nameKo: 플리트비체, lat: 44.8804, lng: 15.616, travelMinutes: 140}
+  - {name: Samobor, nameKo: 사모보르, lat: 45.8017, lng: 15.7108, travelMinutes: 40}
+passInfo:
+  mainStation: Zagreb Glavni kolodvor
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Trains between Zagreb and Split and night trains need a reservation.
+    ko: 자그레브-스플리트 열차와 야간열차는 예약이 필요해요.

@@ -23,3 +23,10 @@ activities:
   - {en: Central Market, ko: 중앙 시장}
 nearby:
   - {name: Jūrmala, nameKo: 유르말라, lat: 56.968, lng: 23.7704, travelMinutes: 30}
+  - {name: Sigulda, nameKo: 시굴다, lat: 57.1539, lng: 24.8544, travelMinutes: 70}
+passInfo:
+  mainStation: Rīga
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Domestic trains need no reservation; the train to Vilnius does.
+    ko: 국내선은 예약 없이 타고 빌뉴스행 열차는 예약이 필요해요.

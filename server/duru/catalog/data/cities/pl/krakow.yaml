@@ -25,3 +25,10 @@ activities:
 nearby:
   - {name: Oświęcim, nameKo: 오시비엥침(아우슈비츠), lat: 50.0344, lng: 19.2104, travelMinutes: 75}
   - {name: Wieliczka, nameKo: 비엘리치카, lat: 49.9874, lng: 20.0647, travelMinutes: 25}
+  - {name: Zakopane, nameKo: 자코파네, lat: 49.2969, lng: 19.9506, travelMinutes: 130}
+passInfo:
+  mainStation: Kraków Główny
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: EIP, EIC and IC trains need a seat reservation; Polregio trains do not.
+    ko: EIP, EIC, IC는 좌석 예약이 필요하고 폴레지오 지역 열차는 예약 없이 타요.

@@ -23,3 +23,10 @@ activities:
   - {en: Łazienki Park, ko: 와지엔키 공원}
 nearby:
   - {name: Żelazowa Wola, nameKo: 젤라조바볼라(쇼팽 생가), lat: 52.257, lng: 20.3115, travelMinutes: 75}
+  - {name: Łódź, nameKo: 우치, lat: 51.7686, lng: 19.4565, travelMinutes: 80}
+passInfo:
+  mainStation: Warszawa Centralna
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: EIP, EIC and IC trains need a seat reservation; Polregio trains do not.
+    ko: EIP, EIC, IC는 좌석 예약이 필요하고 폴레지오 지역 열차는 예약 없이 타요.

@@ -25,3 +25,9 @@ activities:
 nearby:
   - {name: Świdnica, nameKo: 시비드니차, lat: 50.8438, lng: 16.4886, travelMinutes: 65}
   - {name: Książ Castle, nameKo: 크시옹시성, lat: 50.8422, lng: 16.2919, travelMinutes: 90}
+passInfo:
+  mainStation: Wrocław Główny
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: EIP, EIC and IC trains need a seat reservation; Polregio trains do not.
+    ko: EIP, EIC, IC는 좌석 예약이 필요하고 폴레지오 지역 열차는 예약 없이 타요.

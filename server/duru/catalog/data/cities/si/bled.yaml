@@ -23,4 +23,11 @@ activities:
   - {en: Bled Castle, ko: 블레드성}
   - {en: Cream cake, ko: 크림 케이크}
 nearby:
+  - {name: Bohinj, nameKo: 보힌, lat: 46.2776, lng: 13.8868, travelMinutes: 40}
   - {name: Radovljica, nameKo: 라도블리차, lat: 46.3444, lng: 14.1744, travelMinutes: 15}
+passInfo:
+  mainStation: Lesce-Bled
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: No reservation is needed. Lesce-Bled station is 4 km from the lake by bus.
+    ko: 예약 없이 타요. 레스체블레드역에서 호수까지 4km는 버스로 가요.

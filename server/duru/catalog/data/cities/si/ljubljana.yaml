@@ -24,3 +24,10 @@ activities:
   - {en: Riverside market, ko: 강변 시장}
 nearby:
   - {name: Bled, nameKo: 블레드, lat: 46.3683, lng: 14.1146, travelMinutes: 60}
+  - {name: Postojna, nameKo: 포스토이나, lat: 45.7753, lng: 14.2136, travelMinutes: 55}
+passInfo:
+  mainStation: Ljubljana
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: ICS tilting trains need a reservation; other domestic trains do not.
+    ko: ICS 고속 열차는 예약이 필요하고 나머지 국내선은 예약 없이 타요.

@@ -24,3 +24,9 @@ activities:
 nearby:
   - {name: Trnava, nameKo: 트르나바, lat: 48.3774, lng: 17.5872, travelMinutes: 30}
   - {name: Vienna, nameKo: 빈, lat: 48.2082, lng: 16.3738, travelMinutes: 60}
+passInfo:
+  mainStation: Bratislava hlavná stanica
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: InterCity and RegioJet trains need a reservation; regional trains do not.
+    ko: IC와 레지오젯은 예약이 필요하고 지역 열차는 예약 없이 타요.

@@ -23,3 +23,10 @@ activities:
   - {en: Grand Bazaar, ko: 그랜드 바자르}
 nearby:
   - {name: Büyükada, nameKo: 뷔위카다섬, lat: 40.8578, lng: 29.12, travelMinutes: 90}
+  - {name: Bursa, nameKo: 부르사, lat: 40.1839, lng: 29.0617, travelMinutes: 150}
+passInfo:
+  mainStation: Söğütlüçeşme
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: YHT high-speed trains and sleepers need a reservation.
+    ko: YHT 고속 열차와 침대 열차는 예약이 필요해요.

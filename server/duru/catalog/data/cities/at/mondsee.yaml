@@ -1,0 +1,41 @@
+id: mondsee
+name: Mondsee
+nameKo: 몬트제
+localName: Mondsee
+aliases: [몬제, 몬드제]
+country: AT
+area: alps
+lat: 47.856
+lng: 13.35
+timezone: Europe/Vienna
+rank: 350
+nights: {min: 0, usual: 1, max: 1}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [couple, family]
+tastes: [villages, romance]
+scene: alpine-lake
+palette: golden
+description:
+  en: Maria's wedding in The Sound of Music was filmed in its yellow basilica. The lake is warm enough to swim.
+  ko: 사운드 오브 뮤직의 결혼식을 찍은 노란 성당이 있어요. 호수는 여름에 수영할 만큼 따뜻해요.
+activities:
+  - {en: Wedding church, ko: 결혼식 성당}
+  - {en: Lake swim, ko: 호수 수영}
+nearby:
+  - {name: St. Gilgen, nameKo: 장크트길겐, lat: 47.7667, lng: 13.3644, travelMinutes: 20}
+  - {name: Salzburg, nameKo: 잘츠부르크, lat: 47.8, lng: 13.0445, travelMinutes: 50}
+connections:
+  - id: salzburg-mondsee-bus
+    mode: bus
+    operatorId: postbus
+    service: "140"
+    calls: {salzburg: 0, mondsee: 52}
+    fareEur: 9
+    isApproximate: true
+  - id: mondsee-st-gilgen-bus
+    mode: bus
+    operatorId: postbus
+    service: "156"
+    calls: {mondsee: 0, st-gilgen: 20}
+    fareEur: 4
+    isApproximate: true

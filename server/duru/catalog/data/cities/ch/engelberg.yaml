@@ -1,0 +1,43 @@
+id: engelberg
+name: Engelberg
+nameKo: 엥겔베르크
+localName: Engelberg
+aliases: [티틀리스, Titlis, 엥겔베르그]
+country: CH
+area: alps
+lat: 46.8211
+lng: 8.4013
+timezone: Europe/Zurich
+rank: 150
+nights: {min: 0, usual: 1, max: 3}
+bestMonths: [1, 2, 3, 7, 8, 9]
+suits: [solo, couple, family, friends]
+tastes: [nature]
+scene: alpine-village
+palette: noon
+description:
+  en: A revolving cable car rises from this abbey village to Titlis. There is snow on top even in August.
+  ko: 수도원 마을에서 회전 케이블카로 티틀리스에 올라요. 한여름에도 정상에서 눈을 밟아요.
+activities:
+  - {en: Titlis, ko: 티틀리스}
+  - {en: Trübsee, ko: 트륍 호수}
+nearby:
+  - {name: Lucerne, nameKo: 루체른, lat: 47.0505, lng: 8.3064, travelMinutes: 45}
+passInfo:
+  mainStation: Engelberg
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: Swiss domestic trains need no reservation.
+    ko: 스위스 국내선은 예약 없이 타요.
+  benefits:
+    en: The Swiss Travel Pass halves the Titlis fare.
+    ko: 스위스 트래블 패스가 있으면 티틀리스 케이블카가 반값이에요.
+connections:
+  - id: lucerne-engelberg-train
+    mode: train
+    operatorId: zentralbahn
+    service: Luzern-Engelberg Express
+    calls: {lucerne: 0, engelberg: 43}
+    fareEur: 20
+    isPassCovered: true
+    isApproximate: true

@@ -1,0 +1,48 @@
+id: rapperswil
+name: Rapperswil
+nameKo: 라퍼스빌
+localName: Rapperswil-Jona
+country: CH
+area: alps
+lat: 47.2267
+lng: 8.8167
+timezone: Europe/Zurich
+rank: 350
+nights: {min: 0, usual: 1, max: 1}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [couple, family]
+tastes: [romance, villages]
+scene: castle
+palette: sunrise
+description:
+  en: Rose gardens bloom below a castle on Lake Zurich. A long wooden footbridge crosses the water.
+  ko: 취리히 호숫가 성 아래 장미 정원이 펼쳐져요. 긴 나무다리로 호수 위를 걸을 수 있어요.
+activities:
+  - {en: Rose gardens, ko: 장미 정원}
+  - {en: Wooden bridge, ko: 호수 나무다리}
+nearby:
+  - {name: Zurich, nameKo: 취리히, lat: 47.3744, lng: 8.541, travelMinutes: 40}
+  - {name: Einsiedeln, nameKo: 아인지델른, lat: 47.1285, lng: 8.7474, travelMinutes: 40}
+passInfo:
+  mainStation: Rapperswil SG
+  passes: [eurailGlobal, swissTravel]
+  reservations:
+    en: Swiss domestic trains need no reservation.
+    ko: 스위스 국내선은 예약 없이 타요.
+connections:
+  - id: zurich-rapperswil-train
+    mode: train
+    operatorId: sbb
+    service: S5
+    calls: {zurich: 0, rapperswil: 37}
+    fareEur: 19
+    isPassCovered: true
+    isApproximate: true
+  - id: lucerne-st-gallen-train
+    mode: train
+    operatorId: sob
+    service: Voralpen-Express
+    calls: {lucerne: 0, rapperswil: 80, st-gallen: 136}
+    fareEur: 54
+    isPassCovered: true
+    isApproximate: true

@@ -1,0 +1,41 @@
+id: mikulov
+name: Mikulov
+nameKo: 미쿨로프
+localName: Mikulov
+country: CZ
+area: central
+lat: 48.8064
+lng: 16.6378
+timezone: Europe/Prague
+rank: 350
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 9, 10]
+suits: [solo, couple]
+tastes: [villages, food]
+scene: vineyard
+palette: golden
+description:
+  en: A chateau rises over South Moravia's vineyards. Climb Holy Hill for sunset, then find a cellar.
+  ko: 남모라비아 포도밭 위로 성이 솟은 와인 마을이에요. 성스러운 언덕에서 노을을 봐요.
+activities:
+  - {en: Holy Hill, ko: 성스러운 언덕}
+  - {en: Wine cellars, ko: 와인 셀러}
+nearby:
+  - {name: Lednice, nameKo: 레드니체, lat: 48.7999, lng: 16.8034, travelMinutes: 30}
+connections:
+  - id: brno-mikulov-train
+    mode: train
+    operatorId: cd
+    calls: {brno: 0, mikulov: 70}
+    fareEur: 6
+    isPassCovered: true
+    changeAt: [Břeclav]
+    isApproximate: true
+  - id: vienna-mikulov-train
+    mode: train
+    operatorId: cd
+    calls: {vienna: 0, mikulov: 95}
+    fareEur: 20
+    isPassCovered: true
+    changeAt: [Břeclav]
+    isApproximate: true

@@ -1,0 +1,57 @@
+id: olomouc
+name: Olomouc
+nameKo: 올로모우츠
+localName: Olomouc
+aliases: [올로모우크]
+country: CZ
+area: central
+lat: 49.5938
+lng: 17.2509
+timezone: Europe/Prague
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 9, 12]
+suits: [solo, couple]
+tastes: [history, art]
+scene: old-town
+palette: spring
+description:
+  en: Baroque fountains surround a towering plague column. It has Prague's looks and few of its visitors.
+  ko: 거대한 성 삼위일체 석주 주위로 바로크 분수가 흩어져 있어요. 프라하보다 훨씬 한적해요.
+activities:
+  - {en: Trinity Column, ko: 성 삼위일체 석주}
+  - {en: Astronomical clock, ko: 천문 시계}
+  - {en: Fountain walk, ko: 분수 산책}
+nearby:
+  - {name: Kroměříž, nameKo: 크로메르지시, lat: 49.2978, lng: 17.3931, travelMinutes: 50}
+passInfo:
+  mainStation: Olomouc hlavní nádraží
+  passes: [eurailGlobal, eurailOneCountry]
+  reservations:
+    en: Reservations are optional on most České dráhy trains; RegioJet requires one.
+    ko: 체코 철도는 대부분 예약이 선택이고 레지오젯은 예약이 필요해요.
+connections:
+  - id: prague-krakow-train-via-olomouc
+    mode: train
+    operatorId: cd
+    service: EC
+    calls: {prague: 0, olomouc: 135, krakow: 370}
+    fareEur: 35
+    isPassCovered: true
+    isApproximate: true
+  - id: brno-olomouc-train
+    mode: train
+    operatorId: cd
+    service: R
+    calls: {brno: 0, olomouc: 95}
+    fareEur: 7
+    isPassCovered: true
+    isApproximate: true
+  - id: vienna-olomouc-train
+    mode: train
+    operatorId: cd
+    calls: {vienna: 0, olomouc: 150}
+    fareEur: 25
+    isPassCovered: true
+    changeAt: [Břeclav]
+    isApproximate: true

@@ -1,0 +1,50 @@
+id: augsburg
+name: Augsburg
+nameKo: 아우크스부르크
+localName: Augsburg
+aliases: [아우구스부르크]
+country: DE
+area: central
+lat: 48.3689
+lng: 10.8978
+timezone: Europe/Berlin
+rank: 250
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 9, 12]
+suits: [solo, couple, family]
+tastes: [history, art]
+scene: old-town
+palette: sunset
+description:
+  en: Renaissance bankers built its Golden Hall and the Fuggerei. Rent in that almshouse is still under a euro a year.
+  ko: 르네상스 거상 푸거 가문의 도시예요. 500년 된 복지 주택은 지금도 1년 집세가 1유로가 안 돼요.
+activities:
+  - {en: Fuggerei, ko: 푸거라이}
+  - {en: Renaissance fountains, ko: 르네상스 분수}
+  - {en: Canal quarter, ko: 운하 골목}
+nearby:
+  - {name: Munich, nameKo: 뮌헨, lat: 48.1374, lng: 11.5755, travelMinutes: 30}
+  - {name: Legoland Deutschland, nameKo: 레고랜드, lat: 48.4244, lng: 10.2997, travelMinutes: 60}
+passInfo:
+  mainStation: Augsburg Hbf
+  passes: [eurailGlobal, germanRail]
+  reservations:
+    en: ICE and IC seat reservations are optional; regional trains take none.
+    ko: ICE와 IC는 좌석 예약이 선택이고 지역 열차는 예약 없이 타요.
+connections:
+  - id: nuremberg-augsburg-train
+    mode: train
+    operatorId: db
+    service: ICE
+    calls: {nuremberg: 0, augsburg: 69}
+    fareEur: 28
+    isPassCovered: true
+    isApproximate: true
+  - id: augsburg-fussen-train
+    mode: train
+    operatorId: brb
+    service: RB 77
+    calls: {augsburg: 0, fussen: 112}
+    fareEur: 27
+    isPassCovered: true
+    isApproximate: true

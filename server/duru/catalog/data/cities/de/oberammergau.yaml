@@ -1,0 +1,43 @@
+id: oberammergau
+name: Oberammergau
+nameKo: 오버아머가우
+localName: Oberammergau
+aliases: [오버암머가우]
+country: DE
+area: alps
+lat: 47.5979
+lng: 11.0672
+timezone: Europe/Berlin
+rank: 350
+nights: {min: 0, usual: 1, max: 2}
+bestMonths: [5, 6, 7, 8, 9]
+suits: [couple, family]
+tastes: [villages, art]
+scene: alpine-village
+palette: spring
+description:
+  en: Fairy tales are painted across the house fronts. This woodcarvers' village stages its Passion Play every ten years.
+  ko: 집집마다 동화 벽화가 그려진 목공예 마을이에요. 10년마다 주민들이 수난극을 올려요.
+activities:
+  - {en: Painted houses, ko: 벽화 마을}
+  - {en: Linderhof Palace, ko: 린더호프 궁전}
+nearby:
+  - {name: Garmisch-Partenkirchen, nameKo: 가르미슈파르텐키르헨, lat: 47.4921, lng: 11.0958, travelMinutes: 40}
+  - {name: Füssen, nameKo: 퓌센, lat: 47.5696, lng: 10.7004, travelMinutes: 90}
+connections:
+  - id: munich-oberammergau-train
+    mode: train
+    operatorId: db
+    service: RB
+    calls: {munich: 0, oberammergau: 108}
+    fareEur: 25
+    isPassCovered: true
+    changeAt: [Murnau]
+    isApproximate: true
+  - id: garmisch-partenkirchen-fussen-bus
+    mode: bus
+    operatorId: rvo
+    service: "9606"
+    calls: {garmisch-partenkirchen: 0, oberammergau: 42, fussen: 130}
+    fareEur: 14
+    isApproximate: true

@@ -1,0 +1,44 @@
+id: czestochowa
+name: Częstochowa
+nameKo: 쳉스토호바
+localName: Częstochowa
+aliases: [체스토호바]
+country: PL
+area: central
+lat: 50.812
+lng: 19.113
+timezone: Europe/Warsaw
+rank: 500
+nights: {min: 0, usual: 1, max: 1}
+bestMonths: [5, 6, 8, 9]
+suits: [solo, family]
+tastes: [history]
+scene: cathedral
+palette: spring
+description:
+  en: Pilgrims walk for days to see the Black Madonna of Jasna Góra. The icon is unveiled to a fanfare.
+  ko: 검은 성모를 만나러 순례자들이 며칠씩 걸어와요. 나팔 소리와 함께 성화의 덮개가 열려요.
+activities:
+  - {en: Black Madonna, ko: 검은 성모}
+  - {en: Jasna Góra, ko: 야스나 구라 수도원}
+nearby:
+  - {name: Olsztyn Castle, nameKo: 올슈틴 성터, lat: 50.7497, lng: 19.2741, travelMinutes: 30}
+connections:
+  - id: krakow-czestochowa-train
+    mode: train
+    operatorId: pkp-intercity
+    service: IC
+    calls: {krakow: 0, czestochowa: 90}
+    fareEur: 11
+    isPassCovered: true
+    reservationEur: 1
+    isApproximate: true
+  - id: warsaw-czestochowa-train
+    mode: train
+    operatorId: pkp-intercity
+    service: IC
+    calls: {warsaw: 0, czestochowa: 135}
+    fareEur: 17
+    isPassCovered: true
+    reservationEur: 1
+    isApproximate: true

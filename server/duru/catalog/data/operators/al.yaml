@@ -1,0 +1,2 @@
+- {id: albania-intercity, name: Local intercity buses}
+- {id: finikas-lines, name: Finikas Lines}

@@ -1,0 +1,1 @@
+- {id: liemobil, name: LIEmobil, url: "https://liemobil.li"}

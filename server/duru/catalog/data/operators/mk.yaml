@@ -1,0 +1,1 @@
+- {id: galeb, name: Galeb}
