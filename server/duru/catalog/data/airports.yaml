@@ -334,6 +334,31 @@
     - {airline: LH, via: FRA, outboundMinutes: 1095, returnMinutes: 960}
     - {airline: TK, via: IST, outboundMinutes: 1005, returnMinutes: 885}
 
+- id: CTA
+  name: Catania Fontanarossa
+  nameKo: 카타니아 공항
+  cityId: catania
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 1030, returnMinutes: 905}
+    - {airline: KL, via: AMS, outboundMinutes: 1150, returnMinutes: 1010}
+    - {airline: TK, via: IST, outboundMinutes: 995, returnMinutes: 875}
+
+- id: CAG
+  name: Cagliari Elmas
+  nameKo: 칼리아리 공항
+  cityId: cagliari
+  transferMinutes: 10
+
+- id: BRI
+  name: Bari
+  nameKo: 바리 공항
+  cityId: bari
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 1010, returnMinutes: 885}
+    - {airline: TK, via: IST, outboundMinutes: 975, returnMinutes: 855}
+
 - id: NCE
   name: Nice Côte d'Azur
   nameKo: 니스 공항
@@ -376,6 +401,22 @@
     - {airline: AF, via: CDG, outboundMinutes: 1075, returnMinutes: 940}
     - {airline: KL, via: AMS, outboundMinutes: 1080, returnMinutes: 940}
     - {airline: TK, via: IST, outboundMinutes: 1090, returnMinutes: 970}
+
+- id: TLS
+  name: Toulouse-Blagnac
+  nameKo: 툴루즈 공항
+  cityId: toulouse
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: AF, via: CDG, outboundMinutes: 1080, returnMinutes: 945}
+    - {airline: KL, via: AMS, outboundMinutes: 1090, returnMinutes: 950}
+    - {airline: LH, via: FRA, outboundMinutes: 1055, returnMinutes: 920}
+
+- id: AJA
+  name: Ajaccio
+  nameKo: 아작시오 공항
+  cityId: ajaccio
+  transferMinutes: 25
 
 - id: GVA
   name: Geneva
@@ -441,6 +482,17 @@
     - {airline: LH, via: MUC, outboundMinutes: 970, returnMinutes: 845}
     - {airline: TK, via: IST, outboundMinutes: 1060, returnMinutes: 940}
 
+- id: DUS
+  name: Düsseldorf
+  nameKo: 뒤셀도르프 공항
+  cityId: dusseldorf
+  transferMinutes: 12
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 975, returnMinutes: 850}
+    - {airline: KL, via: AMS, outboundMinutes: 1025, returnMinutes: 885}
+    - {airline: AY, via: HEL, outboundMinutes: 1080, returnMinutes: 970}
+    - {airline: EK, via: DXB, outboundMinutes: 1220, returnMinutes: 1090}
+
 - id: SZG
   name: Salzburg
   nameKo: 잘츠부르크 공항
@@ -494,6 +546,24 @@
     - {airline: LH, via: FRA, outboundMinutes: 1065, returnMinutes: 930}
     - {airline: QR, via: DOH, outboundMinutes: 1240, returnMinutes: 1095}
 
+- id: GLA
+  name: Glasgow
+  nameKo: 글래스고 공항
+  cityId: glasgow
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: KL, via: AMS, outboundMinutes: 1065, returnMinutes: 925}
+    - {airline: LH, via: FRA, outboundMinutes: 1070, returnMinutes: 935}
+    - {airline: EK, via: DXB, outboundMinutes: 1275, returnMinutes: 1145}
+
+- id: INV
+  name: Inverness
+  nameKo: 인버네스 공항
+  cityId: inverness
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: KL, via: AMS, outboundMinutes: 1080, returnMinutes: 940}
+
 - id: MAN
   name: Manchester
   nameKo: 맨체스터 공항
@@ -510,6 +580,20 @@
   nameKo: 리버풀 공항
   cityId: liverpool
   transferMinutes: 35
+
+- id: BRS
+  name: Bristol
+  nameKo: 브리스틀 공항
+  cityId: bristol
+  transferMinutes: 35
+  incheonFlights:
+    - {airline: KL, via: AMS, outboundMinutes: 1050, returnMinutes: 910}
+
+- id: BFS
+  name: Belfast International
+  nameKo: 벨파스트 국제공항
+  cityId: belfast
+  transferMinutes: 40
 
 - id: DUB
   name: Dublin
@@ -532,6 +616,26 @@
     - {airline: KL, via: AMS, outboundMinutes: 1135, returnMinutes: 995}
     - {airline: AF, via: CDG, outboundMinutes: 1135, returnMinutes: 1000}
     - {airline: TK, via: IST, outboundMinutes: 1155, returnMinutes: 1035}
+
+- id: FAO
+  name: Faro
+  nameKo: 파루 공항
+  cityId: faro
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: LH, via: FRA, outboundMinutes: 1135, returnMinutes: 1000}
+
+- id: FNC
+  name: Madeira
+  nameKo: 마데이라 공항
+  cityId: madeira
+  transferMinutes: 35
+
+- id: PDL
+  name: Ponta Delgada
+  nameKo: 폰타델가다 공항
+  cityId: ponta-delgada
+  transferMinutes: 15
 
 - id: SVQ
   name: Seville
@@ -581,6 +685,12 @@
     - {airline: KL, via: AMS, outboundMinutes: 1100, returnMinutes: 960}
     - {airline: LH, via: FRA, outboundMinutes: 1075, returnMinutes: 940}
 
+- id: SCQ
+  name: Santiago de Compostela
+  nameKo: 산티아고 데 콤포스텔라 공항
+  cityId: santiago-de-compostela
+  transferMinutes: 30
+
 - id: PMI
   name: Palma de Mallorca
   nameKo: 팔마 데 마요르카 공항
@@ -590,6 +700,24 @@
     - {airline: LH, via: FRA, outboundMinutes: 1075, returnMinutes: 940}
     - {airline: LH, via: MUC, outboundMinutes: 1035, returnMinutes: 910}
     - {airline: AF, via: CDG, outboundMinutes: 1115, returnMinutes: 980, months: [5, 6, 7, 8, 9, 10]}
+
+- id: IBZ
+  name: Ibiza
+  nameKo: 이비사 공항
+  cityId: ibiza
+  transferMinutes: 20
+
+- id: TFN
+  name: Tenerife North
+  nameKo: 테네리페 북부 공항
+  cityId: tenerife
+  transferMinutes: 25
+
+- id: LPA
+  name: Gran Canaria
+  nameKo: 그란카나리아 공항
+  cityId: gran-canaria
+  transferMinutes: 30
 
 - id: MLA
   name: Malta
@@ -612,6 +740,15 @@
     - {airline: EY, via: AUH, outboundMinutes: 1095, returnMinutes: 995}
     - {airline: EK, via: DXB, outboundMinutes: 1105, returnMinutes: 1010}
 
+- id: SKG
+  name: Thessaloniki
+  nameKo: 테살로니키 공항
+  cityId: thessaloniki
+  transferMinutes: 40
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 945, returnMinutes: 825}
+    - {airline: LH, via: MUC, outboundMinutes: 1030, returnMinutes: 905}
+
 - id: JTR
   name: Santorini
   nameKo: 산토리니 공항
@@ -628,6 +765,46 @@
   incheonFlights:
     - {airline: LH, via: MUC, outboundMinutes: 1065, returnMinutes: 940, months: [5, 6, 7, 8, 9, 10]}
 
+- id: HER
+  name: Heraklion
+  nameKo: 이라클리온 공항
+  cityId: heraklion
+  transferMinutes: 15
+
+- id: CHQ
+  name: Chania
+  nameKo: 하니아 공항
+  cityId: chania
+  transferMinutes: 30
+
+- id: RHO
+  name: Rhodes
+  nameKo: 로도스 공항
+  cityId: rhodes
+  transferMinutes: 35
+
+- id: CFU
+  name: Corfu
+  nameKo: 코르푸 공항
+  cityId: corfu
+  transferMinutes: 15
+
+- id: ZTH
+  name: Zakynthos
+  nameKo: 자킨토스 공항
+  cityId: zakynthos
+  transferMinutes: 15
+
+- id: LCA
+  name: Larnaca
+  nameKo: 라르나카 공항
+  cityId: larnaca
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: QR, via: DOH, outboundMinutes: 1030, returnMinutes: 920}
+    - {airline: EK, via: DXB, outboundMinutes: 1045, returnMinutes: 950}
+    - {airline: LO, via: WAW, outboundMinutes: 1115, returnMinutes: 1000}
+
 - id: NAV
   name: Nevşehir Kapadokya
   nameKo: 네브셰히르 카파도키아 공항
@@ -643,6 +820,30 @@
   transferMinutes: 70
   incheonFlights:
     - {airline: TK, via: IST, outboundMinutes: 950, returnMinutes: 830}
+
+- id: AYT
+  name: Antalya
+  nameKo: 안탈리아 공항
+  cityId: antalya
+  transferMinutes: 35
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 945, returnMinutes: 825}
+
+- id: ADB
+  name: Izmir Adnan Menderes
+  nameKo: 이즈미르 공항
+  cityId: izmir
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 935, returnMinutes: 815}
+
+- id: DNZ
+  name: Denizli Çardak
+  nameKo: 데니즐리 공항
+  cityId: pamukkale
+  transferMinutes: 70
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 930, returnMinutes: 810}
 
 - id: DBV
   name: Dubrovnik
@@ -684,6 +885,16 @@
     - {airline: LH, via: FRA, outboundMinutes: 1040, returnMinutes: 905}
     - {airline: KL, via: AMS, outboundMinutes: 1090, returnMinutes: 950}
 
+- id: GDN
+  name: Gdańsk
+  nameKo: 그단스크 공항
+  cityId: gdansk
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: LO, via: WAW, outboundMinutes: 965, returnMinutes: 850}
+    - {airline: LH, via: FRA, outboundMinutes: 1040, returnMinutes: 905}
+    - {airline: KL, via: AMS, outboundMinutes: 1075, returnMinutes: 935}
+
 - id: ARN
   name: Stockholm Arlanda
   nameKo: 스톡홀름 알란다 공항
@@ -694,6 +905,16 @@
     - {airline: SK, via: CPH, outboundMinutes: 1010, returnMinutes: 890}
     - {airline: KL, via: AMS, outboundMinutes: 1095, returnMinutes: 955}
     - {airline: LO, via: WAW, outboundMinutes: 1010, returnMinutes: 895}
+
+- id: GOT
+  name: Gothenburg Landvetter
+  nameKo: 예테보리 공항
+  cityId: gothenburg
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: AY, via: HEL, outboundMinutes: 1020, returnMinutes: 910}
+    - {airline: SK, via: CPH, outboundMinutes: 985, returnMinutes: 865}
+    - {airline: KL, via: AMS, outboundMinutes: 1065, returnMinutes: 925}
 
 - id: OSL
   name: Oslo Gardermoen
@@ -725,6 +946,38 @@
     - {airline: AY, via: HEL, outboundMinutes: 1055, returnMinutes: 945, months: [12, 1, 2, 3]}
     - {airline: SK, via: CPH, outboundMinutes: 1085, returnMinutes: 965, months: [12, 1, 2, 3]}
     - {airline: LH, via: FRA, outboundMinutes: 1145, returnMinutes: 1010, months: [12, 1, 2, 3]}
+
+- id: SVG
+  name: Stavanger Sola
+  nameKo: 스타방에르 공항
+  cityId: stavanger
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: SK, via: CPH, outboundMinutes: 1010, returnMinutes: 890}
+    - {airline: KL, via: AMS, outboundMinutes: 1070, returnMinutes: 930}
+
+- id: TRD
+  name: Trondheim Værnes
+  nameKo: 트론헤임 공항
+  cityId: trondheim
+  transferMinutes: 35
+  incheonFlights:
+    - {airline: SK, via: CPH, outboundMinutes: 1045, returnMinutes: 925}
+    - {airline: KL, via: AMS, outboundMinutes: 1110, returnMinutes: 970}
+
+- id: AES
+  name: Ålesund Vigra
+  nameKo: 올레순 공항
+  cityId: alesund
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: KL, via: AMS, outboundMinutes: 1100, returnMinutes: 960}
+
+- id: BOO
+  name: Bodø
+  nameKo: 보되 공항
+  cityId: bodo
+  transferMinutes: 10
 
 - id: RVN
   name: Rovaniemi
@@ -765,3 +1018,80 @@
     - {airline: AY, via: HEL, outboundMinutes: 990, returnMinutes: 880}
     - {airline: LO, via: WAW, outboundMinutes: 990, returnMinutes: 875}
     - {airline: LH, via: FRA, outboundMinutes: 1075, returnMinutes: 940}
+
+- id: VNO
+  name: Vilnius
+  nameKo: 빌뉴스 공항
+  cityId: vilnius
+  transferMinutes: 15
+  incheonFlights:
+    - {airline: AY, via: HEL, outboundMinutes: 1010, returnMinutes: 900}
+    - {airline: LO, via: WAW, outboundMinutes: 970, returnMinutes: 855}
+    - {airline: LH, via: FRA, outboundMinutes: 1070, returnMinutes: 935}
+
+- id: OTP
+  name: Bucharest Henri Coandă
+  nameKo: 부쿠레슈티 공항
+  cityId: bucharest
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 940, returnMinutes: 820}
+    - {airline: LO, via: WAW, outboundMinutes: 1015, returnMinutes: 900}
+    - {airline: QR, via: DOH, outboundMinutes: 1100, returnMinutes: 990}
+
+- id: SOF
+  name: Sofia
+  nameKo: 소피아 공항
+  cityId: sofia
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 940, returnMinutes: 820}
+    - {airline: LO, via: WAW, outboundMinutes: 1025, returnMinutes: 910}
+    - {airline: QR, via: DOH, outboundMinutes: 1110, returnMinutes: 1000}
+
+- id: BEG
+  name: Belgrade Nikola Tesla
+  nameKo: 베오그라드 공항
+  cityId: belgrade
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 965, returnMinutes: 845}
+    - {airline: LO, via: WAW, outboundMinutes: 1005, returnMinutes: 890}
+    - {airline: QR, via: DOH, outboundMinutes: 1125, returnMinutes: 1015}
+
+- id: SJJ
+  name: Sarajevo
+  nameKo: 사라예보 공항
+  cityId: sarajevo
+  transferMinutes: 25
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 980, returnMinutes: 860}
+    - {airline: LH, via: FRA, outboundMinutes: 1055, returnMinutes: 920}
+
+- id: TIA
+  name: Tirana
+  nameKo: 티라나 공항
+  cityId: tirana
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 965, returnMinutes: 845}
+    - {airline: LH, via: FRA, outboundMinutes: 1075, returnMinutes: 940}
+    - {airline: LO, via: WAW, outboundMinutes: 1035, returnMinutes: 920}
+
+- id: SKP
+  name: Skopje
+  nameKo: 스코페 공항
+  cityId: skopje
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 950, returnMinutes: 830}
+    - {airline: LO, via: WAW, outboundMinutes: 1030, returnMinutes: 915}
+
+- id: TGD
+  name: Podgorica
+  nameKo: 포드고리차 공항
+  cityId: podgorica
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 970, returnMinutes: 850}
+    - {airline: LO, via: WAW, outboundMinutes: 1025, returnMinutes: 910}

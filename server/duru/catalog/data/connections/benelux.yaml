@@ -12,11 +12,10 @@
   mode: train
   operatorId: eurostar
   service: Eurostar
-  calls: {london: 0, brussels: 118}
+  calls: {london: 0, lille: 82, brussels: 118}
   fareEur: 100
   isPassCovered: true
   reservationEur: 30
-  isApproximate: true
 
 - id: london-amsterdam-train
   mode: train
@@ -38,12 +37,19 @@
   reservationEur: 32
   isApproximate: true
 
-- id: paris-cologne-train
+- id: paris-essen-train
   mode: train
   operatorId: eurostar
   service: Eurostar
-  calls: {paris: 0, brussels: 83, cologne: 200}
-  fareEur: 67
+  calls:
+    paris: 0
+    brussels: 83
+    liege: 135
+    aachen: 162
+    cologne: 200
+    dusseldorf: 226
+    essen: 260
+  fareEur: 87
   isPassCovered: true
   reservationEur: 32
   isApproximate: true
@@ -61,17 +67,35 @@
   mode: train
   operatorId: ns
   service: Intercity
-  calls: {amsterdam: 0, rotterdam: 74}
+  calls: {amsterdam: 0, haarlem: 15, leiden: 36, the-hague: 50, delft: 60, rotterdam: 74}
   fareEur: 20
   isPassCovered: true
   isApproximate: true
 
-- id: brussels-bruges-train
+- id: amsterdam-maastricht-train
+  mode: train
+  operatorId: ns
+  service: Intercity
+  calls: {amsterdam: 0, utrecht: 26, den-bosch: 56, eindhoven: 78, maastricht: 143}
+  fareEur: 31
+  isPassCovered: true
+  isApproximate: true
+
+- id: rotterdam-utrecht-train
+  mode: train
+  operatorId: ns
+  service: Intercity
+  calls: {rotterdam: 0, gouda: 18, utrecht: 37}
+  fareEur: 13
+  isPassCovered: true
+  isApproximate: true
+
+- id: brussels-ostend-train
   mode: train
   operatorId: sncb
   service: InterCity
-  calls: {brussels: 0, ghent: 30, bruges: 56}
-  fareEur: 13
+  calls: {brussels: 0, ghent: 30, bruges: 56, ostend: 72}
+  fareEur: 17
   isPassCovered: true
   isApproximate: true
 
@@ -79,7 +103,7 @@
   mode: train
   operatorId: sncb
   service: InterCity
-  calls: {brussels: 0, antwerp: 44}
+  calls: {brussels: 0, mechelen: 24, antwerp: 44}
   fareEur: 9
   isPassCovered: true
   isApproximate: true
@@ -93,19 +117,38 @@
   isPassCovered: true
   isApproximate: true
 
+- id: brussels-liege-train
+  mode: train
+  operatorId: sncb
+  service: InterCity
+  calls: {brussels: 0, leuven: 25, liege: 60}
+  fareEur: 18
+  isPassCovered: true
+  isApproximate: true
+
 - id: brussels-luxembourg-train
   mode: train
   operatorId: sncb
   service: InterCity
-  calls: {brussels: 0, luxembourg: 197}
+  calls: {brussels: 0, namur: 66, luxembourg: 197}
   fareEur: 35
   isPassCovered: true
+
+- id: ghent-lille-train
+  mode: train
+  operatorId: sncb
+  service: InterCity
+  calls: {ghent: 0, lille: 75}
+  fareEur: 22
+  isPassCovered: true
+  changeAt: [Kortrijk]
+  isApproximate: true
 
 - id: brussels-frankfurt-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {brussels: 0, cologne: 111, frankfurt: 183}
+  calls: {brussels: 0, liege: 48, aachen: 74, cologne: 111, frankfurt: 183}
   fareEur: 70
   isPassCovered: true
 
@@ -113,16 +156,23 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {amsterdam: 0, cologne: 158, frankfurt: 235}
+  calls: {amsterdam: 0, utrecht: 26, arnhem: 60, dusseldorf: 132, cologne: 158, frankfurt: 235}
   fareEur: 70
   isPassCovered: true
-  isApproximate: true
 
 - id: amsterdam-munich-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {amsterdam: 0, cologne: 158, stuttgart: 295, munich: 422}
+  calls:
+    amsterdam: 0
+    utrecht: 26
+    dusseldorf: 132
+    cologne: 158
+    stuttgart: 295
+    ulm: 345
+    augsburg: 390
+    munich: 422
   fareEur: 110
   isPassCovered: true
 
@@ -130,7 +180,7 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {amsterdam: 0, berlin: 348}
+  calls: {amsterdam: 0, hanover: 242, berlin: 348}
   fareEur: 70
   isPassCovered: true
   isApproximate: true
@@ -141,6 +191,15 @@
   service: ICE
   calls: {amsterdam: 0, hamburg: 315}
   fareEur: 60
+  isPassCovered: true
+  changeAt: [Osnabrück]
+
+- id: amsterdam-bremen-train
+  mode: train
+  operatorId: db
+  service: ICE
+  calls: {amsterdam: 0, bremen: 254}
+  fareEur: 55
   isPassCovered: true
   changeAt: [Osnabrück]
 
@@ -162,12 +221,28 @@
   isPassCovered: true
   changeAt: [Utrecht]
 
-- id: luxembourg-cologne-train
+- id: luxembourg-koblenz-train
+  mode: train
+  operatorId: cfl
+  service: Regional-Express
+  calls: {luxembourg: 0, trier: 50, cochem: 105, koblenz: 143}
+  fareEur: 35
+  isPassCovered: true
+  isApproximate: true
+
+- id: luxembourg-dusseldorf-train
   mode: train
   operatorId: cfl
   service: InterCity
-  calls: {luxembourg: 0, cologne: 205}
-  fareEur: 39
+  calls:
+    luxembourg: 0
+    trier: 50
+    cochem: 105
+    koblenz: 143
+    bonn: 180
+    cologne: 205
+    dusseldorf: 236
+  fareEur: 45
   isPassCovered: true
 
 - id: luxembourg-frankfurt-train

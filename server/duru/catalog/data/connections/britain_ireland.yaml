@@ -2,8 +2,17 @@
   mode: train
   operatorId: national-rail
   service: LNER
-  calls: {london: 0, edinburgh: 262}
+  calls: {london: 0, york: 112, durham: 160, newcastle: 172, edinburgh: 262}
   fareEur: 85
+  isPassCovered: true
+  isApproximate: true
+
+- id: london-leeds-train
+  mode: train
+  operatorId: national-rail
+  service: LNER
+  calls: {london: 0, leeds: 133}
+  fareEur: 60
   isPassCovered: true
   isApproximate: true
 
@@ -25,6 +34,41 @@
   isPassCovered: true
   isApproximate: true
 
+- id: london-birmingham-train
+  mode: train
+  operatorId: national-rail
+  service: Avanti West Coast
+  calls: {london: 0, birmingham: 80}
+  fareEur: 45
+  isPassCovered: true
+  isApproximate: true
+
+- id: london-glasgow-train
+  mode: train
+  operatorId: national-rail
+  service: Avanti West Coast
+  calls: {london: 0, glasgow: 272}
+  fareEur: 85
+  isPassCovered: true
+  isApproximate: true
+
+- id: london-chester-train
+  mode: train
+  operatorId: national-rail
+  service: Avanti West Coast
+  calls: {london: 0, chester: 122}
+  fareEur: 40
+  isPassCovered: true
+  isApproximate: true
+
+- id: birmingham-edinburgh-train
+  mode: train
+  operatorId: national-rail
+  service: Avanti West Coast
+  calls: {birmingham: 0, edinburgh: 250}
+  fareEur: 75
+  isPassCovered: true
+
 - id: london-oxford-train
   mode: train
   operatorId: national-rail
@@ -34,12 +78,20 @@
   isPassCovered: true
   isApproximate: true
 
-- id: london-bath-train
+- id: london-bristol-train
   mode: train
   operatorId: national-rail
   service: Great Western Railway
-  calls: {london: 0, bath: 79}
-  fareEur: 42
+  calls: {london: 0, bath: 79, bristol: 94}
+  fareEur: 50
+  isPassCovered: true
+
+- id: london-cardiff-train
+  mode: train
+  operatorId: national-rail
+  service: Great Western Railway
+  calls: {london: 0, cardiff: 112}
+  fareEur: 55
   isPassCovered: true
   isApproximate: true
 
@@ -53,11 +105,20 @@
   changeAt: [Didcot Parkway]
   isApproximate: true
 
+- id: salisbury-cardiff-train
+  mode: train
+  operatorId: national-rail
+  service: Great Western Railway
+  calls: {salisbury: 0, bath: 58, bristol: 75, cardiff: 130}
+  fareEur: 40
+  isPassCovered: true
+  isApproximate: true
+
 - id: oxford-manchester-train
   mode: train
   operatorId: national-rail
   service: CrossCountry
-  calls: {oxford: 0, manchester: 168}
+  calls: {oxford: 0, birmingham: 68, manchester: 168}
   fareEur: 65
   isPassCovered: true
   isApproximate: true
@@ -70,6 +131,22 @@
   fareEur: 60
   isPassCovered: true
   changeAt: [Birmingham New Street]
+  isApproximate: true
+
+- id: bristol-edinburgh-train
+  mode: train
+  operatorId: national-rail
+  service: CrossCountry
+  calls:
+    bristol: 0
+    birmingham: 85
+    leeds: 205
+    york: 235
+    durham: 283
+    newcastle: 298
+    edinburgh: 390
+  fareEur: 110
+  isPassCovered: true
   isApproximate: true
 
 - id: bath-manchester-train
@@ -92,12 +169,21 @@
   changeAt: [Bristol Temple Meads, Birmingham New Street]
   isApproximate: true
 
-- id: liverpool-manchester-train
+- id: birmingham-liverpool-train
+  mode: train
+  operatorId: national-rail
+  service: London Northwestern
+  calls: {birmingham: 0, liverpool: 98}
+  fareEur: 25
+  isPassCovered: true
+  isApproximate: true
+
+- id: liverpool-newcastle-train
   mode: train
   operatorId: national-rail
   service: TransPennine Express
-  calls: {liverpool: 0, manchester: 37}
-  fareEur: 11
+  calls: {liverpool: 0, manchester: 37, leeds: 95, york: 122, durham: 172, newcastle: 188}
+  fareEur: 55
   isPassCovered: true
   isApproximate: true
 
@@ -110,6 +196,15 @@
   isPassCovered: true
   isApproximate: true
 
+- id: manchester-glasgow-train
+  mode: train
+  operatorId: national-rail
+  service: TransPennine Express
+  calls: {manchester: 0, glasgow: 198}
+  fareEur: 55
+  isPassCovered: true
+  isApproximate: true
+
 - id: liverpool-edinburgh-train
   mode: train
   operatorId: national-rail
@@ -118,4 +213,29 @@
   fareEur: 55
   isPassCovered: true
   changeAt: [Wigan North Western]
+  isApproximate: true
+
+- id: edinburgh-glasgow-train
+  mode: train
+  operatorId: national-rail
+  service: ScotRail
+  calls: {edinburgh: 0, glasgow: 50}
+  fareEur: 18
+  isPassCovered: true
+
+- id: edinburgh-aberdeen-train
+  mode: train
+  operatorId: national-rail
+  service: ScotRail
+  calls: {edinburgh: 0, aberdeen: 142}
+  fareEur: 45
+  isPassCovered: true
+
+- id: edinburgh-inverness-train
+  mode: train
+  operatorId: national-rail
+  service: ScotRail
+  calls: {edinburgh: 0, inverness: 210}
+  fareEur: 45
+  isPassCovered: true
   isApproximate: true

@@ -2,7 +2,7 @@
   mode: train
   operatorId: oebb
   service: Railjet
-  calls: {munich: 0, salzburg: 90, vienna: 243, budapest: 410}
+  calls: {munich: 0, salzburg: 90, linz: 166, vienna: 243, budapest: 410}
   fareEur: 95
   isPassCovered: true
 
@@ -10,7 +10,7 @@
   mode: train
   operatorId: westbahn
   service: WESTbahn
-  calls: {vienna: 0, salzburg: 148}
+  calls: {vienna: 0, linz: 76, salzburg: 148}
   fareEur: 39
   isPassCovered: true
   isApproximate: true
@@ -19,8 +19,17 @@
   mode: train
   operatorId: oebb
   service: Railjet
-  calls: {vienna: 0, salzburg: 145, innsbruck: 255}
+  calls: {vienna: 0, linz: 75, salzburg: 145, innsbruck: 255}
   fareEur: 75
+  isPassCovered: true
+  isApproximate: true
+
+- id: vienna-klagenfurt-train-via-graz
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {vienna: 0, graz: 156, klagenfurt: 200}
+  fareEur: 40
   isPassCovered: true
   isApproximate: true
 
@@ -28,17 +37,43 @@
   mode: train
   operatorId: oebb
   service: Railjet
-  calls: {vienna: 0, venice: 430}
+  calls: {vienna: 0, graz: 156, klagenfurt: 200, venice: 430}
   fareEur: 70
   isPassCovered: true
   reservationEur: 10
+  isApproximate: true
+
+- id: salzburg-klagenfurt-train-via-bad-gastein
+  mode: train
+  operatorId: oebb
+  service: Railjet
+  calls: {salzburg: 0, bad-gastein: 90, klagenfurt: 178}
+  fareEur: 45
+  isPassCovered: true
+  isApproximate: true
+
+- id: salzburg-graz-oebb
+  mode: train
+  operatorId: oebb
+  service: InterCity
+  calls: {salzburg: 0, graz: 240}
+  fareEur: 45
+  isPassCovered: true
   isApproximate: true
 
 - id: munich-venice-train
   mode: train
   operatorId: oebb
   service: Railjet
-  calls: {munich: 0, innsbruck: 104, bolzano: 233, verona: 324, venice: 410}
+  calls:
+    munich: 0
+    innsbruck: 104
+    bressanone: 176
+    bolzano: 233
+    trento: 268
+    verona: 324
+    padua: 372
+    venice: 410
   fareEur: 75
   isPassCovered: true
   reservationEur: 10
@@ -48,7 +83,7 @@
   mode: train
   operatorId: oebb
   service: Railjet
-  calls: {munich: 0, innsbruck: 104, bolzano: 233, verona: 324, bologna: 395}
+  calls: {munich: 0, innsbruck: 104, bolzano: 233, trento: 268, verona: 324, bologna: 395}
   fareEur: 80
   isPassCovered: true
   reservationEur: 10
@@ -70,6 +105,16 @@
   service: Railjet and Regionalexpress
   calls: {vienna: 0, hallstatt: 220}
   fareEur: 52
+  isPassCovered: true
+  changeAt: [Attnang-Puchheim, Hallstatt Bahnhof (ferry)]
+  isApproximate: true
+
+- id: linz-hallstatt-train
+  mode: train
+  operatorId: oebb
+  service: Railjet and Regionalexpress
+  calls: {linz: 0, hallstatt: 135}
+  fareEur: 28
   isPassCovered: true
   changeAt: [Attnang-Puchheim, Hallstatt Bahnhof (ferry)]
   isApproximate: true
@@ -110,7 +155,7 @@
 - id: prague-cesky-krumlov-bus
   mode: bus
   operatorId: regiojet
-  calls: {prague: 0, cesky-krumlov: 170}
+  calls: {prague: 0, ceske-budejovice: 135, cesky-krumlov: 170}
   fareEur: 10
   isApproximate: true
 
@@ -118,8 +163,17 @@
   mode: train
   operatorId: cd
   service: InterCity
-  calls: {prague: 0, cesky-krumlov: 162}
+  calls: {prague: 0, ceske-budejovice: 100, cesky-krumlov: 162}
   fareEur: 15
+  isPassCovered: true
+  isApproximate: true
+
+- id: prague-linz-train-via-ceske-budejovice
+  mode: train
+  operatorId: cd
+  service: EuroCity
+  calls: {prague: 0, ceske-budejovice: 100, linz: 222}
+  fareEur: 25
   isPassCovered: true
   isApproximate: true
 
@@ -137,7 +191,7 @@
   mode: train
   operatorId: cd
   service: Railjet
-  calls: {prague: 0, vienna: 243}
+  calls: {prague: 0, brno: 152, vienna: 243}
   fareEur: 35
   isPassCovered: true
   isApproximate: true
@@ -146,7 +200,7 @@
   mode: train
   operatorId: cd
   service: EuroCity
-  calls: {prague: 0, bratislava: 255, budapest: 405}
+  calls: {prague: 0, brno: 152, bratislava: 255, budapest: 405}
   fareEur: 40
   isPassCovered: true
 
@@ -154,7 +208,7 @@
   mode: train
   operatorId: cd
   service: Railjet
-  calls: {hamburg: 0, berlin: 115, dresden: 228, prague: 365}
+  calls: {hamburg: 0, berlin: 115, dresden: 228, bad-schandau: 255, prague: 365}
   fareEur: 60
   isPassCovered: true
 
@@ -162,8 +216,17 @@
   mode: train
   operatorId: cd
   service: EuroCity
-  calls: {prague: 0, munich: 340}
+  calls: {prague: 0, plzen: 85, regensburg: 250, munich: 340}
   fareEur: 35
+  isPassCovered: true
+  isApproximate: true
+
+- id: prague-olomouc-train
+  mode: train
+  operatorId: cd
+  service: Pendolino
+  calls: {prague: 0, olomouc: 128}
+  fareEur: 15
   isPassCovered: true
   isApproximate: true
 
@@ -187,7 +250,7 @@
   mode: train
   operatorId: oebb
   service: EuroCity
-  calls: {vienna: 0, ljubljana: 340}
+  calls: {vienna: 0, graz: 156, maribor: 210, ljubljana: 340}
   fareEur: 45
   isPassCovered: true
 
@@ -195,7 +258,7 @@
   mode: train
   operatorId: oebb
   service: EuroCity
-  calls: {vienna: 0, zagreb: 393}
+  calls: {vienna: 0, graz: 156, maribor: 210, zagreb: 393}
   fareEur: 45
   isPassCovered: true
 
@@ -210,14 +273,14 @@
 - id: vienna-zagreb-bus
   mode: bus
   operatorId: flixbus
-  calls: {vienna: 0, zagreb: 305}
+  calls: {vienna: 0, graz: 145, zagreb: 305}
   fareEur: 25
   isApproximate: true
 
 - id: vienna-ljubljana-bus
   mode: bus
   operatorId: flixbus
-  calls: {vienna: 0, ljubljana: 310}
+  calls: {vienna: 0, graz: 145, maribor: 205, ljubljana: 310}
   fareEur: 25
   isApproximate: true
 
@@ -256,7 +319,7 @@
   mode: train
   operatorId: pkp-intercity
   service: EuroCity
-  calls: {berlin: 0, warsaw: 306}
+  calls: {berlin: 0, poznan: 161, warsaw: 306}
   fareEur: 45
   isPassCovered: true
   reservationEur: 1
@@ -270,15 +333,14 @@
   isPassCovered: true
   reservationEur: 1
 
-- id: wroclaw-krakow-train
+- id: leipzig-krakow-train
   mode: train
   operatorId: pkp-intercity
   service: EuroCity
-  calls: {wroclaw: 0, krakow: 214}
-  fareEur: 20
+  calls: {leipzig: 0, wroclaw: 211, krakow: 425}
+  fareEur: 40
   isPassCovered: true
   reservationEur: 1
-  isApproximate: true
 
 - id: dresden-wroclaw-train
   mode: train
@@ -289,14 +351,15 @@
   isPassCovered: true
   changeAt: [Zgorzelec]
 
-- id: krakow-warsaw-train
+- id: krakow-sopot-train-via-warsaw
   mode: train
   operatorId: pkp-intercity
   service: Express InterCity Premium
-  calls: {krakow: 0, warsaw: 143}
-  fareEur: 26
+  calls: {krakow: 0, warsaw: 143, malbork: 268, gdansk: 300, sopot: 315}
+  fareEur: 58
   isPassCovered: true
   reservationEur: 10
+  isApproximate: true
 
 - id: warsaw-wroclaw-train
   mode: train
@@ -306,6 +369,24 @@
   fareEur: 38
   isPassCovered: true
   reservationEur: 10
+
+- id: wroclaw-poznan-train
+  mode: train
+  operatorId: pkp-intercity
+  service: InterCity
+  calls: {wroclaw: 0, poznan: 80}
+  fareEur: 17
+  isPassCovered: true
+  reservationEur: 1
+
+- id: poznan-krakow-train
+  mode: train
+  operatorId: pkp-intercity
+  service: InterCity
+  calls: {poznan: 0, krakow: 275}
+  fareEur: 22
+  isPassCovered: true
+  reservationEur: 1
 
 - id: vienna-warsaw-train
   mode: train
@@ -339,7 +420,7 @@
   mode: train
   operatorId: pkp-intercity
   service: EuroCity
-  calls: {prague: 0, warsaw: 486}
+  calls: {prague: 0, olomouc: 135, warsaw: 486}
   fareEur: 40
   isPassCovered: true
   reservationEur: 3
@@ -348,20 +429,21 @@
   mode: train
   operatorId: pkp-intercity
   service: EuroCity
-  calls: {prague: 0, krakow: 370}
+  calls: {prague: 0, olomouc: 135, krakow: 370}
   fareEur: 35
   isPassCovered: true
   reservationEur: 3
   isApproximate: true
 
-- id: prague-wroclaw-train
+- id: prague-gdansk-train
   mode: train
   operatorId: pkp-intercity
   service: Baltic Express
-  calls: {prague: 0, wroclaw: 240}
-  fareEur: 21
+  calls: {prague: 0, wroclaw: 240, poznan: 335, gdansk: 510}
+  fareEur: 45
   isPassCovered: true
   reservationEur: 3
+  isApproximate: true
 
 - id: budapest-warsaw-train
   mode: train
@@ -387,6 +469,26 @@
   operatorId: flixbus
   calls: {budapest: 0, krakow: 410}
   fareEur: 25
+  isApproximate: true
+
+- id: bratislava-kosice-train-via-poprad
+  mode: train
+  operatorId: zssk
+  service: Express
+  calls: {bratislava: 0, poprad: 240, kosice: 320}
+  fareEur: 24
+  isPassCovered: true
+  reservationEur: 1
+  isApproximate: true
+
+- id: budapest-bucharest-train
+  mode: train
+  operatorId: mav
+  service: InterCity
+  calls: {budapest: 0, sighisoara: 640, brasov: 780, sinaia: 845, bucharest: 940}
+  fareEur: 40
+  isPassCovered: true
+  reservationEur: 3
   isApproximate: true
 
 - id: salzburg-venice-train

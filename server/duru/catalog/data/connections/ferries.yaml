@@ -56,17 +56,24 @@
   changeAt: [Chester, Holyhead]
   isApproximate: true
 
+- id: liverpool-belfast-stena-line
+  mode: ferry
+  operatorId: stena-line
+  calls: {liverpool: 0, belfast: 480}
+  fareEur: 45
+  isApproximate: true
+
 - id: athens-santorini-ferry
   mode: ferry
   operatorId: blue-star-ferries
-  calls: {athens: 0, santorini: 465}
+  calls: {athens: 0, paros: 255, naxos: 315, santorini: 465}
   fareEur: 55
   isApproximate: true
 
 - id: athens-santorini-ferry-via-mykonos
   mode: ferry
   operatorId: seajets
-  calls: {athens: 0, mykonos: 170, santorini: 305}
+  calls: {athens: 0, mykonos: 170, naxos: 220, santorini: 305}
   fareEur: 110
   months: [4, 5, 6, 7, 8, 9, 10]
   isApproximate: true
@@ -82,7 +89,7 @@
 - id: athens-mykonos-ferry
   mode: ferry
   operatorId: blue-star-ferries
-  calls: {athens: 0, mykonos: 315}
+  calls: {athens: 0, syros: 225, mykonos: 315}
   fareEur: 50
   isApproximate: true
 
@@ -90,8 +97,17 @@
   mode: ferry
   operatorId: krilo
   service: Catamaran
-  calls: {split: 0, dubrovnik: 275}
+  calls: {split: 0, hvar: 65, korcula: 155, dubrovnik: 275}
   fareEur: 50
+  months: [4, 5, 6, 7, 8, 9, 10]
+  isApproximate: true
+
+- id: dubrovnik-bari-night-ferry
+  mode: ferry
+  operatorId: jadrolinija
+  calls: {dubrovnik: 0, bari: 600}
+  fareEur: 75
+  isOvernight: true
   months: [4, 5, 6, 7, 8, 9, 10]
   isApproximate: true
 
@@ -137,11 +153,11 @@
   months: [4, 5, 6, 7, 8, 9, 10]
   isApproximate: true
 
-- id: positano-amalfi-ferry
+- id: positano-salerno-ferry
   mode: ferry
   operatorId: travelmar
-  calls: {positano: 0, amalfi: 25}
-  fareEur: 6
+  calls: {positano: 0, amalfi: 25, salerno: 70}
+  fareEur: 17
   months: [4, 5, 6, 7, 8, 9, 10]
   isApproximate: true
 
@@ -150,6 +166,14 @@
   operatorId: gnv
   calls: {naples: 0, palermo: 645}
   fareEur: 70
+  isOvernight: true
+  isApproximate: true
+
+- id: genoa-palermo-night-ferry
+  mode: ferry
+  operatorId: gnv
+  calls: {genoa: 0, palermo: 1230}
+  fareEur: 95
   isOvernight: true
   isApproximate: true
 
@@ -165,6 +189,15 @@
   operatorId: balearia
   calls: {valencia: 0, palma: 465}
   fareEur: 70
+  isApproximate: true
+
+- id: valletta-catania-ferry
+  mode: ferry
+  operatorId: virtu-ferries
+  service: Catamaran and coach
+  calls: {valletta: 0, catania: 255}
+  fareEur: 90
+  changeAt: [Pozzallo]
   isApproximate: true
 
 - id: rome-taormina-ferry
@@ -193,6 +226,16 @@
   service: Intercity on the train ferry
   calls: {naples: 0, palermo: 550}
   fareEur: 55
+  isPassCovered: true
+  reservationEur: 3
+  isApproximate: true
+
+- id: naples-catania-ferry
+  mode: ferry
+  operatorId: trenitalia
+  service: Intercity on the train ferry
+  calls: {naples: 0, catania: 450}
+  fareEur: 45
   isPassCovered: true
   reservationEur: 3
   isApproximate: true

@@ -312,6 +312,20 @@
   months: [5, 6, 7, 8, 9, 10]
   isApproximate: true
 
+- id: london-faro-flight
+  mode: flight
+  operatorId: easyjet
+  calls: {london: 0, faro: 175}
+  fareEur: 120
+  isApproximate: true
+
+- id: london-catania-flight
+  mode: flight
+  operatorId: easyjet
+  calls: {london: 0, catania: 190}
+  fareEur: 120
+  isApproximate: true
+
 - id: london-amsterdam-flight
   mode: flight
   operatorId: easyjet
@@ -373,6 +387,27 @@
   operatorId: ryanair
   calls: {london: 0, turin: 120}
   fareEur: 100
+  isApproximate: true
+
+- id: london-vilnius-flight
+  mode: flight
+  operatorId: ryanair
+  calls: {london: 0, vilnius: 165}
+  fareEur: 110
+  isApproximate: true
+
+- id: london-bucharest-flight
+  mode: flight
+  operatorId: ryanair
+  calls: {london: 0, bucharest: 190}
+  fareEur: 120
+  isApproximate: true
+
+- id: london-sofia-flight
+  mode: flight
+  operatorId: ryanair
+  calls: {london: 0, sofia: 190}
+  fareEur: 120
   isApproximate: true
 
 - id: dublin-london-flight
@@ -604,6 +639,13 @@
   operatorId: easyjet
   calls: {edinburgh: 0, reykjavik: 150}
   fareEur: 110
+  isApproximate: true
+
+- id: edinburgh-bristol-flight
+  mode: flight
+  operatorId: easyjet
+  calls: {edinburgh: 0, bristol: 75}
+  fareEur: 80
   isApproximate: true
 
 - id: edinburgh-barcelona-flight
@@ -891,6 +933,13 @@
   operatorId: air-france
   calls: {paris: 0, bilbao: 100}
   fareEur: 130
+  isApproximate: true
+
+- id: paris-bucharest-flight
+  mode: flight
+  operatorId: air-france
+  calls: {paris: 0, bucharest: 175}
+  fareEur: 170
   isApproximate: true
 
 - id: paris-seville-flight
@@ -1480,6 +1529,27 @@
   months: [5, 6, 7, 8, 9, 10]
   isApproximate: true
 
+- id: munich-bucharest-flight
+  mode: flight
+  operatorId: lufthansa
+  calls: {munich: 0, bucharest: 120}
+  fareEur: 140
+  isApproximate: true
+
+- id: munich-sofia-flight
+  mode: flight
+  operatorId: lufthansa
+  calls: {munich: 0, sofia: 115}
+  fareEur: 140
+  isApproximate: true
+
+- id: munich-belgrade-flight
+  mode: flight
+  operatorId: lufthansa
+  calls: {munich: 0, belgrade: 90}
+  fareEur: 120
+  isApproximate: true
+
 - id: zurich-barcelona-flight
   mode: flight
   operatorId: swiss
@@ -1873,6 +1943,20 @@
   calls: {vienna: 0, santorini: 145}
   fareEur: 150
   months: [5, 6, 7, 8, 9, 10]
+  isApproximate: true
+
+- id: vienna-skopje-flight
+  mode: flight
+  operatorId: austrian
+  calls: {vienna: 0, skopje: 100}
+  fareEur: 130
+  isApproximate: true
+
+- id: vienna-podgorica-flight
+  mode: flight
+  operatorId: austrian
+  calls: {vienna: 0, podgorica: 85}
+  fareEur: 120
   isApproximate: true
 
 - id: prague-rome-flight
@@ -2741,6 +2825,20 @@
   operatorId: aegean
   calls: {athens: 0, prague: 160}
   fareEur: 160
+  isApproximate: true
+
+- id: athens-bucharest-flight
+  mode: flight
+  operatorId: aegean
+  calls: {athens: 0, bucharest: 95}
+  fareEur: 130
+  isApproximate: true
+
+- id: athens-tirana-flight
+  mode: flight
+  operatorId: aegean
+  calls: {athens: 0, tirana: 80}
+  fareEur: 120
   isApproximate: true
 
 - id: zagreb-dubrovnik-flight

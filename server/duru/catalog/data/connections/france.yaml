@@ -20,7 +20,7 @@
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {paris: 0, nice: 342}
+  calls: {paris: 0, cannes: 310, antibes: 322, nice: 342}
   fareEur: 95
   isPassCovered: true
   reservationEur: 10
@@ -30,17 +30,54 @@
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {lyon: 0, avignon: 65, aix-en-provence: 88, marseille: 103, nice: 268}
+  calls:
+    lyon: 0
+    avignon: 65
+    aix-en-provence: 88
+    marseille: 103
+    cannes: 235
+    antibes: 247
+    nice: 268
   fareEur: 70
   isPassCovered: true
   reservationEur: 10
 
-- id: paris-bordeaux-train
+- id: paris-montpellier-train
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {paris: 0, bordeaux: 126}
-  fareEur: 33
+  calls: {paris: 0, nimes: 177, montpellier: 205}
+  fareEur: 53
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-toulouse-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, bordeaux: 126, toulouse: 265}
+  fareEur: 70
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-biarritz-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, bordeaux: 126, bayonne: 235, biarritz: 248}
+  fareEur: 76
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-lourdes-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, bordeaux: 126, lourdes: 290}
+  fareEur: 85
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
@@ -65,6 +102,74 @@
   reservationEur: 10
   isApproximate: true
 
+- id: paris-la-rochelle-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, la-rochelle: 165}
+  fareEur: 60
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-saint-malo-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, rennes: 88, saint-malo: 140}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-quimper-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, rennes: 88, vannes: 152, quimper: 222}
+  fareEur: 70
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-rennes-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, rennes: 88}
+  fareEur: 29
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-nantes-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, angers: 95, nantes: 130}
+  fareEur: 60
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-lille-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, lille: 64}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 10
+
+- id: paris-reims-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, reims: 47}
+  fareEur: 35
+  isPassCovered: true
+  reservationEur: 10
+
 - id: paris-colmar-train
   mode: train
   operatorId: sncf
@@ -75,12 +180,32 @@
   reservationEur: 10
   isApproximate: true
 
+- id: paris-nancy-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, nancy: 93}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
 - id: paris-luxembourg-train
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {paris: 0, luxembourg: 133}
+  calls: {paris: 0, metz: 84, luxembourg: 133}
   fareEur: 65
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-dijon-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, dijon: 95}
+  fareEur: 35
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
@@ -95,31 +220,58 @@
   reservationEur: 10
   isApproximate: true
 
+- id: paris-grenoble-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {paris: 0, grenoble: 182}
+  fareEur: 70
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
 - id: strasbourg-marseille-train
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {strasbourg: 0, colmar: 30, lyon: 226, avignon: 297, aix-en-provence: 320, marseille: 335}
+  calls:
+    strasbourg: 0
+    colmar: 30
+    dijon: 130
+    lyon: 226
+    avignon: 297
+    aix-en-provence: 320
+    marseille: 335
   fareEur: 105
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
 
-- id: lyon-marseille-train
+- id: lyon-toulouse-train
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {lyon: 0, avignon: 70, aix-en-provence: 92, marseille: 108}
-  fareEur: 34
+  calls: {lyon: 0, nimes: 80, montpellier: 110, carcassonne: 202, toulouse: 248}
+  fareEur: 65
   isPassCovered: true
   reservationEur: 10
 
-- id: tours-bordeaux-sncf
+- id: lille-marseille-train
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {tours: 0, bordeaux: 110}
-  fareEur: 37
+  calls: {lille: 0, lyon: 180, avignon: 250, aix-en-provence: 272, marseille: 288}
+  fareEur: 90
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: lille-bordeaux-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {lille: 0, tours: 175, bordeaux: 285}
+  fareEur: 95
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
@@ -134,12 +286,22 @@
   reservationEur: 10
   isApproximate: true
 
-- id: lyon-tours-train
+- id: lyon-nantes-train
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {lyon: 0, tours: 180}
-  fareEur: 56
+  calls: {lyon: 0, tours: 180, angers: 232, nantes: 272}
+  fareEur: 85
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: lyon-rennes-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI
+  calls: {lyon: 0, rennes: 245}
+  fareEur: 85
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
@@ -159,25 +321,52 @@
   mode: train
   operatorId: sncf
   service: Intercités
-  calls: {bordeaux: 0, marseille: 378}
+  calls:
+    bordeaux: 0
+    toulouse: 132
+    carcassonne: 180
+    montpellier: 272
+    nimes: 302
+    arles: 328
+    marseille: 378
   fareEur: 60
   isPassCovered: true
   reservationEur: 10
+
+- id: nantes-bordeaux-train
+  mode: train
+  operatorId: sncf
+  service: Intercités
+  calls: {nantes: 0, la-rochelle: 108, bordeaux: 250}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: paris-toulouse-sncf
+  mode: train
+  operatorId: sncf
+  service: Intercités
+  calls: {paris: 0, toulouse: 405}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
 
 - id: marseille-nice-train
   mode: train
   operatorId: sncf
   service: TER
-  calls: {marseille: 0, nice: 158}
+  calls: {marseille: 0, cannes: 127, antibes: 138, nice: 158}
   fareEur: 39
   isPassCovered: true
 
-- id: nice-monaco-train
+- id: cannes-menton-train
   mode: train
   operatorId: sncf
   service: TER
-  calls: {nice: 0, monaco: 24}
-  fareEur: 4
+  calls: {cannes: 0, antibes: 12, nice: 38, monaco: 62, menton: 75}
+  fareEur: 12
   isPassCovered: true
   isApproximate: true
 
@@ -185,7 +374,7 @@
   mode: train
   operatorId: sncf
   service: TER
-  calls: {avignon: 0, marseille: 72}
+  calls: {avignon: 0, arles: 18, marseille: 72}
   fareEur: 25
   isPassCovered: true
   isApproximate: true
@@ -196,6 +385,15 @@
   service: TER
   calls: {marseille: 0, aix-en-provence: 40}
   fareEur: 9
+  isPassCovered: true
+  isApproximate: true
+
+- id: avignon-montpellier-train
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {avignon: 0, nimes: 32, montpellier: 65}
+  fareEur: 20
   isPassCovered: true
   isApproximate: true
 
@@ -226,11 +424,20 @@
   isPassCovered: true
   isApproximate: true
 
-- id: paris-tours-sncf
+- id: dijon-lyon-train
   mode: train
   operatorId: sncf
   service: TER
-  calls: {paris: 0, tours: 124}
+  calls: {dijon: 0, beaune: 19, lyon: 120}
+  fareEur: 35
+  isPassCovered: true
+  isApproximate: true
+
+- id: paris-tours-train-via-blois
+  mode: train
+  operatorId: sncf
+  service: TER
+  calls: {paris: 0, blois: 85, amboise: 104, tours: 124}
   fareEur: 38
   isPassCovered: true
   isApproximate: true
@@ -324,7 +531,7 @@
 - id: chamonix-milan-bus
   mode: bus
   operatorId: flixbus
-  calls: {chamonix: 0, milan: 235}
+  calls: {chamonix: 0, aosta: 90, milan: 235}
   fareEur: 28
   isApproximate: true
 
@@ -338,7 +545,7 @@
 - id: nice-milan-bus
   mode: bus
   operatorId: flixbus
-  calls: {nice: 0, milan: 300}
+  calls: {nice: 0, genoa: 175, milan: 300}
   fareEur: 22
   isApproximate: true
 
@@ -359,11 +566,11 @@
   reservationEur: 29
   isApproximate: true
 
-- id: paris-lausanne-tgv-lyria
+- id: paris-lausanne-train-via-dijon
   mode: train
   operatorId: tgv-lyria
   service: TGV Lyria
-  calls: {paris: 0, lausanne: 221}
+  calls: {paris: 0, dijon: 95, lausanne: 221}
   fareEur: 95
   isPassCovered: true
   reservationEur: 29
@@ -373,7 +580,7 @@
   mode: train
   operatorId: tgv-lyria
   service: TGV Lyria
-  calls: {paris: 0, basel: 184, zurich: 244}
+  calls: {paris: 0, dijon: 95, basel: 184, zurich: 244}
   fareEur: 110
   isPassCovered: true
   reservationEur: 29
@@ -410,7 +617,7 @@
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {paris: 0, barcelona: 408}
+  calls: {paris: 0, nimes: 180, montpellier: 210, figueres: 345, girona: 365, barcelona: 408}
   fareEur: 110
   isPassCovered: true
   reservationEur: 35
@@ -420,7 +627,7 @@
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {lyon: 0, barcelona: 299}
+  calls: {lyon: 0, nimes: 85, montpellier: 115, figueres: 240, girona: 257, barcelona: 299}
   fareEur: 69
   isPassCovered: true
   reservationEur: 10
@@ -429,16 +636,45 @@
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {marseille: 0, aix-en-provence: 14, avignon: 38, barcelona: 274, madrid: 460}
+  calls:
+    marseille: 0
+    aix-en-provence: 14
+    avignon: 38
+    nimes: 65
+    montpellier: 95
+    figueres: 215
+    girona: 232
+    barcelona: 274
+    zaragoza: 375
+    madrid: 460
   fareEur: 99
   isPassCovered: true
   reservationEur: 10
+
+- id: toulouse-barcelona-train
+  mode: train
+  operatorId: sncf
+  service: TER and AVE
+  calls: {toulouse: 0, barcelona: 219}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 10
+  changeAt: [Narbonne]
+
+- id: bordeaux-san-sebastian-train
+  mode: train
+  operatorId: sncf
+  service: TER and Euskotren
+  calls: {bordeaux: 0, san-sebastian: 210}
+  fareEur: 45
+  isPassCovered: true
+  changeAt: [Hendaye]
   isApproximate: true
 
 - id: bordeaux-bilbao-bus
   mode: bus
   operatorId: flixbus
-  calls: {bordeaux: 0, bilbao: 285}
+  calls: {bordeaux: 0, bayonne: 135, san-sebastian: 200, bilbao: 285}
   fareEur: 28
   isApproximate: true
 
@@ -456,7 +692,7 @@
   mode: train
   operatorId: db
   service: ICE and TGV
-  calls: {paris: 0, strasbourg: 106, stuttgart: 190, munich: 337}
+  calls: {paris: 0, strasbourg: 106, stuttgart: 190, ulm: 250, augsburg: 300, munich: 337}
   fareEur: 110
   isPassCovered: true
   reservationEur: 19
@@ -478,6 +714,7 @@
   service: TGV INOUI
   calls:
     frankfurt: 0
+    baden-baden: 92
     strasbourg: 125
     lyon: 355
     avignon: 428
@@ -502,7 +739,7 @@
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {brussels: 0, lyon: 220, avignon: 292, aix-en-provence: 315, marseille: 333}
+  calls: {brussels: 0, lille: 35, lyon: 220, avignon: 292, aix-en-provence: 315, marseille: 333}
   fareEur: 120
   isPassCovered: true
   reservationEur: 20
@@ -511,7 +748,7 @@
   mode: train
   operatorId: sncf
   service: TGV INOUI
-  calls: {brussels: 0, strasbourg: 225}
+  calls: {brussels: 0, lille: 35, strasbourg: 225}
   fareEur: 80
   isPassCovered: true
   reservationEur: 20
@@ -521,7 +758,7 @@
   mode: train
   operatorId: sncf
   service: TER
-  calls: {strasbourg: 0, luxembourg: 135}
+  calls: {strasbourg: 0, metz: 80, luxembourg: 135}
   fareEur: 45
   isPassCovered: true
   isApproximate: true

@@ -11,58 +11,73 @@
   mode: train
   operatorId: db
   service: ICE Sprinter
-  calls: {berlin: 0, nuremberg: 168, munich: 238}
+  calls: {berlin: 0, erfurt: 98, nuremberg: 168, munich: 238}
   fareEur: 85
   isPassCovered: true
   isApproximate: true
 
-- id: berlin-munich-train-via-nuremberg
+- id: berlin-munich-train-via-leipzig
   mode: train
   operatorId: db
   service: ICE
-  calls: {berlin: 0, nuremberg: 200, munich: 270}
+  calls: {berlin: 0, leipzig: 74, erfurt: 118, bamberg: 164, nuremberg: 200, munich: 270}
   fareEur: 85
   isPassCovered: true
-  isApproximate: true
 
 - id: berlin-frankfurt-train
   mode: train
   operatorId: db
   service: ICE Sprinter
-  calls: {berlin: 0, frankfurt: 236}
+  calls: {berlin: 0, erfurt: 102, frankfurt: 236}
   fareEur: 80
   isPassCovered: true
   isApproximate: true
 
-- id: dresden-frankfurt-train
+- id: dresden-mainz-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {dresden: 0, frankfurt: 258}
-  fareEur: 61
+  calls: {dresden: 0, leipzig: 66, erfurt: 115, eisenach: 142, frankfurt: 258, mainz: 298}
+  fareEur: 70
   isPassCovered: true
 
-- id: berlin-cologne-train
+- id: berlin-bonn-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {berlin: 0, cologne: 258}
-  fareEur: 68
+  calls: {berlin: 0, hanover: 97, cologne: 258, bonn: 285}
+  fareEur: 75
+  isPassCovered: true
+
+- id: berlin-dusseldorf-train-via-hanover
+  mode: train
+  operatorId: db
+  service: ICE
+  calls: {berlin: 0, hanover: 97, essen: 229, dusseldorf: 257}
+  fareEur: 75
   isPassCovered: true
 
 - id: berlin-stuttgart-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {berlin: 0, frankfurt: 240, stuttgart: 325}
+  calls: {berlin: 0, erfurt: 102, frankfurt: 240, stuttgart: 325}
   fareEur: 90
+  isPassCovered: true
+
+- id: berlin-bremen-db
+  mode: train
+  operatorId: db
+  service: ICE
+  calls: {berlin: 0, bremen: 170}
+  fareEur: 55
   isPassCovered: true
 
 - id: hamburg-munich-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {hamburg: 0, nuremberg: 260, munich: 335}
+  calls: {hamburg: 0, hanover: 76, wurzburg: 200, nuremberg: 260, munich: 335}
   fareEur: 85
   isPassCovered: true
 
@@ -70,7 +85,14 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {hamburg: 0, frankfurt: 216, basel: 392, zurich: 456}
+  calls:
+    hamburg: 0
+    hanover: 76
+    frankfurt: 216
+    baden-baden: 305
+    freiburg: 352
+    basel: 392
+    zurich: 456
   fareEur: 110
   isPassCovered: true
   isApproximate: true
@@ -79,7 +101,7 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {hamburg: 0, frankfurt: 216, stuttgart: 306}
+  calls: {hamburg: 0, hanover: 76, frankfurt: 216, stuttgart: 306}
   fareEur: 85
   isPassCovered: true
 
@@ -87,50 +109,55 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {hamburg: 0, cologne: 243}
+  calls: {hamburg: 0, bremen: 56, munster: 134, essen: 190, dusseldorf: 218, cologne: 243}
   fareEur: 65
   isPassCovered: true
 
-- id: hamburg-cologne-db
+- id: hamburg-cologne-train-via-essen
   mode: train
   operatorId: db
   service: ICE Sprinter
-  calls: {hamburg: 0, cologne: 218}
+  calls: {hamburg: 0, essen: 166, dusseldorf: 193, cologne: 218}
   fareEur: 65
   isPassCovered: true
-  isApproximate: true
 
-- id: hamburg-berlin-train
+- id: hamburg-leipzig-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {hamburg: 0, berlin: 108}
-  fareEur: 31
+  calls: {hamburg: 0, berlin: 108, leipzig: 190}
+  fareEur: 55
   isPassCovered: true
   isApproximate: true
 
-- id: cologne-munich-train
+- id: essen-munich-train-via-dusseldorf
   mode: train
   operatorId: db
   service: ICE
-  calls: {cologne: 0, frankfurt: 64, nuremberg: 192, munich: 260}
-  fareEur: 66
+  calls:
+    essen: 0
+    dusseldorf: 28
+    cologne: 52
+    frankfurt: 116
+    wurzburg: 188
+    nuremberg: 244
+    munich: 312
+  fareEur: 79
   isPassCovered: true
 
-- id: cologne-munich-train-via-stuttgart
+- id: dusseldorf-munich-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {cologne: 0, stuttgart: 130, munich: 250}
-  fareEur: 78
+  calls: {dusseldorf: 0, cologne: 24, stuttgart: 154, ulm: 200, augsburg: 243, munich: 274}
+  fareEur: 85
   isPassCovered: true
-  isApproximate: true
 
 - id: cologne-basel-train
   mode: train
   operatorId: db
   service: ICE
-  calls: {cologne: 0, basel: 230}
+  calls: {cologne: 0, freiburg: 185, basel: 230}
   fareEur: 85
   isPassCovered: true
   isApproximate: true
@@ -139,7 +166,7 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {frankfurt: 0, stuttgart: 77, munich: 198}
+  calls: {frankfurt: 0, stuttgart: 77, ulm: 125, augsburg: 166, munich: 198}
   fareEur: 60
   isPassCovered: true
 
@@ -147,7 +174,7 @@
   mode: train
   operatorId: db
   service: InterCity
-  calls: {cologne: 0, heidelberg: 162, stuttgart: 203}
+  calls: {cologne: 0, bonn: 20, koblenz: 53, mainz: 105, heidelberg: 162, stuttgart: 203}
   fareEur: 55
   isPassCovered: true
   isApproximate: true
@@ -156,7 +183,7 @@
   mode: train
   operatorId: db
   service: InterCity
-  calls: {frankfurt: 0, heidelberg: 52, stuttgart: 93, munich: 232}
+  calls: {frankfurt: 0, heidelberg: 52, stuttgart: 93, ulm: 152, augsburg: 197, munich: 232}
   fareEur: 70
   isPassCovered: true
   isApproximate: true
@@ -170,6 +197,22 @@
   isPassCovered: true
   changeAt: [Mannheim]
   isApproximate: true
+
+- id: bremen-hanover-train
+  mode: train
+  operatorId: db
+  service: ICE
+  calls: {bremen: 0, hanover: 59}
+  fareEur: 25
+  isPassCovered: true
+
+- id: dresden-bremen-train
+  mode: train
+  operatorId: db
+  service: InterCity
+  calls: {dresden: 0, leipzig: 66, hanover: 225, bremen: 297}
+  fareEur: 55
+  isPassCovered: true
 
 - id: stuttgart-nuremberg-train
   mode: train
@@ -207,6 +250,15 @@
   isPassCovered: true
   isApproximate: true
 
+- id: augsburg-fussen-db
+  mode: train
+  operatorId: db
+  service: Regionalbahn
+  calls: {augsburg: 0, fussen: 115}
+  fareEur: 26
+  isPassCovered: true
+  isApproximate: true
+
 - id: stuttgart-fussen-train
   mode: train
   operatorId: db
@@ -225,6 +277,16 @@
   fareEur: 22
   isPassCovered: true
   changeAt: [Ansbach, Steinach]
+  isApproximate: true
+
+- id: wurzburg-rothenburg-ob-der-tauber-db
+  mode: train
+  operatorId: db
+  service: Regionalbahn
+  calls: {wurzburg: 0, rothenburg-ob-der-tauber: 68}
+  fareEur: 18
+  isPassCovered: true
+  changeAt: [Steinach]
   isApproximate: true
 
 - id: frankfurt-rothenburg-ob-der-tauber-train
@@ -261,7 +323,7 @@
   mode: train
   operatorId: db
   service: Regionalbahn
-  calls: {munich: 0, innsbruck: 168}
+  calls: {munich: 0, garmisch-partenkirchen: 80, mittenwald: 108, seefeld: 130, innsbruck: 168}
   fareEur: 28
   isPassCovered: true
   isApproximate: true
@@ -274,6 +336,15 @@
   fareEur: 32
   isPassCovered: true
   changeAt: [Reutte, Garmisch-Partenkirchen]
+  isApproximate: true
+
+- id: munich-regensburg-db
+  mode: train
+  operatorId: db
+  service: Regional-Express
+  calls: {munich: 0, regensburg: 85}
+  fareEur: 30
+  isPassCovered: true
   isApproximate: true
 
 - id: heidelberg-strasbourg-train
@@ -290,7 +361,14 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {frankfurt: 0, nuremberg: 126, vienna: 382}
+  calls:
+    frankfurt: 0
+    wurzburg: 70
+    nuremberg: 126
+    regensburg: 182
+    passau: 242
+    linz: 305
+    vienna: 382
   fareEur: 95
   isPassCovered: true
 
@@ -298,7 +376,14 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {berlin: 0, nuremberg: 185, vienna: 460}
+  calls:
+    berlin: 0
+    erfurt: 102
+    nuremberg: 185
+    regensburg: 242
+    passau: 302
+    linz: 368
+    vienna: 460
   fareEur: 100
   isPassCovered: true
 
@@ -306,7 +391,14 @@
   mode: train
   operatorId: db
   service: ICE
-  calls: {frankfurt: 0, basel: 172, bern: 240, interlaken: 298}
+  calls:
+    frankfurt: 0
+    freiburg: 130
+    basel: 172
+    bern: 240
+    thun: 262
+    spiez: 273
+    interlaken: 298
   fareEur: 110
   isPassCovered: true
 
@@ -314,7 +406,7 @@
   mode: train
   operatorId: db
   service: EuroCity Express
-  calls: {munich: 0, zurich: 212}
+  calls: {munich: 0, lindau: 115, bregenz: 128, st-gallen: 153, zurich: 212}
   fareEur: 55
   isPassCovered: true
   isApproximate: true
@@ -323,7 +415,7 @@
   mode: train
   operatorId: db
   service: InterCity
-  calls: {stuttgart: 0, zurich: 178}
+  calls: {stuttgart: 0, schaffhausen: 138, zurich: 178}
   fareEur: 45
   isPassCovered: true
   isApproximate: true
@@ -332,7 +424,7 @@
   mode: train
   operatorId: dsb
   service: EuroCity
-  calls: {hamburg: 0, copenhagen: 280}
+  calls: {hamburg: 0, odense: 202, copenhagen: 280}
   fareEur: 60
   isPassCovered: true
   reservationEur: 5.5

@@ -8,12 +8,12 @@
   reservationEur: 10
   isApproximate: true
 
-- id: madrid-barcelona-renfe
+- id: madrid-figueres-train-via-zaragoza
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {madrid: 0, barcelona: 185}
-  fareEur: 51
+  calls: {madrid: 0, zaragoza: 78, tarragona: 148, barcelona: 185, girona: 235, figueres: 252}
+  fareEur: 70
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
@@ -51,7 +51,7 @@
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {barcelona: 0, cordoba: 300, seville: 350}
+  calls: {barcelona: 0, tarragona: 33, zaragoza: 92, cordoba: 300, seville: 350}
   fareEur: 95
   isPassCovered: true
   reservationEur: 10
@@ -60,7 +60,7 @@
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {barcelona: 0, cordoba: 300, malaga: 365}
+  calls: {barcelona: 0, zaragoza: 92, cordoba: 300, malaga: 365}
   fareEur: 95
   isPassCovered: true
   reservationEur: 10
@@ -70,7 +70,7 @@
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {barcelona: 0, cordoba: 300, granada: 395}
+  calls: {barcelona: 0, zaragoza: 92, cordoba: 300, granada: 395}
   fareEur: 95
   isPassCovered: true
   reservationEur: 10
@@ -80,29 +80,40 @@
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {madrid: 0, valencia: 114}
+  calls: {madrid: 0, cuenca: 57, valencia: 114}
   fareEur: 40
   isPassCovered: true
   reservationEur: 10
+
+- id: madrid-alicante-train-via-cuenca
+  mode: train
+  operatorId: renfe
+  service: AVE
+  calls: {madrid: 0, cuenca: 57, alicante: 145}
+  fareEur: 45
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
 
 - id: valencia-seville-train
   mode: train
   operatorId: renfe
   service: AVE
-  calls: {valencia: 0, cordoba: 195, seville: 245}
+  calls: {valencia: 0, cuenca: 58, cordoba: 195, seville: 245}
   fareEur: 70
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
 
-- id: barcelona-valencia-train
+- id: barcelona-alicante-train
   mode: train
   operatorId: renfe
   service: Euromed
-  calls: {barcelona: 0, valencia: 172}
-  fareEur: 32
+  calls: {barcelona: 0, tarragona: 35, valencia: 172, alicante: 300}
+  fareEur: 55
   isPassCovered: true
   reservationEur: 6.5
+  isApproximate: true
 
 - id: madrid-toledo-train
   mode: train
@@ -114,15 +125,14 @@
   reservationEur: 4
   isApproximate: true
 
-- id: madrid-segovia-train
+- id: madrid-valladolid-train-via-segovia
   mode: train
   operatorId: renfe
   service: Avant
-  calls: {madrid: 0, segovia: 28}
-  fareEur: 11
+  calls: {madrid: 0, segovia: 28, valladolid: 65}
+  fareEur: 25
   isPassCovered: true
   reservationEur: 4
-  isApproximate: true
 
 - id: seville-granada-train
   mode: train
@@ -158,7 +168,23 @@
   mode: train
   operatorId: renfe
   service: Alvia
-  calls: {madrid: 0, segovia: 28, bilbao: 275}
+  calls: {madrid: 0, segovia: 28, valladolid: 68, burgos: 118, bilbao: 275}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 6.5
+  isApproximate: true
+
+- id: madrid-san-sebastian-train-via-segovia
+  mode: train
+  operatorId: renfe
+  service: Alvia
+  calls:
+    madrid: 0
+    segovia: 28
+    valladolid: 68
+    burgos: 118
+    vitoria-gasteiz: 200
+    san-sebastian: 300
   fareEur: 55
   isPassCovered: true
   reservationEur: 6.5
@@ -168,18 +194,58 @@
   mode: train
   operatorId: renfe
   service: Alvia
-  calls: {barcelona: 0, bilbao: 400}
+  calls: {barcelona: 0, zaragoza: 100, logrono: 230, bilbao: 400}
   fareEur: 60
   isPassCovered: true
   reservationEur: 6.5
   isApproximate: true
 
-- id: madrid-seville-train-via-cordoba
+- id: barcelona-san-sebastian-train-via-zaragoza
   mode: train
   operatorId: renfe
   service: Alvia
-  calls: {madrid: 0, cordoba: 118, seville: 165}
-  fareEur: 38
+  calls: {barcelona: 0, zaragoza: 100, pamplona: 228, san-sebastian: 345}
+  fareEur: 60
+  isPassCovered: true
+  reservationEur: 6.5
+  isApproximate: true
+
+- id: madrid-salamanca-train-via-segovia
+  mode: train
+  operatorId: renfe
+  service: Alvia
+  calls: {madrid: 0, segovia: 28, salamanca: 100}
+  fareEur: 35
+  isPassCovered: true
+  reservationEur: 6.5
+  isApproximate: true
+
+- id: madrid-a-coruna-train-via-santiago-de-compostela
+  mode: train
+  operatorId: renfe
+  service: AVE
+  calls: {madrid: 0, santiago-de-compostela: 185, a-coruna: 218}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: madrid-oviedo-train-via-valladolid
+  mode: train
+  operatorId: renfe
+  service: AVE
+  calls: {madrid: 0, valladolid: 62, leon: 125, oviedo: 195}
+  fareEur: 48
+  isPassCovered: true
+  reservationEur: 10
+  isApproximate: true
+
+- id: madrid-cadiz-train-via-cordoba
+  mode: train
+  operatorId: renfe
+  service: Alvia
+  calls: {madrid: 0, cordoba: 118, seville: 165, jerez-de-la-frontera: 225, cadiz: 262}
+  fareEur: 60
   isPassCovered: true
   reservationEur: 6.5
   isApproximate: true
@@ -242,7 +308,7 @@
 - id: madrid-bilbao-bus
   mode: bus
   operatorId: alsa
-  calls: {madrid: 0, bilbao: 270}
+  calls: {madrid: 0, burgos: 165, bilbao: 270}
   fareEur: 35
   isApproximate: true
 
@@ -263,7 +329,7 @@
 - id: seville-lisbon-bus
   mode: bus
   operatorId: alsa
-  calls: {seville: 0, lisbon: 375}
+  calls: {seville: 0, faro: 145, lisbon: 375}
   fareEur: 35
   isApproximate: true
 
@@ -277,16 +343,33 @@
 - id: madrid-porto-bus
   mode: bus
   operatorId: flixbus
-  calls: {madrid: 0, porto: 460}
+  calls: {madrid: 0, salamanca: 160, porto: 460}
   fareEur: 35
   isApproximate: true
 
-- id: lisbon-porto-train
+- id: porto-santiago-de-compostela-bus-via-vigo
+  mode: bus
+  operatorId: alsa
+  calls: {porto: 0, vigo: 120, santiago-de-compostela: 205}
+  fareEur: 25
+  isApproximate: true
+
+- id: lisbon-braga-train-via-coimbra
   mode: train
   operatorId: cp
   service: Alfa Pendular
-  calls: {lisbon: 0, porto: 172}
-  fareEur: 31
+  calls: {lisbon: 0, coimbra: 98, aveiro: 125, porto: 172, braga: 212}
+  fareEur: 38
+  isPassCovered: true
+  reservationEur: 5
+  isApproximate: true
+
+- id: lisbon-faro-train-via-albufeira
+  mode: train
+  operatorId: cp
+  service: Alfa Pendular
+  calls: {lisbon: 0, albufeira: 158, faro: 182}
+  fareEur: 25
   isPassCovered: true
   reservationEur: 5
   isApproximate: true

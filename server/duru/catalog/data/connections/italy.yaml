@@ -1,13 +1,14 @@
-- id: turin-naples-train
+- id: turin-salerno-train
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {turin: 0, milan: 60, bologna: 135, florence: 173, rome: 275, naples: 357}
-  fareEur: 84
+  calls: {turin: 0, milan: 60, bologna: 135, florence: 173, rome: 275, naples: 357, salerno: 402}
+  fareEur: 95
   isPassCovered: true
   reservationEur: 13
+  isApproximate: true
 
-- id: turin-naples-train-via-milan
+- id: turin-naples-train
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
@@ -36,12 +37,12 @@
   reservationEur: 13
   isApproximate: true
 
-- id: rome-naples-train
+- id: rome-salerno-train-via-naples
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {rome: 0, naples: 71}
-  fareEur: 22
+  calls: {rome: 0, naples: 71, salerno: 115}
+  fareEur: 35
   isPassCovered: true
   reservationEur: 13
   isApproximate: true
@@ -50,7 +51,7 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {venice: 0, bologna: 93, florence: 133, rome: 238, naples: 320}
+  calls: {venice: 0, padua: 28, ferrara: 62, bologna: 93, florence: 133, rome: 238, naples: 320}
   fareEur: 85
   isPassCovered: true
   reservationEur: 13
@@ -60,7 +61,7 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {turin: 0, milan: 62, verona: 145, venice: 218}
+  calls: {turin: 0, milan: 62, verona: 145, vicenza: 172, padua: 190, venice: 218}
   fareEur: 55
   isPassCovered: true
   reservationEur: 13
@@ -70,7 +71,7 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {bolzano: 0, verona: 92, bologna: 152, florence: 190, rome: 295}
+  calls: {bolzano: 0, trento: 36, verona: 92, bologna: 152, florence: 190, rome: 295}
   fareEur: 75
   isPassCovered: true
   reservationEur: 13
@@ -80,38 +81,57 @@
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {milan: 0, verona: 73, bolzano: 182}
+  calls: {milan: 0, verona: 73, trento: 140, bolzano: 182}
   fareEur: 45
   isPassCovered: true
   reservationEur: 13
   isApproximate: true
 
-- id: milan-bologna-train
+- id: milan-lecce-train-via-parma
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {milan: 0, bologna: 80}
-  fareEur: 14
+  calls: {milan: 0, parma: 45, bologna: 80, rimini: 135, bari: 415, lecce: 503}
+  fareEur: 85
   isPassCovered: true
   reservationEur: 13
   isApproximate: true
 
-- id: pisa-rome-train
+- id: rome-lecce-train-via-bari
+  mode: train
+  operatorId: trenitalia
+  service: Frecciargento
+  calls: {rome: 0, bari: 240, lecce: 327}
+  fareEur: 60
+  isPassCovered: true
+  reservationEur: 13
+  isApproximate: true
+
+- id: genoa-rome-train
   mode: train
   operatorId: trenitalia
   service: Frecciabianca
-  calls: {pisa: 0, rome: 160}
-  fareEur: 32
+  calls: {genoa: 0, la-spezia: 65, pisa: 118, rome: 278}
+  fareEur: 55
   isPassCovered: true
   reservationEur: 10
-  isApproximate: true
 
 - id: milan-pisa-train
   mode: train
   operatorId: trenitalia
   service: Intercity
-  calls: {milan: 0, cinque-terre: 180, pisa: 250}
+  calls: {milan: 0, genoa: 95, cinque-terre: 180, la-spezia: 198, pisa: 250}
   fareEur: 35
+  isPassCovered: true
+  reservationEur: 3
+  isApproximate: true
+
+- id: milan-sanremo-train-via-genoa
+  mode: train
+  operatorId: trenitalia
+  service: Intercity
+  calls: {milan: 0, genoa: 95, sanremo: 215}
+  fareEur: 30
   isPassCovered: true
   reservationEur: 3
   isApproximate: true
@@ -134,6 +154,16 @@
   fareEur: 42
   isPassCovered: true
   reservationEur: 3
+  changeAt: [Ventimiglia]
+  isApproximate: true
+
+- id: genoa-nice-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale and TER
+  calls: {genoa: 0, nice: 195}
+  fareEur: 28
+  isPassCovered: true
   changeAt: [Ventimiglia]
   isApproximate: true
 
@@ -162,7 +192,7 @@
   mode: train
   operatorId: trenitalia
   service: Intercity
-  calls: {turin: 0, cinque-terre: 205, pisa: 280}
+  calls: {turin: 0, genoa: 110, cinque-terre: 205, la-spezia: 225, pisa: 280}
   fareEur: 32
   isPassCovered: true
   reservationEur: 3
@@ -246,17 +276,17 @@
   mode: train
   operatorId: trenitalia
   service: Regionale Veloce
-  calls: {florence: 0, assisi: 152}
+  calls: {florence: 0, arezzo: 60, perugia: 128, assisi: 152}
   fareEur: 17
   isPassCovered: true
   isApproximate: true
 
-- id: rome-assisi-train
+- id: rome-perugia-train-via-spoleto
   mode: train
   operatorId: trenitalia
   service: Regionale Veloce
-  calls: {rome: 0, assisi: 128}
-  fareEur: 12
+  calls: {rome: 0, spoleto: 92, assisi: 128, perugia: 152}
+  fareEur: 14
   isPassCovered: true
   isApproximate: true
 
@@ -264,7 +294,7 @@
   mode: train
   operatorId: trenitalia
   service: Intercity
-  calls: {florence: 0, rome: 185}
+  calls: {florence: 0, arezzo: 40, orvieto: 110, rome: 185}
   fareEur: 30
   isPassCovered: true
   reservationEur: 3
@@ -283,8 +313,17 @@
   mode: train
   operatorId: trenitalia
   service: Regionale Veloce
-  calls: {verona: 0, venice: 86}
+  calls: {verona: 0, vicenza: 40, padua: 58, venice: 86}
   fareEur: 10
+  isPassCovered: true
+  isApproximate: true
+
+- id: venice-trieste-trenitalia
+  mode: train
+  operatorId: trenitalia
+  service: Regionale Veloce
+  calls: {venice: 0, trieste: 125}
+  fareEur: 16
   isPassCovered: true
   isApproximate: true
 
@@ -317,7 +356,7 @@
   mode: train
   operatorId: eav
   service: Circumvesuviana
-  calls: {naples: 0, sorrento: 72}
+  calls: {naples: 0, pompeii: 38, sorrento: 72}
   fareEur: 5
   isApproximate: true
 
@@ -326,6 +365,13 @@
   operatorId: sita-sud
   calls: {sorrento: 0, positano: 50, amalfi: 100}
   fareEur: 4
+  isApproximate: true
+
+- id: amalfi-salerno-bus
+  mode: bus
+  operatorId: sita-sud
+  calls: {amalfi: 0, salerno: 75}
+  fareEur: 3
   isApproximate: true
 
 - id: naples-amalfi-bus
@@ -346,12 +392,12 @@
   changeAt: [Salerno]
   isApproximate: true
 
-- id: rome-naples-trenitalia
+- id: rome-reggio-calabria-train-via-naples
   mode: train
   operatorId: trenitalia
   service: Frecciarossa
-  calls: {rome: 0, naples: 72}
-  fareEur: 16
+  calls: {rome: 0, naples: 72, salerno: 115, reggio-calabria: 325}
+  fareEur: 70
   isPassCovered: true
   reservationEur: 13
   isApproximate: true
@@ -366,6 +412,13 @@
   changeAt: [Messina Centrale]
   isApproximate: true
 
+- id: palermo-catania-sais-autolinee
+  mode: bus
+  operatorId: sais-autolinee
+  calls: {palermo: 0, catania: 165}
+  fareEur: 14
+  isApproximate: true
+
 - id: palermo-taormina-bus
   mode: bus
   operatorId: interbus
@@ -377,7 +430,7 @@
 - id: venice-zagreb-bus
   mode: bus
   operatorId: flixbus
-  calls: {venice: 0, ljubljana: 225, zagreb: 365}
+  calls: {venice: 0, trieste: 125, ljubljana: 225, zagreb: 365}
   fareEur: 22
   isApproximate: true
 

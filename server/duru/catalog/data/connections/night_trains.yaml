@@ -2,7 +2,7 @@
   mode: nightTrain
   operatorId: oebb
   service: Nightjet
-  calls: {vienna: 0, salzburg: 250, zurich: 647}
+  calls: {vienna: 0, linz: 85, salzburg: 250, zurich: 647}
   fareEur: 98
   isPassCovered: true
   reservationEur: 34.9
@@ -62,7 +62,7 @@
   mode: nightTrain
   operatorId: oebb
   service: Nightjet
-  calls: {amsterdam: 0, vienna: 935}
+  calls: {amsterdam: 0, utrecht: 30, linz: 830, vienna: 935}
   fareEur: 100
   isPassCovered: true
   reservationEur: 44.9
@@ -72,7 +72,7 @@
   mode: nightTrain
   operatorId: oebb
   service: Nightjet
-  calls: {amsterdam: 0, munich: 690, innsbruck: 793}
+  calls: {amsterdam: 0, utrecht: 30, munich: 690, innsbruck: 793}
   fareEur: 90
   isPassCovered: true
   reservationEur: 44.9
@@ -82,7 +82,7 @@
   mode: nightTrain
   operatorId: oebb
   service: Nightjet
-  calls: {hamburg: 0, munich: 610, innsbruck: 740}
+  calls: {hamburg: 0, hanover: 110, munich: 610, innsbruck: 740}
   fareEur: 90
   isPassCovered: true
   reservationEur: 44.9
@@ -92,7 +92,7 @@
   mode: nightTrain
   operatorId: oebb
   service: Nightjet
-  calls: {hamburg: 0, vienna: 830}
+  calls: {hamburg: 0, hanover: 110, linz: 725, vienna: 830}
   fareEur: 80
   isPassCovered: true
   reservationEur: 44.9
@@ -112,7 +112,7 @@
   mode: nightTrain
   operatorId: oebb
   service: Nightjet
-  calls: {berlin: 0, basel: 610, zurich: 683}
+  calls: {berlin: 0, leipzig: 100, basel: 610, zurich: 683}
   fareEur: 70
   isPassCovered: true
   reservationEur: 34.9
@@ -122,7 +122,7 @@
   mode: nightTrain
   operatorId: oebb
   service: Nightjet
-  calls: {amsterdam: 0, basel: 594, zurich: 672}
+  calls: {amsterdam: 0, utrecht: 30, basel: 594, zurich: 672}
   fareEur: 85
   isPassCovered: true
   reservationEur: 34.9
@@ -134,6 +134,16 @@
   service: Nightjet
   calls: {brussels: 0, cologne: 175, vienna: 915}
   fareEur: 85
+  isPassCovered: true
+  reservationEur: 34.9
+  isOvernight: true
+
+- id: graz-zurich-night-train
+  mode: nightTrain
+  operatorId: oebb
+  service: Nightjet
+  calls: {graz: 0, zurich: 700}
+  fareEur: 65
   isPassCovered: true
   reservationEur: 34.9
   isOvernight: true
@@ -198,6 +208,16 @@
   reservationEur: 24.9
   isOvernight: true
   months: [6, 7, 8, 9]
+
+- id: budapest-bucharest-night-train-via-brasov
+  mode: nightTrain
+  operatorId: mav
+  service: Ister
+  calls: {budapest: 0, brasov: 800, bucharest: 960}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 24.9
+  isOvernight: true
 
 - id: prague-zurich-night-train
   mode: nightTrain
@@ -296,6 +316,15 @@
   reservationEur: 39
   isOvernight: true
 
+- id: stockholm-malmo-sj
+  mode: nightTrain
+  operatorId: sj
+  calls: {stockholm: 0, malmo: 462}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 25
+  isOvernight: true
+
 - id: oslo-bergen-night-train
   mode: nightTrain
   operatorId: vy
@@ -305,11 +334,20 @@
   reservationEur: 95
   isOvernight: true
 
+- id: oslo-trondheim-night-train
+  mode: nightTrain
+  operatorId: sj-nord
+  calls: {oslo: 0, trondheim: 461}
+  fareEur: 130
+  isPassCovered: true
+  reservationEur: 95
+  isOvernight: true
+
 - id: helsinki-rovaniemi-night-train
   mode: nightTrain
   operatorId: vr
   service: Santa Claus Express
-  calls: {helsinki: 0, rovaniemi: 710}
+  calls: {helsinki: 0, tampere: 150, rovaniemi: 710}
   fareEur: 110
   isPassCovered: true
   reservationEur: 49
@@ -324,12 +362,40 @@
   reservationEur: 190
   isOvernight: true
 
+- id: london-glasgow-caledonian-sleeper
+  mode: nightTrain
+  operatorId: caledonian-sleeper
+  calls: {london: 0, glasgow: 455}
+  fareEur: 240
+  isPassCovered: true
+  reservationEur: 190
+  isOvernight: true
+
+- id: london-inverness-caledonian-sleeper
+  mode: nightTrain
+  operatorId: caledonian-sleeper
+  calls: {london: 0, inverness: 675}
+  fareEur: 270
+  isPassCovered: true
+  reservationEur: 210
+  isOvernight: true
+
 - id: paris-nice-night-train
   mode: nightTrain
   operatorId: sncf
   service: Intercités de nuit
-  calls: {paris: 0, nice: 704}
+  calls: {paris: 0, cannes: 665, nice: 704}
   fareEur: 60
+  isPassCovered: true
+  reservationEur: 20
+  isOvernight: true
+
+- id: paris-toulouse-night-train
+  mode: nightTrain
+  operatorId: sncf
+  service: Intercités de nuit
+  calls: {paris: 0, toulouse: 571}
+  fareEur: 55
   isPassCovered: true
   reservationEur: 20
   isOvernight: true
@@ -344,24 +410,42 @@
   reservationEur: 34
   isOvernight: true
 
-- id: rome-venice-night-train
+- id: rome-trieste-night-train
   mode: nightTrain
   operatorId: trenitalia
   service: Intercity Notte
-  calls: {rome: 0, venice: 520}
-  fareEur: 46
-  isPassCovered: true
-  reservationEur: 34
-  isOvernight: true
-  isApproximate: true
-
-- id: turin-naples-night-train
-  mode: nightTrain
-  operatorId: trenitalia
-  service: Intercity Notte
-  calls: {turin: 0, naples: 690}
+  calls: {rome: 0, venice: 520, trieste: 680}
   fareEur: 60
   isPassCovered: true
   reservationEur: 34
   isOvernight: true
-  isApproximate: true
+
+- id: milan-lecce-night-train-via-bari
+  mode: nightTrain
+  operatorId: trenitalia
+  service: Intercity Notte
+  calls: {milan: 0, bari: 585, lecce: 682}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 34
+  isOvernight: true
+
+- id: turin-salerno-night-train
+  mode: nightTrain
+  operatorId: trenitalia
+  service: Intercity Notte
+  calls: {turin: 0, naples: 690, salerno: 747}
+  fareEur: 65
+  isPassCovered: true
+  reservationEur: 34
+  isOvernight: true
+
+- id: istanbul-sofia-night-train
+  mode: nightTrain
+  operatorId: tcdd
+  service: Istanbul-Sofia Express
+  calls: {istanbul: 0, plovdiv: 690, sofia: 906}
+  fareEur: 40
+  isPassCovered: true
+  reservationEur: 15
+  isOvernight: true

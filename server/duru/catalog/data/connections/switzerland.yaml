@@ -1,16 +1,17 @@
-- id: geneva-zurich-train
+- id: geneva-st-gallen-train
   mode: train
   operatorId: sbb
   service: InterCity
-  calls: {geneva: 0, lausanne: 39, bern: 109, zurich: 169}
-  fareEur: 90
+  calls: {geneva: 0, lausanne: 39, fribourg: 85, bern: 109, zurich: 169, st-gallen: 235}
+  fareEur: 125
   isPassCovered: true
+  isApproximate: true
 
 - id: basel-interlaken-train
   mode: train
   operatorId: sbb
   service: InterCity
-  calls: {basel: 0, bern: 58, interlaken: 118}
+  calls: {basel: 0, bern: 58, thun: 84, spiez: 95, interlaken: 118}
   fareEur: 69
   isPassCovered: true
 
@@ -18,16 +19,16 @@
   mode: train
   operatorId: sbb
   service: InterCity
-  calls: {zurich: 0, bern: 56, interlaken: 116}
+  calls: {zurich: 0, bern: 56, thun: 82, spiez: 93, interlaken: 116}
   fareEur: 79
   isPassCovered: true
 
-- id: basel-zurich-train
+- id: basel-chur-train-via-zurich
   mode: train
   operatorId: sbb
   service: InterCity
-  calls: {basel: 0, zurich: 54}
-  fareEur: 31
+  calls: {basel: 0, zurich: 54, chur: 138}
+  fareEur: 80
   isPassCovered: true
 
 - id: zurich-lucerne-train
@@ -42,24 +43,24 @@
   mode: train
   operatorId: sbb
   service: InterRegio
-  calls: {lucerne: 0, bern: 61, lausanne: 135, geneva: 182}
+  calls: {lucerne: 0, bern: 61, fribourg: 86, lausanne: 135, geneva: 182}
   fareEur: 95
   isPassCovered: true
   isApproximate: true
 
-- id: basel-lucerne-train
+- id: basel-lugano-train-via-lucerne
   mode: train
   operatorId: sbb
   service: InterCity
-  calls: {basel: 0, lucerne: 62}
-  fareEur: 37
+  calls: {basel: 0, lucerne: 62, bellinzona: 150, lugano: 168}
+  fareEur: 100
   isPassCovered: true
 
 - id: geneva-montreux-train
   mode: train
   operatorId: sbb
   service: InterRegio
-  calls: {geneva: 0, lausanne: 45, montreux: 67}
+  calls: {geneva: 0, lausanne: 45, vevey: 60, montreux: 67}
   fareEur: 29
   isPassCovered: true
   isApproximate: true
@@ -132,7 +133,7 @@
   mode: train
   operatorId: zentralbahn
   service: Luzern-Interlaken Express
-  calls: {lucerne: 0, interlaken: 110}
+  calls: {lucerne: 0, brienz: 88, interlaken: 110}
   fareEur: 37
   isPassCovered: true
 
@@ -228,7 +229,7 @@
   mode: train
   operatorId: mob
   service: GoldenPass Express
-  calls: {montreux: 0, interlaken: 195}
+  calls: {montreux: 0, spiez: 170, interlaken: 195}
   fareEur: 61
   isPassCovered: true
 
@@ -350,11 +351,19 @@
   isPassCovered: true
   changeAt: [Zurich, Chur]
 
+- id: chur-st-moritz-rhb
+  mode: train
+  operatorId: rhb
+  service: InterRegio
+  calls: {chur: 0, st-moritz: 120}
+  fareEur: 48
+  isPassCovered: true
+
 - id: zermatt-st-moritz-train
   mode: train
   operatorId: rhb
   service: Glacier Express
-  calls: {zermatt: 0, st-moritz: 465}
+  calls: {zermatt: 0, chur: 325, st-moritz: 465}
   fareEur: 230
   isPassCovered: true
   reservationEur: 58
@@ -393,7 +402,7 @@
   mode: train
   operatorId: sbb
   service: EuroCity
-  calls: {zurich: 0, como: 155, milan: 197}
+  calls: {zurich: 0, bellinzona: 97, lugano: 115, como: 155, milan: 197}
   fareEur: 75
   isPassCovered: true
   reservationEur: 13
@@ -402,7 +411,7 @@
   mode: train
   operatorId: sbb
   service: EuroCity
-  calls: {lucerne: 0, como: 150, milan: 195}
+  calls: {lucerne: 0, bellinzona: 86, lugano: 102, como: 150, milan: 195}
   fareEur: 70
   isPassCovered: true
   reservationEur: 13
@@ -411,7 +420,7 @@
   mode: train
   operatorId: sbb
   service: EuroCity
-  calls: {basel: 0, bern: 62, milan: 255}
+  calls: {basel: 0, bern: 62, thun: 85, spiez: 96, stresa: 195, milan: 255}
   fareEur: 104
   isPassCovered: true
   reservationEur: 13
@@ -420,7 +429,7 @@
   mode: train
   operatorId: sbb
   service: EuroCity
-  calls: {geneva: 0, lausanne: 42, montreux: 62, milan: 250}
+  calls: {geneva: 0, lausanne: 42, montreux: 62, stresa: 188, milan: 250}
   fareEur: 87
   isPassCovered: true
   reservationEur: 13
@@ -450,7 +459,7 @@
   mode: train
   operatorId: oebb
   service: Railjet
-  calls: {zurich: 0, innsbruck: 211, salzburg: 323, vienna: 470}
+  calls: {zurich: 0, innsbruck: 211, salzburg: 323, linz: 394, vienna: 470}
   fareEur: 100
   isPassCovered: true
   isApproximate: true
