@@ -50,15 +50,19 @@ def index_city_names(catalog: Catalog) -> dict[str, str]:
 
 
 def build_ground_graph(catalog: Catalog) -> TravelGraph:
-    """Leave out trunk flights, so that long pairs are compared by ground too."""
-    connections = {
-        connection.id: connection
-        for connection in catalog.trunk_connections.values()
-        if connection.mode != "flight"
+    """Leave out flights, so that long pairs are compared by ground too."""
+    ground_fields = {
+        # The digest keys the router's caches, so the copy needs its own.
+        "digest": f"{catalog.digest}-ground",
+        "cities": {
+            city.id: city.model_copy(update={"connections": ()}) for city in catalog.cities.values()
+        },
+        "trunk_connections": {
+            item.id: item for item in catalog.connections.values() if item.mode != "flight"
+        },
     }
-    # The digest keys the router's caches, so the copy needs its own.
-    update = {"digest": f"{catalog.digest}-ground", "trunk_connections": connections}
-    return TravelGraph(catalog.model_copy(update=update), TRAVEL_MONTH)
+    fields = {name: getattr(catalog, name) for name in Catalog.model_fields}
+    return TravelGraph(Catalog.model_validate(fields | ground_fields), TRAVEL_MONTH)
 
 
 def compare_train_times(catalog: Catalog, csv_path: Path) -> Iterator[Comparison]:

@@ -349,6 +349,10 @@
   nameKo: 칼리아리 공항
   cityId: cagliari
   transferMinutes: 10
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 1015, returnMinutes: 890, months: [5, 6, 7, 8, 9, 10]}
+    - {airline: AF, via: CDG, outboundMinutes: 1125, returnMinutes: 990, months: [5, 6, 7, 8, 9, 10]}
+    - {airline: KL, via: AMS, outboundMinutes: 1125, returnMinutes: 985, months: [5, 6, 7, 8, 9, 10]}
 
 - id: BRI
   name: Bari
@@ -358,6 +362,7 @@
   incheonFlights:
     - {airline: LH, via: MUC, outboundMinutes: 1010, returnMinutes: 885}
     - {airline: TK, via: IST, outboundMinutes: 975, returnMinutes: 855}
+    - {airline: AF, via: CDG, outboundMinutes: 1140, returnMinutes: 1005, months: [5, 6, 7, 8, 9, 10]}
 
 - id: NCE
   name: Nice Côte d'Azur
@@ -624,6 +629,7 @@
   transferMinutes: 20
   incheonFlights:
     - {airline: LH, via: FRA, outboundMinutes: 1135, returnMinutes: 1000}
+    - {airline: AF, via: CDG, outboundMinutes: 1170, returnMinutes: 1035, months: [5, 6, 7, 8, 9, 10]}
 
 - id: FNC
   name: Madeira
@@ -706,6 +712,10 @@
   nameKo: 이비사 공항
   cityId: ibiza
   transferMinutes: 20
+  incheonFlights:
+    - {airline: LH, via: FRA, outboundMinutes: 1090, returnMinutes: 955, months: [5, 6, 7, 8, 9, 10]}
+    - {airline: AF, via: CDG, outboundMinutes: 1130, returnMinutes: 995, months: [5, 6, 7, 8, 9, 10]}
+    - {airline: KL, via: AMS, outboundMinutes: 1140, returnMinutes: 1000, months: [5, 6, 7, 8, 9, 10]}
 
 - id: TFN
   name: Tenerife North
@@ -748,28 +758,28 @@
   incheonFlights:
     - {airline: TK, via: IST, outboundMinutes: 945, returnMinutes: 825}
     - {airline: LH, via: MUC, outboundMinutes: 1030, returnMinutes: 905}
+    - {airline: LH, via: FRA, outboundMinutes: 1095, returnMinutes: 960}
 
 - id: JTR
   name: Santorini
   nameKo: 산토리니 공항
   cityId: santorini
   transferMinutes: 20
-  incheonFlights:
-    - {airline: LH, via: MUC, outboundMinutes: 1070, returnMinutes: 945, months: [5, 6, 7, 8, 9, 10]}
 
 - id: JMK
   name: Mykonos
   nameKo: 미코노스 공항
   cityId: mykonos
   transferMinutes: 15
-  incheonFlights:
-    - {airline: LH, via: MUC, outboundMinutes: 1065, returnMinutes: 940, months: [5, 6, 7, 8, 9, 10]}
 
 - id: HER
   name: Heraklion
   nameKo: 이라클리온 공항
   cityId: heraklion
   transferMinutes: 15
+  incheonFlights:
+    - {airline: LH, via: FRA, outboundMinutes: 1130, returnMinutes: 995, months: [5, 6, 7, 8, 9, 10]}
+    - {airline: LH, via: MUC, outboundMinutes: 1070, returnMinutes: 945, months: [5, 6, 7, 8, 9, 10]}
 
 - id: CHQ
   name: Chania
@@ -828,6 +838,7 @@
   transferMinutes: 35
   incheonFlights:
     - {airline: TK, via: IST, outboundMinutes: 945, returnMinutes: 825}
+    - {airline: LH, via: FRA, outboundMinutes: 1155, returnMinutes: 1020, months: [5, 6, 7, 8, 9, 10]}
 
 - id: ADB
   name: Izmir Adnan Menderes
@@ -836,6 +847,7 @@
   transferMinutes: 30
   incheonFlights:
     - {airline: TK, via: IST, outboundMinutes: 935, returnMinutes: 815}
+    - {airline: LH, via: MUC, outboundMinutes: 1065, returnMinutes: 940, months: [5, 6, 7, 8, 9, 10]}
 
 - id: DNZ
   name: Denizli Çardak
@@ -1067,6 +1079,7 @@
   incheonFlights:
     - {airline: TK, via: IST, outboundMinutes: 980, returnMinutes: 860}
     - {airline: LH, via: FRA, outboundMinutes: 1055, returnMinutes: 920}
+    - {airline: LO, via: WAW, outboundMinutes: 1015, returnMinutes: 900, months: [5, 6, 7, 8, 9, 10]}
 
 - id: TIA
   name: Tirana
@@ -1086,6 +1099,7 @@
   incheonFlights:
     - {airline: TK, via: IST, outboundMinutes: 950, returnMinutes: 830}
     - {airline: LO, via: WAW, outboundMinutes: 1030, returnMinutes: 915}
+    - {airline: LH, via: FRA, outboundMinutes: 1080, returnMinutes: 945}
 
 - id: TGD
   name: Podgorica
@@ -1095,3 +1109,139 @@
   incheonFlights:
     - {airline: TK, via: IST, outboundMinutes: 970, returnMinutes: 850}
     - {airline: LO, via: WAW, outboundMinutes: 1025, returnMinutes: 910}
+
+- id: DLM
+  name: Dalaman
+  nameKo: 달라만 공항
+  cityId: fethiye
+  transferMinutes: 60
+  incheonFlights:
+    - {airline: TK, via: IST, outboundMinutes: 945, returnMinutes: 825}
+
+- id: EAS
+  name: San Sebastián
+  nameKo: 산세바스티안 공항
+  cityId: san-sebastian
+  transferMinutes: 35
+
+- id: AEY
+  name: Akureyri
+  nameKo: 아쿠레이리 공항
+  cityId: akureyri
+  transferMinutes: 10
+
+- id: ORK
+  name: Cork
+  nameKo: 코크 공항
+  cityId: cork
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: KL, via: AMS, outboundMinutes: 1085, returnMinutes: 945}
+
+- id: ABZ
+  name: Aberdeen
+  nameKo: 애버딘 공항
+  cityId: aberdeen
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: KL, via: AMS, outboundMinutes: 1065, returnMinutes: 925}
+
+- id: KRN
+  name: Kiruna
+  nameKo: 키루나 공항
+  cityId: kiruna
+  transferMinutes: 15
+
+- id: LLA
+  name: Luleå
+  nameKo: 룰레오 공항
+  cityId: lulea
+  transferMinutes: 20
+
+- id: VBY
+  name: Visby
+  nameKo: 비스뷔 공항
+  cityId: visby
+  transferMinutes: 10
+
+- id: IVL
+  name: Ivalo
+  nameKo: 이발로 공항
+  cityId: saariselka
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: AY, via: HEL, outboundMinutes: 1030, returnMinutes: 920}
+
+- id: KTT
+  name: Kittilä
+  nameKo: 키틸래 공항
+  cityId: levi
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: AY, via: HEL, outboundMinutes: 1020, returnMinutes: 910}
+
+- id: ALF
+  name: Alta
+  nameKo: 알타 공항
+  cityId: alta
+  transferMinutes: 15
+
+- id: EVE
+  name: Harstad/Narvik
+  nameKo: 하르스타·나르비크 공항
+  cityId: narvik
+  transferMinutes: 70
+
+- id: SVJ
+  name: Svolvær
+  nameKo: 스볼베르 공항
+  cityId: svolvaer
+  transferMinutes: 10
+
+- id: SBZ
+  name: Sibiu
+  nameKo: 시비우 공항
+  cityId: sibiu
+  transferMinutes: 20
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 1015, returnMinutes: 890}
+
+- id: CLJ
+  name: Cluj-Napoca
+  nameKo: 클루지나포카 공항
+  cityId: cluj-napoca
+  transferMinutes: 30
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 1010, returnMinutes: 885}
+    - {airline: TK, via: IST, outboundMinutes: 960, returnMinutes: 840}
+    - {airline: LO, via: WAW, outboundMinutes: 985, returnMinutes: 870}
+
+- id: MLO
+  name: Milos
+  nameKo: 밀로스 공항
+  cityId: milos
+  transferMinutes: 15
+
+- id: EFL
+  name: Kefalonia
+  nameKo: 케팔로니아 공항
+  cityId: kefalonia
+  transferMinutes: 20
+
+- id: KGS
+  name: Kos
+  nameKo: 코스 공항
+  cityId: kos
+  transferMinutes: 40
+
+- id: PFO
+  name: Paphos
+  nameKo: 파포스 공항
+  cityId: paphos
+  transferMinutes: 30
+
+- id: AHO
+  name: Alghero
+  nameKo: 알게로 공항
+  cityId: alghero
+  transferMinutes: 25

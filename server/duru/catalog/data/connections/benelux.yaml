@@ -8,15 +8,6 @@
   reservationEur: 30
   isApproximate: true
 
-- id: london-brussels-train
-  mode: train
-  operatorId: eurostar
-  service: Eurostar
-  calls: {london: 0, lille: 82, brussels: 118}
-  fareEur: 100
-  isPassCovered: true
-  reservationEur: 30
-
 - id: london-amsterdam-train
   mode: train
   operatorId: eurostar
@@ -81,30 +72,12 @@
   isPassCovered: true
   isApproximate: true
 
-- id: rotterdam-utrecht-train
-  mode: train
-  operatorId: ns
-  service: Intercity
-  calls: {rotterdam: 0, gouda: 18, utrecht: 37}
-  fareEur: 13
-  isPassCovered: true
-  isApproximate: true
-
 - id: brussels-ostend-train
   mode: train
   operatorId: sncb
   service: InterCity
   calls: {brussels: 0, ghent: 30, bruges: 56, ostend: 72}
   fareEur: 17
-  isPassCovered: true
-  isApproximate: true
-
-- id: brussels-antwerp-train
-  mode: train
-  operatorId: sncb
-  service: InterCity
-  calls: {brussels: 0, mechelen: 24, antwerp: 44}
-  fareEur: 9
   isPassCovered: true
   isApproximate: true
 
@@ -133,16 +106,6 @@
   calls: {brussels: 0, namur: 66, luxembourg: 197}
   fareEur: 35
   isPassCovered: true
-
-- id: ghent-lille-train
-  mode: train
-  operatorId: sncb
-  service: InterCity
-  calls: {ghent: 0, lille: 75}
-  fareEur: 22
-  isPassCovered: true
-  changeAt: [Kortrijk]
-  isApproximate: true
 
 - id: brussels-frankfurt-train
   mode: train
@@ -271,3 +234,32 @@
   fareEur: 60
   isPassCovered: true
   changeAt: [Amersfoort, Osnabrück]
+
+- id: antwerp-the-hague-train
+  mode: train
+  operatorId: ns
+  service: Eurocity Direct and Intercity
+  calls: {antwerp: 0, the-hague: 65}
+  fareEur: 26
+  isPassCovered: true
+  changeAt: [Rotterdam Centraal]
+  isApproximate: true
+
+- id: brussels-the-hague-train
+  mode: train
+  operatorId: ns
+  service: Eurocity Direct and Intercity
+  calls: {brussels: 0, the-hague: 110}
+  fareEur: 33
+  isPassCovered: true
+  changeAt: [Rotterdam Centraal]
+  isApproximate: true
+
+- id: rotterdam-essen-train
+  mode: train
+  operatorId: ns
+  service: Intercity
+  calls: {rotterdam: 0, essen: 165}
+  fareEur: 30
+  isPassCovered: true
+  changeAt: [Utrecht, Oberhausen]

@@ -1,21 +1,3 @@
-- id: london-edinburgh-train
-  mode: train
-  operatorId: national-rail
-  service: LNER
-  calls: {london: 0, york: 112, durham: 160, newcastle: 172, edinburgh: 262}
-  fareEur: 85
-  isPassCovered: true
-  isApproximate: true
-
-- id: london-leeds-train
-  mode: train
-  operatorId: national-rail
-  service: LNER
-  calls: {london: 0, leeds: 133}
-  fareEur: 60
-  isPassCovered: true
-  isApproximate: true
-
 - id: london-manchester-train
   mode: train
   operatorId: national-rail
@@ -34,64 +16,12 @@
   isPassCovered: true
   isApproximate: true
 
-- id: london-birmingham-train
-  mode: train
-  operatorId: national-rail
-  service: Avanti West Coast
-  calls: {london: 0, birmingham: 80}
-  fareEur: 45
-  isPassCovered: true
-  isApproximate: true
-
-- id: london-glasgow-train
-  mode: train
-  operatorId: national-rail
-  service: Avanti West Coast
-  calls: {london: 0, glasgow: 272}
-  fareEur: 85
-  isPassCovered: true
-  isApproximate: true
-
-- id: london-chester-train
-  mode: train
-  operatorId: national-rail
-  service: Avanti West Coast
-  calls: {london: 0, chester: 122}
-  fareEur: 40
-  isPassCovered: true
-  isApproximate: true
-
-- id: birmingham-edinburgh-train
-  mode: train
-  operatorId: national-rail
-  service: Avanti West Coast
-  calls: {birmingham: 0, edinburgh: 250}
-  fareEur: 75
-  isPassCovered: true
-
 - id: london-oxford-train
   mode: train
   operatorId: national-rail
   service: Great Western Railway
   calls: {london: 0, oxford: 54}
   fareEur: 32
-  isPassCovered: true
-  isApproximate: true
-
-- id: london-bristol-train
-  mode: train
-  operatorId: national-rail
-  service: Great Western Railway
-  calls: {london: 0, bath: 79, bristol: 94}
-  fareEur: 50
-  isPassCovered: true
-
-- id: london-cardiff-train
-  mode: train
-  operatorId: national-rail
-  service: Great Western Railway
-  calls: {london: 0, cardiff: 112}
-  fareEur: 55
   isPassCovered: true
   isApproximate: true
 
@@ -169,38 +99,11 @@
   changeAt: [Bristol Temple Meads, Birmingham New Street]
   isApproximate: true
 
-- id: birmingham-liverpool-train
-  mode: train
-  operatorId: national-rail
-  service: London Northwestern
-  calls: {birmingham: 0, liverpool: 98}
-  fareEur: 25
-  isPassCovered: true
-  isApproximate: true
-
-- id: liverpool-newcastle-train
-  mode: train
-  operatorId: national-rail
-  service: TransPennine Express
-  calls: {liverpool: 0, manchester: 37, leeds: 95, york: 122, durham: 172, newcastle: 188}
-  fareEur: 55
-  isPassCovered: true
-  isApproximate: true
-
 - id: manchester-edinburgh-train
   mode: train
   operatorId: national-rail
   service: TransPennine Express
   calls: {manchester: 0, edinburgh: 195}
-  fareEur: 55
-  isPassCovered: true
-  isApproximate: true
-
-- id: manchester-glasgow-train
-  mode: train
-  operatorId: national-rail
-  service: TransPennine Express
-  calls: {manchester: 0, glasgow: 198}
   fareEur: 55
   isPassCovered: true
   isApproximate: true
@@ -215,22 +118,6 @@
   changeAt: [Wigan North Western]
   isApproximate: true
 
-- id: edinburgh-glasgow-train
-  mode: train
-  operatorId: national-rail
-  service: ScotRail
-  calls: {edinburgh: 0, glasgow: 50}
-  fareEur: 18
-  isPassCovered: true
-
-- id: edinburgh-aberdeen-train
-  mode: train
-  operatorId: national-rail
-  service: ScotRail
-  calls: {edinburgh: 0, aberdeen: 142}
-  fareEur: 45
-  isPassCovered: true
-
 - id: edinburgh-inverness-train
   mode: train
   operatorId: national-rail
@@ -238,4 +125,32 @@
   calls: {edinburgh: 0, inverness: 210}
   fareEur: 45
   isPassCovered: true
+  isApproximate: true
+
+- id: birmingham-glasgow-train
+  mode: train
+  operatorId: national-rail
+  service: Avanti West Coast
+  calls: {birmingham: 0, glasgow: 245}
+  fareEur: 75
+  isPassCovered: true
+  isApproximate: true
+
+- id: liverpool-glasgow-train
+  mode: train
+  operatorId: national-rail
+  service: TransPennine Express
+  calls: {liverpool: 0, glasgow: 205}
+  fareEur: 50
+  isPassCovered: true
+  isApproximate: true
+
+- id: liverpool-windermere-train
+  mode: train
+  operatorId: national-rail
+  service: Northern
+  calls: {liverpool: 0, windermere: 120}
+  fareEur: 35
+  isPassCovered: true
+  changeAt: [Preston]
   isApproximate: true

@@ -1,11 +1,3 @@
-- id: munich-budapest-train
-  mode: train
-  operatorId: oebb
-  service: Railjet
-  calls: {munich: 0, salzburg: 90, linz: 166, vienna: 243, budapest: 410}
-  fareEur: 95
-  isPassCovered: true
-
 - id: vienna-salzburg-train
   mode: train
   operatorId: westbahn
@@ -24,15 +16,6 @@
   isPassCovered: true
   isApproximate: true
 
-- id: vienna-klagenfurt-train-via-graz
-  mode: train
-  operatorId: oebb
-  service: Railjet
-  calls: {vienna: 0, graz: 156, klagenfurt: 200}
-  fareEur: 40
-  isPassCovered: true
-  isApproximate: true
-
 - id: vienna-venice-train
   mode: train
   operatorId: oebb
@@ -43,24 +26,6 @@
   reservationEur: 10
   isApproximate: true
 
-- id: salzburg-klagenfurt-train-via-bad-gastein
-  mode: train
-  operatorId: oebb
-  service: Railjet
-  calls: {salzburg: 0, bad-gastein: 90, klagenfurt: 178}
-  fareEur: 45
-  isPassCovered: true
-  isApproximate: true
-
-- id: salzburg-graz-oebb
-  mode: train
-  operatorId: oebb
-  service: InterCity
-  calls: {salzburg: 0, graz: 240}
-  fareEur: 45
-  isPassCovered: true
-  isApproximate: true
-
 - id: munich-venice-train
   mode: train
   operatorId: oebb
@@ -68,7 +33,7 @@
   calls:
     munich: 0
     innsbruck: 104
-    bressanone: 176
+    bressanone: 203
     bolzano: 233
     trento: 268
     verona: 324
@@ -152,28 +117,12 @@
   fareEur: 45
   isApproximate: true
 
-- id: prague-cesky-krumlov-bus
-  mode: bus
-  operatorId: regiojet
-  calls: {prague: 0, ceske-budejovice: 135, cesky-krumlov: 170}
-  fareEur: 10
-  isApproximate: true
-
 - id: prague-cesky-krumlov-train
   mode: train
   operatorId: cd
   service: InterCity
   calls: {prague: 0, ceske-budejovice: 100, cesky-krumlov: 162}
   fareEur: 15
-  isPassCovered: true
-  isApproximate: true
-
-- id: prague-linz-train-via-ceske-budejovice
-  mode: train
-  operatorId: cd
-  service: EuroCity
-  calls: {prague: 0, ceske-budejovice: 100, linz: 222}
-  fareEur: 25
   isPassCovered: true
   isApproximate: true
 
@@ -185,15 +134,6 @@
   fareEur: 45
   isPassCovered: true
   changeAt: [Linz]
-  isApproximate: true
-
-- id: prague-vienna-train
-  mode: train
-  operatorId: cd
-  service: Railjet
-  calls: {prague: 0, brno: 152, vienna: 243}
-  fareEur: 35
-  isPassCovered: true
   isApproximate: true
 
 - id: prague-budapest-train
@@ -208,18 +148,9 @@
   mode: train
   operatorId: cd
   service: Railjet
-  calls: {hamburg: 0, berlin: 115, dresden: 228, bad-schandau: 255, prague: 365}
+  calls: {hamburg: 0, berlin: 118, dresden: 222, bad-schandau: 250, prague: 360}
   fareEur: 60
   isPassCovered: true
-
-- id: prague-munich-train
-  mode: train
-  operatorId: cd
-  service: EuroCity
-  calls: {prague: 0, plzen: 85, regensburg: 250, munich: 340}
-  fareEur: 35
-  isPassCovered: true
-  isApproximate: true
 
 - id: prague-olomouc-train
   mode: train
@@ -251,14 +182,6 @@
   operatorId: oebb
   service: EuroCity
   calls: {vienna: 0, graz: 156, maribor: 210, ljubljana: 340}
-  fareEur: 45
-  isPassCovered: true
-
-- id: vienna-zagreb-train
-  mode: train
-  operatorId: oebb
-  service: EuroCity
-  calls: {vienna: 0, graz: 156, maribor: 210, zagreb: 393}
   fareEur: 45
   isPassCovered: true
 
@@ -315,15 +238,6 @@
   fareEur: 28
   isApproximate: true
 
-- id: berlin-warsaw-train
-  mode: train
-  operatorId: pkp-intercity
-  service: EuroCity
-  calls: {berlin: 0, poznan: 161, warsaw: 306}
-  fareEur: 45
-  isPassCovered: true
-  reservationEur: 1
-
 - id: berlin-krakow-train
   mode: train
   operatorId: pkp-intercity
@@ -350,16 +264,6 @@
   fareEur: 30
   isPassCovered: true
   changeAt: [Zgorzelec]
-
-- id: krakow-sopot-train-via-warsaw
-  mode: train
-  operatorId: pkp-intercity
-  service: Express InterCity Premium
-  calls: {krakow: 0, warsaw: 143, malbork: 268, gdansk: 300, sopot: 315}
-  fareEur: 58
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
 
 - id: warsaw-wroclaw-train
   mode: train
@@ -469,16 +373,6 @@
   operatorId: flixbus
   calls: {budapest: 0, krakow: 410}
   fareEur: 25
-  isApproximate: true
-
-- id: bratislava-kosice-train-via-poprad
-  mode: train
-  operatorId: zssk
-  service: Express
-  calls: {bratislava: 0, poprad: 240, kosice: 320}
-  fareEur: 24
-  isPassCovered: true
-  reservationEur: 1
   isApproximate: true
 
 - id: budapest-bucharest-train

@@ -56,21 +56,7 @@
   changeAt: [Chester, Holyhead]
   isApproximate: true
 
-- id: liverpool-belfast-stena-line
-  mode: ferry
-  operatorId: stena-line
-  calls: {liverpool: 0, belfast: 480}
-  fareEur: 45
-  isApproximate: true
-
 - id: athens-santorini-ferry
-  mode: ferry
-  operatorId: blue-star-ferries
-  calls: {athens: 0, paros: 255, naxos: 315, santorini: 465}
-  fareEur: 55
-  isApproximate: true
-
-- id: athens-santorini-ferry-via-mykonos
   mode: ferry
   operatorId: seajets
   calls: {athens: 0, mykonos: 170, naxos: 220, santorini: 305}
@@ -83,31 +69,6 @@
   operatorId: seajets
   calls: {mykonos: 0, santorini: 125}
   fareEur: 90
-  months: [4, 5, 6, 7, 8, 9, 10]
-  isApproximate: true
-
-- id: athens-mykonos-ferry
-  mode: ferry
-  operatorId: blue-star-ferries
-  calls: {athens: 0, syros: 225, mykonos: 315}
-  fareEur: 50
-  isApproximate: true
-
-- id: split-dubrovnik-ferry
-  mode: ferry
-  operatorId: krilo
-  service: Catamaran
-  calls: {split: 0, hvar: 65, korcula: 155, dubrovnik: 275}
-  fareEur: 50
-  months: [4, 5, 6, 7, 8, 9, 10]
-  isApproximate: true
-
-- id: dubrovnik-bari-night-ferry
-  mode: ferry
-  operatorId: jadrolinija
-  calls: {dubrovnik: 0, bari: 600}
-  fareEur: 75
-  isOvernight: true
   months: [4, 5, 6, 7, 8, 9, 10]
   isApproximate: true
 
@@ -150,14 +111,6 @@
   service: Hydrofoil
   calls: {sorrento: 0, positano: 40}
   fareEur: 20
-  months: [4, 5, 6, 7, 8, 9, 10]
-  isApproximate: true
-
-- id: positano-salerno-ferry
-  mode: ferry
-  operatorId: travelmar
-  calls: {positano: 0, amalfi: 25, salerno: 70}
-  fareEur: 17
   months: [4, 5, 6, 7, 8, 9, 10]
   isApproximate: true
 
@@ -260,4 +213,13 @@
   isPassCovered: true
   reservationEur: 34
   isOvernight: true
+  isApproximate: true
+
+- id: fethiye-rhodes-ferry
+  mode: ferry
+  operatorId: yesil-marmaris
+  service: Catamaran
+  calls: {fethiye: 0, rhodes: 100}
+  fareEur: 50
+  months: [5, 6, 7, 8, 9, 10]
   isApproximate: true

@@ -16,16 +16,6 @@
   isPassCovered: true
   reservationEur: 10
 
-- id: paris-nice-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, cannes: 310, antibes: 322, nice: 342}
-  fareEur: 95
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
 - id: lyon-nice-train
   mode: train
   operatorId: sncf
@@ -41,46 +31,6 @@
   fareEur: 70
   isPassCovered: true
   reservationEur: 10
-
-- id: paris-montpellier-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, nimes: 177, montpellier: 205}
-  fareEur: 53
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-toulouse-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, bordeaux: 126, toulouse: 265}
-  fareEur: 70
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-biarritz-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, bordeaux: 126, bayonne: 235, biarritz: 248}
-  fareEur: 76
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-lourdes-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, bordeaux: 126, lourdes: 290}
-  fareEur: 85
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
 
 - id: paris-tours-train
   mode: train
@@ -102,36 +52,6 @@
   reservationEur: 10
   isApproximate: true
 
-- id: paris-la-rochelle-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, la-rochelle: 165}
-  fareEur: 60
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-saint-malo-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, rennes: 88, saint-malo: 140}
-  fareEur: 65
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-quimper-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, rennes: 88, vannes: 152, quimper: 222}
-  fareEur: 70
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
 - id: paris-rennes-train
   mode: train
   operatorId: sncf
@@ -141,34 +61,6 @@
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
-
-- id: paris-nantes-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, angers: 95, nantes: 130}
-  fareEur: 60
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-lille-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, lille: 64}
-  fareEur: 45
-  isPassCovered: true
-  reservationEur: 10
-
-- id: paris-reims-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, reims: 47}
-  fareEur: 35
-  isPassCovered: true
-  reservationEur: 10
 
 - id: paris-colmar-train
   mode: train
@@ -180,51 +72,11 @@
   reservationEur: 10
   isApproximate: true
 
-- id: paris-nancy-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, nancy: 93}
-  fareEur: 55
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-luxembourg-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, metz: 84, luxembourg: 133}
-  fareEur: 65
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-dijon-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, dijon: 95}
-  fareEur: 35
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
 - id: paris-annecy-train
   mode: train
   operatorId: sncf
   service: TGV INOUI
   calls: {paris: 0, annecy: 224}
-  fareEur: 70
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-grenoble-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {paris: 0, grenoble: 182}
   fareEur: 70
   isPassCovered: true
   reservationEur: 10
@@ -246,15 +98,6 @@
   isPassCovered: true
   reservationEur: 10
   isApproximate: true
-
-- id: lyon-toulouse-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {lyon: 0, nimes: 80, montpellier: 110, carcassonne: 202, toulouse: 248}
-  fareEur: 65
-  isPassCovered: true
-  reservationEur: 10
 
 - id: lille-marseille-train
   mode: train
@@ -296,16 +139,6 @@
   reservationEur: 10
   isApproximate: true
 
-- id: lyon-rennes-train
-  mode: train
-  operatorId: sncf
-  service: TGV INOUI
-  calls: {lyon: 0, rennes: 245}
-  fareEur: 85
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
 - id: lyon-bordeaux-train
   mode: train
   operatorId: sncf
@@ -317,33 +150,7 @@
   changeAt: [Massy TGV]
   isApproximate: true
 
-- id: bordeaux-marseille-train
-  mode: train
-  operatorId: sncf
-  service: Intercités
-  calls:
-    bordeaux: 0
-    toulouse: 132
-    carcassonne: 180
-    montpellier: 272
-    nimes: 302
-    arles: 328
-    marseille: 378
-  fareEur: 60
-  isPassCovered: true
-  reservationEur: 10
-
-- id: nantes-bordeaux-train
-  mode: train
-  operatorId: sncf
-  service: Intercités
-  calls: {nantes: 0, la-rochelle: 108, bordeaux: 250}
-  fareEur: 45
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: paris-toulouse-sncf
+- id: paris-toulouse-train
   mode: train
   operatorId: sncf
   service: Intercités
@@ -353,47 +160,12 @@
   reservationEur: 10
   isApproximate: true
 
-- id: marseille-nice-train
-  mode: train
-  operatorId: sncf
-  service: TER
-  calls: {marseille: 0, cannes: 127, antibes: 138, nice: 158}
-  fareEur: 39
-  isPassCovered: true
-
-- id: cannes-menton-train
-  mode: train
-  operatorId: sncf
-  service: TER
-  calls: {cannes: 0, antibes: 12, nice: 38, monaco: 62, menton: 75}
-  fareEur: 12
-  isPassCovered: true
-  isApproximate: true
-
-- id: avignon-marseille-train
-  mode: train
-  operatorId: sncf
-  service: TER
-  calls: {avignon: 0, arles: 18, marseille: 72}
-  fareEur: 25
-  isPassCovered: true
-  isApproximate: true
-
 - id: marseille-aix-en-provence-train
   mode: train
   operatorId: sncf
   service: TER
   calls: {marseille: 0, aix-en-provence: 40}
   fareEur: 9
-  isPassCovered: true
-  isApproximate: true
-
-- id: avignon-montpellier-train
-  mode: train
-  operatorId: sncf
-  service: TER
-  calls: {avignon: 0, nimes: 32, montpellier: 65}
-  fareEur: 20
   isPassCovered: true
   isApproximate: true
 
@@ -421,24 +193,6 @@
   service: TER
   calls: {lyon: 0, geneva: 113}
   fareEur: 31
-  isPassCovered: true
-  isApproximate: true
-
-- id: dijon-lyon-train
-  mode: train
-  operatorId: sncf
-  service: TER
-  calls: {dijon: 0, beaune: 19, lyon: 120}
-  fareEur: 35
-  isPassCovered: true
-  isApproximate: true
-
-- id: paris-tours-train-via-blois
-  mode: train
-  operatorId: sncf
-  service: TER
-  calls: {paris: 0, blois: 85, amboise: 104, tours: 124}
-  fareEur: 38
   isPassCovered: true
   isApproximate: true
 
@@ -772,3 +526,32 @@
   isPassCovered: true
   reservationEur: 20
   changeAt: [Narbonne]
+
+- id: reims-nancy-train
+  mode: train
+  operatorId: sncf
+  service: TGV INOUI and TER
+  calls: {reims: 0, nancy: 95}
+  fareEur: 40
+  isPassCovered: true
+  reservationEur: 10
+  changeAt: [Champagne-Ardenne TGV]
+  isApproximate: true
+
+- id: annecy-turin-train
+  mode: train
+  operatorId: sncf
+  service: TER and TGV INOUI
+  calls: {annecy: 0, turin: 230}
+  fareEur: 55
+  isPassCovered: true
+  reservationEur: 31
+  changeAt: [Chambéry]
+  isApproximate: true
+
+- id: geneva-turin-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {geneva: 0, turin: 255}
+  fareEur: 28
+  isApproximate: true

@@ -16,14 +16,6 @@
   isPassCovered: true
   isApproximate: true
 
-- id: berlin-munich-train-via-leipzig
-  mode: train
-  operatorId: db
-  service: ICE
-  calls: {berlin: 0, leipzig: 74, erfurt: 118, bamberg: 164, nuremberg: 200, munich: 270}
-  fareEur: 85
-  isPassCovered: true
-
 - id: berlin-frankfurt-train
   mode: train
   operatorId: db
@@ -49,36 +41,12 @@
   fareEur: 75
   isPassCovered: true
 
-- id: berlin-dusseldorf-train-via-hanover
-  mode: train
-  operatorId: db
-  service: ICE
-  calls: {berlin: 0, hanover: 97, essen: 229, dusseldorf: 257}
-  fareEur: 75
-  isPassCovered: true
-
 - id: berlin-stuttgart-train
   mode: train
   operatorId: db
   service: ICE
   calls: {berlin: 0, erfurt: 102, frankfurt: 240, stuttgart: 325}
   fareEur: 90
-  isPassCovered: true
-
-- id: berlin-bremen-db
-  mode: train
-  operatorId: db
-  service: ICE
-  calls: {berlin: 0, bremen: 170}
-  fareEur: 55
-  isPassCovered: true
-
-- id: hamburg-munich-train
-  mode: train
-  operatorId: db
-  service: ICE
-  calls: {hamburg: 0, hanover: 76, wurzburg: 200, nuremberg: 260, munich: 335}
-  fareEur: 85
   isPassCovered: true
 
 - id: hamburg-zurich-train
@@ -162,14 +130,6 @@
   isPassCovered: true
   isApproximate: true
 
-- id: frankfurt-munich-train
-  mode: train
-  operatorId: db
-  service: ICE
-  calls: {frankfurt: 0, stuttgart: 77, ulm: 125, augsburg: 166, munich: 198}
-  fareEur: 60
-  isPassCovered: true
-
 - id: cologne-stuttgart-train
   mode: train
   operatorId: db
@@ -179,7 +139,7 @@
   isPassCovered: true
   isApproximate: true
 
-- id: frankfurt-munich-train-via-heidelberg
+- id: frankfurt-munich-train
   mode: train
   operatorId: db
   service: InterCity
@@ -197,14 +157,6 @@
   isPassCovered: true
   changeAt: [Mannheim]
   isApproximate: true
-
-- id: bremen-hanover-train
-  mode: train
-  operatorId: db
-  service: ICE
-  calls: {bremen: 0, hanover: 59}
-  fareEur: 25
-  isPassCovered: true
 
 - id: dresden-bremen-train
   mode: train
@@ -279,16 +231,6 @@
   changeAt: [Ansbach, Steinach]
   isApproximate: true
 
-- id: wurzburg-rothenburg-ob-der-tauber-db
-  mode: train
-  operatorId: db
-  service: Regionalbahn
-  calls: {wurzburg: 0, rothenburg-ob-der-tauber: 68}
-  fareEur: 18
-  isPassCovered: true
-  changeAt: [Steinach]
-  isApproximate: true
-
 - id: frankfurt-rothenburg-ob-der-tauber-train
   mode: train
   operatorId: db
@@ -319,15 +261,6 @@
   changeAt: [Ansbach, Steinach]
   isApproximate: true
 
-- id: munich-innsbruck-train
-  mode: train
-  operatorId: db
-  service: Regionalbahn
-  calls: {munich: 0, garmisch-partenkirchen: 80, mittenwald: 108, seefeld: 130, innsbruck: 168}
-  fareEur: 28
-  isPassCovered: true
-  isApproximate: true
-
 - id: fussen-innsbruck-train
   mode: train
   operatorId: db
@@ -336,15 +269,6 @@
   fareEur: 32
   isPassCovered: true
   changeAt: [Reutte, Garmisch-Partenkirchen]
-  isApproximate: true
-
-- id: munich-regensburg-db
-  mode: train
-  operatorId: db
-  service: Regional-Express
-  calls: {munich: 0, regensburg: 85}
-  fareEur: 30
-  isPassCovered: true
   isApproximate: true
 
 - id: heidelberg-strasbourg-train
@@ -356,21 +280,6 @@
   isPassCovered: true
   changeAt: [Karlsruhe]
   isApproximate: true
-
-- id: frankfurt-vienna-train
-  mode: train
-  operatorId: db
-  service: ICE
-  calls:
-    frankfurt: 0
-    wurzburg: 70
-    nuremberg: 126
-    regensburg: 182
-    passau: 242
-    linz: 305
-    vienna: 382
-  fareEur: 95
-  isPassCovered: true
 
 - id: berlin-vienna-train
   mode: train
@@ -408,15 +317,6 @@
   service: EuroCity Express
   calls: {munich: 0, lindau: 115, bregenz: 128, st-gallen: 153, zurich: 212}
   fareEur: 55
-  isPassCovered: true
-  isApproximate: true
-
-- id: stuttgart-zurich-train
-  mode: train
-  operatorId: db
-  service: InterCity
-  calls: {stuttgart: 0, schaffhausen: 138, zurich: 178}
-  fareEur: 45
   isPassCovered: true
   isApproximate: true
 
@@ -476,4 +376,62 @@
   fareEur: 50
   isPassCovered: true
   changeAt: [Karlsruhe]
+  isApproximate: true
+
+- id: frankfurt-bonn-train
+  mode: train
+  operatorId: db
+  service: ICE and tram
+  calls: {frankfurt: 0, bonn: 75}
+  fareEur: 45
+  isPassCovered: true
+  changeAt: [Siegburg/Bonn]
+  isApproximate: true
+
+- id: amsterdam-essen-train
+  mode: train
+  operatorId: db
+  service: ICE
+  calls: {amsterdam: 0, essen: 144}
+  fareEur: 45
+  isPassCovered: true
+  changeAt: [Oberhausen]
+
+- id: fussen-zurich-train
+  mode: train
+  operatorId: db
+  service: Regionalbahn and EuroCity
+  calls: {fussen: 0, zurich: 265}
+  fareEur: 60
+  isPassCovered: true
+  changeAt: [Buchloe]
+  isApproximate: true
+
+- id: fussen-lindau-train
+  mode: train
+  operatorId: db
+  service: Regionalbahn
+  calls: {fussen: 0, lindau: 175}
+  fareEur: 32
+  isPassCovered: true
+  changeAt: [Kaufbeuren]
+  isApproximate: true
+
+- id: freiburg-colmar-train
+  mode: train
+  operatorId: db
+  service: S-Bahn and bus
+  calls: {freiburg: 0, colmar: 75}
+  fareEur: 12
+  changeAt: [Breisach]
+  isApproximate: true
+
+- id: nuremberg-karlovy-vary-train
+  mode: train
+  operatorId: db
+  service: Regional-Express
+  calls: {nuremberg: 0, karlovy-vary: 175}
+  fareEur: 30
+  isPassCovered: true
+  changeAt: [Cheb]
   isApproximate: true

@@ -76,25 +76,6 @@
   reservationEur: 10
   isApproximate: true
 
-- id: madrid-valencia-train
-  mode: train
-  operatorId: renfe
-  service: AVE
-  calls: {madrid: 0, cuenca: 57, valencia: 114}
-  fareEur: 40
-  isPassCovered: true
-  reservationEur: 10
-
-- id: madrid-alicante-train-via-cuenca
-  mode: train
-  operatorId: renfe
-  service: AVE
-  calls: {madrid: 0, cuenca: 57, alicante: 145}
-  fareEur: 45
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
 - id: valencia-seville-train
   mode: train
   operatorId: renfe
@@ -124,15 +105,6 @@
   isPassCovered: true
   reservationEur: 4
   isApproximate: true
-
-- id: madrid-valladolid-train-via-segovia
-  mode: train
-  operatorId: renfe
-  service: Avant
-  calls: {madrid: 0, segovia: 28, valladolid: 65}
-  fareEur: 25
-  isPassCovered: true
-  reservationEur: 4
 
 - id: seville-granada-train
   mode: train
@@ -186,66 +158,6 @@
     vitoria-gasteiz: 200
     san-sebastian: 300
   fareEur: 55
-  isPassCovered: true
-  reservationEur: 6.5
-  isApproximate: true
-
-- id: barcelona-bilbao-train
-  mode: train
-  operatorId: renfe
-  service: Alvia
-  calls: {barcelona: 0, zaragoza: 100, logrono: 230, bilbao: 400}
-  fareEur: 60
-  isPassCovered: true
-  reservationEur: 6.5
-  isApproximate: true
-
-- id: barcelona-san-sebastian-train-via-zaragoza
-  mode: train
-  operatorId: renfe
-  service: Alvia
-  calls: {barcelona: 0, zaragoza: 100, pamplona: 228, san-sebastian: 345}
-  fareEur: 60
-  isPassCovered: true
-  reservationEur: 6.5
-  isApproximate: true
-
-- id: madrid-salamanca-train-via-segovia
-  mode: train
-  operatorId: renfe
-  service: Alvia
-  calls: {madrid: 0, segovia: 28, salamanca: 100}
-  fareEur: 35
-  isPassCovered: true
-  reservationEur: 6.5
-  isApproximate: true
-
-- id: madrid-a-coruna-train-via-santiago-de-compostela
-  mode: train
-  operatorId: renfe
-  service: AVE
-  calls: {madrid: 0, santiago-de-compostela: 185, a-coruna: 218}
-  fareEur: 55
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: madrid-oviedo-train-via-valladolid
-  mode: train
-  operatorId: renfe
-  service: AVE
-  calls: {madrid: 0, valladolid: 62, leon: 125, oviedo: 195}
-  fareEur: 48
-  isPassCovered: true
-  reservationEur: 10
-  isApproximate: true
-
-- id: madrid-cadiz-train-via-cordoba
-  mode: train
-  operatorId: renfe
-  service: Alvia
-  calls: {madrid: 0, cordoba: 118, seville: 165, jerez-de-la-frontera: 225, cadiz: 262}
-  fareEur: 60
   isPassCovered: true
   reservationEur: 6.5
   isApproximate: true
@@ -352,26 +264,6 @@
   operatorId: alsa
   calls: {porto: 0, vigo: 120, santiago-de-compostela: 205}
   fareEur: 25
-  isApproximate: true
-
-- id: lisbon-braga-train-via-coimbra
-  mode: train
-  operatorId: cp
-  service: Alfa Pendular
-  calls: {lisbon: 0, coimbra: 98, aveiro: 125, porto: 172, braga: 212}
-  fareEur: 38
-  isPassCovered: true
-  reservationEur: 5
-  isApproximate: true
-
-- id: lisbon-faro-train-via-albufeira
-  mode: train
-  operatorId: cp
-  service: Alfa Pendular
-  calls: {lisbon: 0, albufeira: 158, faro: 182}
-  fareEur: 25
-  isPassCovered: true
-  reservationEur: 5
   isApproximate: true
 
 - id: lisbon-sintra-train

@@ -37,16 +37,6 @@
   reservationEur: 13
   isApproximate: true
 
-- id: rome-salerno-train-via-naples
-  mode: train
-  operatorId: trenitalia
-  service: Frecciarossa
-  calls: {rome: 0, naples: 71, salerno: 115}
-  fareEur: 35
-  isPassCovered: true
-  reservationEur: 13
-  isApproximate: true
-
 - id: venice-naples-train
   mode: train
   operatorId: trenitalia
@@ -97,41 +87,12 @@
   reservationEur: 13
   isApproximate: true
 
-- id: rome-lecce-train-via-bari
-  mode: train
-  operatorId: trenitalia
-  service: Frecciargento
-  calls: {rome: 0, bari: 240, lecce: 327}
-  fareEur: 60
-  isPassCovered: true
-  reservationEur: 13
-  isApproximate: true
-
-- id: genoa-rome-train
-  mode: train
-  operatorId: trenitalia
-  service: Frecciabianca
-  calls: {genoa: 0, la-spezia: 65, pisa: 118, rome: 278}
-  fareEur: 55
-  isPassCovered: true
-  reservationEur: 10
-
 - id: milan-pisa-train
   mode: train
   operatorId: trenitalia
   service: Intercity
   calls: {milan: 0, genoa: 95, cinque-terre: 180, la-spezia: 198, pisa: 250}
   fareEur: 35
-  isPassCovered: true
-  reservationEur: 3
-  isApproximate: true
-
-- id: milan-sanremo-train-via-genoa
-  mode: train
-  operatorId: trenitalia
-  service: Intercity
-  calls: {milan: 0, genoa: 95, sanremo: 215}
-  fareEur: 30
   isPassCovered: true
   reservationEur: 3
   isApproximate: true
@@ -281,15 +242,6 @@
   isPassCovered: true
   isApproximate: true
 
-- id: rome-perugia-train-via-spoleto
-  mode: train
-  operatorId: trenitalia
-  service: Regionale Veloce
-  calls: {rome: 0, spoleto: 92, assisi: 128, perugia: 152}
-  fareEur: 14
-  isPassCovered: true
-  isApproximate: true
-
 - id: florence-rome-train
   mode: train
   operatorId: trenitalia
@@ -306,24 +258,6 @@
   service: Regionale
   calls: {milan: 0, como: 40}
   fareEur: 6
-  isPassCovered: true
-  isApproximate: true
-
-- id: verona-venice-train
-  mode: train
-  operatorId: trenitalia
-  service: Regionale Veloce
-  calls: {verona: 0, vicenza: 40, padua: 58, venice: 86}
-  fareEur: 10
-  isPassCovered: true
-  isApproximate: true
-
-- id: venice-trieste-trenitalia
-  mode: train
-  operatorId: trenitalia
-  service: Regionale Veloce
-  calls: {venice: 0, trieste: 125}
-  fareEur: 16
   isPassCovered: true
   isApproximate: true
 
@@ -352,26 +286,11 @@
   changeAt: [Fortezza, Dobbiaco]
   isApproximate: true
 
-- id: naples-sorrento-train
-  mode: train
-  operatorId: eav
-  service: Circumvesuviana
-  calls: {naples: 0, pompeii: 38, sorrento: 72}
-  fareEur: 5
-  isApproximate: true
-
 - id: sorrento-amalfi-bus
   mode: bus
   operatorId: sita-sud
   calls: {sorrento: 0, positano: 50, amalfi: 100}
   fareEur: 4
-  isApproximate: true
-
-- id: amalfi-salerno-bus
-  mode: bus
-  operatorId: sita-sud
-  calls: {amalfi: 0, salerno: 75}
-  fareEur: 3
   isApproximate: true
 
 - id: naples-amalfi-bus
@@ -392,16 +311,6 @@
   changeAt: [Salerno]
   isApproximate: true
 
-- id: rome-reggio-calabria-train-via-naples
-  mode: train
-  operatorId: trenitalia
-  service: Frecciarossa
-  calls: {rome: 0, naples: 72, salerno: 115, reggio-calabria: 325}
-  fareEur: 70
-  isPassCovered: true
-  reservationEur: 13
-  isApproximate: true
-
 - id: palermo-taormina-train
   mode: train
   operatorId: trenitalia
@@ -410,13 +319,6 @@
   fareEur: 18
   isPassCovered: true
   changeAt: [Messina Centrale]
-  isApproximate: true
-
-- id: palermo-catania-sais-autolinee
-  mode: bus
-  operatorId: sais-autolinee
-  calls: {palermo: 0, catania: 165}
-  fareEur: 14
   isApproximate: true
 
 - id: palermo-taormina-bus
@@ -442,4 +344,41 @@
   fareEur: 26
   isPassCovered: true
   changeAt: [Trieste Centrale]
+  isApproximate: true
+
+- id: bergamo-varenna-train
+  mode: train
+  operatorId: trenord
+  service: Regionale
+  calls: {bergamo: 0, varenna: 85}
+  fareEur: 7
+  isPassCovered: true
+  changeAt: [Lecco]
+  isApproximate: true
+
+- id: bergamo-verona-train
+  mode: train
+  operatorId: trenord
+  service: Regionale
+  calls: {bergamo: 0, verona: 110}
+  fareEur: 11
+  isPassCovered: true
+  changeAt: [Brescia]
+  isApproximate: true
+
+- id: orvieto-perugia-train
+  mode: train
+  operatorId: trenitalia
+  service: Regionale
+  calls: {orvieto: 0, perugia: 105}
+  fareEur: 10
+  isPassCovered: true
+  changeAt: [Terontola-Cortona]
+  isApproximate: true
+
+- id: siena-perugia-bus
+  mode: bus
+  operatorId: flixbus
+  calls: {siena: 0, perugia: 90}
+  fareEur: 12
   isApproximate: true

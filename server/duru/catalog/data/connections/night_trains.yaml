@@ -316,28 +316,10 @@
   reservationEur: 39
   isOvernight: true
 
-- id: stockholm-malmo-sj
-  mode: nightTrain
-  operatorId: sj
-  calls: {stockholm: 0, malmo: 462}
-  fareEur: 65
-  isPassCovered: true
-  reservationEur: 25
-  isOvernight: true
-
 - id: oslo-bergen-night-train
   mode: nightTrain
   operatorId: vy
   calls: {oslo: 0, bergen: 440}
-  fareEur: 130
-  isPassCovered: true
-  reservationEur: 95
-  isOvernight: true
-
-- id: oslo-trondheim-night-train
-  mode: nightTrain
-  operatorId: sj-nord
-  calls: {oslo: 0, trondheim: 461}
   fareEur: 130
   isPassCovered: true
   reservationEur: 95
@@ -362,40 +344,12 @@
   reservationEur: 190
   isOvernight: true
 
-- id: london-glasgow-caledonian-sleeper
-  mode: nightTrain
-  operatorId: caledonian-sleeper
-  calls: {london: 0, glasgow: 455}
-  fareEur: 240
-  isPassCovered: true
-  reservationEur: 190
-  isOvernight: true
-
-- id: london-inverness-caledonian-sleeper
-  mode: nightTrain
-  operatorId: caledonian-sleeper
-  calls: {london: 0, inverness: 675}
-  fareEur: 270
-  isPassCovered: true
-  reservationEur: 210
-  isOvernight: true
-
 - id: paris-nice-night-train
   mode: nightTrain
   operatorId: sncf
   service: Intercités de nuit
   calls: {paris: 0, cannes: 665, nice: 704}
   fareEur: 60
-  isPassCovered: true
-  reservationEur: 20
-  isOvernight: true
-
-- id: paris-toulouse-night-train
-  mode: nightTrain
-  operatorId: sncf
-  service: Intercités de nuit
-  calls: {paris: 0, toulouse: 571}
-  fareEur: 55
   isPassCovered: true
   reservationEur: 20
   isOvernight: true
@@ -420,16 +374,6 @@
   reservationEur: 34
   isOvernight: true
 
-- id: milan-lecce-night-train-via-bari
-  mode: nightTrain
-  operatorId: trenitalia
-  service: Intercity Notte
-  calls: {milan: 0, bari: 585, lecce: 682}
-  fareEur: 65
-  isPassCovered: true
-  reservationEur: 34
-  isOvernight: true
-
 - id: turin-salerno-night-train
   mode: nightTrain
   operatorId: trenitalia
@@ -440,12 +384,20 @@
   reservationEur: 34
   isOvernight: true
 
-- id: istanbul-sofia-night-train
+- id: paris-berlin-night-train
   mode: nightTrain
-  operatorId: tcdd
-  service: Istanbul-Sofia Express
-  calls: {istanbul: 0, plovdiv: 690, sofia: 906}
-  fareEur: 40
+  operatorId: european-sleeper
+  calls: {paris: 0, berlin: 1091}
+  fareEur: 100
   isPassCovered: true
-  reservationEur: 15
+  reservationEur: 59
+  isOvernight: true
+
+- id: brussels-milan-night-train
+  mode: nightTrain
+  operatorId: european-sleeper
+  calls: {brussels: 0, milan: 1054}
+  fareEur: 100
+  isPassCovered: true
+  reservationEur: 59
   isOvernight: true

@@ -79,57 +79,12 @@
   fareEur: 45
   isApproximate: true
 
-- id: zagreb-belgrade-flixbus
-  mode: bus
-  operatorId: flixbus
-  calls: {zagreb: 0, belgrade: 340}
-  fareEur: 25
-  isApproximate: true
-
-- id: budapest-belgrade-bus-via-novi-sad
-  mode: bus
-  operatorId: flixbus
-  calls: {budapest: 0, novi-sad: 280, belgrade: 355}
-  fareEur: 28
-  isApproximate: true
-
 - id: sofia-istanbul-bus-via-plovdiv
   mode: bus
   operatorId: flixbus
   calls: {sofia: 0, plovdiv: 120, istanbul: 510}
   fareEur: 30
   isApproximate: true
-
-- id: bucharest-sofia-bus
-  mode: bus
-  operatorId: flixbus
-  calls: {bucharest: 0, sofia: 410}
-  fareEur: 22
-  isApproximate: true
-
-- id: sofia-thessaloniki-flixbus
-  mode: bus
-  operatorId: flixbus
-  calls: {sofia: 0, thessaloniki: 285}
-  fareEur: 22
-  isApproximate: true
-
-- id: athens-thessaloniki-hellenic-train
-  mode: train
-  operatorId: hellenic-train
-  service: InterCity
-  calls: {athens: 0, thessaloniki: 305}
-  fareEur: 45
-  isPassCovered: true
-  isApproximate: true
-
-- id: istanbul-ankara-tcdd
-  mode: train
-  operatorId: tcdd
-  service: YHT
-  calls: {istanbul: 0, ankara: 260}
-  fareEur: 20
-  isPassCovered: true
 
 - id: istanbul-cappadocia-night-bus
   mode: bus

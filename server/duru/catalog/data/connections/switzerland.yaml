@@ -23,14 +23,6 @@
   fareEur: 79
   isPassCovered: true
 
-- id: basel-chur-train-via-zurich
-  mode: train
-  operatorId: sbb
-  service: InterCity
-  calls: {basel: 0, zurich: 54, chur: 138}
-  fareEur: 80
-  isPassCovered: true
-
 - id: zurich-lucerne-train
   mode: train
   operatorId: sbb
@@ -45,23 +37,6 @@
   service: InterRegio
   calls: {lucerne: 0, bern: 61, fribourg: 86, lausanne: 135, geneva: 182}
   fareEur: 95
-  isPassCovered: true
-  isApproximate: true
-
-- id: basel-lugano-train-via-lucerne
-  mode: train
-  operatorId: sbb
-  service: InterCity
-  calls: {basel: 0, lucerne: 62, bellinzona: 150, lugano: 168}
-  fareEur: 100
-  isPassCovered: true
-
-- id: geneva-montreux-train
-  mode: train
-  operatorId: sbb
-  service: InterRegio
-  calls: {geneva: 0, lausanne: 45, vevey: 60, montreux: 67}
-  fareEur: 29
   isPassCovered: true
   isApproximate: true
 
@@ -225,14 +200,6 @@
   isPassCovered: true
   changeAt: [Interlaken Ost]
 
-- id: montreux-interlaken-train
-  mode: train
-  operatorId: mob
-  service: GoldenPass Express
-  calls: {montreux: 0, spiez: 170, interlaken: 195}
-  fareEur: 61
-  isPassCovered: true
-
 - id: interlaken-zermatt-train
   mode: train
   operatorId: sbb
@@ -351,14 +318,6 @@
   isPassCovered: true
   changeAt: [Zurich, Chur]
 
-- id: chur-st-moritz-rhb
-  mode: train
-  operatorId: rhb
-  service: InterRegio
-  calls: {chur: 0, st-moritz: 120}
-  fareEur: 48
-  isPassCovered: true
-
 - id: zermatt-st-moritz-train
   mode: train
   operatorId: rhb
@@ -462,4 +421,106 @@
   calls: {zurich: 0, innsbruck: 211, salzburg: 323, linz: 394, vienna: 470}
   fareEur: 100
   isPassCovered: true
+  isApproximate: true
+
+- id: st-gallen-konstanz-train
+  mode: train
+  operatorId: sbb
+  service: RegioExpress
+  calls: {st-gallen: 0, konstanz: 35}
+  fareEur: 15
+  isPassCovered: true
+  isApproximate: true
+
+- id: st-gallen-vaduz-train
+  mode: train
+  operatorId: sbb
+  service: InterRegio and bus
+  calls: {st-gallen: 0, vaduz: 80}
+  fareEur: 26
+  isPassCovered: true
+  changeAt: [Buchs SG]
+  isApproximate: true
+
+- id: bern-vevey-train
+  mode: train
+  operatorId: sbb
+  service: InterCity
+  calls: {bern: 0, vevey: 86}
+  fareEur: 44
+  isPassCovered: true
+  changeAt: [Lausanne]
+
+- id: spiez-grindelwald-train
+  mode: train
+  operatorId: sbb
+  service: InterCity and Berner Oberland-Bahn
+  calls: {spiez: 0, grindelwald: 66}
+  fareEur: 26
+  isPassCovered: true
+  changeAt: [Interlaken Ost]
+
+- id: spiez-lauterbrunnen-train
+  mode: train
+  operatorId: sbb
+  service: InterCity and Berner Oberland-Bahn
+  calls: {spiez: 0, lauterbrunnen: 51}
+  fareEur: 20
+  isPassCovered: true
+  changeAt: [Interlaken Ost]
+
+- id: grindelwald-wengen-train
+  mode: train
+  operatorId: jungfrau-railways
+  service: Berner Oberland-Bahn
+  calls: {grindelwald: 0, wengen: 55}
+  fareEur: 18
+  isPassCovered: true
+  changeAt: [Zweilütschinen, Lauterbrunnen]
+
+- id: locarno-zermatt-train
+  mode: train
+  operatorId: sbb
+  service: Centovalli Railway
+  calls: {locarno: 0, zermatt: 250}
+  fareEur: 95
+  isPassCovered: true
+  changeAt: [Domodossola, Brig]
+  isApproximate: true
+
+- id: locarno-bern-train
+  mode: train
+  operatorId: sbb
+  service: Centovalli Railway
+  calls: {locarno: 0, bern: 230}
+  fareEur: 90
+  isPassCovered: true
+  changeAt: [Domodossola]
+  isApproximate: true
+
+- id: st-moritz-lugano-bus
+  mode: bus
+  operatorId: postauto
+  service: Palm Express
+  calls: {st-moritz: 0, lugano: 235}
+  fareEur: 85
+  months: [6, 7, 8, 9, 10]
+  isApproximate: true
+
+- id: st-moritz-merano-train
+  mode: train
+  operatorId: rhb
+  service: Train and PostAuto
+  calls: {st-moritz: 0, merano: 220}
+  fareEur: 55
+  changeAt: [Zernez, Mals]
+  isApproximate: true
+
+- id: st-moritz-innsbruck-train
+  mode: train
+  operatorId: rhb
+  service: Train and bus
+  calls: {st-moritz: 0, innsbruck: 255}
+  fareEur: 55
+  changeAt: [Scuol-Tarasp, Landeck-Zams]
   isApproximate: true

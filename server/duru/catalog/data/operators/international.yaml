@@ -38,4 +38,5 @@
 - {id: travelmar, name: Travelmar, url: "https://travelmar.it"}
 - {id: trenord, name: Trenord, url: "https://trenord.it"}
 - {id: virtu-ferries, name: Virtu Ferries, url: "https://virtuferries.com"}
+- {id: yesil-marmaris, name: Yeşil Marmaris Lines, url: "https://yesilmarmaris.com"}
 - {id: zentralbahn, name: Zentralbahn, url: "https://zentralbahn.ch"}
