@@ -14,5 +14,8 @@ def get_link(trip_id: UUID) -> Row[str | None, ShareRole]:
 
 def find_link_target(token: str, *, lock: bool) -> Row[UUID, ShareRole] | None:
     """With `lock`, a link that a concurrent transaction resets is not found."""
+    # PostgreSQL text cannot hold NUL, which a path can.
+    if not token.isalnum():
+        return None
     query = select(TripRow.id, TripRow.share_role).where(TripRow.share_token == token)
     return db.session.execute(query.with_for_update(key_share=True) if lock else query).first()

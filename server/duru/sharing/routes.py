@@ -1,14 +1,31 @@
-from flask import Response
+from flask import Response, request
 
 from duru.accounts.authentication import get_current_user
-from duru.core.http import create_blueprint, make_empty_response, make_json_response
+from duru.core.http import allow_guests, create_blueprint, make_empty_response, make_json_response
+from duru.core.rate_limits import limit_guest_calls
 from duru.sharing import service
-from duru.sharing.schemas import MemberPath, ShareLink, ShareRoleRequest, ShareTokenPath
+from duru.sharing.page import render_share_page
+from duru.sharing.schemas import (
+    MemberPath,
+    ShareLink,
+    SharePageQuery,
+    ShareRoleRequest,
+    ShareTokenPath,
+)
 from duru.trip_details.schemas import TripDetail
 from duru.trip_details.service import get_trip_detail
 from duru.trips.schemas import TripPath
 
 blueprint = create_blueprint("sharing", __name__)
+
+HTML_RESPONSE = {"content": {"text/html": {}}}
+# The page's address holds the token, so it is neither indexed, stored nor sent as a referrer.
+PAGE_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'",
+    "Referrer-Policy": "no-referrer",
+    "X-Robots-Tag": "noindex",
+}
 
 
 @blueprint.post("/trips/<tripId>/share", responses={200: ShareLink})
@@ -26,6 +43,17 @@ def set_link_role(path: TripPath, body: ShareRoleRequest) -> Response:
 def reset_link(path: TripPath) -> Response:
     service.reset_link(path.trip_id, get_current_user().id)
     return make_empty_response()
+
+
+@blueprint.get("/share/<token>", responses={200: HTML_RESPONSE, 404: HTML_RESPONSE})
+@allow_guests
+@limit_guest_calls
+def get_share_page(path: ShareTokenPath, query: SharePageQuery) -> Response:
+    prefers_korean = request.accept_languages.best_match(["en", "ko"]) == "ko"
+    language = query.lang or ("ko" if prefers_korean else "en")
+    trip = service.find_shared_trip(path.token)
+    page = render_share_page(trip, path.token, language)
+    return Response(page, 200 if trip else 404, PAGE_HEADERS, mimetype="text/html")
 
 
 @blueprint.post("/share/<token>", responses={200: TripDetail})

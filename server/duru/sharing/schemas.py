@@ -1,12 +1,17 @@
 from uuid import UUID
 
-from duru.core.schemas import ApiModel
+from duru.core.schemas import ApiModel, Language
 from duru.trips.permissions import ShareRole
 from duru.trips.schemas import TripPath
 
 
 class ShareTokenPath(ApiModel):
     token: str
+
+
+class SharePageQuery(ApiModel):
+    # Overrides Accept-Language.
+    lang: Language | None = None
 
 
 class MemberPath(TripPath):

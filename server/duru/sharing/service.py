@@ -1,6 +1,5 @@
 """The share link of a trip, and who joins or leaves through it."""
 
-import re
 import secrets
 from uuid import UUID
 
@@ -15,7 +14,6 @@ from duru.trips.permissions import ShareRole
 from duru.trips.service import add_member
 
 TOKEN_BYTE_COUNT = 16
-TOKEN_PATTERN = re.compile(r"[0-9a-f]+")
 
 
 class ShareLinkNotFoundError(NotFoundError):
@@ -46,20 +44,20 @@ def reset_link(trip_id: UUID, user_id: UUID) -> None:
     trip_repository.update_trip(trip_id, share_token=None)
 
 
-def get_shared_trip(token: str, *, lock: bool = False) -> tuple[Trip, ShareRole]:
-    target = TOKEN_PATTERN.fullmatch(token) and repository.find_link_target(token, lock=lock)
-    trip = trip_repository.find_trip(target.id) if target else None
-    if not target or trip is None:
-        raise ShareLinkNotFoundError("The share token is unknown or was reset.")
-    return trip, target.share_role
+def find_shared_trip(token: str) -> Trip | None:
+    target = repository.find_link_target(token, lock=False)
+    return trip_repository.find_trip(target.id) if target else None
 
 
 def join_trip(token: str, user_id: UUID) -> UUID:
     """Give `user_id` the link's role, unless it has more rights. Return the trip's id."""
-    trip, link_role = get_shared_trip(token, lock=True)
+    target = repository.find_link_target(token, lock=True)
+    trip = trip_repository.find_trip(target.id) if target else None
+    if target is None or trip is None:
+        raise ShareLinkNotFoundError("The share token is unknown or was reset.")
     role = trip.find_role(user_id)
-    if role is None or (role, link_role) == ("viewer", "editor"):
-        add_member(trip, user_id, link_role)
+    if role is None or (role, target.share_role) == ("viewer", "editor"):
+        add_member(trip, user_id, target.share_role)
     return trip.id
 
 

@@ -43,12 +43,10 @@ def test_edit_increments_the_trip_version(trip, item):
     assert item["version"] == trip["version"] + 1
 
 
-def test_guide_place_is_served_with_the_item(user, trip, create_day_item, catalog):
-    place = catalog.places_by_city["paris"][0]
+def test_item_keeps_its_place_after_the_guide_drops_it(user, trip, create_day_item, retired_place):
+    create_day_item(user, trip, placeId=retired_place.id)
 
-    create_day_item(user, trip, placeId=place.id)
-
-    assert list_items(user, trip)[0]["place"]["name"] == place.name
+    assert list_items(user, trip)[0]["place"]["name"] == retired_place.name
 
 
 def test_own_place_and_local_time_are_kept_as_entered(user, trip, create_day_item):
@@ -79,11 +77,9 @@ def test_item_moved_without_an_order_joins_the_end_of_its_day(user, trip, item, 
     assert save(user, trip, item, dayOffset=2, order=None).json["order"] == 6
 
 
-def test_two_items_for_one_place_both_show(user, trip, create_day_item, catalog):
-    place_id = catalog.places_by_city["paris"][0].id
-
+def test_two_items_for_one_place_both_show(user, trip, create_day_item, retired_place):
     for note in ("ticket", "tour"):
-        create_day_item(user, trip, placeId=place_id, note=note)
+        create_day_item(user, trip, placeId=retired_place.id, note=note)
 
     assert len(list_items(user, trip)) == 2
 

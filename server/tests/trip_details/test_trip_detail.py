@@ -86,12 +86,12 @@ def test_status_follows_the_local_date(clock, user, may_trip, now, expected_stat
 
 
 def test_query_count_does_not_grow_with_the_trip(
-    user, trip, create_trip, create_day_item, add_member, catalog, executed_queries
+    user, trip, create_trip, create_day_item, add_member, retired_place, executed_queries
 ):
     large_trip = create_trip(user, days=30, stops=[build_stop("paris", 2) for _ in range(10)])
     add_member(user, large_trip)
-    for place in catalog.places_by_city["paris"][:10]:
-        create_day_item(user, large_trip, placeId=place.id)
+    for target in [trip] + [large_trip] * 10:
+        create_day_item(user, target, placeId=retired_place.id)
 
     def count_queries(trip_id):
         executed_queries.clear()

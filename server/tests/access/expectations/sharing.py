@@ -1,4 +1,4 @@
-from tests.access.expectation import Expectation, allow_owner, allow_users
+from tests.access.expectation import Expectation, allow_everyone, allow_owner, allow_users
 
 
 def build_link_request(scenario):
@@ -14,6 +14,7 @@ EXPECTATIONS = {
     "POST /trips/{tripId}/share": Expectation(allow_owner()),
     "PUT /trips/{tripId}/share": Expectation(allow_owner(), lambda _: {"json": {"role": "viewer"}}),
     "DELETE /trips/{tripId}/share": Expectation(allow_owner(204)),
+    "GET /share/{token}": Expectation(allow_everyone(), build_link_request),
     "POST /share/{token}": Expectation(allow_users(), build_link_request),
     "DELETE /trips/{tripId}/members/{userId}": Expectation(allow_owner(204), build_removal_request),
 }
