@@ -1,7 +1,13 @@
-from flask import Response, request
+from flask import Response
 
 from duru.accounts.authentication import get_current_user
-from duru.core.http import allow_guests, create_blueprint, make_empty_response, make_json_response
+from duru.core.http import (
+    allow_guests,
+    create_blueprint,
+    get_request_language,
+    make_empty_response,
+    make_json_response,
+)
 from duru.core.rate_limits import limit_guest_calls
 from duru.sharing import service
 from duru.sharing.page import render_share_page
@@ -49,10 +55,8 @@ def reset_link(path: TripPath) -> Response:
 @allow_guests
 @limit_guest_calls
 def get_share_page(path: ShareTokenPath, query: SharePageQuery) -> Response:
-    prefers_korean = request.accept_languages.best_match(["en", "ko"]) == "ko"
-    language = query.lang or ("ko" if prefers_korean else "en")
     trip = service.find_shared_trip(path.token)
-    page = render_share_page(trip, path.token, language)
+    page = render_share_page(trip, path.token, query.lang or get_request_language())
     return Response(page, 200 if trip else 404, PAGE_HEADERS, mimetype="text/html")
 
 

@@ -26,12 +26,6 @@ def list_trip_versions(user_id: UUID) -> list[TripVersion]:
     return [TripVersion.model_validate(row) for row in repository.list_trip_versions(user_id)]
 
 
-def list_trips(user_id: UUID) -> list[Trip]:
-    """Every trip that `user_id` is a member of, at one query a trip."""
-    trips = (repository.find_trip(row.id) for row in repository.list_trip_versions(user_id))
-    return [trip for trip in trips if trip]
-
-
 def save_trip(edit: Edit, trip_id: UUID, request: SaveTripRequest) -> bool:
     """Create, merge or replace, as `request.base_snapshot` selects. Return `hasConflict`."""
     incoming, snapshot = request.get_content(), request.base_snapshot

@@ -5,11 +5,42 @@ from uuid import UUID
 from sqlalchemy import Select, select
 
 from duru.billing.models import UsageCounterRow
+from duru.itinerary.models import DayItemRow
+from duru.trips.models import MemberRow, StopRow, TripRow
 
 
 def build_export_queries(user_id: UUID) -> dict[str, Select]:
     """Name each column, so that a secret added to a table later stays out of the export."""
+    trip_ids = select(MemberRow.trip_id).where(MemberRow.user_id == user_id)
     return {
+        "trips": select(
+            TripRow.id,
+            TripRow.title,
+            TripRow.companions,
+            TripRow.party,
+            TripRow.start_date,
+            TripRow.days,
+            TripRow.visibility,
+            TripRow.kind,
+            MemberRow.role,
+        )
+        .join(MemberRow)
+        .where(MemberRow.user_id == user_id)
+        .order_by(TripRow.start_date),
+        "stops": select(StopRow.trip_id, StopRow.id, StopRow.city_id, StopRow.nights)
+        .where(StopRow.trip_id.in_(trip_ids))
+        .order_by(StopRow.trip_id, StopRow.position),
+        "dayItems": select(
+            DayItemRow.trip_id,
+            DayItemRow.stop_id,
+            DayItemRow.day_offset,
+            DayItemRow.start_time,
+            DayItemRow.place_id,
+            DayItemRow.own_place,
+            DayItemRow.note,
+        )
+        .where(DayItemRow.trip_id.in_(trip_ids))
+        .order_by(DayItemRow.trip_id, DayItemRow.stop_id, DayItemRow.day_offset, DayItemRow.order),
         "usage": select(UsageCounterRow.date, UsageCounterRow.quotes, UsageCounterRow.ai_calls)
         .where(UsageCounterRow.user_id == user_id)
         .order_by(UsageCounterRow.date),

@@ -1,6 +1,5 @@
 import pytest
 
-from duru.core.database import db
 from duru.trips import service as trip_service
 
 
@@ -81,14 +80,20 @@ def test_member_beyond_the_limit_is_refused(token, editor, create_user, monkeypa
     assert create_user().client.post(f"/share/{token}").json["code"] == "too_many_members"
 
 
-def test_removing_a_user_deletes_owned_trips_and_leaves_the_others(app, user, editor, create_trip):
+def test_account_deletion_deletes_owned_trips_and_keeps_joined_ones(user, editor, create_trip):
     other_trip = create_trip(editor)
     other_token = editor.client.post(f"/trips/{other_trip['id']}/share").json["token"]
     user.client.post(f"/share/{other_token}")
 
-    with app.app_context():
-        trip_service.remove_user_from_trips(user.id)
-        db.session.commit()
+    user.client.delete("/me")
 
     assert [item["id"] for item in editor.client.get("/trips").json["trips"]] == [other_trip["id"]]
-    assert user.client.get("/trips").json["trips"] == []
+
+
+def test_export_holds_the_trip_and_its_notes_but_not_the_token(user, trip, token, create_day_item):
+    create_day_item(user, trip, note="Dinner at eight")
+
+    export = user.client.get("/me/export").text
+
+    assert (trip["title"] in export, "Dinner at eight" in export) == (True, True)
+    assert token not in export
