@@ -33,6 +33,10 @@ export const fakeApi = {
     handlers.set(route, () => refusal);
   },
 
+  /** `handler` maps each request to a `{status, body}` or one of `refusals`. */
+  handle(route, handler) {
+    handlers.set(route, handler);
+  },
   listRequests(route) {
     return fakeApi.requests.filter((request) => request.route === route);
   },

@@ -1,10 +1,11 @@
 import "react-native-gesture-handler/jestSetup";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { act, configure } from "@testing-library/react-native";
 import { queryClient } from "../src/api/queryClient";
 import { i18next } from "../src/i18n";
 import { restorePersistedAtoms } from "../src/state/persistedAtom";
+import { stopSync } from "../src/sync/session";
 import { fakeApi } from "./fakeApi";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -54,3 +55,6 @@ beforeEach(async () => {
   await restorePersistedAtoms();
   await i18next.changeLanguage("en");
 });
+
+// A retry timer would outlive its test.
+afterEach(() => act(stopSync));

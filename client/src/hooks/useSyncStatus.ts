@@ -1,0 +1,28 @@
+import { useAtomValue } from "jotai";
+import { accountDataAtom, pendingEditsAtom, refusedEditsAtom, syncErrorAtom } from "../sync/atoms";
+import { useIsOnline } from "./useIsOnline";
+
+export type SyncStatus = {
+  /** `waiting` is a queue that cannot be sent now; `notSynced` means that an edit was refused. */
+  state: "saved" | "saving" | "waiting" | "notSynced";
+  pendingCount: number;
+  refusedCount: number;
+};
+
+/** The state of the edits of `tripId`, or without it, of the whole account. */
+export function useSyncStatus(tripId?: string): SyncStatus {
+  const isOnline = useIsOnline();
+  const hasFailed = useAtomValue(syncErrorAtom) !== null;
+  const isCounted = (edit: { tripId: string }) => !tripId || edit.tripId === tripId;
+  const pendingCount = useAtomValue(pendingEditsAtom).filter(isCounted).length;
+  const refusedCount = useAtomValue(refusedEditsAtom).filter(isCounted).length;
+  const counts = { pendingCount, refusedCount };
+  if (refusedCount > 0) return { ...counts, state: "notSynced" };
+  if (pendingCount === 0) return { ...counts, state: "saved" };
+  return { ...counts, state: isOnline && !hasFailed ? "saving" : "waiting" };
+}
+
+/** The edits that exist only on this phone, waiting or refused. */
+export function useUnsyncedCount(): number {
+  return useAtomValue(accountDataAtom).edits.length;
+}

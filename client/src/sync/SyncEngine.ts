@@ -1,0 +1,132 @@
+import { getDefaultStore } from "jotai";
+import { sendRequest } from "../api/client";
+import { ApiError, hasErrorCode } from "../api/errors";
+import type { AccountStore } from "./AccountStore";
+import { syncErrorAtom } from "./atoms";
+import { type Edit, getEditKind } from "./edit";
+import { cachedTripSchema } from "./trip";
+
+const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+const RETRIED_CLIENT_STATUSES = [401, 408, 429];
+
+/** `conflict`: the edit was applied over a companion's. `refusal`: it is now "Not synced". */
+export type SyncNotice = { type: "conflict" } | { type: "refusal"; error: ApiError };
+
+/** Sends the queued edits and refreshes the cache, one request at a time, so none can race. */
+export class SyncEngine {
+  private readonly staleTripIds = new Set<string>();
+  private isListStale = false;
+  private currentRun: Promise<void> | null = null;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    readonly store: AccountStore,
+    private readonly signal: AbortSignal,
+    private readonly onNotice: (notice: SyncNotice) => void,
+  ) {
+    signal.addEventListener("abort", () => clearTimeout(this.retryTimeout));
+  }
+
+  /** Resolves when nothing is left to do. After a rejection, it retries by itself. */
+  sync(): Promise<void> {
+    if (!this.currentRun && this.findNextTask()) this.currentRun = this.runTasks();
+    return this.currentRun ?? Promise.resolve();
+  }
+
+  refreshAllTrips(): Promise<void> {
+    this.isListStale = true;
+    return this.sync();
+  }
+
+  refreshTrip(tripId: string): Promise<void> {
+    this.staleTripIds.add(tripId);
+    return this.sync();
+  }
+
+  private findNextTask(): (() => Promise<void>) | null {
+    if (this.signal.aborted) return null;
+    const edit = this.store.data.edits.find(({ refusalCode }) => !refusalCode);
+    if (edit) return () => this.sendEdit(edit);
+    if (this.isListStale) return () => this.fetchTripList();
+    const [tripId] = this.staleTripIds;
+    return tripId ? () => this.fetchTrip(tripId) : null;
+  }
+
+  private async runTasks(): Promise<void> {
+    clearTimeout(this.retryTimeout);
+    try {
+      for (let task = this.findNextTask(); task; task = this.findNextTask()) await task();
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      getDefaultStore().set(syncErrorAtom, null);
+    } catch (error) {
+      if (!this.signal.aborted) this.scheduleRetry(error);
+      throw error;
+    } finally {
+      this.currentRun = null;
+    }
+  }
+
+  private scheduleRetry(error: unknown): void {
+    getDefaultStore().set(syncErrorAtom, error);
+    this.retryTimeout = setTimeout(() => runInBackground(this.sync()), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  /** The trip is stored before its edit leaves the queue, so a crash in between only replays. */
+  private async sendEdit(edit: Edit): Promise<void> {
+    const options = { headers: { "Idempotency-Key": edit.idempotencyKey }, signal: this.signal };
+    const outcome = await getEditKind(edit.kind)
+      .send(edit.payload, { tripId: edit.tripId, options })
+      .catch((error) => (isRefusal(error) ? error : Promise.reject(error)));
+    await this.fetchTrip(edit.tripId);
+    if (outcome instanceof ApiError) {
+      await this.store.saveEdit({ ...edit, refusalCode: outcome.code });
+      this.onNotice({ type: "refusal", error: outcome });
+    } else {
+      await this.store.removeEdit(edit.id);
+      if (outcome?.hasConflict) this.onNotice({ type: "conflict" });
+    }
+  }
+
+  private async fetchTripList(): Promise<void> {
+    this.isListStale = false;
+    try {
+      const { trips } = await sendRequest("get", "/trips", { signal: this.signal });
+      const { cachedTrips } = this.store.data;
+      for (const { id, version } of trips) {
+        if (cachedTrips[id]?.version !== version) this.staleTripIds.add(id);
+      }
+      for (const tripId of Object.keys(cachedTrips)) {
+        if (!trips.some(({ id }) => id === tripId)) await this.store.removeTrip(tripId);
+      }
+    } catch (error) {
+      this.isListStale = true;
+      throw error;
+    }
+  }
+
+  private async fetchTrip(tripId: string): Promise<void> {
+    this.staleTripIds.delete(tripId);
+    try {
+      const options = { path: { tripId }, signal: this.signal };
+      const trip = await sendRequest("get", "/trips/{tripId}", options);
+      await this.store.saveTrip(cachedTripSchema.parse(trip));
+    } catch (error) {
+      if (hasErrorCode(error, "trip_not_found")) return this.store.removeTrip(tripId);
+      if (!isRefusal(error)) this.staleTripIds.add(tripId);
+      throw error;
+    }
+  }
+}
+
+/** For a sync that nobody awaits: its error is in `syncErrorAtom`, and the engine retries. */
+export function runInBackground(run: Promise<void>): void {
+  run.catch(() => {});
+}
+
+function isRefusal(error: unknown): error is ApiError {
+  const status = error instanceof ApiError ? error.status : null;
+  return status !== null && status < 500 && !RETRIED_CLIENT_STATUSES.includes(status);
+}

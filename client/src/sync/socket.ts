@@ -1,0 +1,43 @@
+import { io, type Socket } from "socket.io-client";
+
+/** The server's events and their payloads. `connect` also fires after each reconnect. */
+export type SocketEvents = {
+  connect: undefined;
+  tripChanged: { tripId: string; version: number };
+};
+
+type Subscription = { eventName: string; listener: (payload: never) => void };
+
+const subscriptions = new Set<Subscription>();
+let socket: Socket | null = null;
+
+export function connectSocket(apiUrl: string, token: string): void {
+  disconnectSocket();
+  socket = io(apiUrl, { transports: ["websocket"], auth: { token }, forceNew: true });
+  socket.on("connect", () => dispatchSocketEvent("connect", undefined));
+  socket.onAny(dispatchSocketEvent);
+}
+
+export function disconnectSocket(): void {
+  socket?.disconnect();
+  socket = null;
+}
+
+/** The subscription outlives reconnects and sign-ins. Returns a function that ends it. */
+export function subscribeToSocketEvent<Name extends keyof SocketEvents>(
+  eventName: Name,
+  listener: (payload: SocketEvents[Name]) => void,
+): () => void {
+  const subscription = { eventName, listener };
+  subscriptions.add(subscription);
+  return () => void subscriptions.delete(subscription);
+}
+
+export function dispatchSocketEvent<Name extends keyof SocketEvents>(
+  eventName: Name,
+  payload: SocketEvents[Name],
+): void {
+  for (const subscription of subscriptions) {
+    if (subscription.eventName === eventName) subscription.listener(payload as never);
+  }
+}
