@@ -30,10 +30,10 @@ type RequestOptions<Operation> = Pick<AxiosRequestConfig, "headers" | "signal"> 
     : never) &
   (Operation extends { requestBody: Json<infer Body> } ? { body: Body } : { body?: never });
 
+type JsonBody<Response> = Response extends Json<infer Body> ? Body : undefined;
+
 type ResponseBody<Operation> = Operation extends { responses: infer Responses }
-  ? Responses[Extract<keyof Responses, 200 | 201 | 202>] extends Json<infer Body>
-    ? Body
-    : undefined
+  ? JsonBody<Responses[Extract<keyof Responses, 200 | 201 | 202 | 204>]>
   : never;
 
 type UntypedOptions = AxiosRequestConfig & {
