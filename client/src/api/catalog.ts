@@ -21,3 +21,7 @@ export function getCityDetailQuery(cityId: string) {
     sendRequest("get", "/cities/{cityId}", { path: { cityId } }),
   );
 }
+
+export const defaultPartiesQuery = createOfflineQuery(["catalog", "defaultParties"], () =>
+  sendRequest("get", "/default-parties", {}),
+);

@@ -1,4 +1,10 @@
 import { createStackNavigator } from "@react-navigation/stack";
+import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
+import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
+import { TasteQuizScreen } from "../screens/tasteQuiz/TasteQuizScreen";
+import { TemplateDetailScreen } from "../screens/templates/TemplateDetailScreen";
+import { TemplatesScreen } from "../screens/templates/TemplatesScreen";
+import { TripSetupScreen } from "../screens/tripSetup/TripSetupScreen";
 import { MainTabs } from "./MainTabs";
 import { stackOptions } from "./stackOptions";
 
@@ -7,6 +13,12 @@ export const RootStack = createStackNavigator({
   screenOptions: stackOptions,
   screens: {
     Main: MainTabs,
+    CardPicker: CardPickerScreen,
+    TasteQuiz: TasteQuizScreen,
+    TripSetup: TripSetupScreen,
+    RouteResult: RouteResultScreen,
+    Templates: TemplatesScreen,
+    TemplateDetail: { screen: TemplateDetailScreen, linking: "templates/:templateId" },
   },
 });
 

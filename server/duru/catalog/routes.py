@@ -8,6 +8,7 @@ from duru.catalog.schemas import (
     CityDetail,
     CityList,
     CityPath,
+    DefaultParties,
     PhotoList,
     PhotoPath,
     PlaceList,
@@ -16,6 +17,7 @@ from duru.catalog.schemas import (
 from duru.catalog.service import get_catalog, get_city
 from duru.catalog.snapshot import Catalog
 from duru.core.http import allow_guests, create_blueprint, make_json_response
+from duru.core.party import DEFAULT_PARTIES
 from duru.core.schemas import ApiModel
 
 blueprint = create_blueprint("catalog", __name__)
@@ -54,6 +56,12 @@ def list_templates() -> Response:
             ]
         )
     )
+
+
+@blueprint.get("/default-parties", responses={200: DefaultParties})
+@allow_guests
+def get_default_parties() -> Response:
+    return make_json_response(DefaultParties.model_validate(DEFAULT_PARTIES))
 
 
 @blueprint.get("/photos", responses={200: PhotoList, 304: None})

@@ -1,6 +1,7 @@
 from duru.catalog.city import Area, NearbyArea, NightsRange, PassInfo, Taste
 from duru.catalog.curated import Photo, RouteStop
 from duru.catalog.place import Place
+from duru.core.party import Party
 from duru.core.schemas import ApiModel, Companions, LocalizedText, Slug
 
 
@@ -80,3 +81,10 @@ class TemplateList(ApiModel):
 
 class PhotoList(ApiModel):
     photos: list[Photo]
+
+
+class DefaultParties(ApiModel):
+    solo: Party
+    couple: Party
+    family: Party
+    friends: Party

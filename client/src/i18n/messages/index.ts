@@ -1,2 +1,5 @@
 export { common } from "./common";
 export { format } from "./format";
+export { plan } from "./plan";
+export { route } from "./route";
+export { tripForm } from "./tripForm";

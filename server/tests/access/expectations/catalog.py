@@ -13,6 +13,7 @@ EXPECTATIONS = {
     "GET /cities/{cityId}": PUBLIC_CITY,
     "GET /cities/{cityId}/places": PUBLIC_CITY,
     "GET /templates": PUBLIC,
+    "GET /default-parties": PUBLIC,
     "GET /photos": PUBLIC,
     "GET /photos/{photoId}.jpg": Expectation(allow_everyone(), build_photo_request),
     "GET /posters/{cityId}.svg": PUBLIC_CITY,

@@ -1,0 +1,40 @@
+import { defineMessages } from "../defineMessages";
+
+export const route = defineMessages({
+  en: {
+    modes: {
+      train: "train",
+      nightTrain: "night train",
+      bus: "bus",
+      ferry: "ferry",
+      flight: "plane",
+    },
+    leg: "{{duration}} by {{modes}}",
+    approximateLeg: "About {{duration}} by {{modes}}",
+    enRoute: "{{cities}} on the way",
+    nightOnBoard: "Night on board",
+    outOfSeason: "May not run in this month",
+    nearby: "Nearby",
+    dayVisit: "Day visit",
+    landIn: "Land in {{city}}",
+    toAirport: "To {{city}} for your flight",
+    flyHome: "Fly home",
+    flyHomeOn: "Fly home {{date}}",
+    nightOnPlane: "Last night on the plane",
+  },
+  ko: {
+    modes: { train: "기차", nightTrain: "야간열차", bus: "버스", ferry: "페리", flight: "비행기" },
+    leg: "{{modes}} {{duration}}",
+    approximateLeg: "{{modes}} 약 {{duration}}",
+    enRoute: "가는 길에 {{cities}}",
+    nightOnBoard: "이동하며 1박",
+    outOfSeason: "이 시기에는 운행하지 않을 수 있어요",
+    nearby: "근교",
+    dayVisit: "당일치기",
+    landIn: "{{city}} 도착",
+    toAirport: "귀국편 타러 {{city}} 이동",
+    flyHome: "귀국",
+    flyHomeOn: "{{date}} 귀국편 탑승",
+    nightOnPlane: "마지막 밤은 기내에서",
+  },
+});

@@ -1,0 +1,76 @@
+import Clock from "lucide-react-native/icons/clock";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import { useTranslation } from "react-i18next";
+import type { Recommendation } from "../../api/routes";
+import { useCities } from "../../hooks/useCatalog";
+import { useFormat } from "../../hooks/useFormat";
+import type { Draft } from "../../state/draft";
+import { Banner, Column, Icon, Row, radii, Tag, Text, tones } from "../../ui";
+import { addCalendarDays } from "../../utils/dates";
+
+const SAVING_STEP_MINUTES = 5;
+
+export function RouteSummary({ route, draft }: { route: Recommendation; draft: Draft }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { startDate, days, companions } = draft;
+  const details = [
+    startDate &&
+      format.dateRange(startDate, addCalendarDays(startDate, days - 1), { hasYear: true }),
+    t(`common.companions.${companions}`),
+    t("plan.result.airports", {
+      arrival: route.flights.arrival.airportId,
+      departure: route.flights.departure.airportId,
+    }),
+  ];
+  return (
+    <Column gap={10}>
+      <Column gap={2}>
+        <Row gap={8}>
+          <Text variant="title1" role="heading" flex>
+            {format.tripLength(route.totalNights, days)}
+          </Text>
+          {route.isOptimal && route.stops.length > 1 && (
+            <Tag label={t("plan.result.bestOrder")} tone="accent" isPill />
+          )}
+        </Row>
+        <Text variant="bodySmall" color="muted">
+          {details.join(" · ")}
+        </Text>
+      </Column>
+      {route.reason && <ReasonLine reason={route.reason} />}
+      {route.isTooShort && (
+        <Banner
+          icon={Clock}
+          tone="amber"
+          title={t("plan.result.tooShortTitle")}
+          message={t("plan.result.tooShortMessage")}
+        />
+      )}
+    </Column>
+  );
+}
+
+function ReasonLine({ reason }: { reason: NonNullable<Recommendation["reason"]> }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { getCityName } = useCities();
+  const roundedMinutes =
+    Math.round(reason.minutesSaved / SAVING_STEP_MINUTES) * SAVING_STEP_MINUTES;
+  return (
+    <Row
+      gap={8}
+      paddingX={10}
+      paddingY={8}
+      style={{ borderRadius: radii.control, backgroundColor: tones.green.tint }}
+    >
+      <Icon icon={Lightbulb} size={15} color="green" />
+      <Text variant="captionStrong" color="green" flex>
+        {t(`plan.result.reasons.${reason.kind}`, {
+          city: getCityName(reason.cityId),
+          duration: format.duration(roundedMinutes),
+        })}
+      </Text>
+    </Row>
+  );
+}

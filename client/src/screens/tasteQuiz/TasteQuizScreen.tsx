@@ -1,0 +1,111 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { useSetAtom } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { fetchSuggestion } from "../../api/routes";
+import { CompanionsPicker } from "../../components/tripForm/CompanionsPicker";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useFormat } from "../../hooks/useFormat";
+import { draftAtom, EMPTY_DRAFT } from "../../state/draft";
+import {
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  Footer,
+  NavigationHeader,
+  Row,
+  SCREEN_MARGIN,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  Stepper,
+  showToast,
+  Text,
+} from "../../ui";
+import { addCalendarMonths, getToday } from "../../utils/dates";
+import { MAX_DAYS } from "../../utils/tripLimits";
+import { type Taste, TastePicker } from "./TastePicker";
+
+/** The twelve months from this one on. */
+function listUpcomingMonths(): number[] {
+  return Array.from({ length: 12 }, (_, index) =>
+    Number(addCalendarMonths(getToday(), index).slice(5, 7)),
+  );
+}
+
+export function TasteQuizScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const setDraft = useSetAtom(draftAtom);
+  const months = listUpcomingMonths();
+  const [tastes, setTastes] = useState<Taste[]>([]);
+  const [month, setMonth] = useState(months[2] ?? 1);
+  const [companions, setCompanions] = useState(EMPTY_DRAFT.companions);
+  const [days, setDays] = useState(EMPTY_DRAFT.days);
+
+  const suggestion = useMutation({
+    mutationFn: () => fetchSuggestion({ tastes, month, companions, days }),
+    onSuccess({ cityIds }) {
+      setDraft({ ...EMPTY_DRAFT, pickedIds: cityIds, preferredMonth: month, companions, days });
+      navigation.navigate("CardPicker", { suggestedIds: cityIds });
+    },
+    onError: (error) => showToast({ message: getErrorMessage(error) }),
+  });
+
+  return (
+    <Screen>
+      <NavigationHeader title={t("plan.quiz.title")} subtitle={t("plan.quiz.subtitle")} />
+      <ScrollBody gap={10}>
+        <SectionHeader title={t("plan.quiz.tastesTitle")} subtitle={t("plan.quiz.tastesHint")} />
+        <TastePicker value={tastes} onChange={setTastes} />
+        <SectionHeader title={t("plan.quiz.monthTitle")} />
+        <View style={styles.months}>
+          <ChipRow>
+            {months.map((option) => (
+              <Chip
+                key={option}
+                label={format.month(option)}
+                isSelected={option === month}
+                onPress={() => setMonth(option)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+        <SectionHeader title={t("tripForm.who")} />
+        <CompanionsPicker value={companions} onChange={setCompanions} />
+        <Card paddingY={12}>
+          <Row>
+            <Text variant="headline" flex>
+              {t("tripForm.howLong")}
+            </Text>
+            <Stepper
+              isLarge
+              label={t("tripForm.days")}
+              value={days}
+              min={1}
+              max={MAX_DAYS}
+              onChange={setDays}
+            />
+          </Row>
+        </Card>
+      </ScrollBody>
+      <Footer>
+        <Button
+          label={t("plan.quiz.submit")}
+          isLoading={suggestion.isPending}
+          onPress={suggestion.mutate}
+          flex
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -4 },
+});

@@ -1,0 +1,126 @@
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { useQueries, useQuery } from "@tanstack/react-query";
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { getCityDetailQuery, type Template } from "../../api/catalog";
+import { getRouteLegsQuery } from "../../api/routes";
+import { QueryView } from "../../components/QueryView";
+import { RemoteImage } from "../../components/RemoteImage";
+import { RouteTimeline } from "../../components/route/RouteTimeline";
+import { useFormat } from "../../hooks/useFormat";
+import { countTemplateNights, useTemplates } from "../../hooks/useTemplates";
+import { draftAtom, EMPTY_DRAFT } from "../../state/draft";
+import {
+  BackButton,
+  Button,
+  Card,
+  Column,
+  FloatingHeader,
+  Footer,
+  NavigationHeader,
+  Row,
+  radii,
+  Screen,
+  ScrollBody,
+  shadows,
+  Tag,
+  Text,
+} from "../../ui";
+import { getDaysForNights } from "../../utils/tripLimits";
+
+const MAP_SIZE = { width: 358, height: 200 };
+const NEARBY_AREA_COUNT = 2;
+
+export function TemplateDetailScreen({ route }: StaticScreenProps<{ templateId: string }>) {
+  const { t } = useTranslation();
+  const query = useTemplates();
+  const template = query.data?.find(({ id }) => id === route.params.templateId);
+  if (template) return <TemplateDetail template={template} />;
+  return (
+    <Screen>
+      <NavigationHeader title={t("plan.templates.title")} />
+      <ScrollBody>
+        <QueryView query={query}>
+          {() => <Text align="center">{t("common.errors.not_found")}</Text>}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function TemplateDetail({ template }: { template: Template }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const setDraft = useSetAtom(draftAtom);
+  const cityIds = template.stops.map((stop) => stop.cityId);
+  const { data: route } = useQuery(getRouteLegsQuery({ stops: template.stops }));
+  const details = useQueries({ queries: cityIds.map(getCityDetailQuery) });
+  const nights = countTemplateNights(template);
+  const days = getDaysForNights(nights);
+  const stops = template.stops.map((stop, index) => ({
+    ...stop,
+    activities: details[index]?.data?.activities,
+    nearby: details[index]?.data?.nearby.slice(0, NEARBY_AREA_COUNT),
+  }));
+
+  function changeCities(): void {
+    setDraft({
+      ...EMPTY_DRAFT,
+      pickedIds: [...new Set(cityIds)],
+      companions: template.companions,
+      days,
+    });
+    navigation.navigate("CardPicker");
+  }
+
+  return (
+    <Screen isFullBleed>
+      <ScrollView>
+        <RemoteImage path={template.imagePath} style={styles.cover} />
+        <Column gap={12} padding={16} style={styles.content}>
+          <Card gap={6} style={shadows.floating}>
+            <Row gap={6}>
+              <Tag
+                label={format.tripLength(nights, days)}
+                tone="accent"
+                background="solid"
+                isPill
+              />
+              <Tag label={t(`common.companions.${template.companions}`)} isPill />
+            </Row>
+            <Text variant="title1" role="heading">
+              {format.text(template.title)}
+            </Text>
+            <Text color="muted">{format.text(template.description)}</Text>
+          </Card>
+          <RemoteImage
+            path={`/maps/route.svg?cityIds=${cityIds.join(",")}&width=${MAP_SIZE.width}&height=${MAP_SIZE.height}`}
+            style={styles.map}
+          />
+          <Card>
+            <RouteTimeline stops={stops} legs={route?.legs} flights={route?.flights} />
+          </Card>
+        </Column>
+      </ScrollView>
+      <FloatingHeader>
+        <BackButton variant="floating" />
+      </FloatingHeader>
+      <Footer>
+        <Button
+          label={t("plan.templates.changeCities")}
+          variant="secondary"
+          onPress={changeCities}
+          flex
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { height: 300 },
+  content: { marginTop: -72 },
+  map: { aspectRatio: MAP_SIZE.width / MAP_SIZE.height, borderRadius: radii.card },
+});
