@@ -3,7 +3,7 @@
 import json
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 
 import numpy as np
 from numpy.typing import NDArray
@@ -27,6 +27,11 @@ class Ring:
     # same values for their common border, so that simplification opens no gap between them.
     tolerances: NDArray[np.float64]
 
+    @cached_property
+    def bounds(self) -> Points:
+        """The top left and bottom right corners."""
+        return np.array([self.points.min(axis=0), self.points.max(axis=0)])
+
 
 @dataclass(frozen=True)
 class Viewport:
@@ -36,6 +41,11 @@ class Viewport:
 
     def convert_to_pixels(self, points: Points) -> Points:
         return (points - self.center) * self.pixels_per_degree + self.size / 2
+
+    def intersects(self, bounds: Points) -> bool:
+        (left, top), (right, bottom) = self.convert_to_pixels(bounds).tolist()
+        width, height = self.size.tolist()
+        return right > 0 and bottom > 0 and left < width and top < height
 
 
 def fit_viewport(
@@ -64,7 +74,9 @@ def read_country_rings() -> dict[str, list[Ring]]:
 
 def trace_rings(rings: Iterable[Ring], viewport: Viewport) -> str:
     """Return SVG path data for the visible parts of `rings`, simplified for the viewport."""
-    return "".join(_trace_ring(ring, viewport) for ring in rings)
+    return "".join(
+        _trace_ring(ring, viewport) for ring in rings if viewport.intersects(ring.bounds)
+    )
 
 
 def trace_polyline(pixels: Points) -> str:

@@ -7,7 +7,7 @@ from string import Template
 import yaml
 from pydantic import Field, TypeAdapter
 
-from duru.catalog.city import City, Palette, Scene
+from duru.catalog.city import Area, City, Palette, Scene
 from duru.catalog.files import DATA_DIRECTORY
 from duru.catalog.record import Record
 
@@ -28,18 +28,18 @@ def render_poster(city: City) -> str:
     path = POSTER_DIRECTORY / f"{city.id}.svg"
     if path.exists():
         return path.read_text(encoding="utf-8")
-    return render_scene(city.id, city.scene, city.palette)
+    return render_scene(city)
 
 
-def render_scene(city_id: str, scene: Scene, palette: Palette) -> str:
-    """`city_id` seeds every variation, so a city always gets the same image."""
-    random = Random(city_id)
-    colors = _read_palettes()[palette]
-    template = random.choice(_read_templates(scene))
+def render_scene(city: City) -> str:
+    """`city.id` seeds every variation, so a city always gets the same image."""
+    random = Random(city.id)
+    colors = _read_palettes()[city.palette]
+    template = random.choice(_read_templates(city.scene, city.area))
     facades = random.sample(colors.facades, FACADE_COUNT)
     return template.substitute(
         colors.slots | {f"facade_{number}": color for number, color in enumerate(facades, 1)},
-        city_id=city_id,
+        city_id=city.id,
         accent=random.choice(colors.accents),
         mirror=random.choice(MIRROR_TRANSFORMS),
         cloud_offset=random.randint(-MAX_CLOUD_OFFSET, MAX_CLOUD_OFFSET),
@@ -47,8 +47,10 @@ def render_scene(city_id: str, scene: Scene, palette: Palette) -> str:
 
 
 @cache
-def _read_templates(scene: Scene) -> list[Template]:
-    paths = sorted((SCENE_DIRECTORY / scene).glob("*.svg"))
+def _read_templates(scene: Scene, area: Area) -> list[Template]:
+    """An area with its own architecture has a subdirectory, which replaces the default set."""
+    directory = SCENE_DIRECTORY / scene
+    paths = sorted(directory.glob(f"{area}/*.svg")) or sorted(directory.glob("*.svg"))
     return [Template(path.read_text(encoding="utf-8")) for path in paths]
 
 
