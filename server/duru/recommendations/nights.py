@@ -71,11 +71,12 @@ def allocate_nights(stays: Sequence[Stay], night_count: int) -> list[int]:
     """Apportion all of `night_count` by the Sainte-Laguë method, minimum stays first."""
     allocation = [0] * len(stays)
 
-    def get_priority(index: int) -> tuple[bool, bool, bool, float]:
+    def get_priority(index: int) -> tuple[int, bool, float]:
         stay, nights = stays[index], allocation[index]
-        is_below_min = nights < stay.min_nights
+        # Of the stops below their minimum, the shortest goes first.
+        urgency = night_count - nights if nights < stay.min_nights else 0
         quotient = (stay.usual_nights + stay.lost_days) / (nights + 0.5)
-        return is_below_min and nights == 0, is_below_min, nights < stay.max_nights, quotient
+        return urgency, nights < stay.max_nights, quotient
 
     for _ in range(night_count):
         allocation[max(range(len(stays)), key=get_priority)] += 1

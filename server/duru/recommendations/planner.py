@@ -14,8 +14,13 @@ from duru.routing.ordering import TravelPeriod, build_path_problem, constrain_pr
 from duru.routing.schemas import RouteStopInput
 from duru.routing.solver.solve import solve_path
 
-# A night in a city is worth this much travel, times (1 + the city's appeal).
-NIGHT_VALUE_MINUTES = 480
+# What keeping a city is worth, in minutes of travel: once, per night, and per night and appeal.
+CITY_VALUE_MINUTES = 120
+NIGHT_VALUE_MINUTES = 600
+APPEAL_VALUE_MINUTES = 240
+# Longer minimum stays are cut to this if all picked cities then fit, and on a short trip.
+SHORT_STAY_NIGHTS = 2
+MAX_SHORT_TRIP_NIGHTS = 6
 
 
 @dataclass(frozen=True)
@@ -44,7 +49,8 @@ def plan_route(profile: TravellerProfile, period: TravelPeriod, picks: Picks) ->
         cause = f"{len(city_ids)} required stops do not fit in {night_budget} nights"
         raise InvalidInputError({field: cause})
 
-    free_night_count = max(night_budget - _count_min_nights(profile, period, city_ids), 0)
+    min_night_count = sum(stay.min_nights for stay in _list_stays(profile, period, city_ids, {}))
+    free_night_count = max(night_budget - overnight_count - min_night_count, 0)
     connection_ids = select_night_connections(profile, period, city_ids, free_night_count)
     stay_night_count = night_budget - overnight_count - len(connection_ids)
     stays = _list_stays(profile, period, city_ids, connection_ids)
@@ -85,11 +91,12 @@ def _select_cities(
     appeals = get_appeals(profile)[period.graph.get_indexes(city_ids)]
     candidates = []
     for index, (city_id, appeal) in enumerate(zip(city_ids, appeals, strict=True)):
-        is_return = city_id in city_ids[:index]
-        nights = (
-            build_return_stay(profile).min_nights if is_return else profile.get_min_nights(city_id)
-        )
-        value = nights * NIGHT_VALUE_MINUTES * (1 + appeal)
+        nights = profile.get_min_nights(city_id)
+        if city_id in city_ids[:index]:
+            nights = build_return_stay(profile).min_nights
+        elif night_count <= MAX_SHORT_TRIP_NIGHTS:
+            nights = min(nights, SHORT_STAY_NIGHTS)
+        value = CITY_VALUE_MINUTES + nights * (NIGHT_VALUE_MINUTES + APPEAL_VALUE_MINUTES * appeal)
         candidates.append(Candidate(nights, value, city_id in picks.required_city_ids))
 
     indexes = select_subset(build_path_problem(period, city_ids), candidates, night_count)
@@ -101,8 +108,8 @@ def _count_min_nights(
     profile: TravellerProfile, period: TravelPeriod, city_ids: Sequence[str]
 ) -> int:
     stays = _list_stays(profile, period, city_ids, night_connection_ids={})
-    stay_nights = max(sum(stay.min_nights for stay in stays), len(city_ids) - 1)
-    return stay_nights + count_overnight_legs(period, city_ids)
+    stay_nights = sum(min(stay.min_nights, SHORT_STAY_NIGHTS) for stay in stays)
+    return max(stay_nights, len(city_ids) - 1) + count_overnight_legs(period, city_ids)
 
 
 def _list_stays(

@@ -11,12 +11,12 @@ from duru.recommendations.profile import TravellerProfile, get_appeals
 from duru.routing.graph import TravelGraph
 
 SEED_COUNT = 12
-TASTE_WEIGHT = 1.5
+TASTE_WEIGHT = 1.2
 # A city's first taste is what it is known for; each later one counts for this much of the last.
 TASTE_DECAY = 0.85
 OFF_SEASON_PENALTY = 0.25
 # A leg of this cost cancels a score of 1.
-LEG_SCALE_MINUTES = 360
+LEG_SCALE_MINUTES = 480
 # A closer city is a day trip from the stop already chosen.
 MIN_LEG_MINUTES = 100
 

@@ -2,15 +2,19 @@
 
 from collections.abc import Iterator
 from functools import lru_cache
+from itertools import pairwise
 
+from duru.core.geo import get_distance_km
 from duru.routing.graph import TravelGraph
 from duru.routing.presenters import build_empty_leg, build_leg
-from duru.routing.rides import RideEdge, is_in_season
+from duru.routing.rides import RideEdge
 from duru.routing.schemas import Leg
 
 LEG_CACHE_SIZE = 8192
 # The daytime travel to and from a night train, door to door, both ends together.
 MAX_FEEDER_MINUTES = 210
+# A night train and its feeder rides, against the straight line between the two stops.
+MAX_DETOUR_RATIO = 1.35
 
 
 def find_leg(
@@ -55,18 +59,23 @@ def _list_selectable_legs(
 def _find_overnight_paths(
     graph: TravelGraph, from_city_id: str, to_city_id: str
 ) -> Iterator[list[RideEdge]]:
-    default_minutes = graph.get_minutes(from_city_id, to_city_id)
-    # Feeder rides that take half as long as the daytime journey defeat the purpose.
-    limit_minutes = min(MAX_FEEDER_MINUTES, default_minutes // 2)
     for edge in graph.overnight_edges:
-        feeder_minutes = graph.get_minutes(from_city_id, edge.from_city_id) + graph.get_minutes(
-            edge.to_city_id, to_city_id
+        feeder_minutes = graph.get_minutes(from_city_id, edge.from_city_id)
+        feeder_minutes += graph.get_minutes(edge.to_city_id, to_city_id)
+        if not 0 < feeder_minutes <= MAX_FEEDER_MINUTES:
+            continue
+        direct_km = _get_length_km(graph, from_city_id, to_city_id)
+        path_km = _get_length_km(
+            graph, from_city_id, edge.from_city_id, edge.to_city_id, to_city_id
         )
-        if 0 < feeder_minutes <= limit_minutes and is_in_season(
-            edge.connection.months, graph.month
-        ):
+        if path_km <= MAX_DETOUR_RATIO * direct_km:
             yield [
                 *graph.find_path(from_city_id, edge.from_city_id),
                 edge,
                 *graph.find_path(edge.to_city_id, to_city_id),
             ]
+
+
+def _get_length_km(graph: TravelGraph, *city_ids: str) -> float:
+    cities = [graph.catalog.cities[city_id] for city_id in city_ids]
+    return sum(get_distance_km(*pair) for pair in pairwise(cities))

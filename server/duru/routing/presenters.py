@@ -11,7 +11,7 @@ from duru.routing.schemas import Leg, Ride
 
 # Fares taper with distance: half of a connection costs about 60% of the whole.
 FARE_TAPER_EXPONENT = 0.75
-FARE_PRECISION = Decimal("0.10")
+FARE_PRECISION = Decimal("0.01")
 
 
 def build_leg(graph: TravelGraph, path: Sequence[RideEdge]) -> Leg:

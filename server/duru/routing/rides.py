@@ -13,14 +13,14 @@ BOARDING_MINUTES: dict[TravelMode, int] = {
     "nightTrain": 20,
     "bus": 10,
     "ferry": 25,
-    "flight": 100,
+    "flight": 120,
 }
 ALIGHTING_MINUTES: dict[TravelMode, int] = {
     "train": 10,
     "nightTrain": 10,
     "bus": 10,
     "ferry": 10,
-    "flight": 30,
+    "flight": 45,
 }
 DEFAULT_AIRPORT_TRANSFER_MINUTES = 30
 # A shorter part of an overnight service starts or ends in the middle of the night.
