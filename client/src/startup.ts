@@ -4,7 +4,9 @@ import { getDefaultStore } from "jotai";
 import { AppState } from "react-native";
 import type { Adapters } from "./adapters";
 import { httpClient } from "./api/client";
+import { restoreSession } from "./api/session";
 import { i18next, resolveLanguage } from "./i18n";
+import { installSessionInterceptors } from "./navigation/interceptors";
 import { languagePreferenceAtom } from "./state/language";
 import { restorePersistedAtoms } from "./state/persistedAtom";
 import { fontSources } from "./ui";
@@ -18,6 +20,8 @@ export async function startApp(adapters: Adapters): Promise<void> {
     return () => listener.remove();
   });
   await Promise.all([loadFonts(fontSources), restorePersistedAtoms()]);
+  installSessionInterceptors(adapters.tokenStore);
+  await restoreSession(adapters.tokenStore);
   applyLanguagePreference();
   getDefaultStore().sub(languagePreferenceAtom, applyLanguagePreference);
 }

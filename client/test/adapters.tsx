@@ -15,5 +15,6 @@ export function createTestAdapters() {
     apiUrl: "https://api.example.com",
     MapView: TestMapView,
     network: { subscribe: () => () => {}, refresh: jest.fn() },
+    tokenStore: { read: jest.fn(async () => null), write: jest.fn(), clear: jest.fn() },
   };
 }

@@ -2,9 +2,11 @@ import "react-native-gesture-handler/jestSetup";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
+import { getDefaultStore } from "jotai";
 import { queryClient } from "../src/api/queryClient";
 import { i18next } from "../src/i18n";
 import { restorePersistedAtoms } from "../src/state/persistedAtom";
+import { tokenAtom } from "../src/state/session";
 import { stopSync } from "../src/sync/session";
 import { fakeApi } from "./fakeApi";
 
@@ -53,6 +55,7 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
   await restorePersistedAtoms();
+  getDefaultStore().set(tokenAtom, null);
   await i18next.changeLanguage("en");
 });
 

@@ -6,6 +6,7 @@ import { registerRootComponent } from "expo";
 import { PreviewMapView } from "./map/PreviewMapView";
 import { browserNetwork } from "./network";
 import { getPreviewSetting } from "./previewSettings";
+import { browserTokenStore } from "./tokenStore";
 
 const apiUrl = getPreviewSetting("apiUrl") ?? `http://${location.hostname}:8000`;
 
@@ -13,6 +14,7 @@ const adapters: Adapters = {
   apiUrl,
   MapView: PreviewMapView,
   network: browserNetwork,
+  tokenStore: browserTokenStore,
 };
 
 registerRootComponent(() => <App adapters={adapters} />);

@@ -1,12 +1,14 @@
 import { type ComponentType, createContext, useContext } from "react";
 import type { MapViewProps } from "./map";
 import type { Network } from "./network";
+import type { TokenStore } from "./tokenStore";
 
 /** Everything that an entry point hands to the app. */
 export type Adapters = {
   apiUrl: string;
   MapView: ComponentType<MapViewProps>;
   network: Network;
+  tokenStore: TokenStore;
 };
 
 export const AdaptersContext = createContext<Adapters | null>(null);

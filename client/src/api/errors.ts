@@ -1,4 +1,4 @@
-import { isAxiosError } from "axios";
+import { type InternalAxiosRequestConfig, isAxiosError } from "axios";
 import type { Schemas } from "./types";
 
 type ErrorBody = Schemas["ErrorResponse"];
@@ -9,13 +9,16 @@ export class ApiError extends Error {
   readonly code: string;
   readonly fields: Record<string, string>;
   readonly requiredPack: ErrorBody["requiredPack"];
+  /** The call that the server refused. */
+  readonly request?: InternalAxiosRequestConfig;
 
-  constructor(status: number | null, body: ErrorBody) {
+  constructor(status: number | null, body: ErrorBody, request?: InternalAxiosRequestConfig) {
     super(body.message);
     this.status = status;
     this.code = body.code;
     this.fields = body.fields ?? {};
     this.requiredPack = body.requiredPack;
+    this.request = request;
   }
 }
 
@@ -30,7 +33,7 @@ export function convertAxiosError(error: unknown): unknown {
   }
   // A proxy in front of the server answers without the error shape.
   const body = response.data?.code ? response.data : { code: "unknown", message };
-  return new ApiError(response.status, body);
+  return new ApiError(response.status, body, error.config);
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {

@@ -3,6 +3,7 @@ import { createURL } from "expo-linking";
 import * as SplashScreen from "expo-splash-screen";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "../adapters";
+import { useUserSync } from "../hooks/useSession";
 import { colors } from "../ui";
 import { navigationRef } from "./navigationRef";
 import { RootStack } from "./RootStack";
@@ -18,6 +19,7 @@ export function AppNavigation() {
   const { apiUrl } = useAdapters();
   // Re-renders on a change of language, which recomputes the tab labels.
   useTranslation();
+  useUserSync();
   return (
     <Navigation
       ref={navigationRef}

@@ -1,12 +1,13 @@
 import { createStackNavigator } from "@react-navigation/stack";
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
 import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
+import { SignInScreen } from "../screens/signIn/SignInScreen";
 import { TasteQuizScreen } from "../screens/tasteQuiz/TasteQuizScreen";
 import { TemplateDetailScreen } from "../screens/templates/TemplateDetailScreen";
 import { TemplatesScreen } from "../screens/templates/TemplatesScreen";
 import { TripSetupScreen } from "../screens/tripSetup/TripSetupScreen";
 import { MainTabs } from "./MainTabs";
-import { stackOptions } from "./stackOptions";
+import { promptOptions, stackOptions } from "./stackOptions";
 
 export const RootStack = createStackNavigator({
   initialRouteName: "Main",
@@ -19,6 +20,7 @@ export const RootStack = createStackNavigator({
     RouteResult: RouteResultScreen,
     Templates: TemplatesScreen,
     TemplateDetail: { screen: TemplateDetailScreen, linking: "templates/:templateId" },
+    SignIn: { screen: SignInScreen, options: promptOptions, linking: "sign-in" },
   },
 });
 

@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import {
+  Column,
+  gradients,
+  HEADER_HEIGHT,
+  IconButton,
+  Row,
+  SCREEN_MARGIN,
+  Screen,
+  Text,
+} from "../ui";
+import { PostcardFan } from "./MiniPostcard";
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+/** The frame of Sign-in and the Paywall: a sky, a close button and an optional action. */
+export function PostcardScreen({ action, children }: { action?: ReactNode; children: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen background="surface">
+      <LinearGradient colors={gradients.skyToSurface} style={styles.sky} />
+      <Row justify="space-between" style={styles.header}>
+        <IconButton icon={X} accessibilityLabel={t("common.close")} onPress={navigation.goBack} />
+        {action}
+      </Row>
+      {children}
+    </Screen>
+  );
+}
+
+type HeadingProps = { illustration: ReactNode; title: string; message: string };
+
+export function PostcardHeading({ illustration, title, message }: HeadingProps) {
+  return (
+    <Column align="center" gap={4}>
+      <Column aria-hidden style={styles.illustration}>
+        {illustration}
+      </Column>
+      <Text variant="title1" role="heading" align="center">
+        {title}
+      </Text>
+      <Text color="muted" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+export function PosterFan({ cityIds, width = 114 }: { cityIds: string[]; width?: number }) {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const cards = cityIds.map((cityId) => ({ imagePath: `/posters/${cityId}.svg` }));
+  return <PostcardFan cards={cards} width={isShortScreen ? 64 : width} />;
+}
+
+const styles = StyleSheet.create({
+  sky: { position: "absolute", top: 0, left: 0, right: 0, height: 280 },
+  header: { height: HEADER_HEIGHT, paddingHorizontal: SCREEN_MARGIN },
+  illustration: { marginTop: 4, marginBottom: 16 },
+});

@@ -1,0 +1,33 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { updateUser, userQuery } from "../api/account";
+import { tokenAtom, type User, userAtom } from "../state/session";
+import { useFormat } from "./useFormat";
+
+/** Null for a guest. Available offline, and after the token has expired. */
+export function useUser(): User | null {
+  return useAtomValue(userAtom);
+}
+
+/** Whether calls that need an account can succeed. */
+export function useIsSignedIn(): boolean {
+  return useAtomValue(tokenAtom) !== null;
+}
+
+export function useUpdateUser() {
+  return useMutation({ mutationFn: updateUser });
+}
+
+/** Mounted once. Keeps the user fresh, and gives the server the language for its PDFs and pages. */
+export function useUserSync(): void {
+  const { language } = useFormat();
+  const { data } = useQuery({ ...userQuery, enabled: useIsSignedIn() });
+  const { mutate } = useUpdateUser();
+  const userId = data?.id;
+  const hasOtherLanguage = useUser()?.language !== language;
+
+  useEffect(() => {
+    if (userId && hasOtherLanguage) mutate({ language });
+  }, [userId, hasOtherLanguage, language, mutate]);
+}
