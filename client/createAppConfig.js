@@ -26,7 +26,7 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
     package: applicationId,
     adaptiveIcon: {
       foregroundImage: getAssetPath("adaptive-icon.png"),
-      backgroundColor: "#FFFFFF",
+      backgroundColor: "#0066DD",
     },
   },
   plugins: [

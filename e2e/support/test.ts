@@ -27,6 +27,12 @@ export async function setPreviewSetting(context: BrowserContext, name: string, v
   );
 }
 
+/** Runs in the page. A lazy image outside the viewport would never load. */
+function areImagesLoaded(): boolean {
+  for (const image of document.images) image.loading = "eager";
+  return [...document.images].every((image) => image.complete);
+}
+
 async function preparePhone(page: Page, pageErrors: Error[]): Promise<Page> {
   page.on("pageerror", (error) => pageErrors.push(error));
   await setPreviewSetting(page.context(), "apiUrl", API_URL);
@@ -67,8 +73,8 @@ export const test = base.extend<Fixtures & { pageErrors: Error[] }>({
   format: ({ t, language }, use) => use(createFormatters(t, language)),
   capture: ({ page, language }, use) =>
     use(async (name, source = page) => {
-      await source.waitForFunction(() => [...document.images].every((image) => image.complete));
       await source.waitForTimeout(ANIMATION_SETTLE_MS);
+      await source.waitForFunction(areImagesLoaded);
       await source.screenshot({ path: `screenshots/${language}/${name}.png` });
     }),
 });

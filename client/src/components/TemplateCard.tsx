@@ -29,7 +29,7 @@ export function TemplateCard({ template, width = TEMPLATE_CARD_WIDTH }: Props) {
     >
       <RemoteImage path={template.imagePath} style={styles.photo} />
       <Column flex gap={2} justify="space-between" style={styles.caption}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={width === TEMPLATE_CARD_WIDTH ? 1 : 2}>
           {format.text(template.title)}
         </Text>
         <Row gap={2}>
