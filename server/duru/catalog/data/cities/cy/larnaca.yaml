@@ -38,3 +38,60 @@ connections:
     calls: {rome: 0, larnaca: 185}
     fareEur: 80
     isApproximate: true
+places:
+  - id: church-of-st-lazarus
+    name: Church of St Lazarus
+    nameKo: 성 라자로 성당
+    kind: church
+    lat: 34.91167
+    lng: 33.63472
+    visitMinutes: 40
+    description: {en: "Built over his second tomb", ko: "라자로의 두 번째 무덤 위 성당"}
+  - id: larnaca-salt-lake
+    name: Larnaca Salt Lake
+    nameKo: 라르나카 소금 호수
+    kind: nature
+    lat: 34.9
+    lng: 33.61667
+    visitMinutes: 60
+    description: {en: "Flamingos in winter, salt in summer", ko: "겨울엔 홍학, 여름엔 소금밭"}
+  - id: hala-sultan-tekke
+    name: Hala Sultan Tekke
+    nameKo: 할라 술탄 테케
+    kind: landmark
+    lat: 34.88528
+    lng: 33.61001
+    visitMinutes: 30
+    description: {en: "A mosque among palms on the lake", ko: "호숫가 야자 숲의 모스크"}
+  - id: larnaca-castle
+    name: Larnaca Castle
+    nameKo: 라르나카 성
+    kind: castle
+    lat: 34.91052
+    lng: 33.63769
+    visitMinutes: 30
+    description: {en: "At the end of the palm promenade", ko: "야자수 해변 끝의 작은 성"}
+  - id: choirokoitia
+    name: Choirokoitia
+    nameKo: 히로키티아
+    kind: ruins
+    lat: 34.79673
+    lng: 33.34372
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "Round huts from 9,000 years ago", ko: "9천 년 전의 둥근 집터"}
+  - id: militzis
+    name: Militzis
+    nameKo: 밀리치스
+    kind: restaurant
+    lat: 34.90795
+    lng: 33.6375
+    visitMinutes: 75
+    description: {en: "Clay-oven lamb on the seafront", ko: "화덕에 구운 양고기 클레프티코"}
+  - id: ermou-street
+    name: Ermou Street
+    nameKo: 에르무 거리
+    kind: shoppingStreet
+    lat: 34.91531
+    lng: 33.63408
+    visitMinutes: 60

@@ -40,3 +40,51 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: tower-of-hercules
+    name: Tower of Hercules
+    nameKo: 헤라클레스의 탑
+    kind: landmark
+    lat: 43.38583
+    lng: -8.40639
+    visitMinutes: 90
+    description: {en: "The oldest lighthouse still working", ko: "지금도 쓰는 가장 오래된 등대"}
+  - id: maria-pita-square
+    name: María Pita Square
+    nameKo: 마리아 피타 광장
+    kind: square
+    lat: 43.37133
+    lng: -8.39584
+    visitMinutes: 25
+    description: {en: "Named for the woman who repelled Drake", ko: "도시를 지킨 여인의 광장"}
+  - id: riazor-beach
+    name: Riazor Beach
+    nameKo: 리아소르 해변
+    kind: beach
+    lat: 43.3686
+    lng: -8.4113
+    visitMinutes: 90
+    description: {en: "Atlantic surf in the city centre", ko: "도심 한복판의 대서양 해변"}
+  - id: san-anton-castle
+    name: San Antón Castle
+    nameKo: 산 안톤 성
+    kind: castle
+    lat: 43.36577
+    lng: -8.38778
+    visitMinutes: 50
+    closedOn: [mon]
+    description: {en: "Harbour fort with Celtic gold", ko: "켈트 금 장신구가 있는 요새"}
+  - id: a-taberna-de-cunqueiro
+    name: A Taberna de Cunqueiro
+    kind: restaurant
+    lat: 43.36868
+    lng: -8.40363
+    visitMinutes: 75
+    description: {en: "Galician tapas on a bar-lined street", ko: "갈리시아식 타파스"}
+  - id: casa-claudio
+    name: Casa Claudio
+    kind: store
+    lat: 43.36903
+    lng: -8.40403
+    visitMinutes: 25
+    description: {en: "Old grocer for cheese and tins", ko: "치즈와 통조림을 파는 노포"}

@@ -30,3 +30,50 @@ connections:
     fareEur: 3
     isPassCovered: true
     isApproximate: true
+places:
+  - id: university-of-alcala
+    name: University of Alcalá
+    nameKo: 알칼라 대학
+    kind: landmark
+    lat: 40.48286
+    lng: -3.36307
+    visitMinutes: 60
+    description: {en: "The hall of the Cervantes Prize", ko: "세르반테스상 시상식이 열리는 곳"}
+  - id: cervantes-birthplace
+    name: Cervantes' Birthplace
+    nameKo: 세르반테스 생가
+    kind: museum
+    lat: 40.48212
+    lng: -3.36702
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "Quixote and Sancho sit on the bench outside", ko: "문 앞 벤치에 앉은 돈키호테"}
+  - id: alcala-cathedral
+    name: Alcalá Cathedral
+    nameKo: 알칼라 대성당
+    kind: church
+    lat: 40.48053
+    lng: -3.36926
+    visitMinutes: 30
+    description: {en: "Raised over two child martyrs' tomb", ko: "두 어린 순교자의 무덤 위 성당"}
+  - id: laredo-palace
+    name: Laredo Palace
+    nameKo: 라레도 궁전
+    kind: palace
+    lat: 40.48784
+    lng: -3.36392
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "A neo-Mudéjar fantasy near the station", ko: "역 근처의 이슬람풍 저택"}
+  - id: el-casino
+    name: El Casino
+    kind: restaurant
+    lat: 40.48231
+    lng: -3.36357
+    visitMinutes: 75
+  - id: diogenes
+    name: Diógenes
+    kind: store
+    lat: 40.48264
+    lng: -3.36532
+    visitMinutes: 25

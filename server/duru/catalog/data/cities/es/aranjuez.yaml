@@ -30,3 +30,55 @@ connections:
     fareEur: 4
     isPassCovered: true
     isApproximate: true
+places:
+  - id: royal-palace
+    name: Royal Palace
+    nameKo: 아란후에스 왕궁
+    kind: palace
+    lat: 40.03636
+    lng: -3.60818
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "One room is made wholly of porcelain", ko: "도자기로 덮은 방이 있는 왕궁"}
+  - id: prince-s-garden
+    name: Prince's Garden
+    nameKo: 왕자의 정원
+    kind: park
+    lat: 40.0407
+    lng: -3.59276
+    visitMinutes: 90
+    description: {en: "Riverside avenues and a Chinese pond", ko: "강변 가로수 길과 중국식 연못"}
+  - id: island-garden
+    name: Island Garden
+    nameKo: 섬의 정원
+    kind: park
+    lat: 40.03973
+    lng: -3.61101
+    visitMinutes: 45
+    description: {en: "Fountains on an island in the Tagus", ko: "강 가운데 섬의 분수 정원"}
+  - id: royal-barge-museum
+    name: Royal Barge Museum
+    nameKo: 왕실 선박 박물관
+    kind: museum
+    lat: 40.04299
+    lng: -3.60202
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "Gilded boats for river parties", ko: "뱃놀이에 쓰던 황금 배"}
+  - id: casa-jose
+    name: Casa José
+    kind: restaurant
+    lat: 40.03195
+    lng: -3.60508
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Vegetables from the royal market gardens", ko: "왕실 텃밭의 채소 요리"}
+  - id: abastos-market
+    name: Abastos Market
+    nameKo: 아바스토스 시장
+    kind: market
+    lat: 40.03228
+    lng: -3.60471
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Strawberries and asparagus in spring", ko: "봄철 딸기와 아스파라거스"}

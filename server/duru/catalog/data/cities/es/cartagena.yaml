@@ -36,3 +36,50 @@ connections:
     fareEur: 28
     changeAt: [Murcia]
     isApproximate: true
+places:
+  - id: roman-theatre
+    name: Roman Theatre
+    nameKo: 로마 극장
+    kind: ruins
+    lat: 37.5995
+    lng: -0.9841
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Entered through a museum and a tunnel", ko: "박물관과 터널을 지나 만나는 극장"}
+  - id: roman-forum-quarter
+    name: Roman Forum Quarter
+    nameKo: 로마 포럼 지구
+    kind: ruins
+    lat: 37.60208
+    lng: -0.98571
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Baths and painted banquet rooms", ko: "욕장과 벽화 연회장 터"}
+  - id: concepcion-castle
+    name: Concepción Castle
+    nameKo: 콘셉시온 성
+    kind: viewpoint
+    lat: 37.60026
+    lng: -0.98204
+    visitMinutes: 50
+    description: {en: "A glass lift to the harbour view", ko: "엘리베이터로 오르는 항구 전망"}
+  - id: punic-wall
+    name: Punic Wall
+    nameKo: 카르타고 성벽
+    kind: ruins
+    lat: 37.60417
+    lng: -0.97861
+    visitMinutes: 30
+    description: {en: "A rare piece of Hannibal's city", ko: "한니발 시대의 드문 흔적"}
+  - id: cafelab
+    name: Cafélab
+    kind: cafe
+    lat: 37.6135
+    lng: -0.99088
+    visitMinutes: 40
+  - id: la-montana-magica
+    name: La Montaña Mágica
+    kind: store
+    lat: 37.60871
+    lng: -0.98811
+    visitMinutes: 25

@@ -53,8 +53,49 @@ connections:
     mode: train
     operatorId: renfe
     service: AVE
-    calls: {barcelona: 0, girona: 40, figueres: 57, lyon: 299}
+    calls: {barcelona: 0, girona: 40, figueres: 57, montpellier: 178, lyon: 299}
     fareEur: 69
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: dali-theatre-museum
+    name: Dalí Theatre-Museum
+    nameKo: 달리 극장 미술관
+    kind: gallery
+    lat: 42.26806
+    lng: 2.95944
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "Mae West's room and a raining Cadillac", ko: "얼굴 모양의 방과 비 오는 자동차"}
+  - id: sant-ferran-castle
+    name: Sant Ferran Castle
+    nameKo: 산 페란 요새
+    kind: castle
+    lat: 42.27389
+    lng: 2.94639
+    visitMinutes: 75
+    description: {en: "A huge fortress with boat-sized cisterns", ko: "지하 저수조가 있는 거대한 요새"}
+  - id: toy-museum
+    name: Toy Museum
+    nameKo: 장난감 박물관
+    kind: museum
+    lat: 42.26667
+    lng: 2.96057
+    visitMinutes: 50
+    description: {en: "Includes Dalí's teddy bear", ko: "달리의 곰 인형도 있어요"}
+  - id: peralada-castle
+    name: Peralada Castle
+    nameKo: 페랄라다 성
+    kind: castle
+    lat: 42.30756
+    lng: 3.01083
+    visitMinutes: 75
+    description: {en: "Library, wine cellars and storks", ko: "도서관과 와이너리가 있는 성"}
+  - id: hotel-duran
+    name: Hotel Duran
+    kind: restaurant
+    lat: 42.26582
+    lng: 2.95925
+    visitMinutes: 75
+    description: {en: "The dining room Dalí used", ko: "달리가 단골이던 식당"}

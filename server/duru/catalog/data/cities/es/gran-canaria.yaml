@@ -43,3 +43,54 @@ connections:
     calls: {tenerife: 0, gran-canaria: 110}
     fareEur: 50
     isApproximate: true
+places:
+  - id: las-canteras
+    name: Las Canteras
+    nameKo: 라스 칸테라스 해변
+    kind: beach
+    lat: 28.14
+    lng: -15.43611
+    visitMinutes: 180
+    description: {en: "A reef keeps the city beach calm", ko: "암초가 파도를 막는 도심 해변"}
+  - id: maspalomas-dunes
+    name: Maspalomas Dunes
+    nameKo: 마스팔로마스 사구
+    kind: nature
+    lat: 27.7417
+    lng: -15.5853
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Sahara-like sand running to the sea", ko: "바다로 이어지는 모래 언덕"}
+  - id: casa-de-colon
+    name: Casa de Colón
+    nameKo: 콜럼버스의 집
+    kind: museum
+    lat: 28.10139
+    lng: -15.41417
+    visitMinutes: 60
+    description: {en: "Patios where Columbus stopped over", ko: "콜럼버스가 들렀던 총독 저택"}
+  - id: santa-ana-cathedral
+    name: Santa Ana Cathedral
+    nameKo: 산타 아나 대성당
+    kind: church
+    lat: 28.10083
+    lng: -15.41472
+    visitMinutes: 40
+    description: {en: "Palm-like columns in old Vegueta", ko: "야자수 같은 기둥의 대성당"}
+  - id: que-leche
+    name: Qué Leche
+    kind: restaurant
+    lat: 28.10423
+    lng: -15.417
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Creative sharing plates in Triana", ko: "트리아나의 창작 요리"}
+  - id: vegueta-market
+    name: Vegueta Market
+    nameKo: 베게타 시장
+    kind: market
+    lat: 28.10255
+    lng: -15.41339
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "The island's oldest market", ko: "섬에서 가장 오래된 시장"}

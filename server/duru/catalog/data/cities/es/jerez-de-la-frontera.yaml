@@ -38,3 +38,52 @@ connections:
     calls: {cadiz: 0, jerez-de-la-frontera: 50, ronda: 195}
     fareEur: 18
     isApproximate: true
+places:
+  - id: royal-school-of-equestrian-art
+    name: Royal School of Equestrian Art
+    nameKo: 왕립 승마 학교
+    kind: theatre
+    lat: 36.6915
+    lng: -6.1391
+    visitMinutes: 100
+    bookAhead: true
+    description: {en: "Dancing horses on set days", ko: "정해진 요일에 열리는 말 공연"}
+  - id: alcazar
+    name: Alcázar
+    nameKo: 헤레스 알카사르
+    kind: castle
+    lat: 36.68056
+    lng: -6.14
+    visitMinutes: 60
+    description: {en: "Almohad walls, mosque and baths", ko: "모스크와 욕장이 남은 요새"}
+  - id: jerez-cathedral
+    name: Jerez Cathedral
+    nameKo: 헤레스 대성당
+    kind: church
+    lat: 36.68197
+    lng: -6.14098
+    visitMinutes: 35
+    description: {en: "Flying buttresses beside the bodegas", ko: "셰리 저장고 옆 대성당"}
+  - id: san-miguel
+    name: San Miguel
+    nameKo: 산 미겔 성당
+    kind: church
+    lat: 36.6799
+    lng: -6.1372
+    visitMinutes: 25
+    description: {en: "A carved tower in the flamenco quarter", ko: "플라멩코 동네의 화려한 탑"}
+  - id: la-carbona
+    name: La Carboná
+    kind: restaurant
+    lat: 36.68245
+    lng: -6.13243
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Sherry pairings in a former bodega", ko: "옛 저장고의 셰리 페어링"}
+  - id: bodegas-dios-baco
+    name: Bodegas Dios Baco
+    kind: store
+    lat: 36.68148
+    lng: -6.12964
+    visitMinutes: 25
+    description: {en: "Sherry and brandy from the cellar door", ko: "양조장에서 사는 셰리와 브랜디"}

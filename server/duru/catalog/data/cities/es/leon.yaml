@@ -38,3 +38,60 @@ connections:
     isPassCovered: true
     reservationEur: 6.5
     isApproximate: true
+places:
+  - id: leon-cathedral
+    name: León Cathedral
+    nameKo: 레온 대성당
+    kind: church
+    lat: 42.59944
+    lng: -5.56667
+    visitMinutes: 60
+    description: {en: "Walls of medieval stained glass", ko: "중세 스테인드글라스의 벽"}
+  - id: san-isidoro
+    name: San Isidoro
+    nameKo: 산 이시도로 성당
+    kind: church
+    lat: 42.60075
+    lng: -5.57094
+    visitMinutes: 60
+    description: {en: "Romanesque frescoes over royal tombs", ko: "왕실 묘를 덮은 로마네스크 벽화"}
+  - id: casa-botines
+    name: Casa Botines
+    nameKo: 카사 보티네스
+    kind: landmark
+    lat: 42.59841
+    lng: -5.57071
+    visitMinutes: 60
+    closedOn: [tue]
+    description: {en: "Gaudí's turreted textile warehouse", ko: "가우디가 지은 성 같은 건물"}
+  - id: san-marcos
+    name: San Marcos
+    nameKo: 산 마르코스 수도원
+    kind: landmark
+    lat: 42.60181
+    lng: -5.58211
+    visitMinutes: 30
+    description: {en: "A hundred metres of carved façade", ko: "100m에 걸친 조각 정면"}
+  - id: musac
+    name: MUSAC
+    nameKo: 무삭 현대 미술관
+    kind: gallery
+    lat: 42.60639
+    lng: -5.58278
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Clad in the cathedral's colours", ko: "색유리로 감싼 미술관"}
+  - id: el-rebote
+    name: El Rebote
+    kind: bar
+    lat: 42.59655
+    lng: -5.56761
+    visitMinutes: 25
+    description: {en: "A free croquette with each drink", ko: "음료마다 크로켓이 하나씩"}
+  - id: ezequiel
+    name: Ezequiel
+    kind: restaurant
+    lat: 42.59838
+    lng: -5.56951
+    visitMinutes: 75
+    description: {en: "Big plates of cecina and chorizo", ko: "푸짐한 소고기 햄 세시나"}

@@ -38,3 +38,52 @@ connections:
     calls: {salamanca: 0, caceres: 165, merida: 220, seville: 375}
     fareEur: 38
     isApproximate: true
+places:
+  - id: roman-theatre
+    name: Roman Theatre
+    nameKo: 로마 극장
+    kind: ruins
+    lat: 38.91536
+    lng: -6.33866
+    visitMinutes: 90
+    description: {en: "Two storeys of marble columns", ko: "2층 대리석 기둥의 무대"}
+  - id: national-museum-of-roman-art
+    name: National Museum of Roman Art
+    nameKo: 국립 로마 미술관
+    kind: museum
+    lat: 38.91731
+    lng: -6.33986
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Mosaics in Moneo's brick nave", ko: "벽돌 아치 속 대형 모자이크"}
+  - id: roman-bridge
+    name: Roman Bridge
+    nameKo: 로마 다리
+    kind: landmark
+    lat: 38.91306
+    lng: -6.35083
+    visitMinutes: 30
+    description: {en: "Sixty arches across the Guadiana", ko: "아치 60개로 이어진 긴 다리"}
+  - id: temple-of-diana
+    name: Temple of Diana
+    nameKo: 디아나 신전
+    kind: ruins
+    lat: 38.91639
+    lng: -6.34417
+    visitMinutes: 20
+    description: {en: "A mansion was built inside its columns", ko: "기둥 안에 저택을 지은 신전"}
+  - id: los-milagros-aqueduct
+    name: Los Milagros Aqueduct
+    nameKo: 밀라그로스 수도교
+    kind: ruins
+    lat: 38.92444
+    lng: -6.34806
+    visitMinutes: 25
+    description: {en: "Striped piers crowned with storks", ko: "황새가 사는 줄무늬 수도교"}
+  - id: a-de-arco
+    name: A de Arco
+    kind: restaurant
+    lat: 38.91789
+    lng: -6.34634
+    visitMinutes: 75
+    description: {en: "Ibérico pork beside Trajan's Arch", ko: "개선문 옆 이베리코 요리"}

@@ -29,3 +29,37 @@ connections:
     calls: {malaga: 0, mijas: 70}
     fareEur: 3
     isApproximate: true
+places:
+  - id: mijas-pueblo
+    name: Mijas Pueblo
+    nameKo: 미하스 구시가
+    kind: district
+    lat: 36.5998
+    lng: -4.6322
+    visitMinutes: 100
+    description: {en: "Whitewashed lanes hung with flowerpots", ko: "화분이 걸린 하얀 골목"}
+  - id: old-forge-caves
+    name: Old Forge Caves
+    nameKo: 옛 대장간 동굴
+    kind: landmark
+    lat: 36.59434
+    lng: -4.64238
+    visitMinutes: 15
+    description: {en: "Rock-cut rooms once used as stables", ko: "마구간으로 쓰던 바위 굴"}
+  - id: colomares-monument
+    name: Colomares Monument
+    nameKo: 콜로마레스 성
+    kind: landmark
+    lat: 36.5906
+    lng: -4.5725
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "A miniature castle honouring Columbus", ko: "콜럼버스를 기리는 작은 성"}
+  - id: sohail-castle
+    name: Sohail Castle
+    nameKo: 소아일 성
+    kind: castle
+    lat: 36.52534
+    lng: -4.62898
+    visitMinutes: 45
+    description: {en: "A fort above Fuengirola's beach", ko: "푸엔히롤라 해변 위 요새"}

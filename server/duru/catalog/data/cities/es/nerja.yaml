@@ -37,3 +37,38 @@ connections:
     calls: {granada: 0, nerja: 120}
     fareEur: 12
     isApproximate: true
+places:
+  - id: balcony-of-europe
+    name: Balcony of Europe
+    nameKo: 유럽의 발코니
+    kind: viewpoint
+    lat: 36.7447
+    lng: -3.8755
+    visitMinutes: 45
+    description: {en: "A palm-lined terrace over the sea", ko: "바다로 내민 야자수 테라스"}
+  - id: frigiliana
+    name: Frigiliana
+    nameKo: 프리힐리아나
+    kind: district
+    lat: 36.7915
+    lng: -3.8955
+    visitMinutes: 150
+    description: {en: "White stairs and blue doors on a hill", ko: "하얀 계단과 파란 문의 마을"}
+  - id: nerja-cave
+    name: Nerja Cave
+    nameKo: 네르하 동굴
+    kind: nature
+    lat: 36.762
+    lng: -3.84486
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Huge halls and a 32-metre column", ko: "32m 석주가 선 거대한 동굴"}
+  - id: almunecar-castle
+    name: Almuñécar Castle
+    nameKo: 알무녜카르 성
+    kind: castle
+    lat: 36.7307
+    lng: -3.6927
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "A Moorish fort in the next resort east", ko: "동쪽 이웃 해변 도시의 요새"}

@@ -41,3 +41,51 @@ connections:
     reservationEur: 4
     changeAt: [Benicarló-Peñíscola]
     isApproximate: true
+places:
+  - id: peniscola-castle
+    name: Peñíscola Castle
+    nameKo: 페니스콜라 성
+    kind: castle
+    lat: 40.3588
+    lng: 0.40793
+    visitMinutes: 75
+    description: {en: "The Templar keep of Papa Luna", ko: "교황이 숨어 살던 기사단의 성"}
+  - id: north-beach
+    name: North Beach
+    nameKo: 북쪽 해변
+    kind: beach
+    lat: 40.3679
+    lng: 0.40461
+    visitMinutes: 120
+    description: {en: "Five kilometres with a castle view", ko: "성을 바라보는 5km 백사장"}
+  - id: lighthouse
+    name: Lighthouse
+    nameKo: 페니스콜라 등대
+    kind: viewpoint
+    lat: 40.35833
+    lng: 0.40833
+    visitMinutes: 20
+    description: {en: "White tower on the cliff by the castle", ko: "성 옆 절벽의 하얀 등대"}
+  - id: sea-museum
+    name: Sea Museum
+    nameKo: 바다 박물관
+    kind: museum
+    lat: 40.3573
+    lng: 0.40819
+    visitMinutes: 25
+    description: {en: "Fishing life, on the ramparts", ko: "성벽 위 작은 어업 박물관"}
+  - id: casa-jaime
+    name: Casa Jaime
+    kind: restaurant
+    lat: 40.36339
+    lng: 0.4026
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "A fishing family's rice dishes", ko: "어부 집안의 쌀 요리"}
+  - id: mercadillo-de-peniscola
+    name: Mercadillo de Peñíscola
+    nameKo: 페니스콜라 장터
+    kind: market
+    lat: 40.35896
+    lng: 0.40317
+    visitMinutes: 45

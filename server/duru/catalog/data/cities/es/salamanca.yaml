@@ -62,3 +62,65 @@ connections:
     calls: {salamanca: 0, porto: 315}
     fareEur: 25
     isApproximate: true
+places:
+  - id: plaza-mayor
+    name: Plaza Mayor
+    nameKo: 마요르 광장
+    kind: square
+    lat: 40.965
+    lng: -5.6641
+    visitMinutes: 45
+    description: {en: "Spain's finest square when the lights come on", ko: "불이 켜질 때 가장 아름다운 광장"}
+  - id: new-cathedral
+    name: New Cathedral
+    nameKo: 신 대성당
+    kind: church
+    lat: 40.96069
+    lng: -5.666
+    visitMinutes: 50
+    description: {en: "Spot the astronaut on the doorway", ko: "정문 조각 속 우주인을 찾아요"}
+  - id: old-cathedral
+    name: Old Cathedral
+    nameKo: 구 대성당
+    kind: church
+    lat: 40.96045
+    lng: -5.66646
+    visitMinutes: 40
+    description: {en: "A 53-panel painted altarpiece", ko: "53장의 그림으로 짠 제단"}
+  - id: casa-de-las-conchas
+    name: Casa de las Conchas
+    nameKo: 조개의 집
+    kind: landmark
+    lat: 40.96293
+    lng: -5.66581
+    visitMinutes: 20
+    description: {en: "Studded with 300 stone shells", ko: "돌 조개 300개가 박힌 집"}
+  - id: casa-lis
+    name: Casa Lis
+    nameKo: 카사 리스
+    kind: museum
+    lat: 40.95952
+    lng: -5.66686
+    visitMinutes: 60
+    description: {en: "Art Nouveau under stained glass", ko: "색유리 저택의 아르누보 공예"}
+  - id: roman-bridge
+    name: Roman Bridge
+    nameKo: 로마 다리
+    kind: landmark
+    lat: 40.95778
+    lng: -5.6702
+    visitMinutes: 25
+    description: {en: "The skyline from across the Tormes", ko: "강 건너에서 보는 대성당"}
+  - id: el-bardo
+    name: El Bardo
+    kind: restaurant
+    lat: 40.963
+    lng: -5.66609
+    visitMinutes: 75
+    description: {en: "Castilian set lunch by the shell house", ko: "조개의 집 옆 카스티야 정식"}
+  - id: joyeria-paco-moro
+    name: Joyería Paco Moro
+    kind: store
+    lat: 40.9639
+    lng: -5.66542
+    visitMinutes: 25

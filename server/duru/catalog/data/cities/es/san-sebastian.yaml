@@ -54,6 +54,12 @@ connections:
     calls: {bilbao: 0, san-sebastian: 80}
     fareEur: 13
     isApproximate: true
+  - id: san-sebastian-biarritz-bus
+    mode: bus
+    operatorId: alsa
+    calls: {san-sebastian: 0, biarritz: 60}
+    fareEur: 9
+    isApproximate: true
   - id: san-sebastian-bordeaux-bus
     mode: bus
     operatorId: flixbus
@@ -66,3 +72,85 @@ connections:
     calls: {barcelona: 0, san-sebastian: 75}
     fareEur: 75
     isApproximate: true
+places:
+  - id: la-concha-beach
+    name: La Concha Beach
+    nameKo: 라 콘차 해변
+    kind: beach
+    lat: 43.3152
+    lng: -1.9915
+    visitMinutes: 120
+    description: {en: "A white railing round a perfect curve", ko: "하얀 난간을 두른 조개 모양 해변"}
+  - id: monte-igueldo
+    name: Monte Igueldo
+    nameKo: 이겔도산
+    kind: viewpoint
+    lat: 43.3207
+    lng: -2.0093
+    visitMinutes: 75
+    description: {en: "A 1912 funicular to the bay view", ko: "옛 푸니쿨라로 오르는 만 전망"}
+  - id: comb-of-the-wind
+    name: Comb of the Wind
+    nameKo: 바람의 빗
+    kind: landmark
+    lat: 43.32169
+    lng: -2.00555
+    visitMinutes: 30
+    description: {en: "Chillida's iron claws in the waves", ko: "파도 속 칠리다의 철 조각"}
+  - id: monte-urgull
+    name: Monte Urgull
+    nameKo: 우르구이산
+    kind: viewpoint
+    lat: 43.32472
+    lng: -1.98889
+    visitMinutes: 75
+    description: {en: "Wooded paths above the old town", ko: "구시가 뒤 요새 언덕 산책"}
+  - id: san-telmo-museum
+    name: San Telmo Museum
+    nameKo: 산 텔모 박물관
+    kind: museum
+    lat: 43.32477
+    lng: -1.9853
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Basque society in an old convent", ko: "옛 수도원의 바스크 문화관"}
+  - id: miramar-palace
+    name: Miramar Palace
+    nameKo: 미라마르 궁전
+    kind: park
+    lat: 43.31481
+    lng: -1.99852
+    visitMinutes: 30
+    description: {en: "A royal lawn between two beaches", ko: "두 해변 사이 왕실 잔디 정원"}
+  - id: ganbara
+    name: Ganbara
+    nameKo: 간바라
+    kind: bar
+    lat: 43.32343
+    lng: -1.98547
+    visitMinutes: 45
+    description: {en: "Wild mushrooms with egg yolk", ko: "노른자를 얹은 버섯구이"}
+  - id: borda-berri
+    name: Borda Berri
+    kind: bar
+    lat: 43.32348
+    lng: -1.98382
+    visitMinutes: 45
+    description: {en: "Braised veal cheek cooked to order", ko: "주문 즉시 내는 볼살 찜"}
+  - id: arzak
+    name: Arzak
+    nameKo: 아르삭
+    kind: restaurant
+    lat: 43.3211
+    lng: -1.94917
+    visitMinutes: 180
+    closedOn: [mon, sun]
+    bookAhead: true
+    description: {en: "The house that began new Basque cooking", ko: "새 바스크 요리의 본가"}
+  - id: lukas
+    name: Lukas
+    kind: store
+    lat: 43.30973
+    lng: -2.00848
+    visitMinutes: 25
+    description: {en: "Basque wines and preserves", ko: "바스크 와인과 저장 식품"}

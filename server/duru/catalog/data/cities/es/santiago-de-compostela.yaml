@@ -59,3 +59,68 @@ connections:
     calls: {barcelona: 0, santiago-de-compostela: 115}
     fareEur: 70
     isApproximate: true
+places:
+  - id: santiago-cathedral
+    name: Santiago Cathedral
+    nameKo: 산티아고 대성당
+    kind: church
+    lat: 42.88056
+    lng: -8.54444
+    visitMinutes: 90
+    description: {en: "St James's tomb; Pilgrims' Mass at noon", ko: "성 야고보의 무덤과 정오 미사"}
+  - id: obradoiro-square
+    name: Obradoiro Square
+    nameKo: 오브라도이로 광장
+    kind: square
+    lat: 42.88046
+    lng: -8.54574
+    visitMinutes: 30
+    description: {en: "The finish line of the Camino", ko: "순례길의 종착점"}
+  - id: hostal-dos-reis-catolicos
+    name: Hostal dos Reis Católicos
+    nameKo: 가톨릭 양왕의 순례자 병원
+    kind: landmark
+    lat: 42.88139
+    lng: -8.54583
+    visitMinutes: 20
+    description: {en: "A pilgrims' hospital, now a parador", ko: "파라도르가 된 옛 순례자 숙소"}
+  - id: museum-of-the-galician-people
+    name: Museum of the Galician People
+    nameKo: 갈리시아 민속 박물관
+    kind: museum
+    lat: 42.8825
+    lng: -8.53889
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Three spiral stairs in one tower", ko: "삼중 나선 계단이 있는 수도원"}
+  - id: monte-do-gozo
+    name: Monte do Gozo
+    nameKo: 몬테 도 고소
+    kind: viewpoint
+    lat: 42.88933
+    lng: -8.49366
+    visitMinutes: 40
+    description: {en: "Where walkers first see the spires", ko: "순례자가 첨탑을 처음 보는 언덕"}
+  - id: o-gato-negro
+    name: O Gato Negro
+    kind: restaurant
+    lat: 42.8788
+    lng: -8.5449
+    visitMinutes: 50
+    description: {en: "Octopus and wine in china bowls", ko: "문어와 사발에 마시는 와인"}
+  - id: casa-marcelo
+    name: Casa Marcelo
+    nameKo: 카사 마르셀로
+    kind: restaurant
+    lat: 42.88067
+    lng: -8.54695
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Galician-Japanese plates by the cathedral", ko: "갈리시아와 일식의 만남"}
+  - id: artesania-amboa
+    name: Artesanía Ámboa
+    kind: store
+    lat: 42.88109
+    lng: -8.5441
+    visitMinutes: 25
+    description: {en: "Crafts by Galician makers", ko: "갈리시아 작가들의 공예품"}

@@ -38,3 +38,60 @@ connections:
     fareEur: 5
     isPassCovered: true
     isApproximate: true
+places:
+  - id: cau-ferrat
+    name: Cau Ferrat
+    nameKo: 카우 페라트
+    kind: museum
+    lat: 41.23507
+    lng: 1.81274
+    visitMinutes: 50
+    closedOn: [mon]
+    description: {en: "A painter's blue house with two El Grecos", ko: "엘 그레코가 걸린 화가의 집"}
+  - id: maricel-museum
+    name: Maricel Museum
+    nameKo: 마리셀 미술관
+    kind: museum
+    lat: 41.235
+    lng: 1.8125
+    visitMinutes: 50
+    closedOn: [mon]
+    description: {en: "Sculpture against windows of sea", ko: "바다 창을 배경으로 선 조각"}
+  - id: sant-sebastia-beach
+    name: Sant Sebastià Beach
+    nameKo: 산 세바스티아 해변
+    kind: beach
+    lat: 41.23585
+    lng: 1.81439
+    visitMinutes: 120
+    description: {en: "The locals' sand behind the church", ko: "성당 뒤 현지인의 해변"}
+  - id: guell-cellars
+    name: Güell Cellars
+    nameKo: 구엘 와이너리
+    kind: landmark
+    lat: 41.25586
+    lng: 1.90543
+    visitMinutes: 15
+    description: {en: "A Gaudí workshop design on the coast road", ko: "해안 도로의 가우디풍 건물"}
+  - id: la-salseta
+    name: La Salseta
+    kind: restaurant
+    lat: 41.23556
+    lng: 1.80915
+    visitMinutes: 75
+    description: {en: "Slow-food rice and xató salad", ko: "쌀 요리와 향토 샐러드 샤토"}
+  - id: fragata
+    name: Fragata
+    kind: restaurant
+    lat: 41.23494
+    lng: 1.81112
+    visitMinutes: 75
+    description: {en: "Seafood below the church steps", ko: "성당 계단 아래 해산물 식당"}
+  - id: castaner
+    name: Castañer
+    nameKo: 카스타녜르
+    kind: store
+    lat: 41.23509
+    lng: 1.81155
+    visitMinutes: 25
+    description: {en: "Catalan espadrilles", ko: "카탈루냐의 에스파드리유"}

@@ -37,3 +37,58 @@ connections:
     fareEur: 23
     months: [2, 3, 4, 5, 6, 7, 8, 9, 10, 11]
     isApproximate: true
+places:
+  - id: sant-bartomeu
+    name: Sant Bartomeu
+    nameKo: 산 바르토메우 성당
+    kind: church
+    lat: 39.7659
+    lng: 2.71546
+    visitMinutes: 30
+    description: {en: "The tram rattles past its façade", ko: "트램이 앞을 지나는 광장 성당"}
+  - id: port-de-soller
+    name: Port de Sóller
+    nameKo: 소예르 항구
+    kind: district
+    lat: 39.796
+    lng: 2.695
+    visitMinutes: 150
+    description: {en: "A horseshoe bay at the tram's end", ko: "트램 종점의 말굽 모양 만"}
+  - id: can-prunera
+    name: Can Prunera
+    nameKo: 칸 프루네라
+    kind: museum
+    lat: 39.76797
+    lng: 2.7181
+    visitMinutes: 45
+    description: {en: "An orange merchant's Art Nouveau home", ko: "오렌지 상인의 아르누보 저택"}
+  - id: botanic-garden
+    name: Botanic Garden
+    nameKo: 소예르 식물원
+    kind: park
+    lat: 39.76471
+    lng: 2.70961
+    visitMinutes: 50
+    description: {en: "Plants found only in the Balearics", ko: "발레아레스 고유 식물 정원"}
+  - id: sa-fabrica-de-gelats
+    name: Sa Fàbrica de Gelats
+    kind: dessert
+    lat: 39.76712
+    lng: 2.714
+    visitMinutes: 20
+    description: {en: "Ice cream from the valley's oranges", ko: "골짜기 오렌지로 만든 아이스크림"}
+  - id: ca-n-boqueta
+    name: Ca'n Boqueta
+    kind: restaurant
+    lat: 39.76795
+    lng: 2.71155
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Mallorcan tasting menus in a town house", ko: "마요르카 요리 코스"}
+  - id: ben-calcat
+    name: Ben Calçat
+    kind: store
+    lat: 39.76771
+    lng: 2.71767
+    visitMinutes: 25
+    description: {en: "Handmade sandals with tyre soles", ko: "타이어 밑창의 수제 샌들"}

@@ -42,3 +42,58 @@ connections:
     calls: {malaga: 0, marbella: 50, tarifa: 165}
     fareEur: 19
     isApproximate: true
+places:
+  - id: punta-de-tarifa
+    name: Punta de Tarifa
+    nameKo: 타리파곶
+    kind: viewpoint
+    lat: 36.00417
+    lng: -5.61028
+    visitMinutes: 40
+    description: {en: "A causeway with a sea on each side", ko: "지중해와 대서양을 가르는 둑길"}
+  - id: guzman-castle
+    name: Guzmán Castle
+    nameKo: 구스만 성
+    kind: castle
+    lat: 36.0117
+    lng: -5.60268
+    visitMinutes: 50
+    description: {en: "Tenth-century walls facing Africa", ko: "아프리카를 마주한 10세기 성"}
+  - id: valdevaqueros-beach
+    name: Valdevaqueros Beach
+    nameKo: 발데바케로스 해변
+    kind: beach
+    lat: 36.06776
+    lng: -5.69309
+    visitMinutes: 120
+    description: {en: "The kitesurfers' bay under a dune", ko: "모래 언덕 아래 카이트서핑 해변"}
+  - id: baelo-claudia
+    name: Baelo Claudia
+    nameKo: 바엘로 클라우디아
+    kind: ruins
+    lat: 36.08993
+    lng: -5.77461
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "A Roman fish-sauce town on the beach", ko: "해변에 남은 로마 도시"}
+  - id: el-frances
+    name: El Francés
+    kind: bar
+    lat: 36.01258
+    lng: -5.60286
+    visitMinutes: 45
+    description: {en: "Busy tapas in the old town", ko: "구시가의 인기 타파스집"}
+  - id: el-lola
+    name: El Lola
+    kind: restaurant
+    lat: 36.01246
+    lng: -5.60203
+    visitMinutes: 75
+    description: {en: "Red tuna, many ways", ko: "참다랑어 타파스"}
+  - id: jc-mackintosh
+    name: JC Mackintosh
+    kind: store
+    lat: 36.01609
+    lng: -5.60649
+    visitMinutes: 25
+    description: {en: "Line-caught tuna from the strait", ko: "해협에서 낚은 참다랑어"}

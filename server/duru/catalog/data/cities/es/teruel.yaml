@@ -39,3 +39,56 @@ connections:
     isPassCovered: true
     reservationEur: 4
     isApproximate: true
+places:
+  - id: teruel-cathedral
+    name: Teruel Cathedral
+    nameKo: 테루엘 대성당
+    kind: church
+    lat: 40.3439
+    lng: -1.10722
+    visitMinutes: 40
+    description: {en: "A painted Mudéjar ceiling of daily life", ko: "중세 생활을 그린 나무 천장"}
+  - id: el-salvador-tower
+    name: El Salvador Tower
+    nameKo: 엘 살바도르 탑
+    kind: viewpoint
+    lat: 40.3421
+    lng: -1.10809
+    visitMinutes: 30
+    description: {en: "The tiled tower you can climb", ko: "올라갈 수 있는 타일 탑"}
+  - id: lovers-mausoleum
+    name: Lovers' Mausoleum
+    nameKo: 연인의 묘
+    kind: landmark
+    lat: 40.34256
+    lng: -1.10633
+    visitMinutes: 45
+    description: {en: "Two alabaster hands that almost touch", ko: "닿을 듯 말 듯한 두 사람의 손"}
+  - id: la-escalinata
+    name: La Escalinata
+    nameKo: 에스칼리나타 계단
+    kind: landmark
+    lat: 40.34124
+    lng: -1.10855
+    visitMinutes: 15
+    description: {en: "Brick and tile stairs from the station", ko: "역에서 오르는 타일 계단"}
+  - id: dinopolis
+    name: Dinópolis
+    nameKo: 디노폴리스
+    kind: amusement
+    lat: 40.33292
+    lng: -1.08053
+    visitMinutes: 240
+    description: {en: "Dinosaur park built on local finds", ko: "화석 산지의 공룡 테마파크"}
+  - id: meson-ovalo
+    name: Mesón Óvalo
+    kind: restaurant
+    lat: 40.34145
+    lng: -1.10797
+    visitMinutes: 75
+  - id: horno-santa-cristina
+    name: Horno Santa Cristina
+    kind: store
+    lat: 40.34117
+    lng: -1.1075
+    visitMinutes: 25

@@ -29,3 +29,109 @@ passInfo:
   reservations:
     en: The high-speed Avant trains from Madrid need a reservation.
     ko: 마드리드를 오가는 고속열차 아반트는 예약이 필요해요.
+places:
+  - id: toledo-cathedral
+    name: Toledo Cathedral
+    nameKo: 톨레도 대성당
+    kind: church
+    lat: 39.85708
+    lng: -4.02389
+    visitMinutes: 90
+    description: {en: "A skylit altar and El Grecos in the sacristy", ko: "빛이 쏟아지는 제단과 엘 그레코"}
+  - id: mirador-del-valle
+    name: Mirador del Valle
+    nameKo: 바예 전망대
+    kind: viewpoint
+    lat: 39.85037
+    lng: -4.02251
+    visitMinutes: 40
+    description: {en: "The whole city inside its river bend", ko: "강이 감싼 도시 전체가 한눈에"}
+  - id: santo-tome
+    name: Santo Tomé
+    nameKo: 산토 토메 성당
+    kind: church
+    lat: 39.85682
+    lng: -4.02813
+    visitMinutes: 25
+    description: {en: "El Greco's Burial of the Count of Orgaz", ko: "오르가스 백작의 매장이 있는 곳"}
+  - id: alcazar
+    name: Alcázar
+    nameKo: 알카사르
+    kind: castle
+    lat: 39.85806
+    lng: -4.02056
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "The hilltop fortress, now the army museum", ko: "군사 박물관이 된 언덕 위 요새"}
+  - id: san-juan-de-los-reyes
+    name: San Juan de los Reyes
+    nameKo: 산 후안 데 로스 레예스 수도원
+    kind: church
+    lat: 39.85769
+    lng: -4.03158
+    visitMinutes: 40
+    description: {en: "Isabella's lace-carved cloister", ko: "이사벨 여왕이 세운 회랑"}
+  - id: santa-maria-la-blanca
+    name: Santa María la Blanca
+    nameKo: 산타 마리아 라 블랑카
+    kind: landmark
+    lat: 39.85694
+    lng: -4.03044
+    visitMinutes: 20
+    description: {en: "A synagogue of white horseshoe arches", ko: "하얀 말굽 아치의 유대교 회당"}
+  - id: alcantara-bridge
+    name: Alcántara Bridge
+    nameKo: 알칸타라 다리
+    kind: landmark
+    lat: 39.8603
+    lng: -4.0175
+    visitMinutes: 20
+    description: {en: "The way in on foot from the station", ko: "기차역에서 걸어 들어가는 다리"}
+  - id: el-greco-museum
+    name: El Greco Museum
+    nameKo: 엘 그레코 미술관
+    kind: gallery
+    lat: 39.85586
+    lng: -4.02906
+    visitMinutes: 50
+    closedOn: [mon]
+    description: {en: "His apostles and his view of the city", ko: "12사도 연작과 톨레도 풍경화"}
+  - id: plaza-de-zocodover
+    name: Plaza de Zocodover
+    nameKo: 소코도베르 광장
+    kind: square
+    lat: 39.85946
+    lng: -4.02137
+    visitMinutes: 20
+    description: {en: "Where the little tourist train starts", ko: "꼬마 열차가 출발하는 광장"}
+  - id: san-martin-bridge
+    name: San Martín Bridge
+    nameKo: 산 마르틴 다리
+    kind: landmark
+    lat: 39.8566
+    lng: -4.03423
+    visitMinutes: 20
+    description: {en: "Medieval span with a zip line beside it", ko: "집라인이 옆을 지나는 중세 다리"}
+  - id: bar-ludena
+    name: Bar Ludeña
+    nameKo: 루데냐
+    kind: bar
+    lat: 39.85865
+    lng: -4.02229
+    visitMinutes: 45
+    description: {en: "Home of carcamusas pork stew", ko: "돼지고기 스튜 카르카무사스"}
+  - id: la-abadia
+    name: La Abadía
+    nameKo: 라 아바디아
+    kind: restaurant
+    lat: 39.85995
+    lng: -4.0229
+    visitMinutes: 75
+    description: {en: "Game and house beer in brick cellars", ko: "벽돌 지하실의 사슴 요리와 맥주"}
+  - id: alfileritos-24
+    name: Alfileritos 24
+    kind: restaurant
+    lat: 39.85978
+    lng: -4.0235
+    visitMinutes: 75
+    description: {en: "Modern Castilian food round a patio", ko: "안뜰에서 먹는 카스티야 요리"}

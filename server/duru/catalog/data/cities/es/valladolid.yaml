@@ -39,3 +39,59 @@ connections:
     isPassCovered: true
     reservationEur: 4
     isApproximate: true
+places:
+  - id: national-sculpture-museum
+    name: National Sculpture Museum
+    nameKo: 국립 조각 미술관
+    kind: museum
+    lat: 41.6569
+    lng: -4.72361
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Painted wood saints behind a carved gate", ko: "채색 목조 조각의 걸작"}
+  - id: plaza-mayor
+    name: Plaza Mayor
+    nameKo: 마요르 광장
+    kind: square
+    lat: 41.65198
+    lng: -4.72853
+    visitMinutes: 25
+    description: {en: "The red square that Madrid copied", ko: "마드리드 광장의 본보기"}
+  - id: san-pablo
+    name: San Pablo
+    nameKo: 산 파블로 성당
+    kind: church
+    lat: 41.65707
+    lng: -4.72438
+    visitMinutes: 15
+    description: {en: "A façade carved like an altarpiece", ko: "제단처럼 조각한 정면"}
+  - id: campo-grande
+    name: Campo Grande
+    nameKo: 캄포 그란데
+    kind: park
+    lat: 41.64583
+    lng: -4.73083
+    visitMinutes: 40
+    description: {en: "Peacocks and red squirrels by the station", ko: "공작이 사는 역 앞 공원"}
+  - id: cervantes-house
+    name: Cervantes' House
+    nameKo: 세르반테스의 집
+    kind: museum
+    lat: 41.64833
+    lng: -4.72722
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "His home when Don Quixote appeared", ko: "돈키호테가 나올 무렵 살던 집"}
+  - id: el-figon-de-recoletos
+    name: El Figón de Recoletos
+    kind: restaurant
+    lat: 41.6476
+    lng: -4.7286
+    visitMinutes: 75
+    description: {en: "Roast suckling lamb", ko: "화덕에 구운 새끼 양고기"}
+  - id: entre-barricas
+    name: Entre Barricas
+    kind: store
+    lat: 41.64766
+    lng: -4.71776
+    visitMinutes: 25

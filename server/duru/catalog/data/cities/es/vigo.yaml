@@ -56,3 +56,45 @@ connections:
     fareEur: 15
     isPassCovered: true
     isApproximate: true
+places:
+  - id: cies-islands
+    name: Cíes Islands
+    nameKo: 시에스 제도
+    kind: nature
+    lat: 42.22523
+    lng: -8.90259
+    visitMinutes: 360
+    bookAhead: true
+    isExcursion: true
+    description: {en: "White sand; get the permit before the ferry", ko: "입도 허가가 필요한 백사장 섬"}
+  - id: o-castro
+    name: O Castro
+    nameKo: 카스트로 요새
+    kind: viewpoint
+    lat: 42.23219
+    lng: -8.72744
+    visitMinutes: 60
+    description: {en: "Gardens with the whole estuary below", ko: "하구가 한눈에 보이는 언덕"}
+  - id: samil-beach
+    name: Samil Beach
+    nameKo: 사밀 해변
+    kind: beach
+    lat: 42.2093
+    lng: -8.77633
+    visitMinutes: 120
+    description: {en: "The city's long family beach", ko: "가족이 놀기 좋은 긴 해변"}
+  - id: casco-vello
+    name: Casco Vello
+    nameKo: 비고 구시가
+    kind: district
+    lat: 42.23944
+    lng: -8.72611
+    visitMinutes: 60
+    description: {en: "Granite lanes down to the oyster street", ko: "굴 골목으로 이어지는 돌길"}
+  - id: taberna-a-mina
+    name: Taberna A Mina
+    kind: bar
+    lat: 42.23826
+    lng: -8.72721
+    visitMinutes: 45
+    description: {en: "Mussels in an old-town tavern", ko: "구시가 주점의 홍합찜"}

@@ -40,3 +40,63 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: el-pilar
+    name: El Pilar
+    nameKo: 필라르 성모 대성당
+    kind: church
+    lat: 41.65688
+    lng: -0.87833
+    visitMinutes: 60
+    description: {en: "Goya frescoes and a tower lift", ko: "고야의 천장화와 전망 탑"}
+  - id: aljaferia
+    name: Aljafería
+    nameKo: 알하페리아 궁전
+    kind: palace
+    lat: 41.65649
+    lng: -0.89708
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "An 11th-century Moorish pleasure palace", ko: "11세기 이슬람 왕궁"}
+  - id: la-seo
+    name: La Seo
+    nameKo: 라 세오 대성당
+    kind: church
+    lat: 41.65456
+    lng: -0.87585
+    visitMinutes: 50
+    description: {en: "A Mudéjar tiled wall and tapestries", ko: "무데하르 타일 벽의 성당"}
+  - id: stone-bridge
+    name: Stone Bridge
+    nameKo: 피에드라 다리
+    kind: viewpoint
+    lat: 41.65722
+    lng: -0.87528
+    visitMinutes: 20
+    description: {en: "The sunset view of El Pilar", ko: "대성당 너머로 노을이 지는 다리"}
+  - id: roman-theatre
+    name: Roman Theatre
+    nameKo: 로마 극장
+    kind: ruins
+    lat: 41.65217
+    lng: -0.87766
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "Caesaraugusta's stage, found in 1972", ko: "도심에서 발굴된 로마 극장"}
+  - id: el-tubo
+    name: El Tubo
+    nameKo: 엘 투보
+    kind: foodStreet
+    lat: 41.65302
+    lng: -0.87954
+    visitMinutes: 75
+    description: {en: "Alleys of one-speciality tapas bars", ko: "타파스 바가 빼곡한 골목"}
+  - id: central-market
+    name: Central Market
+    nameKo: 중앙 시장
+    kind: market
+    lat: 41.65604
+    lng: -0.88305
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "An iron hall from 1903", ko: "1903년에 지은 철골 시장"}

@@ -30,3 +30,38 @@ connections:
     calls: {athens: 0, aegina: 75}
     fareEur: 13
     isApproximate: true
+places:
+  - id: temple-of-aphaia
+    name: Temple of Aphaia
+    nameKo: 아페아 신전
+    kind: ruins
+    lat: 37.75428
+    lng: 23.53333
+    visitMinutes: 60
+    description: {en: "Two tiers of columns above the gulf", ko: "바다가 보이는 도리스식 신전"}
+  - id: kolona
+    name: Kolona
+    nameKo: 콜로나 유적
+    kind: ruins
+    lat: 37.75022
+    lng: 23.42336
+    visitMinutes: 45
+    closedOn: [tue]
+    description: {en: "One column of Apollo's temple by the port", ko: "항구 옆 기둥 하나 남은 신전"}
+  - id: agistri
+    name: Agistri
+    nameKo: 아기스트리섬
+    kind: beach
+    lat: 37.69194
+    lng: 23.34667
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Pine-green coves a short boat away", ko: "배로 금방 닿는 솔숲 해변 섬"}
+  - id: agios-nektarios
+    name: Agios Nektarios
+    nameKo: 성 넥타리오스 수도원
+    kind: church
+    lat: 37.7468
+    lng: 23.4835
+    visitMinutes: 40
+    description: {en: "A large modern pilgrimage church", ko: "치유의 성인을 모신 순례지"}

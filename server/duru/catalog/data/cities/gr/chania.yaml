@@ -32,3 +32,47 @@ connections:
     calls: {athens: 0, chania: 55}
     fareEur: 75
     isApproximate: true
+places:
+  - id: venetian-harbour
+    name: Venetian Harbour
+    nameKo: 베네치아 항구
+    kind: district
+    lat: 35.51737
+    lng: 24.0178
+    visitMinutes: 90
+    description: {en: "A domed mosque on the curving quay", ko: "돔 모스크가 선 둥근 부두"}
+  - id: chania-lighthouse
+    name: Chania Lighthouse
+    nameKo: 하니아 등대
+    kind: landmark
+    lat: 35.51949
+    lng: 24.01672
+    visitMinutes: 45
+    description: {en: "Walk the sea wall at sunset", ko: "노을 질 때 걷는 방파제 끝"}
+  - id: balos-lagoon
+    name: Balos Lagoon
+    nameKo: 발로스 라군
+    kind: beach
+    lat: 35.58
+    lng: 23.59083
+    visitMinutes: 480
+    isExcursion: true
+    description: {en: "Shallow turquoise, by boat from Kissamos", ko: "배로 가는 얕은 청록빛 석호"}
+  - id: samaria-gorge
+    name: Samaria Gorge
+    nameKo: 사마리아 협곡
+    kind: nature
+    lat: 35.27111
+    lng: 23.96139
+    visitMinutes: 600
+    isExcursion: true
+    description: {en: "A 16 km descent, May to October", ko: "5~10월에 걷는 16km 협곡"}
+  - id: archaeological-museum
+    name: Archaeological Museum
+    nameKo: 하니아 고고학 박물관
+    kind: museum
+    lat: 35.51672
+    lng: 24.03692
+    visitMinutes: 75
+    closedOn: [tue]
+    description: {en: "Minoan finds in a new building", ko: "미노아 유물의 새 박물관"}

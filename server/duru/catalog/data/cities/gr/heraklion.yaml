@@ -51,3 +51,61 @@ connections:
     calls: {chania: 0, rethymno: 70, heraklion: 165}
     fareEur: 16
     isApproximate: true
+places:
+  - id: knossos
+    name: Knossos
+    nameKo: 크노소스 궁전
+    kind: ruins
+    lat: 35.29796
+    lng: 25.16316
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "The Minoan palace behind the labyrinth myth", ko: "미궁 전설이 깃든 미노아 궁전"}
+  - id: archaeological-museum
+    name: Archaeological Museum
+    nameKo: 이라클리오 고고학 박물관
+    kind: museum
+    lat: 35.33917
+    lng: 25.1375
+    visitMinutes: 120
+    description: {en: "The bull-leaping fresco and Phaistos Disc", ko: "황소 뛰어넘기 벽화 원본"}
+  - id: koules-fortress
+    name: Koules Fortress
+    nameKo: 쿨레스 요새
+    kind: castle
+    lat: 35.34457
+    lng: 25.13688
+    visitMinutes: 45
+    closedOn: [tue]
+    description: {en: "Venice's fort on the harbour wall", ko: "방파제 위 베네치아 요새"}
+  - id: lion-square
+    name: Lion Square
+    nameKo: 사자 광장
+    kind: square
+    lat: 35.33917
+    lng: 25.13314
+    visitMinutes: 25
+    description: {en: "Eat bougatsa beside the fountain", ko: "분수 옆에서 먹는 부가차"}
+  - id: historical-museum-of-crete
+    name: Historical Museum of Crete
+    nameKo: 크레타 역사 박물관
+    kind: museum
+    lat: 35.34181
+    lng: 25.13117
+    visitMinutes: 60
+    description: {en: "Kazantzakis's study and two El Grecos", ko: "카잔차키스의 서재"}
+  - id: ippokampos
+    name: Ippokampos
+    kind: restaurant
+    lat: 35.3429
+    lng: 25.13376
+    visitMinutes: 75
+    description: {en: "Fried seafood by the harbour", ko: "항구 옆 해산물 튀김"}
+  - id: 25-august-street
+    name: 25 August Street
+    nameKo: 8월 25일 거리
+    kind: shoppingStreet
+    lat: 35.34118
+    lng: 25.13419
+    visitMinutes: 40
+    description: {en: "Shops from the port up to the lions", ko: "항구에서 광장으로 가는 상점가"}

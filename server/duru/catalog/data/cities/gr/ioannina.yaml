@@ -42,3 +42,45 @@ connections:
     calls: {meteora: 0, ioannina: 120}
     fareEur: 14
     isApproximate: true
+places:
+  - id: ioannina-castle
+    name: Ioannina Castle
+    nameKo: 이오안니나 성
+    kind: castle
+    lat: 39.6717
+    lng: 20.8606
+    visitMinutes: 100
+    description: {en: "Ali Pasha's lakeside citadel", ko: "알리 파샤의 호숫가 성채"}
+  - id: lake-island
+    name: Lake Island
+    nameKo: 이오안니나섬
+    kind: district
+    lat: 39.6775
+    lng: 20.875
+    visitMinutes: 120
+    description: {en: "Monasteries ten minutes by boat", ko: "배로 10분 거리의 수도원 섬"}
+  - id: perama-cave
+    name: Perama Cave
+    nameKo: 페라마 동굴
+    kind: nature
+    lat: 39.69491
+    lng: 20.84623
+    visitMinutes: 60
+    description: {en: "A kilometre of stalactite halls", ko: "1km에 걸친 종유석의 방"}
+  - id: vikos-gorge
+    name: Vikos Gorge
+    nameKo: 비코스 협곡
+    kind: viewpoint
+    lat: 39.88679
+    lng: 20.7542
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Look in from a monastery on the rim", ko: "절벽 수도원에서 보는 협곡"}
+  - id: dodona
+    name: Dodona
+    nameKo: 도도나
+    kind: ruins
+    lat: 39.54639
+    lng: 20.78778
+    visitMinutes: 60
+    description: {en: "Zeus's oracle and a great theatre", ko: "제우스의 신탁소와 대극장"}

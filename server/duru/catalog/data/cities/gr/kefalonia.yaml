@@ -38,3 +38,44 @@ connections:
     fareEur: 26
     changeAt: [Kyllini]
     isApproximate: true
+places:
+  - id: myrtos-beach
+    name: Myrtos Beach
+    nameKo: 미르토스 해변
+    kind: beach
+    lat: 38.34361
+    lng: 20.53611
+    visitMinutes: 150
+    description: {en: "White pebbles far below the road", ko: "절벽 아래 새하얀 자갈 해변"}
+  - id: melissani-cave
+    name: Melissani Cave
+    nameKo: 멜리사니 동굴
+    kind: nature
+    lat: 38.257
+    lng: 20.6236
+    visitMinutes: 60
+    description: {en: "Row across the lake near midday", ko: "한낮에 배로 건너는 동굴 호수"}
+  - id: assos
+    name: Assos
+    nameKo: 아소스
+    kind: district
+    lat: 38.38088
+    lng: 20.53052
+    visitMinutes: 120
+    description: {en: "A pastel village below a Venetian fort", ko: "요새 아래 파스텔빛 마을"}
+  - id: drogarati-cave
+    name: Drogarati Cave
+    nameKo: 드로가라티 동굴
+    kind: nature
+    lat: 38.22722
+    lng: 20.62861
+    visitMinutes: 40
+    description: {en: "A chamber big enough for concerts", ko: "음악회가 열릴 만큼 큰 동굴"}
+  - id: de-bosset-bridge
+    name: De Bosset Bridge
+    nameKo: 드 보세 다리
+    kind: landmark
+    lat: 38.1752
+    lng: 20.49596
+    visitMinutes: 40
+    description: {en: "Look for turtles from the causeway", ko: "바다거북이 보이는 돌다리"}

@@ -39,3 +39,57 @@ connections:
     fareEur: 23
     changeAt: [Trikala]
     isApproximate: true
+places:
+  - id: great-meteoron
+    name: Great Meteoron
+    nameKo: 메갈로 메테오로 수도원
+    kind: church
+    lat: 39.72633
+    lng: 21.62629
+    visitMinutes: 75
+    closedOn: [tue]
+    description: {en: "The largest and highest; cover your knees", ko: "가장 큰 수도원, 복장 규정 있음"}
+  - id: varlaam
+    name: Varlaam
+    nameKo: 바를람 수도원
+    kind: church
+    lat: 39.72519
+    lng: 21.63019
+    visitMinutes: 60
+    closedOn: [fri]
+    description: {en: "Still has its rope-and-net winch", ko: "그물로 사람을 올리던 도르래"}
+  - id: roussanou
+    name: Roussanou
+    nameKo: 루사누 수녀원
+    kind: church
+    lat: 39.72171
+    lng: 21.63209
+    visitMinutes: 40
+    closedOn: [wed]
+    description: {en: "A convent covering its whole pinnacle", ko: "바위 꼭대기를 꽉 채운 수녀원"}
+  - id: holy-trinity
+    name: Holy Trinity
+    nameKo: 아기아 트리아다 수도원
+    kind: church
+    lat: 39.71329
+    lng: 21.63577
+    visitMinutes: 60
+    closedOn: [thu]
+    description: {en: "The lone rock from a Bond film", ko: "007 영화에 나온 외딴 바위"}
+  - id: st-stephen
+    name: St Stephen
+    nameKo: 아기오스 스테파노스 수녀원
+    kind: church
+    lat: 39.7092
+    lng: 21.63867
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "Reached by a bridge, with no steps", ko: "계단 없이 다리로 들어가요"}
+  - id: st-nicholas-anapafsas
+    name: St Nicholas Anapafsas
+    nameKo: 아기오스 니콜라오스 수도원
+    kind: church
+    lat: 39.72389
+    lng: 21.62476
+    visitMinutes: 40
+    description: {en: "Tiny, with superb Cretan frescoes", ko: "작지만 벽화가 뛰어난 곳"}

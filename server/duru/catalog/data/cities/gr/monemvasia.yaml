@@ -30,3 +30,37 @@ connections:
     fareEur: 33
     changeAt: [Sparta]
     isApproximate: true
+places:
+  - id: lower-town
+    name: Lower Town
+    nameKo: 아랫마을
+    kind: district
+    lat: 36.68756
+    lng: 23.05565
+    visitMinutes: 90
+    description: {en: "Vaulted lanes round the cannon square", ko: "대포가 놓인 광장과 돌 골목"}
+  - id: agia-sofia
+    name: Agia Sofia
+    nameKo: 아기아 소피아 성당
+    kind: church
+    lat: 36.68973
+    lng: 23.05459
+    visitMinutes: 90
+    description: {en: "On the cliff edge of the ruined upper town", ko: "폐허가 된 윗마을의 절벽 성당"}
+  - id: panagia-chrysafitissa
+    name: Panagia Chrysafitissa
+    nameKo: 파나기아 흐리사피티사
+    kind: church
+    lat: 36.6879
+    lng: 23.05711
+    visitMinutes: 20
+    description: {en: "A white chapel by the sea wall", ko: "바다 성벽 옆 하얀 예배당"}
+  - id: kastania-cave
+    name: Kastania Cave
+    nameKo: 카스타니아 동굴
+    kind: nature
+    lat: 36.54584
+    lng: 23.12454
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Dense, coloured stalactites", ko: "색색의 종유석 동굴"}

@@ -37,3 +37,36 @@ connections:
     fareEur: 13
     changeAt: [Pyrgos]
     isApproximate: true
+places:
+  - id: ancient-olympia
+    name: Ancient Olympia
+    nameKo: 올림피아 유적
+    kind: ruins
+    lat: 37.63786
+    lng: 21.63
+    visitMinutes: 120
+    description: {en: "Zeus's fallen columns and the stadium", ko: "제우스 신전과 고대 경기장"}
+  - id: archaeological-museum
+    name: Archaeological Museum
+    nameKo: 올림피아 고고학 박물관
+    kind: museum
+    lat: 37.64342
+    lng: 21.62939
+    visitMinutes: 75
+    description: {en: "Praxiteles' Hermes and the pediments", ko: "프락시텔레스의 헤르메스상"}
+  - id: temple-of-hera
+    name: Temple of Hera
+    nameKo: 헤라 신전
+    kind: ruins
+    lat: 37.63878
+    lng: 21.62967
+    visitMinutes: 15
+    description: {en: "Where the Olympic flame is lit", ko: "올림픽 성화를 채화하는 곳"}
+  - id: palaestra
+    name: Palaestra
+    nameKo: 팔라이스트라
+    kind: ruins
+    lat: 37.6385
+    lng: 21.6286
+    visitMinutes: 15
+    description: {en: "The wrestlers' colonnaded court", ko: "레슬링 선수들의 훈련장"}

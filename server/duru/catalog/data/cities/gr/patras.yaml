@@ -44,3 +44,39 @@ connections:
     calls: {athens: 0, patras: 165}
     fareEur: 22
     isApproximate: true
+places:
+  - id: st-andrew-s-cathedral
+    name: St Andrew's Cathedral
+    nameKo: 성 안드레아 대성당
+    kind: church
+    lat: 38.24238
+    lng: 21.72786
+    visitMinutes: 40
+    description: {en: "Holds the apostle's skull and cross", ko: "사도의 유해와 십자가"}
+  - id: archaeological-museum
+    name: Archaeological Museum
+    nameKo: 파트라 고고학 박물관
+    kind: museum
+    lat: 38.26322
+    lng: 21.75239
+    visitMinutes: 75
+    closedOn: [tue]
+    description: {en: "Roman villa mosaics hung as walls", ko: "벽처럼 세운 로마 모자이크"}
+  - id: patras-castle
+    name: Patras Castle
+    nameKo: 파트라 성
+    kind: castle
+    lat: 38.245
+    lng: 21.7418
+    visitMinutes: 45
+    closedOn: [tue]
+    description: {en: "Byzantine walls above the port", ko: "항구 위 비잔틴 성벽"}
+  - id: roman-odeon
+    name: Roman Odeon
+    nameKo: 로마 음악당
+    kind: ruins
+    lat: 38.24332
+    lng: 21.73828
+    visitMinutes: 25
+    closedOn: [tue]
+    description: {en: "A brick theatre still used in summer", ko: "여름 공연이 열리는 벽돌 극장"}

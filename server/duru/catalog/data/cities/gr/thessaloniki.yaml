@@ -45,3 +45,73 @@ connections:
     calls: {athens: 0, thessaloniki: 55}
     fareEur: 70
     isApproximate: true
+  - id: thessaloniki-sofia-bus
+    mode: bus
+    operatorId: flixbus
+    calls: {thessaloniki: 0, sofia: 285}
+    fareEur: 22
+    isApproximate: true
+places:
+  - id: white-tower
+    name: White Tower
+    nameKo: 화이트 타워
+    kind: landmark
+    lat: 40.62639
+    lng: 22.94833
+    visitMinutes: 50
+    description: {en: "The seafront symbol, with a roof view", ko: "해안가에 선 도시의 상징"}
+  - id: rotunda-and-arch-of-galerius
+    name: Rotunda and Arch of Galerius
+    nameKo: 로톤다와 갈레리우스 개선문
+    kind: landmark
+    lat: 40.63224
+    lng: 22.95174
+    visitMinutes: 50
+    description: {en: "A Roman dome with gold mosaics", ko: "황금 모자이크가 남은 로마 돔"}
+  - id: agios-dimitrios
+    name: Agios Dimitrios
+    nameKo: 성 디미트리오스 성당
+    kind: church
+    lat: 40.63882
+    lng: 22.94786
+    visitMinutes: 40
+    description: {en: "The patron's basilica and crypt", ko: "수호성인의 순교지에 선 성당"}
+  - id: upper-town-walls
+    name: Upper Town Walls
+    nameKo: 아노 폴리 성벽
+    kind: viewpoint
+    lat: 40.6425
+    lng: 22.95444
+    visitMinutes: 90
+    description: {en: "Sunset over the gulf toward Olympus", ko: "올림포스산 쪽으로 지는 노을"}
+  - id: aristotelous-square
+    name: Aristotelous Square
+    nameKo: 아리스토텔레스 광장
+    kind: square
+    lat: 40.63246
+    lng: 22.94119
+    visitMinutes: 30
+    description: {en: "Curved arcades open to the sea", ko: "바다로 열린 중심 광장"}
+  - id: archaeological-museum
+    name: Archaeological Museum
+    nameKo: 고고학 박물관
+    kind: museum
+    lat: 40.625
+    lng: 22.95389
+    visitMinutes: 90
+    description: {en: "Gold wreaths of ancient Macedon", ko: "마케도니아의 황금 화관"}
+  - id: ouzo-melathron
+    name: Ouzo Melathron
+    kind: restaurant
+    lat: 40.63634
+    lng: 22.9407
+    visitMinutes: 75
+    description: {en: "A long meze menu in an alley", ko: "골목 안 메제 전문점"}
+  - id: modiano-market
+    name: Modiano Market
+    nameKo: 모디아노 시장
+    kind: market
+    lat: 40.6349
+    lng: 22.9418
+    visitMinutes: 45
+    description: {en: "A restored 1920s food hall", ko: "되살린 1920년대 식품 시장"}

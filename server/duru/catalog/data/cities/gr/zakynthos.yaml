@@ -38,3 +38,47 @@ connections:
     fareEur: 22
     changeAt: [Kyllini]
     isApproximate: true
+places:
+  - id: navagio
+    name: Navagio
+    nameKo: 나바지오 해변
+    kind: viewpoint
+    lat: 37.8596
+    lng: 20.62487
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "See it by boat or from above; landing is barred", ko: "상륙은 금지, 배나 전망대에서 봐요"}
+  - id: blue-caves
+    name: Blue Caves
+    nameKo: 블루 케이브
+    kind: nature
+    lat: 37.929
+    lng: 20.706
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Sea arches that turn swimmers blue", ko: "몸까지 파랗게 물드는 동굴"}
+  - id: agios-dionysios
+    name: Agios Dionysios
+    nameKo: 성 디오니시오스 성당
+    kind: church
+    lat: 37.77807
+    lng: 20.89844
+    visitMinutes: 25
+    description: {en: "The patron's church by the ferry quay", ko: "부두 옆 수호성인의 성당"}
+  - id: tsilivi-beach
+    name: Tsilivi Beach
+    nameKo: 칠리비 해변
+    kind: beach
+    lat: 37.81628
+    lng: 20.87254
+    visitMinutes: 120
+    description: {en: "Shallow sand close to town", ko: "시내에서 가까운 얕은 해변"}
+  - id: byzantine-museum
+    name: Byzantine Museum
+    nameKo: 비잔틴 박물관
+    kind: museum
+    lat: 37.7873
+    lng: 20.89967
+    visitMinutes: 45
+    closedOn: [tue]
+    description: {en: "Icons saved from the 1953 earthquake", ko: "대지진에서 건진 성화"}

@@ -39,3 +39,45 @@ connections:
     isPassCovered: true
     changeAt: [Sassari]
     isApproximate: true
+places:
+  - id: neptune-s-grotto
+    name: Neptune's Grotto
+    nameKo: 넵튠 동굴
+    kind: nature
+    lat: 40.56485
+    lng: 8.16014
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "By boat, or down 654 cliff steps", ko: "배나 654계단으로 가는 바다 동굴"}
+  - id: alghero-cathedral
+    name: Alghero Cathedral
+    nameKo: 알게로 대성당
+    kind: church
+    lat: 40.5592
+    lng: 8.31278
+    visitMinutes: 30
+    description: {en: "Climb its Catalan Gothic bell tower", ko: "카탈루냐 고딕 양식의 종탑"}
+  - id: nuraghe-palmavera
+    name: Nuraghe Palmavera
+    nameKo: 팔마베라 누라게
+    kind: ruins
+    lat: 40.59495
+    lng: 8.24269
+    visitMinutes: 45
+    description: {en: "A Bronze Age tower village", ko: "청동기 시대의 돌탑 마을"}
+  - id: san-michele
+    name: San Michele
+    nameKo: 산 미켈레 성당
+    kind: church
+    lat: 40.55724
+    lng: 8.31433
+    visitMinutes: 15
+    description: {en: "The dome of multicoloured tiles", ko: "색색의 타일을 얹은 돔"}
+  - id: san-francesco
+    name: San Francesco
+    nameKo: 산 프란체스코 성당
+    kind: church
+    lat: 40.55827
+    lng: 8.31375
+    visitMinutes: 20
+    description: {en: "A sandstone cloister off the main lane", ko: "골목 안 사암 회랑"}

@@ -47,3 +47,45 @@ connections:
     isPassCovered: true
     reservationEur: 3
     isApproximate: true
+places:
+  - id: san-francesco
+    name: San Francesco
+    nameKo: 산 프란체스코 성당
+    kind: church
+    lat: 43.46454
+    lng: 11.88086
+    visitMinutes: 45
+    bookAhead: true
+    description: {en: "Piero's Legend of the True Cross", ko: "피에로의 성 십자가 전설"}
+  - id: santa-maria-della-pieve
+    name: Santa Maria della Pieve
+    nameKo: 산타 마리아 델라 피에베
+    kind: church
+    lat: 43.46488
+    lng: 11.88359
+    visitMinutes: 40
+    description: {en: "Its arcaded apse backs onto Piazza Grande", ko: "그란데 광장에 면한 옛 성당"}
+  - id: arezzo-cathedral
+    name: Arezzo Cathedral
+    nameKo: 아레초 대성당
+    kind: church
+    lat: 43.467
+    lng: 11.88317
+    visitMinutes: 30
+    description: {en: "Renaissance glass and Piero's Magdalene", ko: "스테인드글라스가 빛나는 성당"}
+  - id: casa-vasari
+    name: Casa Vasari
+    nameKo: 바사리의 집
+    kind: museum
+    lat: 43.46895
+    lng: 11.88025
+    visitMinutes: 40
+    closedOn: [tue]
+    description: {en: "The biographer painted his own ceilings", ko: "바사리가 직접 그린 천장"}
+  - id: antica-osteria-l-agania
+    name: Antica Osteria l'Agania
+    kind: restaurant
+    lat: 43.46398
+    lng: 11.88253
+    visitMinutes: 75
+    description: {en: "Pici and wild boar, simply served", ko: "소박한 피치와 멧돼지 요리"}

@@ -59,3 +59,66 @@ connections:
     isOvernight: true
     months: [4, 5, 6, 7, 8, 9, 10]
     isApproximate: true
+places:
+  - id: basilica-of-st-nicholas
+    name: Basilica of St Nicholas
+    nameKo: 성 니콜라 성당
+    kind: church
+    lat: 41.13026
+    lng: 16.87028
+    visitMinutes: 40
+    description: {en: "The tomb of the original Santa Claus", ko: "산타클로스의 원형이 잠든 곳"}
+  - id: arco-basso
+    name: Arco Basso
+    nameKo: 오레키에테 골목
+    kind: district
+    lat: 41.12743
+    lng: 16.86705
+    visitMinutes: 30
+    description: {en: "Pasta shaped by hand in the street", ko: "길에서 파스타를 빚는 골목"}
+  - id: swabian-castle
+    name: Swabian Castle
+    nameKo: 스베보 성
+    kind: castle
+    lat: 41.12811
+    lng: 16.86637
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Frederick II's moated fortress", ko: "프리드리히 2세의 요새"}
+  - id: bari-cathedral
+    name: Bari Cathedral
+    nameKo: 바리 대성당
+    kind: church
+    lat: 41.12853
+    lng: 16.86894
+    visitMinutes: 30
+    description: {en: "White Romanesque over a mosaic floor", ko: "지하에 모자이크가 남은 하얀 성당"}
+  - id: teatro-margherita
+    name: Teatro Margherita
+    nameKo: 마르게리타 극장
+    kind: landmark
+    lat: 41.1264
+    lng: 16.8728
+    visitMinutes: 20
+    description: {en: "Built on piles over the old harbour", ko: "옛 항구 물 위에 지은 극장"}
+  - id: maria-delle-sgagliozze
+    name: Maria delle Sgagliozze
+    kind: restaurant
+    lat: 41.12905
+    lng: 16.86905
+    visitMinutes: 15
+    description: {en: "Fried polenta from a doorway", ko: "집 앞에서 튀겨 주는 폴렌타"}
+  - id: pizzeria-di-cosimo
+    name: Pizzeria di Cosimo
+    kind: restaurant
+    lat: 41.12752
+    lng: 16.86795
+    visitMinutes: 40
+    description: {en: "Panzerotti in the old town", ko: "구시가의 판체로티"}
+  - id: corso-cavour
+    name: Corso Cavour
+    nameKo: 카보르 거리
+    kind: shoppingStreet
+    lat: 41.12192
+    lng: 16.87232
+    visitMinutes: 60

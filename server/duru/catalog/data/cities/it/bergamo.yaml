@@ -37,3 +37,51 @@ connections:
     fareEur: 6
     isPassCovered: true
     isApproximate: true
+places:
+  - id: piazza-vecchia
+    name: Piazza Vecchia
+    nameKo: 베키아 광장
+    kind: square
+    lat: 45.70408
+    lng: 9.66296
+    visitMinutes: 30
+    description: {en: "The upper town's fountain square", ko: "윗마을 한가운데 분수 광장"}
+  - id: santa-maria-maggiore
+    name: Santa Maria Maggiore
+    nameKo: 산타 마리아 마조레 성당
+    kind: church
+    lat: 45.70322
+    lng: 9.66213
+    visitMinutes: 40
+    description: {en: "Tapestries, inlay and Donizetti's tomb", ko: "도니체티가 잠든 화려한 성당"}
+  - id: colleoni-chapel
+    name: Colleoni Chapel
+    nameKo: 콜레오니 예배당
+    kind: church
+    lat: 45.70344
+    lng: 9.66211
+    visitMinutes: 20
+    description: {en: "A mercenary's tomb in pink marble", ko: "분홍 대리석의 용병대장 묘"}
+  - id: venetian-walls
+    name: Venetian Walls
+    nameKo: 베네치아 성벽
+    kind: viewpoint
+    lat: 45.70415
+    lng: 9.67212
+    visitMinutes: 60
+    description: {en: "A sunset walk over the plain", ko: "평원을 보며 걷는 노을 길"}
+  - id: accademia-carrara
+    name: Accademia Carrara
+    nameKo: 카라라 미술관
+    kind: gallery
+    lat: 45.70386
+    lng: 9.67561
+    visitMinutes: 90
+    description: {en: "Botticelli, Bellini and Raphael", ko: "보티첼리와 라파엘로 컬렉션"}
+  - id: da-mimmo
+    name: Da Mimmo
+    kind: restaurant
+    lat: 45.7051
+    lng: 9.66091
+    visitMinutes: 75
+    description: {en: "Casoncelli and pizza in the upper town", ko: "윗마을의 만두 파스타 카손첼리"}

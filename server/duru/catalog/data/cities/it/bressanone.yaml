@@ -39,3 +39,38 @@ connections:
     fareEur: 19
     isPassCovered: true
     isApproximate: true
+places:
+  - id: santa-maddalena
+    name: Santa Maddalena
+    nameKo: 산타 막달레나
+    kind: viewpoint
+    lat: 46.6445
+    lng: 11.7194
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A village church under the Odle peaks", ko: "오들레 봉우리 아래 작은 성당"}
+  - id: bressanone-cathedral
+    name: Bressanone Cathedral
+    nameKo: 브레사노네 대성당
+    kind: church
+    lat: 46.71589
+    lng: 11.65776
+    visitMinutes: 40
+    description: {en: "A cloister of Gothic frescoes", ko: "고딕 벽화로 덮인 회랑"}
+  - id: novacella-abbey
+    name: Novacella Abbey
+    nameKo: 노바첼라 수도원
+    kind: church
+    lat: 46.74385
+    lng: 11.64835
+    visitMinutes: 100
+    closedOn: [sun]
+    description: {en: "Rococo library and its own white wines", ko: "와인을 빚는 수도원과 도서관"}
+  - id: hofburg
+    name: Hofburg
+    nameKo: 호프부르크
+    kind: palace
+    lat: 46.71492
+    lng: 11.6556
+    visitMinutes: 60
+    description: {en: "The prince-bishops' palace and cribs", ko: "주교 궁전과 성탄 구유 전시"}

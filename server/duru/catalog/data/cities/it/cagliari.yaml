@@ -37,3 +37,44 @@ connections:
     calls: {milan: 0, cagliari: 90}
     fareEur: 65
     isApproximate: true
+places:
+  - id: cagliari-cathedral
+    name: Cagliari Cathedral
+    nameKo: 칼리아리 대성당
+    kind: church
+    lat: 39.21875
+    lng: 9.11697
+    visitMinutes: 40
+    description: {en: "A carved crypt in the Castello quarter", ko: "카스텔로 지구의 대리석 성당"}
+  - id: elephant-tower
+    name: Elephant Tower
+    nameKo: 코끼리 탑
+    kind: landmark
+    lat: 39.21796
+    lng: 9.11494
+    visitMinutes: 25
+    description: {en: "Pisan gate tower with its portcullis", ko: "쇠창살 문이 남은 중세 탑"}
+  - id: poetto-beach
+    name: Poetto Beach
+    nameKo: 포에토 해변
+    kind: beach
+    lat: 39.203
+    lng: 9.165
+    visitMinutes: 180
+    description: {en: "Miles of sand a bus ride from the centre", ko: "버스로 가는 긴 도심 해변"}
+  - id: bonaria-sanctuary
+    name: Bonaria Sanctuary
+    nameKo: 보나리아 성지
+    kind: church
+    lat: 39.20848
+    lng: 9.12522
+    visitMinutes: 30
+    description: {en: "The shrine that named Buenos Aires", ko: "부에노스아이레스 이름의 유래"}
+  - id: roman-amphitheatre
+    name: Roman Amphitheatre
+    nameKo: 로마 원형 경기장
+    kind: ruins
+    lat: 39.224
+    lng: 9.11322
+    visitMinutes: 25
+    description: {en: "Cut straight into the hillside", ko: "언덕 바위를 깎아 만든 경기장"}

@@ -73,3 +73,83 @@ connections:
     calls: {valletta: 0, catania: 45}
     fareEur: 70
     isApproximate: true
+places:
+  - id: piazza-del-duomo
+    name: Piazza del Duomo
+    nameKo: 두오모 광장
+    kind: square
+    lat: 37.5025
+    lng: 15.0872
+    visitMinutes: 30
+    description: {en: "A lava elephant guards the square", ko: "용암 코끼리 분수가 있는 광장"}
+  - id: catania-cathedral
+    name: Catania Cathedral
+    nameKo: 카타니아 대성당
+    kind: church
+    lat: 37.50246
+    lng: 15.08821
+    visitMinutes: 30
+    description: {en: "St Agatha's shrine and Bellini's tomb", ko: "성녀 아가타와 벨리니의 무덤"}
+  - id: ursino-castle
+    name: Ursino Castle
+    nameKo: 우르시노 성
+    kind: castle
+    lat: 37.49897
+    lng: 15.08439
+    visitMinutes: 60
+    description: {en: "Once on the shore, until lava came", ko: "용암이 바다에서 떼어 놓은 성"}
+  - id: roman-theatre
+    name: Roman Theatre
+    nameKo: 로마 극장
+    kind: ruins
+    lat: 37.50278
+    lng: 15.08361
+    visitMinutes: 40
+    description: {en: "Black stone seats hemmed in by houses", ko: "주택가에 숨은 검은 돌 극장"}
+  - id: badia-di-sant-agata
+    name: Badia di Sant'Agata
+    nameKo: 산타가타 수도원 성당
+    kind: viewpoint
+    lat: 37.5031
+    lng: 15.08807
+    visitMinutes: 30
+    description: {en: "Climb the dome to face Etna", ko: "돔에 올라 바라보는 에트나"}
+  - id: palazzo-biscari
+    name: Palazzo Biscari
+    nameKo: 비스카리 궁전
+    kind: palace
+    lat: 37.50222
+    lng: 15.09028
+    visitMinutes: 45
+    description: {en: "A rococo ballroom, by guided visit", ko: "로코코 무도회장이 있는 저택"}
+  - id: scirocco
+    name: Scirocco
+    kind: restaurant
+    lat: 37.50183
+    lng: 15.08682
+    visitMinutes: 30
+    description: {en: "Fried seafood cones above the market", ko: "어시장 위 해산물 튀김"}
+  - id: spinella
+    name: Spinella
+    kind: bakery
+    lat: 37.51071
+    lng: 15.08565
+    visitMinutes: 20
+    description: {en: "Granita with brioche, and arancini", ko: "그라니타와 브리오슈"}
+  - id: la-pescheria
+    name: La Pescheria
+    nameKo: 페스케리아 어시장
+    kind: market
+    lat: 37.5018
+    lng: 15.0869
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Swordfish and shouting, mornings only", ko: "오전에만 서는 떠들썩한 어시장"}
+  - id: via-etnea
+    name: Via Etnea
+    nameKo: 에트네아 거리
+    kind: shoppingStreet
+    lat: 37.50556
+    lng: 15.08667
+    visitMinutes: 60
+    description: {en: "The main street, aimed at the volcano", ko: "화산을 향해 뻗은 중심 거리"}

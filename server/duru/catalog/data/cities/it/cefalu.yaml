@@ -47,3 +47,36 @@ connections:
     isPassCovered: true
     changeAt: [Messina Centrale]
     isApproximate: true
+places:
+  - id: cefalu-cathedral
+    name: Cefalù Cathedral
+    nameKo: 체팔루 대성당
+    kind: church
+    lat: 38.03984
+    lng: 14.02341
+    visitMinutes: 40
+    description: {en: "A huge mosaic Christ fills the apse", ko: "제단을 채운 그리스도 모자이크"}
+  - id: la-rocca
+    name: La Rocca
+    nameKo: 라 로카
+    kind: viewpoint
+    lat: 38.0365
+    lng: 14.0265
+    visitMinutes: 120
+    description: {en: "A steep hike above the red roofs", ko: "붉은 지붕을 굽어보는 바위산"}
+  - id: old-harbour-beach
+    name: Old Harbour Beach
+    nameKo: 옛 항구 해변
+    kind: beach
+    lat: 38.0393
+    lng: 14.02
+    visitMinutes: 90
+    description: {en: "Houses rise straight from the sand", ko: "시네마 천국의 바닷가 장면"}
+  - id: gibilmanna-sanctuary
+    name: Gibilmanna Sanctuary
+    nameKo: 지빌만나 성지
+    kind: church
+    lat: 37.98707
+    lng: 14.0186
+    visitMinutes: 60
+    description: {en: "A friary in the wooded Madonie hills", ko: "마도니에 숲속의 수도원"}

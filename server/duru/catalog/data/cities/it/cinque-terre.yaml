@@ -31,3 +31,69 @@ passInfo:
   reservations:
     en: Regional trains between the villages need no reservation; Intercity trains do. Trail fees are separate.
     ko: 마을 사이 지역 열차는 예약 없이 타고 인터시티는 예약해요. 산책로 입장료는 따로 내요.
+places:
+  - id: manarola
+    name: Manarola
+    nameKo: 마나롤라
+    kind: district
+    lat: 44.107
+    lng: 9.728
+    visitMinutes: 90
+    description: {en: "Walk to the headland for the sunset view", ko: "노을 질 때 가장 예쁜 절벽 마을"}
+  - id: vernazza
+    name: Vernazza
+    nameKo: 베르나차
+    kind: district
+    lat: 44.1351
+    lng: 9.6838
+    visitMinutes: 90
+    description: {en: "The one with a true harbour square", ko: "항구 광장이 아늑한 마을"}
+  - id: riomaggiore
+    name: Riomaggiore
+    nameKo: 리오마조레
+    kind: district
+    lat: 44.099
+    lng: 9.7378
+    visitMinutes: 75
+    description: {en: "Red houses stacked over a boat ramp", ko: "붉은 집이 겹겹이 쌓인 포구"}
+  - id: monterosso
+    name: Monterosso
+    nameKo: 몬테로소
+    kind: beach
+    lat: 44.14665
+    lng: 9.65483
+    visitMinutes: 150
+    description: {en: "The largest village, with sandy beaches", ko: "모래 해변이 있는 가장 큰 마을"}
+  - id: corniglia
+    name: Corniglia
+    nameKo: 코르닐리아
+    kind: district
+    lat: 44.1198
+    lng: 9.7088
+    visitMinutes: 60
+    description: {en: "The quiet one, up a long brick stair", ko: "긴 계단 위의 조용한 마을"}
+  - id: via-dell-amore
+    name: Via dell'Amore
+    nameKo: 사랑의 길
+    kind: nature
+    lat: 44.102
+    lng: 9.7335
+    visitMinutes: 40
+    bookAhead: true
+    description: {en: "Level cliff path with timed entry", ko: "예약하고 걷는 평탄한 해안 길"}
+  - id: doria-castle
+    name: Doria Castle
+    nameKo: 도리아 성
+    kind: castle
+    lat: 44.1345
+    lng: 9.68195
+    visitMinutes: 30
+    description: {en: "A round tower above Vernazza's roofs", ko: "베르나차를 내려다보는 탑"}
+  - id: punta-mesco
+    name: Punta Mesco
+    nameKo: 푼타 메스코
+    kind: nature
+    lat: 44.13813
+    lng: 9.63514
+    visitMinutes: 150
+    description: {en: "Hike to see all five villages at once", ko: "다섯 마을이 한눈에 보이는 곶"}

@@ -22,3 +22,36 @@ activities:
   - {en: Fortress walk, ko: 요새 산책}
 nearby:
   - {name: Arezzo, nameKo: 아레초, lat: 43.465, lng: 11.882, travelMinutes: 40}
+places:
+  - id: santa-margherita
+    name: Santa Margherita
+    nameKo: 산타 마르게리타 성당
+    kind: church
+    lat: 43.27654
+    lng: 11.99237
+    visitMinutes: 60
+    description: {en: "A steep climb with lake views", ko: "호수를 보며 오르는 언덕 성당"}
+  - id: le-celle
+    name: Le Celle
+    nameKo: 레 첼레 수도원
+    kind: church
+    lat: 43.29422
+    lng: 12.00087
+    visitMinutes: 60
+    description: {en: "St Francis's hermitage beside a stream", ko: "계곡 옆 프란치스코의 은둔소"}
+  - id: cortona-cathedral
+    name: Cortona Cathedral
+    nameKo: 코르토나 대성당
+    kind: church
+    lat: 43.27639
+    lng: 11.98417
+    visitMinutes: 25
+    description: {en: "Its square looks over the Val di Chiana", ko: "평원이 내려다보이는 성당 앞"}
+  - id: san-francesco
+    name: San Francesco
+    nameKo: 산 프란체스코 성당
+    kind: church
+    lat: 43.27524
+    lng: 11.98685
+    visitMinutes: 20
+    description: {en: "Keeps the saint's tunic and cushion", ko: "성인의 수도복을 간직한 곳"}

@@ -55,3 +55,37 @@ connections:
     calls: {dobbiaco: 0, cortina-d-ampezzo: 45}
     fareEur: 6
     isApproximate: true
+places:
+  - id: lake-braies
+    name: Lake Braies
+    nameKo: 브라이에스 호수
+    kind: nature
+    lat: 46.69361
+    lng: 12.085
+    visitMinutes: 180
+    bookAhead: true
+    description: {en: "Reserve the summer bus; circle in 90 minutes", ko: "여름 버스는 예약, 한 바퀴 90분"}
+  - id: lake-dobbiaco
+    name: Lake Dobbiaco
+    nameKo: 도비아코 호수
+    kind: nature
+    lat: 46.70306
+    lng: 12.21917
+    visitMinutes: 75
+    description: {en: "A level walk round quiet green water", ko: "한적하게 도는 초록빛 호수"}
+  - id: lake-landro
+    name: Lake Landro
+    nameKo: 란드로 호수
+    kind: viewpoint
+    lat: 46.63
+    lng: 12.23194
+    visitMinutes: 30
+    description: {en: "Monte Cristallo mirrored by the road", ko: "길가에서 보는 크리스탈로 산"}
+  - id: lake-antorno
+    name: Lake Antorno
+    nameKo: 안토르노 호수
+    kind: viewpoint
+    lat: 46.5951
+    lng: 12.2654
+    visitMinutes: 30
+    description: {en: "A reflecting pool on the Tre Cime road", ko: "트레 치메 가는 길의 반영 호수"}

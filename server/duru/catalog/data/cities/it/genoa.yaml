@@ -48,3 +48,66 @@ connections:
     fareEur: 13
     isPassCovered: true
     isApproximate: true
+places:
+  - id: via-garibaldi-palaces
+    name: Via Garibaldi Palaces
+    nameKo: 가리발디 거리의 궁전
+    kind: district
+    lat: 44.41125
+    lng: 8.93212
+    visitMinutes: 120
+    description: {en: "A street of bankers' palaces and Van Dycks", ko: "은행가들의 궁전이 늘어선 거리"}
+  - id: aquarium-of-genoa
+    name: Aquarium of Genoa
+    nameKo: 제노바 수족관
+    kind: amusement
+    lat: 44.41019
+    lng: 8.92651
+    visitMinutes: 150
+    description: {en: "Dolphins and manatees in the old port", ko: "옛 항구의 대형 수족관"}
+  - id: genoa-cathedral
+    name: Genoa Cathedral
+    nameKo: 제노바 대성당
+    kind: church
+    lat: 44.40766
+    lng: 8.93135
+    visitMinutes: 30
+    description: {en: "Black and white stripes and sad lions", ko: "흑백 줄무늬와 사자상"}
+  - id: piazza-de-ferrari
+    name: Piazza De Ferrari
+    nameKo: 페라리 광장
+    kind: square
+    lat: 44.40726
+    lng: 8.93405
+    visitMinutes: 20
+    description: {en: "The bronze fountain at the city's centre", ko: "청동 분수가 있는 중심 광장"}
+  - id: royal-palace
+    name: Royal Palace
+    nameKo: 제노바 왕궁
+    kind: palace
+    lat: 44.41491
+    lng: 8.92616
+    visitMinutes: 75
+    description: {en: "A hall of mirrors and a port terrace", ko: "거울의 방과 항구 테라스"}
+  - id: nervi
+    name: Nervi
+    nameKo: 네르비
+    kind: district
+    lat: 44.3808
+    lng: 9.04611
+    visitMinutes: 100
+    description: {en: "A cliff promenade and seaside parks", ko: "바닷가 절벽 산책로와 공원"}
+  - id: antica-friggitoria-carega
+    name: Antica Friggitoria Carega
+    kind: restaurant
+    lat: 44.41086
+    lng: 8.92888
+    visitMinutes: 25
+    description: {en: "Fried anchovies under the port arcades", ko: "항구 회랑의 해산물 튀김"}
+  - id: sa-pesta
+    name: Sà Pesta
+    kind: restaurant
+    lat: 44.40723
+    lng: 8.92965
+    visitMinutes: 75
+    description: {en: "Farinata and pesto in a tiled room", ko: "파리나타와 페스토 노포"}

@@ -29,3 +29,36 @@ connections:
     calls: {perugia: 0, gubbio: 70}
     fareEur: 6
     isApproximate: true
+places:
+  - id: palazzo-dei-consoli
+    name: Palazzo dei Consoli
+    nameKo: 콘솔리 궁전
+    kind: palace
+    lat: 43.35348
+    lng: 12.57891
+    visitMinutes: 60
+    description: {en: "Towers over a square built on arches", ko: "공중 광장에 선 중세 청사"}
+  - id: basilica-of-sant-ubaldo
+    name: Basilica of Sant'Ubaldo
+    nameKo: 산투발도 성당
+    kind: church
+    lat: 43.35619
+    lng: 12.58494
+    visitMinutes: 75
+    description: {en: "Reached standing in a basket lift", ko: "바구니 리프트로 오르는 성당"}
+  - id: gubbio-cathedral
+    name: Gubbio Cathedral
+    nameKo: 구비오 대성당
+    kind: church
+    lat: 43.35376
+    lng: 12.57999
+    visitMinutes: 20
+    description: {en: "A nave of ten pointed stone arches", ko: "돌 아치 열 개가 이어진 본당"}
+  - id: palazzo-del-bargello
+    name: Palazzo del Bargello
+    nameKo: 바르젤로 궁전
+    kind: landmark
+    lat: 43.3545
+    lng: 12.5765
+    visitMinutes: 20
+    description: {en: "Circle its fountain to be declared mad", ko: "세 바퀴 도는 광인의 분수 앞"}

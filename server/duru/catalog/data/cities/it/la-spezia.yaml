@@ -57,3 +57,37 @@ connections:
     isPassCovered: true
     reservationEur: 3
     isApproximate: true
+places:
+  - id: naval-museum
+    name: Naval Museum
+    nameKo: 해군 박물관
+    kind: museum
+    lat: 44.10174
+    lng: 9.82041
+    visitMinutes: 75
+    description: {en: "Figureheads and Marconi's radios", ko: "뱃머리 조각과 마르코니의 무전기"}
+  - id: amedeo-lia-museum
+    name: Amedeo Lia Museum
+    nameKo: 아메데오 리아 미술관
+    kind: gallery
+    lat: 44.10685
+    lng: 9.8186
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "An engineer's old masters in a friary", ko: "수도원에 걸린 개인 컬렉션"}
+  - id: la-spezia-cathedral
+    name: La Spezia Cathedral
+    nameKo: 라스페치아 대성당
+    kind: church
+    lat: 44.10844
+    lng: 9.8275
+    visitMinutes: 20
+    description: {en: "A modernist drum above the harbour", ko: "항구 위 원통형 현대 성당"}
+  - id: sarzana
+    name: Sarzana
+    nameKo: 사르차나
+    kind: district
+    lat: 44.11222
+    lng: 9.9625
+    visitMinutes: 120
+    description: {en: "Two fortresses and antique shops", ko: "요새와 골동품 가게의 이웃 마을"}

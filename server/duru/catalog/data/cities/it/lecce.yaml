@@ -74,3 +74,52 @@ connections:
     isPassCovered: true
     reservationEur: 35
     isOvernight: true
+places:
+  - id: santa-croce
+    name: Santa Croce
+    nameKo: 산타 크로체 성당
+    kind: church
+    lat: 40.35468
+    lng: 18.17314
+    visitMinutes: 30
+    description: {en: "A façade crowded with beasts and fruit", ko: "동물과 과일 조각이 빼곡한 정면"}
+  - id: lecce-cathedral
+    name: Lecce Cathedral
+    nameKo: 레체 대성당
+    kind: church
+    lat: 40.35167
+    lng: 18.16944
+    visitMinutes: 40
+    description: {en: "On an enclosed square, lovely at night", ko: "밤이 더 아름다운 닫힌 광장"}
+  - id: roman-amphitheatre
+    name: Roman Amphitheatre
+    nameKo: 로마 원형 경기장
+    kind: ruins
+    lat: 40.35329
+    lng: 18.17257
+    visitMinutes: 15
+    description: {en: "Half uncovered in the main square", ko: "광장 한가운데 반쯤 드러난 유적"}
+  - id: castle-of-charles-v
+    name: Castle of Charles V
+    nameKo: 카를로 5세 성
+    kind: castle
+    lat: 40.35239
+    lng: 18.17463
+    visitMinutes: 50
+    closedOn: [mon]
+    description: {en: "Bastions and a papier-mâché museum", ko: "종이 공예 박물관이 있는 성"}
+  - id: porta-rudiae
+    name: Porta Rudiae
+    nameKo: 루디아에 문
+    kind: landmark
+    lat: 40.35135
+    lng: 18.16458
+    visitMinutes: 10
+    description: {en: "The city's most ornate gate", ko: "성인상이 올라선 옛 성문"}
+  - id: caffe-alvino
+    name: Caffè Alvino
+    kind: cafe
+    lat: 40.35282
+    lng: 18.17315
+    visitMinutes: 25
+    description: {en: "Pasticciotto and iced coffee", ko: "파스티초토와 아이스커피"}

@@ -46,3 +46,53 @@ connections:
     fareEur: 4
     isPassCovered: true
     isApproximate: true
+places:
+  - id: city-walls
+    name: City Walls
+    nameKo: 루카 성벽
+    kind: park
+    lat: 43.84335
+    lng: 10.51476
+    visitMinutes: 60
+    description: {en: "A four-kilometre loop by foot or bike", ko: "자전거로 도는 4km 성벽 길"}
+  - id: piazza-dell-anfiteatro
+    name: Piazza dell'Anfiteatro
+    nameKo: 안피테아트로 광장
+    kind: square
+    lat: 43.84535
+    lng: 10.50615
+    visitMinutes: 30
+    description: {en: "Houses trace the Roman arena's oval", ko: "경기장 모양 그대로인 타원 광장"}
+  - id: guinigi-tower
+    name: Guinigi Tower
+    nameKo: 귀니지 탑
+    kind: viewpoint
+    lat: 43.84371
+    lng: 10.50701
+    visitMinutes: 40
+    bookAhead: true
+    description: {en: "Holm oaks grow on its roof", ko: "꼭대기에 참나무가 자라는 탑"}
+  - id: lucca-cathedral
+    name: Lucca Cathedral
+    nameKo: 루카 대성당
+    kind: church
+    lat: 43.84066
+    lng: 10.50587
+    visitMinutes: 40
+    description: {en: "The Holy Face and Ilaria's marble tomb", ko: "일라리아의 대리석 무덤"}
+  - id: san-michele-in-foro
+    name: San Michele in Foro
+    nameKo: 산 미켈레 성당
+    kind: church
+    lat: 43.84306
+    lng: 10.50278
+    visitMinutes: 20
+    description: {en: "No two columns on the front are alike", ko: "기둥 무늬가 모두 다른 정면"}
+  - id: san-frediano
+    name: San Frediano
+    nameKo: 산 프레디아노 성당
+    kind: church
+    lat: 43.84611
+    lng: 10.50472
+    visitMinutes: 25
+    description: {en: "A golden mosaic across the façade", ko: "정면을 덮은 황금 모자이크"}

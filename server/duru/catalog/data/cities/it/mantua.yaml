@@ -53,3 +53,47 @@ connections:
     fareEur: 6
     isPassCovered: true
     isApproximate: true
+places:
+  - id: ducal-palace
+    name: Ducal Palace
+    nameKo: 두칼레 궁전
+    kind: palace
+    lat: 45.15967
+    lng: 10.79722
+    visitMinutes: 150
+    closedOn: [mon]
+    bookAhead: true
+    description: {en: "Mantegna's Bridal Chamber; reserve it", ko: "만테냐의 신부의 방은 예약 필수"}
+  - id: palazzo-te
+    name: Palazzo Te
+    nameKo: 테 궁전
+    kind: palace
+    lat: 45.14755
+    lng: 10.78658
+    visitMinutes: 90
+    description: {en: "Giants tumble around you in one room", ko: "거인들이 무너져 내리는 방"}
+  - id: sant-andrea
+    name: Sant'Andrea
+    nameKo: 산탄드레아 성당
+    kind: church
+    lat: 45.15901
+    lng: 10.79447
+    visitMinutes: 30
+    description: {en: "Alberti's triumphal-arch church", ko: "개선문을 닮은 알베르티의 성당"}
+  - id: teatro-bibiena
+    name: Teatro Bibiena
+    nameKo: 비비에나 극장
+    kind: theatre
+    lat: 45.1578
+    lng: 10.7981
+    visitMinutes: 25
+    closedOn: [mon]
+    description: {en: "Mozart played here at thirteen", ko: "열세 살 모차르트가 연주한 곳"}
+  - id: rotonda-di-san-lorenzo
+    name: Rotonda di San Lorenzo
+    nameKo: 산 로렌초 원형 성당
+    kind: church
+    lat: 45.15813
+    lng: 10.79475
+    visitMinutes: 15
+    description: {en: "A sunken round church on the market", ko: "시장 광장의 천 년 된 원형 성당"}

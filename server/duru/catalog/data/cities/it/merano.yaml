@@ -39,3 +39,45 @@ connections:
     fareEur: 6
     isPassCovered: true
     isApproximate: true
+places:
+  - id: trauttmansdorff-gardens
+    name: Trauttmansdorff Gardens
+    nameKo: 트라우트만스도르프 정원
+    kind: park
+    lat: 46.66
+    lng: 11.185
+    visitMinutes: 180
+    description: {en: "A hillside of gardens round Sisi's castle", ko: "시시 황후의 성을 두른 정원"}
+  - id: tyrol-castle
+    name: Tyrol Castle
+    nameKo: 티롤 성
+    kind: castle
+    lat: 46.69449
+    lng: 11.14479
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "The castle that named the region", ko: "티롤이라는 이름이 시작된 성"}
+  - id: st-nicholas
+    name: St Nicholas
+    nameKo: 성 니콜라우스 성당
+    kind: church
+    lat: 46.6714
+    lng: 11.165
+    visitMinutes: 20
+    description: {en: "Gothic tower at the top of the arcades", ko: "회랑 거리 끝의 고딕 성당"}
+  - id: steinerner-steg
+    name: Steinerner Steg
+    nameKo: 돌다리
+    kind: landmark
+    lat: 46.67158
+    lng: 11.16926
+    visitMinutes: 30
+    description: {en: "Old footbridge on the river promenade", ko: "강변 산책로의 오래된 다리"}
+  - id: forst-brewery
+    name: Forst Brewery
+    nameKo: 포르스트 양조장
+    kind: restaurant
+    lat: 46.67714
+    lng: 11.1174
+    visitMinutes: 75
+    description: {en: "Beer garden beside the brewery", ko: "양조장 옆 비어 가든"}

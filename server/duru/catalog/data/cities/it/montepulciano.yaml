@@ -46,3 +46,37 @@ connections:
     isPassCovered: true
     changeAt: [Chiusi]
     isApproximate: true
+places:
+  - id: piazza-grande
+    name: Piazza Grande
+    nameKo: 그란데 광장
+    kind: square
+    lat: 43.09236
+    lng: 11.78084
+    visitMinutes: 45
+    description: {en: "The summit square, ringed by cellars", ko: "와인 저장고가 둘러싼 꼭대기 광장"}
+  - id: san-biagio
+    name: San Biagio
+    nameKo: 산 비아조 성당
+    kind: church
+    lat: 43.09077
+    lng: 11.77461
+    visitMinutes: 40
+    description: {en: "A domed temple below the walls", ko: "성벽 아래 들판의 돔 성당"}
+  - id: civic-museum
+    name: Civic Museum
+    nameKo: 시립 박물관
+    kind: museum
+    lat: 43.09348
+    lng: 11.78095
+    visitMinutes: 45
+    closedOn: [tue]
+    description: {en: "Della Robbia terracottas and Etruscan urns", ko: "델라 로비아의 테라코타"}
+  - id: santa-lucia
+    name: Santa Lucia
+    nameKo: 산타 루치아 성당
+    kind: church
+    lat: 43.09554
+    lng: 11.78284
+    visitMinutes: 15
+    description: {en: "A small church with a Signorelli Madonna", ko: "시뇨렐리의 성모가 있는 성당"}

@@ -29,3 +29,36 @@ connections:
     calls: {catania: 0, noto: 90}
     fareEur: 9
     isApproximate: true
+places:
+  - id: noto-cathedral
+    name: Noto Cathedral
+    nameKo: 노토 대성당
+    kind: church
+    lat: 36.89137
+    lng: 15.07081
+    visitMinutes: 30
+    description: {en: "Golden stone above a broad stairway", ko: "넓은 계단 위 금빛 성당"}
+  - id: palazzo-nicolaci
+    name: Palazzo Nicolaci
+    nameKo: 니콜라치 궁전
+    kind: palace
+    lat: 36.89191
+    lng: 15.06981
+    visitMinutes: 40
+    description: {en: "Balconies held up by lions and sirens", ko: "사자와 인어가 받친 발코니"}
+  - id: palazzo-ducezio
+    name: Palazzo Ducezio
+    nameKo: 두체치오 궁전
+    kind: palace
+    lat: 36.89076
+    lng: 15.07059
+    visitMinutes: 25
+    description: {en: "Its terrace faces the cathedral", ko: "대성당을 마주 보는 테라스"}
+  - id: calamosche-beach
+    name: Calamosche Beach
+    nameKo: 칼라모스케 해변
+    kind: beach
+    lat: 36.82437
+    lng: 15.10565
+    visitMinutes: 120
+    description: {en: "A sheltered cove in the Vendicari reserve", ko: "자연 보호 구역 안의 작은 만"}

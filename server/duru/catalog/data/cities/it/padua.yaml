@@ -57,7 +57,7 @@ connections:
     isPassCovered: true
     reservationEur: 13
     isApproximate: true
-  - id: verona-venice-train-via-vicenza
+  - id: verona-venice-train
     mode: train
     operatorId: trenitalia
     service: Regionale
@@ -65,3 +65,62 @@ connections:
     fareEur: 10
     isPassCovered: true
     isApproximate: true
+places:
+  - id: scrovegni-chapel
+    name: Scrovegni Chapel
+    nameKo: 스크로베니 예배당
+    kind: church
+    lat: 45.41182
+    lng: 11.87954
+    visitMinutes: 45
+    bookAhead: true
+    description: {en: "Giotto's cycle in short timed visits", ko: "예약제로 보는 조토의 벽화"}
+  - id: basilica-of-st-anthony
+    name: Basilica of St Anthony
+    nameKo: 성 안토니오 성당
+    kind: church
+    lat: 45.40137
+    lng: 11.88053
+    visitMinutes: 60
+    description: {en: "Pilgrims touch the saint's tomb", ko: "순례자가 끊이지 않는 성인의 무덤"}
+  - id: prato-della-valle
+    name: Prato della Valle
+    nameKo: 프라토 델라 발레
+    kind: square
+    lat: 45.39833
+    lng: 11.87584
+    visitMinutes: 30
+    description: {en: "An oval canal ringed by 78 statues", ko: "78개 조각상이 두른 타원 광장"}
+  - id: palazzo-della-ragione
+    name: Palazzo della Ragione
+    nameKo: 라조네 궁전
+    kind: palace
+    lat: 45.40722
+    lng: 11.87528
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "A vast frescoed hall over food stalls", ko: "시장 위의 거대한 벽화 홀"}
+  - id: palazzo-bo
+    name: Palazzo Bo
+    nameKo: 보 궁전
+    kind: landmark
+    lat: 45.40684
+    lng: 11.87754
+    visitMinutes: 50
+    bookAhead: true
+    description: {en: "Galileo's lectern and an anatomy theatre", ko: "갈릴레오의 강단과 해부학 교실"}
+  - id: botanical-garden
+    name: Botanical Garden
+    nameKo: 파도바 식물원
+    kind: park
+    lat: 45.39953
+    lng: 11.88068
+    visitMinutes: 60
+    description: {en: "On the same spot since 1545", ko: "1545년부터 자리를 지킨 식물원"}
+  - id: bar-dei-osei
+    name: Bar dei Osei
+    kind: bar
+    lat: 45.40747
+    lng: 11.87484
+    visitMinutes: 25
+    description: {en: "Sandwiches and wine on the market square", ko: "시장 광장의 샌드위치와 와인"}

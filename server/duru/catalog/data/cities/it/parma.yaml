@@ -38,3 +38,59 @@ connections:
     fareEur: 12
     isPassCovered: true
     isApproximate: true
+places:
+  - id: parma-cathedral
+    name: Parma Cathedral
+    nameKo: 파르마 대성당
+    kind: church
+    lat: 44.80334
+    lng: 10.33092
+    visitMinutes: 40
+    description: {en: "Correggio's whirl of angels overhead", ko: "코레조의 소용돌이 천장화"}
+  - id: baptistery
+    name: Baptistery
+    nameKo: 파르마 세례당
+    kind: church
+    lat: 44.80317
+    lng: 10.33043
+    visitMinutes: 30
+    description: {en: "An octagon of pink marble", ko: "분홍 대리석의 팔각 세례당"}
+  - id: palazzo-della-pilotta
+    name: Palazzo della Pilotta
+    nameKo: 필로타 궁전
+    kind: museum
+    lat: 44.80493
+    lng: 10.3262
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "The wooden Teatro Farnese and a Leonardo", ko: "목조 극장과 다빈치의 소품"}
+  - id: teatro-regio
+    name: Teatro Regio
+    nameKo: 레조 극장
+    kind: theatre
+    lat: 44.80321
+    lng: 10.32691
+    visitMinutes: 45
+    description: {en: "Verdi's most demanding audience", ko: "베르디 축제가 열리는 극장"}
+  - id: san-giovanni-evangelista
+    name: San Giovanni Evangelista
+    nameKo: 산 조반니 에반젤리스타 성당
+    kind: church
+    lat: 44.80293
+    lng: 10.33219
+    visitMinutes: 25
+    description: {en: "Another Correggio dome, with cloisters", ko: "코레조의 또 다른 돔"}
+  - id: trattoria-corrieri
+    name: Trattoria Corrieri
+    kind: restaurant
+    lat: 44.80128
+    lng: 10.32526
+    visitMinutes: 75
+    description: {en: "Prosciutto with torta fritta", ko: "튀긴 빵에 곁들이는 프로슈토"}
+  - id: trattoria-del-tribunale
+    name: Trattoria del Tribunale
+    kind: restaurant
+    lat: 44.79954
+    lng: 10.32706
+    visitMinutes: 75
+    description: {en: "Herb tortelli and local ham", ko: "허브 토르텔리와 파르마 햄"}

@@ -47,3 +47,58 @@ connections:
     fareEur: 17
     isPassCovered: true
     isApproximate: true
+places:
+  - id: piazza-iv-novembre
+    name: Piazza IV Novembre
+    nameKo: 11월 4일 광장
+    kind: square
+    lat: 43.1121
+    lng: 12.3888
+    visitMinutes: 30
+    description: {en: "A carved medieval fountain at its centre", ko: "중세 조각 분수가 있는 광장"}
+  - id: national-gallery-of-umbria
+    name: National Gallery of Umbria
+    nameKo: 움브리아 국립 미술관
+    kind: gallery
+    lat: 43.11156
+    lng: 12.38845
+    visitMinutes: 90
+    description: {en: "Perugino and Piero in the town hall", ko: "시청 안의 페루지노 걸작"}
+  - id: rocca-paolina
+    name: Rocca Paolina
+    nameKo: 파올리나 요새
+    kind: ruins
+    lat: 43.10779
+    lng: 12.38843
+    visitMinutes: 40
+    description: {en: "Medieval streets sealed under a fortress", ko: "요새 아래 묻힌 중세 거리"}
+  - id: san-pietro
+    name: San Pietro
+    nameKo: 산 피에트로 성당
+    kind: church
+    lat: 43.101
+    lng: 12.3957
+    visitMinutes: 40
+    description: {en: "Painted on every surface", ko: "온통 그림으로 덮인 수도원 성당"}
+  - id: oratory-of-san-bernardino
+    name: Oratory of San Bernardino
+    nameKo: 산 베르나르디노 예배당
+    kind: church
+    lat: 43.11368
+    lng: 12.3831
+    visitMinutes: 15
+    description: {en: "Pink and blue reliefs facing a lawn", ko: "잔디밭 앞 파스텔빛 부조"}
+  - id: dal-mi-cocco
+    name: Dal Mi' Cocco
+    kind: restaurant
+    lat: 43.11538
+    lng: 12.38959
+    visitMinutes: 75
+    description: {en: "One fixed Umbrian menu, in dialect", ko: "움브리아 가정식 코스"}
+  - id: la-taverna
+    name: La Taverna
+    kind: restaurant
+    lat: 43.11003
+    lng: 12.38729
+    visitMinutes: 75
+    description: {en: "Truffle pasta in brick vaults", ko: "벽돌 천장 아래 트러플 파스타"}

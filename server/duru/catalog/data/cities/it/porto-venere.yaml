@@ -37,3 +37,36 @@ connections:
     fareEur: 22
     months: [4, 5, 6, 7, 8, 9, 10]
     isApproximate: true
+places:
+  - id: san-pietro
+    name: San Pietro
+    nameKo: 산 피에트로 성당
+    kind: church
+    lat: 44.04833
+    lng: 9.8325
+    visitMinutes: 45
+    description: {en: "Striped church above Byron's Grotto", ko: "바이런 동굴 위 줄무늬 성당"}
+  - id: palmaria
+    name: Palmaria
+    nameKo: 팔마리아섬
+    kind: nature
+    lat: 44.04284
+    lng: 9.84387
+    visitMinutes: 180
+    description: {en: "Trails and coves five minutes by boat", ko: "배로 5분 거리의 산책 섬"}
+  - id: scola-tower
+    name: Scola Tower
+    nameKo: 스콜라 탑
+    kind: landmark
+    lat: 44.05174
+    lng: 9.85833
+    visitMinutes: 15
+    description: {en: "A shattered fort standing in the sea", ko: "유람선에서 보는 바다 위 요새"}
+  - id: varignano-roman-villa
+    name: Varignano Roman Villa
+    nameKo: 바리냐노 로마 빌라
+    kind: ruins
+    lat: 44.0638
+    lng: 9.84112
+    visitMinutes: 45
+    description: {en: "An ancient olive farm at Le Grazie", ko: "올리브밭 속 로마 농장 터"}

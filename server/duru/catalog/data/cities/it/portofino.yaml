@@ -39,3 +39,36 @@ connections:
     isPassCovered: true
     changeAt: [Santa Margherita Ligure]
     isApproximate: true
+places:
+  - id: castello-brown
+    name: Castello Brown
+    nameKo: 브라운 성
+    kind: castle
+    lat: 44.302
+    lng: 9.21403
+    visitMinutes: 50
+    description: {en: "Terraces with the postcard harbour view", ko: "엽서 속 항구 풍경의 테라스"}
+  - id: san-fruttuoso-abbey
+    name: San Fruttuoso Abbey
+    nameKo: 산 프루투오소 수도원
+    kind: church
+    lat: 44.31647
+    lng: 9.17514
+    visitMinutes: 150
+    description: {en: "A beach abbey with no road to it", ko: "배나 산길로만 닿는 해변 수도원"}
+  - id: portofino-lighthouse
+    name: Portofino Lighthouse
+    nameKo: 포르토피노 등대
+    kind: viewpoint
+    lat: 44.29867
+    lng: 9.21853
+    visitMinutes: 50
+    description: {en: "A shady walk to a bar on the point", ko: "숲길 끝 바다 위의 등대"}
+  - id: paraggi
+    name: Paraggi
+    nameKo: 파라지 해변
+    kind: beach
+    lat: 44.31057
+    lng: 9.21296
+    visitMinutes: 120
+    description: {en: "A small bay of emerald water", ko: "에메랄드빛 작은 만"}

@@ -29,3 +29,44 @@ connections:
     calls: {amalfi: 0, ravello: 20}
     fareEur: 2
     isApproximate: true
+places:
+  - id: villa-rufolo
+    name: Villa Rufolo
+    nameKo: 빌라 루폴로
+    kind: park
+    lat: 40.64867
+    lng: 14.61269
+    visitMinutes: 60
+    description: {en: "The pine and twin domes above the sea", ko: "소나무와 두 돔 너머의 바다"}
+  - id: villa-cimbrone
+    name: Villa Cimbrone
+    nameKo: 빌라 침브로네
+    kind: park
+    lat: 40.6434
+    lng: 14.61039
+    visitMinutes: 90
+    description: {en: "Gardens ending at the Infinity Terrace", ko: "정원 끝 무한의 테라스"}
+  - id: ravello-cathedral
+    name: Ravello Cathedral
+    nameKo: 라벨로 대성당
+    kind: church
+    lat: 40.6493
+    lng: 14.612
+    visitMinutes: 25
+    description: {en: "A mosaic pulpit carried by six lions", ko: "여섯 사자가 받친 설교단"}
+  - id: niemeyer-auditorium
+    name: Niemeyer Auditorium
+    nameKo: 니마이어 오디토리움
+    kind: theatre
+    lat: 40.65083
+    lng: 14.61437
+    visitMinutes: 15
+    description: {en: "A white curve of a concert hall", ko: "바다를 향한 하얀 곡선 공연장"}
+  - id: san-giovanni-del-toro
+    name: San Giovanni del Toro
+    nameKo: 산 조반니 델 토로 성당
+    kind: church
+    lat: 40.6514
+    lng: 14.6126
+    visitMinutes: 15
+    description: {en: "The Jonah mosaic that caught Escher's eye", ko: "요나 모자이크가 있는 작은 성당"}

@@ -38,3 +38,59 @@ connections:
     fareEur: 8
     isPassCovered: true
     isApproximate: true
+places:
+  - id: san-vitale
+    name: San Vitale
+    nameKo: 산 비탈레 성당
+    kind: church
+    lat: 44.42056
+    lng: 12.19639
+    visitMinutes: 45
+    description: {en: "Justinian and Theodora in mosaic", ko: "황제와 황후의 모자이크"}
+  - id: mausoleum-of-galla-placidia
+    name: Mausoleum of Galla Placidia
+    nameKo: 갈라 플라치디아 영묘
+    kind: landmark
+    lat: 44.42102
+    lng: 12.19708
+    visitMinutes: 20
+    bookAhead: true
+    description: {en: "A midnight-blue vault of gold stars", ko: "금빛 별이 가득한 푸른 천장"}
+  - id: sant-apollinare-nuovo
+    name: Sant'Apollinare Nuovo
+    nameKo: 산타폴리나레 누오보 성당
+    kind: church
+    lat: 44.41674
+    lng: 12.2046
+    visitMinutes: 30
+    description: {en: "Processions of saints down both walls", ko: "양쪽 벽을 걷는 성인의 행렬"}
+  - id: neonian-baptistery
+    name: Neonian Baptistery
+    nameKo: 네오니아노 세례당
+    kind: church
+    lat: 44.41559
+    lng: 12.19728
+    visitMinutes: 20
+    description: {en: "The city's oldest mosaic dome", ko: "라벤나에서 가장 오래된 돔"}
+  - id: dante-s-tomb
+    name: Dante's Tomb
+    nameKo: 단테의 무덤
+    kind: landmark
+    lat: 44.41615
+    lng: 12.20093
+    visitMinutes: 15
+    description: {en: "Florence still sends oil for its lamp", ko: "피렌체가 등잔 기름을 보내는 곳"}
+  - id: sant-apollinare-in-classe
+    name: Sant'Apollinare in Classe
+    nameKo: 클라세 성당
+    kind: church
+    lat: 44.38012
+    lng: 12.23237
+    visitMinutes: 45
+    description: {en: "A green mosaic meadow with sheep", ko: "양 떼가 노니는 초록 모자이크"}
+  - id: al-passatore
+    name: Al Passatore
+    kind: restaurant
+    lat: 44.41599
+    lng: 12.20435
+    visitMinutes: 75

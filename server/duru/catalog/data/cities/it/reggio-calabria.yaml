@@ -55,3 +55,43 @@ connections:
     fareEur: 9
     changeAt: [Messina]
     isApproximate: true
+places:
+  - id: national-archaeological-museum
+    name: National Archaeological Museum
+    nameKo: 국립 고고학 박물관
+    kind: museum
+    lat: 38.11472
+    lng: 15.65111
+    visitMinutes: 100
+    closedOn: [mon]
+    description: {en: "Home of the two Riace Bronzes", ko: "리아체 청동상이 있는 곳"}
+  - id: villa-zerbi
+    name: Villa Zerbi
+    nameKo: 빌라 체르비
+    kind: landmark
+    lat: 38.11069
+    lng: 15.64587
+    visitMinutes: 30
+    description: {en: "Venetian Gothic on the seafront walk", ko: "해안 산책로의 베네치아풍 저택"}
+  - id: aragonese-castle
+    name: Aragonese Castle
+    nameKo: 아라곤 성
+    kind: castle
+    lat: 38.10554
+    lng: 15.64421
+    visitMinutes: 40
+    description: {en: "Two round towers with a strait view", ko: "해협이 보이는 두 개의 둥근 탑"}
+  - id: reggio-cathedral
+    name: Reggio Cathedral
+    nameKo: 레조 대성당
+    kind: church
+    lat: 38.10556
+    lng: 15.6418
+    visitMinutes: 25
+    description: {en: "Rebuilt in white after the 1908 quake", ko: "대지진 뒤 다시 세운 하얀 성당"}
+  - id: trattoria-del-pesce-fresco
+    name: Trattoria del Pesce Fresco
+    kind: restaurant
+    lat: 38.10458
+    lng: 15.64083
+    visitMinutes: 75

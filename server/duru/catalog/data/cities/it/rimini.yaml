@@ -55,3 +55,46 @@ connections:
     fareEur: 11
     isPassCovered: true
     isApproximate: true
+places:
+  - id: tiberius-bridge
+    name: Tiberius Bridge
+    nameKo: 티베리우스 다리
+    kind: landmark
+    lat: 44.06367
+    lng: 12.56383
+    visitMinutes: 30
+    description: {en: "Roman arches leading to painted lanes", ko: "벽화 골목으로 가는 로마 다리"}
+  - id: tempio-malatestiano
+    name: Tempio Malatestiano
+    nameKo: 말라테스티아노 성당
+    kind: church
+    lat: 44.05995
+    lng: 12.57028
+    visitMinutes: 30
+    description: {en: "Alberti's unfinished marble temple", ko: "알베르티의 미완성 대리석 성당"}
+  - id: fellini-museum
+    name: Fellini Museum
+    nameKo: 펠리니 박물관
+    kind: museum
+    lat: 44.06147
+    lng: 12.56569
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Film dreams inside a castle", ko: "성 안에 펼쳐진 영화의 꿈"}
+  - id: arch-of-augustus
+    name: Arch of Augustus
+    nameKo: 아우구스투스 개선문
+    kind: landmark
+    lat: 44.05692
+    lng: 12.57111
+    visitMinutes: 10
+    description: {en: "Marked the end of the Via Flaminia", ko: "로마에서 온 길이 끝나던 문"}
+  - id: city-museum
+    name: City Museum
+    nameKo: 리미니 시립 박물관
+    kind: museum
+    lat: 44.07271
+    lng: 12.5623
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A Roman surgeon's full set of tools", ko: "로마 외과 의사의 수술 도구"}

@@ -44,3 +44,44 @@ connections:
     calls: {verona: 0, riva-del-garda: 145}
     fareEur: 7
     isApproximate: true
+places:
+  - id: bastione
+    name: Bastione
+    nameKo: 바스티오네
+    kind: viewpoint
+    lat: 45.88489
+    lng: 10.83592
+    visitMinutes: 60
+    description: {en: "A glass lift to a Venetian tower", ko: "유리 엘리베이터로 오르는 요새"}
+  - id: varone-waterfall
+    name: Varone Waterfall
+    nameKo: 바로네 폭포
+    kind: nature
+    lat: 45.91142
+    lng: 10.83433
+    visitMinutes: 60
+    description: {en: "Thunders down inside a rock cleft", ko: "바위 틈 속으로 쏟아지는 폭포"}
+  - id: lake-tenno
+    name: Lake Tenno
+    nameKo: 텐노 호수
+    kind: nature
+    lat: 45.93806
+    lng: 10.81583
+    visitMinutes: 120
+    description: {en: "A small turquoise lake for swimming", ko: "수영하기 좋은 청록빛 호수"}
+  - id: malcesine-castle
+    name: Malcesine Castle
+    nameKo: 말체시네 성
+    kind: castle
+    lat: 45.76617
+    lng: 10.80848
+    visitMinutes: 75
+    description: {en: "Lakeside keep that Goethe sketched", ko: "괴테가 스케치한 호숫가 성"}
+  - id: arco-castle
+    name: Arco Castle
+    nameKo: 아르코 성
+    kind: castle
+    lat: 45.92217
+    lng: 10.88827
+    visitMinutes: 75
+    description: {en: "Ruins on a cliff above olive groves", ko: "올리브밭 위 절벽의 성터"}

@@ -70,3 +70,53 @@ connections:
     fareEur: 17
     months: [4, 5, 6, 7, 8, 9, 10]
     isApproximate: true
+places:
+  - id: salerno-cathedral
+    name: Salerno Cathedral
+    nameKo: 살레르노 대성당
+    kind: church
+    lat: 40.68008
+    lng: 14.76042
+    visitMinutes: 40
+    description: {en: "St Matthew's marble-lined crypt", ko: "성 마태오가 잠든 지하 예배당"}
+  - id: minerva-s-garden
+    name: Minerva's Garden
+    nameKo: 미네르바 정원
+    kind: park
+    lat: 40.68111
+    lng: 14.75372
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "The medieval medical school's herb terraces", ko: "중세 의학교의 약초 정원"}
+  - id: arechi-castle
+    name: Arechi Castle
+    nameKo: 아레키 성
+    kind: castle
+    lat: 40.68451
+    lng: 14.75475
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "The gulf seen from 300 metres up", ko: "살레르노만을 굽어보는 성"}
+  - id: paestum
+    name: Paestum
+    nameKo: 파에스툼
+    kind: ruins
+    lat: 40.42263
+    lng: 15.00557
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Three Greek temples in a meadow", ko: "들판에 선 그리스 신전 셋"}
+  - id: piazza-della-liberta
+    name: Piazza della Libertà
+    nameKo: 리베르타 광장
+    kind: square
+    lat: 40.67626
+    lng: 14.75353
+    visitMinutes: 20
+    description: {en: "A seafront crescent by the ferry port", ko: "페리 터미널 옆 바다 광장"}
+  - id: botteghelle-65
+    name: Botteghelle 65
+    kind: restaurant
+    lat: 40.68058
+    lng: 14.75897
+    visitMinutes: 75

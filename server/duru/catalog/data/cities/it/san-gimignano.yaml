@@ -38,3 +38,44 @@ connections:
     fareEur: 8
     changeAt: [Poggibonsi]
     isApproximate: true
+places:
+  - id: torre-grossa
+    name: Torre Grossa
+    nameKo: 그로사 탑
+    kind: viewpoint
+    lat: 43.46763
+    lng: 11.0429
+    visitMinutes: 50
+    description: {en: "The tallest tower, open to climb", ko: "올라갈 수 있는 가장 높은 탑"}
+  - id: piazza-della-cisterna
+    name: Piazza della Cisterna
+    nameKo: 치스테르나 광장
+    kind: square
+    lat: 43.46742
+    lng: 11.04365
+    visitMinutes: 30
+    description: {en: "A well, towers and the gelato queue", ko: "우물과 젤라토 가게가 있는 광장"}
+  - id: collegiate-church
+    name: Collegiate Church
+    nameKo: 산지미냐노 두오모
+    kind: church
+    lat: 43.46782
+    lng: 11.04277
+    visitMinutes: 40
+    description: {en: "Both Testaments in 14th-century fresco", ko: "성경 이야기로 가득한 벽화"}
+  - id: sant-agostino
+    name: Sant'Agostino
+    nameKo: 산타고스티노 성당
+    kind: church
+    lat: 43.4707
+    lng: 11.04171
+    visitMinutes: 25
+    description: {en: "Gozzoli's life of St Augustine", ko: "고촐리가 그린 성인의 일생"}
+  - id: san-gimignano-1300
+    name: San Gimignano 1300
+    nameKo: 산지미냐노 1300
+    kind: museum
+    lat: 43.4666
+    lng: 11.04208
+    visitMinutes: 25
+    description: {en: "A clay model of the town with all its towers", ko: "탑이 가득하던 시절의 모형"}

@@ -49,3 +49,52 @@ connections:
     isPassCovered: true
     changeAt: [Ventimiglia]
     isApproximate: true
+places:
+  - id: sanremo-casino
+    name: Sanremo Casino
+    nameKo: 산레모 카지노
+    kind: landmark
+    lat: 43.81526
+    lng: 7.77175
+    visitMinutes: 30
+    description: {en: "White Liberty palace from 1905", ko: "1905년에 지은 하얀 카지노"}
+  - id: teatro-ariston
+    name: Teatro Ariston
+    nameKo: 아리스톤 극장
+    kind: theatre
+    lat: 43.81744
+    lng: 7.77743
+    visitMinutes: 15
+    description: {en: "Home of the song festival", ko: "산레모 가요제가 열리는 극장"}
+  - id: russian-church
+    name: Russian Church
+    nameKo: 러시아 정교회
+    kind: church
+    lat: 43.81447
+    lng: 7.77039
+    visitMinutes: 20
+    description: {en: "Onion domes among the palms", ko: "야자수 사이의 양파 돔"}
+  - id: madonna-della-costa
+    name: Madonna della Costa
+    nameKo: 마돈나 델라 코스타 성당
+    kind: viewpoint
+    lat: 43.82161
+    lng: 7.77297
+    visitMinutes: 60
+    description: {en: "Climb through La Pigna to the view", ko: "옛 골목 끝 언덕의 전망"}
+  - id: villa-nobel
+    name: Villa Nobel
+    nameKo: 빌라 노벨
+    kind: museum
+    lat: 43.82127
+    lng: 7.79277
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Alfred Nobel's last home", ko: "노벨이 말년을 보낸 집"}
+  - id: la-pignese
+    name: La Pignese
+    kind: restaurant
+    lat: 43.81662
+    lng: 7.77885
+    visitMinutes: 75
+    description: {en: "Ligurian fish by the old port", ko: "옛 항구 옆 생선 요리"}

@@ -39,3 +39,38 @@ connections:
     isPassCovered: true
     changeAt: [Desenzano del Garda]
     isApproximate: true
+places:
+  - id: scaliger-castle
+    name: Scaliger Castle
+    nameKo: 스칼리제로 성
+    kind: castle
+    lat: 45.49231
+    lng: 10.60832
+    visitMinutes: 50
+    closedOn: [mon]
+    description: {en: "Battlements round a fortified dock", ko: "호수에 떠 있는 듯한 성"}
+  - id: grottoes-of-catullus
+    name: Grottoes of Catullus
+    nameKo: 카툴루스 유적
+    kind: ruins
+    lat: 45.50145
+    lng: 10.60645
+    visitMinutes: 75
+    description: {en: "A Roman villa among olives at the tip", ko: "반도 끝 올리브밭의 로마 별장"}
+  - id: peschiera-del-garda
+    name: Peschiera del Garda
+    nameKo: 페스키에라
+    kind: district
+    lat: 45.4409
+    lng: 10.6941
+    visitMinutes: 90
+    description: {en: "A star fort threaded with canals", ko: "운하가 흐르는 별 모양 요새 마을"}
+  - id: gardaland
+    name: Gardaland
+    nameKo: 가르다랜드
+    kind: amusement
+    lat: 45.45722
+    lng: 10.71083
+    visitMinutes: 360
+    isExcursion: true
+    description: {en: "Italy's biggest theme park", ko: "이탈리아 최대의 테마파크"}

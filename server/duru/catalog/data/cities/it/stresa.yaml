@@ -56,3 +56,37 @@ connections:
     isPassCovered: true
     reservationEur: 13
     isApproximate: true
+places:
+  - id: isola-bella
+    name: Isola Bella
+    nameKo: 벨라섬
+    kind: palace
+    lat: 45.89538
+    lng: 8.52708
+    visitMinutes: 150
+    description: {en: "A palace with ten terraces of garden", ko: "열 단의 정원을 얹은 궁전 섬"}
+  - id: isola-dei-pescatori
+    name: Isola dei Pescatori
+    nameKo: 페스카토리섬
+    kind: district
+    lat: 45.90056
+    lng: 8.52056
+    visitMinutes: 90
+    description: {en: "Narrow lanes and lake-fish lunches", ko: "생선 요리를 먹는 어부의 섬"}
+  - id: villa-taranto
+    name: Villa Taranto
+    nameKo: 빌라 타란토
+    kind: park
+    lat: 45.925
+    lng: 8.56
+    visitMinutes: 120
+    description: {en: "Tulips in spring, dahlias in autumn", ko: "봄엔 튤립, 가을엔 달리아"}
+  - id: lake-orta
+    name: Lake Orta
+    nameKo: 오르타 호수
+    kind: district
+    lat: 45.7955
+    lng: 8.3994
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A smaller lake with a convent island", ko: "수녀원 섬이 뜬 작은 호수"}

@@ -38,3 +38,52 @@ connections:
     fareEur: 11
     isPassCovered: true
     isApproximate: true
+places:
+  - id: ortigia
+    name: Ortigia
+    nameKo: 오르티자섬
+    kind: district
+    lat: 37.061
+    lng: 15.2945
+    visitMinutes: 120
+    description: {en: "The old city, with sea on every side", ko: "사방이 바다인 구시가"}
+  - id: syracuse-cathedral
+    name: Syracuse Cathedral
+    nameKo: 시라쿠사 대성당
+    kind: church
+    lat: 37.05944
+    lng: 15.29361
+    visitMinutes: 40
+    description: {en: "Doric columns still hold up the walls", ko: "그리스 신전 기둥이 박힌 성당"}
+  - id: greek-theatre
+    name: Greek Theatre
+    nameKo: 그리스 극장
+    kind: ruins
+    lat: 37.07611
+    lng: 15.275
+    visitMinutes: 75
+    description: {en: "Tragedies are staged here each summer", ko: "여름마다 고전 비극이 오르는 무대"}
+  - id: ear-of-dionysius
+    name: Ear of Dionysius
+    nameKo: 디오니시오스의 귀
+    kind: nature
+    lat: 37.07624
+    lng: 15.27625
+    visitMinutes: 25
+    description: {en: "A quarry cave that magnifies whispers", ko: "속삭임도 울리는 채석장 동굴"}
+  - id: fountain-of-arethusa
+    name: Fountain of Arethusa
+    nameKo: 아레투사의 샘
+    kind: landmark
+    lat: 37.0573
+    lng: 15.2929
+    visitMinutes: 15
+    description: {en: "Papyrus in a spring beside the sea", ko: "파피루스가 자라는 바닷가 샘"}
+  - id: maniace-castle
+    name: Maniace Castle
+    nameKo: 마니아체 성
+    kind: castle
+    lat: 37.05335
+    lng: 15.29539
+    visitMinutes: 45
+    description: {en: "The fortress at the island's tip", ko: "섬 끝을 지키는 요새"}

@@ -44,3 +44,36 @@ connections:
     fareEur: 35
     isPassCovered: true
     isApproximate: true
+places:
+  - id: madonna-di-tirano
+    name: Madonna di Tirano
+    nameKo: 티라노 성모 성당
+    kind: church
+    lat: 46.2165
+    lng: 10.1545
+    visitMinutes: 30
+    description: {en: "The red train crosses its square", ko: "빨간 열차가 앞을 지나는 성당"}
+  - id: brusio-spiral-viaduct
+    name: Brusio Spiral Viaduct
+    nameKo: 브루시오 나선교
+    kind: landmark
+    lat: 46.25389
+    lng: 10.12778
+    visitMinutes: 45
+    description: {en: "The train loops a full circle", ko: "열차가 한 바퀴 도는 돌다리"}
+  - id: lake-poschiavo
+    name: Lake Poschiavo
+    nameKo: 포스키아보 호수
+    kind: nature
+    lat: 46.28222
+    lng: 10.09028
+    visitMinutes: 90
+    description: {en: "A lakeside walk between two stations", ko: "두 역 사이를 걷는 호숫길"}
+  - id: grosio-rock-engravings
+    name: Grosio Rock Engravings
+    nameKo: 그로시오 암각화 공원
+    kind: ruins
+    lat: 46.2913
+    lng: 10.2637
+    visitMinutes: 75
+    description: {en: "Prehistoric figures below two castles", ko: "성터 아래 선사 시대 암각화"}

@@ -38,3 +38,36 @@ connections:
     fareEur: 3
     isPassCovered: true
     isApproximate: true
+places:
+  - id: villa-d-este
+    name: Villa d'Este
+    nameKo: 빌라 데스테
+    kind: park
+    lat: 41.9625
+    lng: 12.79611
+    visitMinutes: 120
+    description: {en: "Hundreds of fountains run by gravity alone", ko: "중력만으로 솟는 수백 개의 분수"}
+  - id: hadrian-s-villa
+    name: Hadrian's Villa
+    nameKo: 빌라 아드리아나
+    kind: ruins
+    lat: 41.94194
+    lng: 12.77528
+    visitMinutes: 150
+    description: {en: "An emperor's estate as big as a town", ko: "도시만 한 황제의 별장 터"}
+  - id: villa-gregoriana
+    name: Villa Gregoriana
+    nameKo: 빌라 그레고리아나
+    kind: nature
+    lat: 41.96556
+    lng: 12.80139
+    visitMinutes: 90
+    description: {en: "Gorge paths to a great waterfall", ko: "큰 폭포로 내려가는 협곡 길"}
+  - id: temple-of-vesta
+    name: Temple of Vesta
+    nameKo: 베스타 신전
+    kind: ruins
+    lat: 41.9667
+    lng: 12.8009
+    visitMinutes: 15
+    description: {en: "A round temple on the gorge's lip", ko: "협곡 끝의 원형 신전"}

@@ -31,3 +31,46 @@ connections:
     calls: {palermo: 0, trapani: 120}
     fareEur: 11
     isApproximate: true
+places:
+  - id: erice
+    name: Erice
+    nameKo: 에리체
+    kind: district
+    lat: 38.03673
+    lng: 12.58394
+    visitMinutes: 180
+    description: {en: "Stone lanes and almond sweets in the clouds", ko: "구름 위 돌길과 아몬드 과자"}
+  - id: trapani-salt-pans
+    name: Trapani Salt Pans
+    nameKo: 트라파니 염전
+    kind: nature
+    lat: 37.98694
+    lng: 12.51083
+    visitMinutes: 90
+    description: {en: "Windmills, salt heaps and flamingos", ko: "풍차와 소금 산, 홍학"}
+  - id: ligny-tower
+    name: Ligny Tower
+    nameKo: 리니 탑
+    kind: viewpoint
+    lat: 38.0196
+    lng: 12.49697
+    visitMinutes: 30
+    description: {en: "Where two seas meet at sunset", ko: "두 바다가 만나는 곶의 탑"}
+  - id: levanzo
+    name: Levanzo
+    nameKo: 레반초섬
+    kind: nature
+    lat: 38.0
+    lng: 12.33333
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "The smallest, clearest Egadi island", ko: "물빛이 투명한 작은 섬"}
+  - id: pepoli-museum
+    name: Pepoli Museum
+    nameKo: 페폴리 박물관
+    kind: museum
+    lat: 38.01861
+    lng: 12.54222
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Trapani's red coral carving", ko: "붉은 산호 공예 컬렉션"}

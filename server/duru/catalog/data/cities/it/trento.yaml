@@ -48,3 +48,47 @@ connections:
     isPassCovered: true
     reservationEur: 13
     isApproximate: true
+places:
+  - id: buonconsiglio-castle
+    name: Buonconsiglio Castle
+    nameKo: 부온콘실리오 성
+    kind: castle
+    lat: 46.07157
+    lng: 11.12704
+    visitMinutes: 100
+    closedOn: [mon]
+    description: {en: "The Cycle of the Months in its tower", ko: "탑 속 열두 달 벽화"}
+  - id: trento-cathedral
+    name: Trento Cathedral
+    nameKo: 트렌토 대성당
+    kind: church
+    lat: 46.0669
+    lng: 11.1215
+    visitMinutes: 40
+    description: {en: "Where the Council of Trent met", ko: "트리엔트 공의회가 열린 곳"}
+  - id: muse
+    name: MUSE
+    nameKo: 무제 과학관
+    kind: museum
+    lat: 46.06259
+    lng: 11.11477
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "Renzo Piano's museum of the Alps", ko: "렌초 피아노가 지은 과학관"}
+  - id: neptune-fountain
+    name: Neptune Fountain
+    nameKo: 넵투누스 분수
+    kind: landmark
+    lat: 46.0675
+    lng: 11.12139
+    visitMinutes: 15
+    description: {en: "Faces the square's frescoed houses", ko: "벽화 건물이 둘러싼 광장 분수"}
+  - id: lake-molveno
+    name: Lake Molveno
+    nameKo: 몰베노 호수
+    kind: nature
+    lat: 46.12556
+    lng: 10.96111
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Swimming below the Brenta Dolomites", ko: "브렌타 산군 아래 맑은 호수"}

@@ -32,3 +32,43 @@ connections:
     fareEur: 4
     isPassCovered: true
     isApproximate: true
+places:
+  - id: piazza-dei-signori
+    name: Piazza dei Signori
+    nameKo: 시뇨리 광장
+    kind: square
+    lat: 45.6659
+    lng: 12.2455
+    visitMinutes: 30
+    description: {en: "Brick arcades and spritz tables", ko: "벽돌 회랑과 스프리츠 테이블"}
+  - id: treviso-cathedral
+    name: Treviso Cathedral
+    nameKo: 트레비소 대성당
+    kind: church
+    lat: 45.6665
+    lng: 12.2427
+    visitMinutes: 25
+    description: {en: "Holds Titian's Annunciation", ko: "티치아노의 수태고지가 있는 곳"}
+  - id: san-nicolo
+    name: San Nicolò
+    nameKo: 산 니콜로 성당
+    kind: church
+    lat: 45.6632
+    lng: 12.2396
+    visitMinutes: 30
+    description: {en: "Next door, the first painted spectacles", ko: "안경을 그린 최초의 벽화"}
+  - id: city-walls
+    name: City Walls
+    nameKo: 트레비소 성벽
+    kind: park
+    lat: 45.6696
+    lng: 12.24833
+    visitMinutes: 45
+    description: {en: "A shaded walk above the moat", ko: "해자를 따라 걷는 나무 그늘 길"}
+  - id: osteria-muscoli-s
+    name: Osteria Muscoli's
+    kind: bar
+    lat: 45.667
+    lng: 12.24795
+    visitMinutes: 45
+    description: {en: "Cicchetti by the fish market island", ko: "어시장 섬 옆 치케티"}

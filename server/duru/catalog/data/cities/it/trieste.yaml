@@ -53,3 +53,58 @@ connections:
     calls: {trieste: 0, ljubljana: 95}
     fareEur: 12
     isApproximate: true
+places:
+  - id: miramare-castle
+    name: Miramare Castle
+    nameKo: 미라마레 성
+    kind: castle
+    lat: 45.70245
+    lng: 13.71232
+    visitMinutes: 120
+    description: {en: "A Habsburg's white castle on the sea", ko: "바다 위 합스부르크의 하얀 성"}
+  - id: piazza-unita-d-italia
+    name: Piazza Unità d'Italia
+    nameKo: 우니타 디탈리아 광장
+    kind: square
+    lat: 45.65
+    lng: 13.76786
+    visitMinutes: 30
+    description: {en: "Three sides of palaces, one of sea", ko: "한 면이 바다로 열린 광장"}
+  - id: san-giusto-cathedral
+    name: San Giusto Cathedral
+    nameKo: 산 주스토 대성당
+    kind: church
+    lat: 45.64639
+    lng: 13.7725
+    visitMinutes: 40
+    description: {en: "Gold mosaics on the castle hill", ko: "성 언덕의 황금 모자이크"}
+  - id: roman-theatre
+    name: Roman Theatre
+    nameKo: 로마 극장
+    kind: ruins
+    lat: 45.64904
+    lng: 13.77029
+    visitMinutes: 10
+    description: {en: "Seats that once faced the shore", ko: "옛 해안을 바라보던 객석"}
+  - id: st-spyridon
+    name: St Spyridon
+    nameKo: 성 스피리돈 정교회
+    kind: church
+    lat: 45.6515
+    lng: 13.7734
+    visitMinutes: 20
+    description: {en: "Blue domes by the Grand Canal", ko: "운하 옆 푸른 돔의 정교회"}
+  - id: caffe-san-marco
+    name: Caffè San Marco
+    kind: cafe
+    lat: 45.65291
+    lng: 13.78048
+    visitMinutes: 40
+    description: {en: "A writers' café with a bookshop", ko: "서점을 겸한 문인의 카페"}
+  - id: buffet-da-pepi
+    name: Buffet da Pepi
+    kind: restaurant
+    lat: 45.65069
+    lng: 13.77032
+    visitMinutes: 45
+    description: {en: "Boiled pork and horseradish since 1897", ko: "1897년부터 낸 삶은 돼지고기"}

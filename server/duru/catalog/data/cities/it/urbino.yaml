@@ -31,3 +31,37 @@ connections:
     isPassCovered: true
     changeAt: [Pesaro]
     isApproximate: true
+places:
+  - id: ducal-palace
+    name: Ducal Palace
+    nameKo: 두칼레 궁전
+    kind: palace
+    lat: 43.72424
+    lng: 12.63599
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "Piero's Flagellation and an inlaid study", ko: "상감 서재와 피에로의 걸작"}
+  - id: raphael-s-house
+    name: Raphael's House
+    nameKo: 라파엘로 생가
+    kind: museum
+    lat: 43.72705
+    lng: 12.63536
+    visitMinutes: 40
+    description: {en: "His father's workshop and an early fresco", ko: "소년 라파엘로가 자란 집"}
+  - id: urbino-cathedral
+    name: Urbino Cathedral
+    nameKo: 우르비노 대성당
+    kind: church
+    lat: 43.725
+    lng: 12.63639
+    visitMinutes: 20
+    description: {en: "Neoclassical, with works by Barocci", ko: "궁전 옆 신고전주의 성당"}
+  - id: porta-valbona
+    name: Porta Valbona
+    nameKo: 발보나 문
+    kind: viewpoint
+    lat: 43.72468
+    lng: 12.63463
+    visitMinutes: 15
+    description: {en: "Look up at the palace's twin turrets", ko: "쌍둥이 탑을 올려다보는 성문"}

@@ -35,3 +35,36 @@ connections:
     calls: {bellagio: 0, varenna: 15}
     fareEur: 5
     isApproximate: true
+places:
+  - id: villa-monastero
+    name: Villa Monastero
+    nameKo: 빌라 모나스테로
+    kind: park
+    lat: 46.00626
+    lng: 9.28994
+    visitMinutes: 75
+    description: {en: "A long, thin garden on the shore", ko: "호숫가를 따라 길게 난 정원"}
+  - id: vezio-castle
+    name: Vezio Castle
+    nameKo: 베치오 성
+    kind: castle
+    lat: 46.01063
+    lng: 9.28678
+    visitMinutes: 75
+    description: {en: "Plaster ghosts and a view of three arms", ko: "석고 유령이 앉은 전망 좋은 성"}
+  - id: fiumelatte
+    name: Fiumelatte
+    nameKo: 피우멜라테
+    kind: nature
+    lat: 46.0012
+    lng: 9.29167
+    visitMinutes: 45
+    description: {en: "A milk-white stream that runs in summer", ko: "여름에만 흐르는 우윳빛 개울"}
+  - id: lovers-walk
+    name: Lovers' Walk
+    nameKo: 연인의 산책로
+    kind: district
+    lat: 46.0125
+    lng: 9.2828
+    visitMinutes: 30
+    description: {en: "A red walkway from pier to old town", ko: "선착장에서 이어지는 물 위의 길"}

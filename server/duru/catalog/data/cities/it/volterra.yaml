@@ -45,3 +45,44 @@ connections:
     isPassCovered: true
     changeAt: [Pontedera]
     isApproximate: true
+places:
+  - id: palazzo-dei-priori
+    name: Palazzo dei Priori
+    nameKo: 프리오리 궁전
+    kind: palace
+    lat: 43.40182
+    lng: 10.85947
+    visitMinutes: 40
+    description: {en: "Tuscany's oldest town hall", ko: "토스카나에서 가장 오래된 시청"}
+  - id: roman-theatre
+    name: Roman Theatre
+    nameKo: 로마 극장
+    kind: ruins
+    lat: 43.4036
+    lng: 10.86
+    visitMinutes: 30
+    description: {en: "Best seen from the walls above", ko: "성벽 위에서 내려다보는 유적"}
+  - id: guarnacci-museum
+    name: Guarnacci Museum
+    nameKo: 과르나치 박물관
+    kind: museum
+    lat: 43.40083
+    lng: 10.86425
+    visitMinutes: 75
+    description: {en: "Etruscan urns and the Evening Shadow", ko: "가늘고 긴 청동상 저녁의 그림자"}
+  - id: porta-all-arco
+    name: Porta all'Arco
+    nameKo: 아르코 문
+    kind: landmark
+    lat: 43.40088
+    lng: 10.8584
+    visitMinutes: 15
+    description: {en: "An Etruscan gate with three worn heads", ko: "세 얼굴이 남은 에트루리아 성문"}
+  - id: pinacoteca
+    name: Pinacoteca
+    nameKo: 볼테라 회화관
+    kind: gallery
+    lat: 43.40276
+    lng: 10.85954
+    visitMinutes: 45
+    description: {en: "Rosso Fiorentino's vivid Deposition", ko: "로소 피오렌티노의 대표작"}

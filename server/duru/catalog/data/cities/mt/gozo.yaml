@@ -32,3 +32,46 @@ connections:
     fareEur: 10
     changeAt: [Mġarr harbour]
     isApproximate: true
+places:
+  - id: cittadella
+    name: Cittadella
+    nameKo: 시타델
+    kind: castle
+    lat: 36.04639
+    lng: 14.23944
+    visitMinutes: 90
+    description: {en: "Ramparts with the whole island in view", ko: "섬 전체가 보이는 성채"}
+  - id: blue-lagoon
+    name: Blue Lagoon
+    nameKo: 블루 라군
+    kind: beach
+    lat: 36.01333
+    lng: 14.31972
+    visitMinutes: 240
+    bookAhead: true
+    isExcursion: true
+    description: {en: "Comino's bright channel; reserve to land", ko: "예약하고 가는 코미노의 물빛"}
+  - id: ggantija
+    name: Ġgantija
+    nameKo: 주간티야 신전
+    kind: ruins
+    lat: 36.04727
+    lng: 14.2691
+    visitMinutes: 60
+    description: {en: "Raised about 3600 BC", ko: "기원전 3600년경의 거석 신전"}
+  - id: dwejra
+    name: Dwejra
+    nameKo: 드웨이라
+    kind: nature
+    lat: 36.05352
+    lng: 14.18846
+    visitMinutes: 90
+    description: {en: "The Inland Sea and Blue Hole", ko: "내해와 블루 홀이 있는 해안"}
+  - id: ta-pinu
+    name: Ta' Pinu
+    nameKo: 타피누 성당
+    kind: church
+    lat: 36.06178
+    lng: 14.21483
+    visitMinutes: 40
+    description: {en: "A pilgrimage basilica alone in fields", ko: "들판에 홀로 선 순례 성당"}

@@ -31,3 +31,44 @@ connections:
     calls: {valletta: 0, sliema: 10}
     fareEur: 3
     isApproximate: true
+places:
+  - id: tigne-point
+    name: Tigné Point
+    nameKo: 티녜 포인트
+    kind: viewpoint
+    lat: 35.90647
+    lng: 14.51323
+    visitMinutes: 40
+    description: {en: "The postcard view of Valletta's dome", ko: "발레타의 돔이 정면으로 보여요"}
+  - id: spinola-bay
+    name: Spinola Bay
+    nameKo: 스피놀라 만
+    kind: district
+    lat: 35.92069
+    lng: 14.49092
+    visitMinutes: 60
+    description: {en: "Fishing boats and restaurants in St Julian's", ko: "세인트 줄리안의 식당가 포구"}
+  - id: balluta-church
+    name: Balluta Church
+    nameKo: 발루타 성당
+    kind: church
+    lat: 35.91464
+    lng: 14.495
+    visitMinutes: 20
+    description: {en: "Neo-Gothic spires over a small beach", ko: "작은 해변 앞 고딕 첨탑"}
+  - id: st-julian-s-tower
+    name: St Julian's Tower
+    nameKo: 세인트 줄리안 탑
+    kind: landmark
+    lat: 35.9178
+    lng: 14.4992
+    visitMinutes: 15
+    description: {en: "A Knights' lookout on the promenade", ko: "산책로에 남은 기사단의 망루"}
+  - id: the-point
+    name: The Point
+    nameKo: 더 포인트
+    kind: departmentStore
+    lat: 35.90766
+    lng: 14.5106
+    visitMinutes: 60
+    description: {en: "Malta's largest mall, at Tigné", ko: "몰타에서 가장 큰 쇼핑몰"}

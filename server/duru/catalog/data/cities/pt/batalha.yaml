@@ -42,3 +42,37 @@ connections:
     calls: {lisbon: 0, batalha: 120}
     fareEur: 13
     isApproximate: true
+places:
+  - id: batalha-monastery
+    name: Batalha Monastery
+    nameKo: 바탈랴 수도원
+    kind: church
+    lat: 39.65917
+    lng: -8.82611
+    visitMinutes: 100
+    description: {en: "Lace-like cloisters and roofless chapels", ko: "레이스 같은 회랑과 미완성 예배당"}
+  - id: leiria-castle
+    name: Leiria Castle
+    nameKo: 레이리아 성
+    kind: castle
+    lat: 39.747
+    lng: -8.81
+    visitMinutes: 75
+    description: {en: "A royal loggia above the town", ko: "도시를 굽어보는 왕의 회랑"}
+  - id: porto-de-mos-castle
+    name: Porto de Mós Castle
+    nameKo: 포르투 드 모스 성
+    kind: castle
+    lat: 39.60333
+    lng: -8.81861
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Two towers capped in green tile", ko: "초록 지붕 탑이 선 작은 성"}
+  - id: moeda-caves
+    name: Moeda Caves
+    nameKo: 모에다 동굴
+    kind: nature
+    lat: 39.6242
+    lng: -8.7048
+    visitMinutes: 50
+    description: {en: "Limestone chambers found by hunters", ko: "사냥꾼이 찾아낸 석회 동굴"}

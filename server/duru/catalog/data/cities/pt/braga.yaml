@@ -46,3 +46,44 @@ connections:
     fareEur: 3.5
     isPassCovered: true
     isApproximate: true
+places:
+  - id: bom-jesus-do-monte
+    name: Bom Jesus do Monte
+    nameKo: 봉 제수스 두 몬트
+    kind: church
+    lat: 41.5546
+    lng: -8.3775
+    visitMinutes: 120
+    description: {en: "Ride the water funicular, walk down", ko: "수력 푸니쿨라와 지그재그 계단"}
+  - id: braga-cathedral
+    name: Braga Cathedral
+    nameKo: 브라가 대성당
+    kind: church
+    lat: 41.54995
+    lng: -8.42698
+    visitMinutes: 50
+    description: {en: "Twin gilded organs face each other", ko: "마주 보는 두 대의 황금 오르간"}
+  - id: santa-barbara-garden
+    name: Santa Bárbara Garden
+    nameKo: 산타 바르바라 정원
+    kind: park
+    lat: 41.55094
+    lng: -8.42705
+    visitMinutes: 20
+    description: {en: "Flower beds under the bishop's palace", ko: "주교궁 옆 화사한 꽃밭"}
+  - id: arco-da-porta-nova
+    name: Arco da Porta Nova
+    nameKo: 포르타 노바 문
+    kind: landmark
+    lat: 41.55026
+    lng: -8.42931
+    visitMinutes: 10
+    description: {en: "A city gate that never had a door", ko: "문짝이 없는 성문"}
+  - id: sameiro-sanctuary
+    name: Sameiro Sanctuary
+    nameKo: 사메이루 성지
+    kind: viewpoint
+    lat: 41.54186
+    lng: -8.36951
+    visitMinutes: 45
+    description: {en: "Higher still, with a sunset stair", ko: "노을이 좋은 산 위 성지"}

@@ -44,3 +44,47 @@ connections:
     calls: {sintra: 0, cascais: 40}
     fareEur: 3
     isApproximate: true
+places:
+  - id: boca-do-inferno
+    name: Boca do Inferno
+    nameKo: 지옥의 입
+    kind: nature
+    lat: 38.69104
+    lng: -9.431
+    visitMinutes: 40
+    description: {en: "Waves boom into a collapsed cave", ko: "파도가 들이치는 절벽 구멍"}
+  - id: santa-marta-lighthouse
+    name: Santa Marta Lighthouse
+    nameKo: 산타 마르타 등대
+    kind: landmark
+    lat: 38.69042
+    lng: -9.42103
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "Blue and white above a tiny cove", ko: "작은 만 위 파란 줄무늬 등대"}
+  - id: guincho-beach
+    name: Guincho Beach
+    nameKo: 긴슈 해변
+    kind: beach
+    lat: 38.73315
+    lng: -9.4727
+    visitMinutes: 120
+    description: {en: "Wild dunes at the end of the cycle path", ko: "자전거 길 끝의 서핑 해변"}
+  - id: castro-guimaraes-palace
+    name: Castro Guimarães Palace
+    nameKo: 카스트루 기마랑이스 저택
+    kind: museum
+    lat: 38.6921
+    lng: -9.42168
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "A turreted villa with its own inlet", ko: "바닷물이 드나드는 탑의 저택"}
+  - id: paula-rego-museum
+    name: Paula Rego Museum
+    nameKo: 파울라 헤구 미술관
+    kind: gallery
+    lat: 38.69528
+    lng: -9.42389
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Dark fables under two red pyramids", ko: "붉은 피라미드 지붕의 미술관"}

@@ -42,3 +42,62 @@ connections:
     calls: {lisbon: 0, fatima: 85, coimbra: 145, porto: 235}
     fareEur: 20
     isApproximate: true
+places:
+  - id: joanina-library
+    name: Joanina Library
+    nameKo: 조아니나 도서관
+    kind: landmark
+    lat: 40.2071
+    lng: -8.4265
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Timed entry with the university ticket", ko: "대학 통합권으로 시간 예약 입장"}
+  - id: old-cathedral
+    name: Old Cathedral
+    nameKo: 구 대성당
+    kind: church
+    lat: 40.20856
+    lng: -8.42692
+    visitMinutes: 30
+    description: {en: "A Romanesque fortress of a church", ko: "요새 같은 로마네스크 성당"}
+  - id: santa-cruz
+    name: Santa Cruz
+    nameKo: 산타 크루스 수도원
+    kind: church
+    lat: 40.21095
+    lng: -8.42876
+    visitMinutes: 40
+    description: {en: "Tombs of Portugal's first two kings", ko: "초대 국왕이 잠든 곳"}
+  - id: santa-clara-a-velha
+    name: Santa Clara-a-Velha
+    nameKo: 옛 산타 클라라 수도원
+    kind: ruins
+    lat: 40.20276
+    lng: -8.43349
+    visitMinutes: 50
+    closedOn: [mon]
+    description: {en: "A convent rescued from river mud", ko: "강물에 잠겼던 수도원 터"}
+  - id: conimbriga
+    name: Conímbriga
+    nameKo: 코님브리가
+    kind: ruins
+    lat: 40.09891
+    lng: -8.49332
+    visitMinutes: 120
+    description: {en: "Roman mosaics and working fountains", ko: "로마 모자이크와 분수 정원"}
+  - id: cafe-santa-cruz
+    name: Café Santa Cruz
+    nameKo: 카페 산타 크루스
+    kind: cafe
+    lat: 40.2108
+    lng: -8.4289
+    visitMinutes: 40
+    description: {en: "Coffee and fado under church vaults", ko: "옛 성당 안의 카페와 파두"}
+  - id: ze-manel-dos-ossos
+    name: Zé Manel dos Ossos
+    kind: restaurant
+    lat: 40.2077
+    lng: -8.4303
+    visitMinutes: 75
+    closedOn: [sun]
+    description: {en: "Pork bones in a tiny note-covered room", ko: "쪽지로 덮인 작은 뼈찜 식당"}

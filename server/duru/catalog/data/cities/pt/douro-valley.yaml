@@ -39,3 +39,45 @@ connections:
     fareEur: 11
     isPassCovered: true
     isApproximate: true
+places:
+  - id: pinhao
+    name: Pinhão
+    nameKo: 피냥
+    kind: district
+    lat: 41.1905
+    lng: -7.545
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Tiled station, boats and wine estates", ko: "타일 역과 와이너리의 강변 마을"}
+  - id: remedios-sanctuary
+    name: Remédios Sanctuary
+    nameKo: 헤메디우스 성지
+    kind: church
+    lat: 41.09167
+    lng: -7.81639
+    visitMinutes: 90
+    description: {en: "686 tiled steps above Lamego", ko: "라메구의 686개 타일 계단"}
+  - id: mateus-palace
+    name: Mateus Palace
+    nameKo: 마테우스 저택
+    kind: palace
+    lat: 41.29694
+    lng: -7.7125
+    visitMinutes: 100
+    description: {en: "The baroque house on the rosé label", ko: "와인 라벨 속 바로크 저택"}
+  - id: lamego-cathedral
+    name: Lamego Cathedral
+    nameKo: 라메구 대성당
+    kind: church
+    lat: 41.09653
+    lng: -7.8068
+    visitMinutes: 30
+    description: {en: "Bright ceilings painted by Nasoni", ko: "나소니가 그린 화사한 천장"}
+  - id: ucanha-tower
+    name: Ucanha Tower
+    nameKo: 우카냐 탑
+    kind: landmark
+    lat: 41.04844
+    lng: -7.74729
+    visitMinutes: 30
+    description: {en: "A medieval toll bridge with its tower", ko: "통행세를 받던 중세 다리"}

@@ -45,3 +45,45 @@ connections:
     isPassCovered: true
     reservationEur: 5
     isApproximate: true
+places:
+  - id: chapel-of-bones
+    name: Chapel of Bones
+    nameKo: 뼈 예배당
+    kind: church
+    lat: 38.56889
+    lng: -7.90833
+    visitMinutes: 40
+    description: {en: "Walls built from thousands of skeletons", ko: "수천 명의 뼈로 쌓은 벽"}
+  - id: roman-temple
+    name: Roman Temple
+    nameKo: 로마 신전
+    kind: ruins
+    lat: 38.57265
+    lng: -7.90729
+    visitMinutes: 20
+    description: {en: "Granite columns at the top of town", ko: "마을 꼭대기의 화강암 기둥"}
+  - id: evora-cathedral
+    name: Évora Cathedral
+    nameKo: 에보라 대성당
+    kind: church
+    lat: 38.57167
+    lng: -7.90667
+    visitMinutes: 60
+    description: {en: "Walk on its stone roof", ko: "돌 지붕 위를 걷는 대성당"}
+  - id: almendres-cromlech
+    name: Almendres Cromlech
+    nameKo: 알멘드르스 환상 열석
+    kind: ruins
+    lat: 38.5575
+    lng: -8.06108
+    visitMinutes: 60
+    description: {en: "Standing stones older than Stonehenge", ko: "스톤헨지보다 오래된 선돌"}
+  - id: loios-church
+    name: Lóios Church
+    nameKo: 로이우스 성당
+    kind: church
+    lat: 38.57291
+    lng: -7.90691
+    visitMinutes: 25
+    closedOn: [mon]
+    description: {en: "Blue tiles from floor to vault", ko: "바닥부터 천장까지 푸른 타일"}

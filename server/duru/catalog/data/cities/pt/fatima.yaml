@@ -30,3 +30,36 @@ connections:
     calls: {porto: 0, fatima: 125}
     fareEur: 17
     isApproximate: true
+places:
+  - id: chapel-of-the-apparitions
+    name: Chapel of the Apparitions
+    nameKo: 성모 발현 소성당
+    kind: church
+    lat: 39.63167
+    lng: -8.67333
+    visitMinutes: 45
+    description: {en: "The spot itself; rosary each evening", ko: "저녁마다 묵주 기도가 열려요"}
+  - id: basilica-of-the-rosary
+    name: Basilica of the Rosary
+    nameKo: 로사리오 대성당
+    kind: church
+    lat: 39.6321
+    lng: -8.67179
+    visitMinutes: 40
+    description: {en: "Tombs of the three shepherd children", ko: "세 목동이 잠든 성당"}
+  - id: basilica-of-the-holy-trinity
+    name: Basilica of the Holy Trinity
+    nameKo: 삼위일체 대성당
+    kind: church
+    lat: 39.62933
+    lng: -8.6758
+    visitMinutes: 30
+    description: {en: "A round hall for over 8,000", ko: "8천 명이 앉는 원형 성당"}
+  - id: mira-de-aire-caves
+    name: Mira de Aire Caves
+    nameKo: 미라 드 아이르 동굴
+    kind: nature
+    lat: 39.54022
+    lng: -8.70412
+    visitMinutes: 75
+    description: {en: "Portugal's largest show cave", ko: "포르투갈 최대의 석회 동굴"}

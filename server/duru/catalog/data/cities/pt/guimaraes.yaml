@@ -44,3 +44,36 @@ connections:
     calls: {braga: 0, guimaraes: 25}
     fareEur: 6
     isApproximate: true
+places:
+  - id: guimaraes-castle
+    name: Guimarães Castle
+    nameKo: 기마랑이스 성
+    kind: castle
+    lat: 41.44783
+    lng: -8.2903
+    visitMinutes: 40
+    description: {en: "The cradle of the kingdom", ko: "포르투갈 왕국의 요람"}
+  - id: ducal-palace
+    name: Ducal Palace
+    nameKo: 브라간사 공작 저택
+    kind: palace
+    lat: 41.44659
+    lng: -8.29121
+    visitMinutes: 60
+    description: {en: "Brick chimneys and huge tapestries", ko: "벽돌 굴뚝과 대형 태피스트리"}
+  - id: oliveira-square
+    name: Oliveira Square
+    nameKo: 올리베이라 광장
+    kind: square
+    lat: 41.44291
+    lng: -8.2924
+    visitMinutes: 40
+    description: {en: "A Gothic canopy among café tables", ko: "카페가 둘러싼 중세 광장"}
+  - id: penha
+    name: Penha
+    nameKo: 페냐산
+    kind: viewpoint
+    lat: 41.4308
+    lng: -8.2685
+    visitMinutes: 100
+    description: {en: "Cable car to mossy boulders", ko: "케이블카로 오르는 바위 숲"}

@@ -53,3 +53,46 @@ connections:
     calls: {seville: 0, tavira: 135, faro: 175, albufeira: 225, lagos: 300}
     fareEur: 25
     isApproximate: true
+places:
+  - id: ponta-da-piedade
+    name: Ponta da Piedade
+    nameKo: 폰타 다 피에다드
+    kind: nature
+    lat: 37.07944
+    lng: -8.66806
+    visitMinutes: 120
+    description: {en: "Golden arches by boardwalk or boat", ko: "데크 길과 보트로 보는 황금 절벽"}
+  - id: praia-do-camilo
+    name: Praia do Camilo
+    nameKo: 카밀루 해변
+    kind: beach
+    lat: 37.08778
+    lng: -8.66866
+    visitMinutes: 90
+    description: {en: "Two coves down a long wooden stair", ko: "나무 계단 아래 두 개의 만"}
+  - id: praia-dona-ana
+    name: Praia Dona Ana
+    nameKo: 도나 아나 해변
+    kind: beach
+    lat: 37.09209
+    lng: -8.6689
+    visitMinutes: 120
+    description: {en: "Sheltered sand among rock stacks", ko: "바위 기둥에 둘러싸인 해변"}
+  - id: santo-antonio
+    name: Santo António
+    nameKo: 산투 안토니우 성당
+    kind: church
+    lat: 37.09961
+    lng: -8.67139
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "Gilded carving covers the nave", ko: "금빛 목조 장식으로 덮인 성당"}
+  - id: cape-st-vincent
+    name: Cape St Vincent
+    nameKo: 상 비센트곶
+    kind: viewpoint
+    lat: 37.02306
+    lng: -8.99611
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Sunset at Europe's south-west corner", ko: "유럽 남서쪽 끝의 노을"}

@@ -30,3 +30,37 @@ connections:
     calls: {lisbon: 0, obidos: 60}
     fareEur: 9
     isApproximate: true
+places:
+  - id: castle-and-walls
+    name: Castle and Walls
+    nameKo: 오비두스 성
+    kind: castle
+    lat: 39.36417
+    lng: -9.15765
+    visitMinutes: 75
+    description: {en: "A rampart circuit with no handrail", ko: "난간 없는 성벽 길 한 바퀴"}
+  - id: porta-da-vila
+    name: Porta da Vila
+    nameKo: 포르타 다 빌라
+    kind: landmark
+    lat: 39.3593
+    lng: -9.1578
+    visitMinutes: 20
+    description: {en: "The tiled gate onto the main lane", ko: "푸른 타일로 꾸민 마을 입구"}
+  - id: obidos-aqueduct
+    name: Óbidos Aqueduct
+    nameKo: 오비두스 수도교
+    kind: landmark
+    lat: 39.35778
+    lng: -9.15722
+    visitMinutes: 15
+    description: {en: "A queen's gift of water, by the bus stop", ko: "왕비가 놓아 준 물길"}
+  - id: baleal
+    name: Baleal
+    nameKo: 발레알
+    kind: beach
+    lat: 39.37306
+    lng: -9.33889
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A surf village on a sandbar", ko: "모래톱 끝의 서핑 마을"}

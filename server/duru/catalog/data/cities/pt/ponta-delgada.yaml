@@ -31,3 +31,49 @@ connections:
     calls: {lisbon: 0, ponta-delgada: 145}
     fareEur: 120
     isApproximate: true
+places:
+  - id: sete-cidades
+    name: Sete Cidades
+    nameKo: 세트 시다드스
+    kind: nature
+    lat: 37.85528
+    lng: -25.78639
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "One blue lake, one green, in a crater", ko: "분화구 속 파란 호수와 초록 호수"}
+  - id: lagoa-do-fogo
+    name: Lagoa do Fogo
+    nameKo: 포구 호수
+    kind: nature
+    lat: 37.76333
+    lng: -25.47139
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The wildest of the crater lakes", ko: "가장 야생적인 화산 호수"}
+  - id: furnas
+    name: Furnas
+    nameKo: 푸르나스
+    kind: spa
+    lat: 37.75837
+    lng: -25.33276
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "Hot springs and stew cooked in the ground", ko: "노천 온천과 땅속에서 익힌 스튜"}
+  - id: vila-franca-islet
+    name: Vila Franca Islet
+    nameKo: 빌라 프랑카섬
+    kind: nature
+    lat: 37.70556
+    lng: -25.44444
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A ring-shaped crater in the sea", ko: "바다에 뜬 고리 모양 분화구"}
+  - id: jesuit-college-church
+    name: Jesuit College Church
+    nameKo: 예수회 성당
+    kind: church
+    lat: 37.74361
+    lng: -25.66989
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "A huge, half-gilded wooden altar", ko: "반만 금을 입힌 거대한 제단"}

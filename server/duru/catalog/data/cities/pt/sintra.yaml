@@ -30,3 +30,78 @@ passInfo:
   reservations:
     en: CP's urban trains from Lisbon need no reservation.
     ko: 리스본에서 오는 CP 근교 열차는 예약 없이 타요.
+places:
+  - id: pena-palace
+    name: Pena Palace
+    nameKo: 페나 궁전
+    kind: palace
+    lat: 38.78778
+    lng: -9.39056
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "Red and yellow towers; entry times are strict", ko: "노랑 빨강의 궁전, 입장 시간 엄수"}
+  - id: quinta-da-regaleira
+    name: Quinta da Regaleira
+    nameKo: 헤갈레이라 별장
+    kind: palace
+    lat: 38.79635
+    lng: -9.39603
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Descend the spiral well into tunnels", ko: "나선 우물에서 동굴로 이어져요"}
+  - id: cabo-da-roca
+    name: Cabo da Roca
+    nameKo: 호카곶
+    kind: viewpoint
+    lat: 38.78193
+    lng: -9.4973
+    visitMinutes: 50
+    description: {en: "The western tip of mainland Europe", ko: "유럽 대륙의 서쪽 끝"}
+  - id: moorish-castle
+    name: Moorish Castle
+    nameKo: 무어인의 성
+    kind: castle
+    lat: 38.79254
+    lng: -9.3896
+    visitMinutes: 75
+    description: {en: "Ramparts snaking along the ridge", ko: "능선을 따라 걷는 성벽"}
+  - id: sintra-national-palace
+    name: Sintra National Palace
+    nameKo: 신트라 왕궁
+    kind: palace
+    lat: 38.79778
+    lng: -9.39083
+    visitMinutes: 60
+    description: {en: "Twin chimneys and rooms of old tiles", ko: "쌍둥이 굴뚝과 타일의 방"}
+  - id: monserrate-palace
+    name: Monserrate Palace
+    nameKo: 몬세라트 궁전
+    kind: palace
+    lat: 38.79428
+    lng: -9.42071
+    visitMinutes: 90
+    description: {en: "Lacework halls in an exotic garden", ko: "이국적인 정원 속 레이스 궁전"}
+  - id: capuchos-convent
+    name: Capuchos Convent
+    nameKo: 카푸슈스 수도원
+    kind: church
+    lat: 38.7844
+    lng: -9.43817
+    visitMinutes: 60
+    description: {en: "Cork-lined cells among boulders", ko: "코르크로 덮은 숲속 수도원"}
+  - id: azenhas-do-mar
+    name: Azenhas do Mar
+    nameKo: 아제냐스 두 마르
+    kind: viewpoint
+    lat: 38.8406
+    lng: -9.4619
+    visitMinutes: 50
+    description: {en: "A white village above a tidal pool", ko: "바다 수영장 위 하얀 절벽 마을"}
+  - id: seteais-palace
+    name: Seteais Palace
+    nameKo: 세테아이스 궁전
+    kind: viewpoint
+    lat: 38.7968
+    lng: -9.39957
+    visitMinutes: 20
+    description: {en: "An arch that frames Pena on its peak", ko: "아치 너머로 페나 궁전이 보여요"}

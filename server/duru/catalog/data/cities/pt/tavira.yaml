@@ -30,3 +30,44 @@ connections:
     fareEur: 3.5
     isPassCovered: true
     isApproximate: true
+places:
+  - id: tavira-island
+    name: Tavira Island
+    nameKo: 타비라섬
+    kind: beach
+    lat: 37.087
+    lng: -7.666
+    visitMinutes: 210
+    description: {en: "A ferry hop to miles of sand", ko: "배로 건너가는 긴 모래섬"}
+  - id: tavira-castle
+    name: Tavira Castle
+    nameKo: 타비라 성
+    kind: castle
+    lat: 37.12504
+    lng: -7.6537
+    visitMinutes: 30
+    description: {en: "A garden inside the ruined walls", ko: "성벽 안에 꾸민 꽃 정원"}
+  - id: barril-beach
+    name: Barril Beach
+    nameKo: 바힐 해변
+    kind: beach
+    lat: 37.0825
+    lng: -7.66889
+    visitMinutes: 150
+    description: {en: "A toy train to a graveyard of anchors", ko: "꼬마 열차로 가는 닻의 묘지"}
+  - id: misericordia-church
+    name: Misericórdia Church
+    nameKo: 미제리코르디아 성당
+    kind: church
+    lat: 37.12588
+    lng: -7.65077
+    visitMinutes: 20
+    description: {en: "Tile panels of the works of mercy", ko: "자비의 행적을 그린 타일"}
+  - id: cacela-velha
+    name: Cacela Velha
+    nameKo: 카셀라 벨랴
+    kind: viewpoint
+    lat: 37.15718
+    lng: -7.54563
+    visitMinutes: 60
+    description: {en: "A white hamlet above the lagoon", ko: "석호를 굽어보는 하얀 마을"}
