@@ -1,8 +1,10 @@
-"""Rules that span records: unique ids, known references and plausible geography."""
+"""Rules that span records: unique ids, known references, plausible geography, reachability."""
 
 from collections.abc import Container, Iterable, Iterator
 from dataclasses import dataclass
 from itertools import pairwise
+
+from scipy.cluster.hierarchy import DisjointSet
 
 from duru.catalog.city import City
 from duru.catalog.connection import Airport, Connection, Operator, TravelMode
@@ -81,6 +83,7 @@ def check_sources(sources: CatalogSources) -> Iterator[str]:
     for item in [*sources.cities, *sources.templates]:
         if item.record.photo:
             yield from _check_references(item.source, ["photo"], [item.record.photo], photo_ids)
+    yield from _check_reachability(sources, connections)
 
 
 def _check_unique_ids(entries: Iterable[tuple[str, Source]]) -> Iterator[str]:
@@ -129,3 +132,22 @@ def _check_speeds(connection: Connection, source: Source, cities: dict[str, City
                     f"expected {min_speed} to {max_speed} for mode {connection.mode}"
                 )
                 yield source.describe_problem(["calls", destination_id], cause)
+
+
+def _check_reachability(
+    sources: CatalogSources, connections: list[Sourced[Connection]]
+) -> Iterator[str]:
+    """Routing relies on a journey from Incheon to every city, and between any two."""
+    flights = [flight for item in sources.airports for flight in item.record.incheon_flights]
+    if all(flight.months for flight in flights):
+        yield "airports.yaml: no airport has a flight from Incheon that runs all year"
+
+    networks = DisjointSet([item.record.id for item in sources.cities])
+    for item in connections:
+        for pair in pairwise(city_id for city_id in item.record.calls if city_id in networks):
+            networks.merge(*pair)
+    main_network = max(networks.subsets(), key=len, default=set())
+    for item in sources.cities:
+        if item.record.id not in main_network:
+            cause = f"no connection joins {item.record.id!r} to the rest of the network"
+            yield item.source.describe_problem(["id"], cause)

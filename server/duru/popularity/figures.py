@@ -7,34 +7,34 @@ from itertools import pairwise
 
 from duru.catalog.snapshot import Catalog
 
-# A figure from fewer trips is neither shown nor used.
-MIN_TRIP_COUNT = 20
+# A figure from fewer accounts is neither shown nor used. An account counts once in each figure.
+MIN_TRAVELLER_COUNT = 20
 
 
 @dataclass(frozen=True)
 class CityFigures:
-    trip_count: int
+    traveller_count: int
     average_nights: float
-    # The trips that continue from this city to another.
-    onward_trip_count: int
-    # Next city id to trip count, most chosen first.
+    # The travellers who continue from this city to another.
+    onward_traveller_count: int
+    # Next city id to traveller count, most chosen first.
     next_stop_counts: dict[str, int]
 
 
 @dataclass(frozen=True, eq=False)
 class Popularity:
-    """`cities` holds those with at least MIN_TRIP_COUNT trips, most chosen first."""
+    """`cities` holds those with at least MIN_TRAVELLER_COUNT travellers, most chosen first."""
 
-    trip_count: int = 0
+    traveller_count: int = 0
     cities: dict[str, CityFigures] = field(default_factory=dict)
 
     def get_next_stop_shares(self, city_id: str) -> dict[str, float]:
-        """Empty unless at least MIN_TRIP_COUNT trips continue from `city_id`."""
+        """Empty unless at least MIN_TRAVELLER_COUNT travellers continue from `city_id`."""
         figures = self.cities.get(city_id)
-        if figures is None or figures.onward_trip_count < MIN_TRIP_COUNT:
+        if figures is None or figures.onward_traveller_count < MIN_TRAVELLER_COUNT:
             return {}
         return {
-            next_city_id: count / figures.onward_trip_count
+            next_city_id: count / figures.onward_traveller_count
             for next_city_id, count in figures.next_stop_counts.items()
         }
 

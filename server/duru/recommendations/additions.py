@@ -50,7 +50,7 @@ def suggest_additions(
 
 def _get_detour_minutes(
     graph: TravelGraph, picks: Picks, city_ids: Sequence[str]
-) -> NDArray[np.int64]:
+) -> NDArray[np.int32]:
     """For every city, the least travel in Europe that adding it to the route costs."""
     indexes = graph.get_indexes(city_ids)
     minutes = graph.minutes[indexes]

@@ -57,7 +57,9 @@ def _get_appeal(profile: TravellerProfile, city: City) -> float:
     fame = HALF_FAME_RANK / (HALF_FAME_RANK + city.rank - 1)
     if figures := profile.popularity.cities.get(city.id):
         top_figures = next(iter(profile.popularity.cities.values()))
-        fame = _blend_with_history(fame, math.sqrt(figures.trip_count / top_figures.trip_count))
+        fame = _blend_with_history(
+            fame, math.sqrt(figures.traveller_count / top_figures.traveller_count)
+        )
     return (
         fame
         + SEASON_APPEAL * (profile.month in city.best_months)

@@ -11,7 +11,6 @@ from numpy.typing import NDArray
 from scipy.sparse.csgraph import dijkstra
 
 from duru.catalog.snapshot import Catalog
-from duru.core.errors import InvalidInputError
 from duru.routing.rides import RideEdge, is_in_season, list_ride_edges
 
 # Between the accommodation and the station, both ends together.
@@ -21,7 +20,7 @@ LOCAL_ACCESS_MINUTES = 30
 CHANGE_PENALTY_MINUTES = 15
 FLIGHT_PENALTY_MINUTES = 60
 BUS_PENALTY_RATE = 0.1
-OVERNIGHT_PENALTY_MINUTES = 720
+NIGHT_PENALTY_MINUTES = 720
 OUT_OF_SEASON_PENALTY_MINUTES = 10_000
 
 # An edge's weight is `cost * COST_SCALE + minutes`. One search then yields both sums, and of two
@@ -29,15 +28,11 @@ OUT_OF_SEASON_PENALTY_MINUTES = 10_000
 COST_SCALE = 100_000
 
 
-class NoConnectionError(InvalidInputError):
-    code = "no_connection"
-
-
 class TravelGraph:
     """The preferred journey between every two cities in `month`.
 
     `minutes` (door to door) and `costs` (with penalties) are symmetric matrices, indexed by
-    `city_indexes`.
+    `city_indexes`. The catalog's checks guarantee that the graph is connected.
     """
 
     def __init__(self, catalog: Catalog, month: int) -> None:
@@ -56,9 +51,8 @@ class TravelGraph:
             weights[position] = min(map(self.get_weight, edges))
         distances, self._predecessors = dijkstra(weights, return_predecessors=True)
 
-        self.is_connected = np.isfinite(distances)
-        distances[~self.is_connected] = COST_SCALE**2 - 1
-        self.costs, self.minutes = np.divmod(distances.astype(np.int64), COST_SCALE)
+        costs, minutes = np.divmod(distances.astype(np.int64), COST_SCALE)
+        self.costs, self.minutes = costs.astype(np.int32), minutes.astype(np.int32)
         self.minutes[self.minutes > 0] += LOCAL_ACCESS_MINUTES
 
     def get_indexes(self, city_ids: Iterable[str]) -> list[int]:
@@ -69,7 +63,7 @@ class TravelGraph:
 
     def get_minutes_matrix(self, city_ids: Sequence[str]) -> NDArray[np.int64]:
         indexes = self.get_indexes(city_ids)
-        return self.minutes[np.ix_(indexes, indexes)]
+        return self.minutes[np.ix_(indexes, indexes)].astype(np.int64)
 
     def get_weight(self, edge: RideEdge) -> int:
         cost = edge.total_minutes + CHANGE_PENALTY_MINUTES
@@ -77,8 +71,8 @@ class TravelGraph:
             cost += FLIGHT_PENALTY_MINUTES
         if edge.connection.mode == "bus":
             cost += round(edge.minutes * BUS_PENALTY_RATE)
-        if edge.is_overnight:
-            cost += OVERNIGHT_PENALTY_MINUTES
+        if edge.is_at_night:
+            cost += NIGHT_PENALTY_MINUTES
         if not is_in_season(edge.connection.months, self.month):
             cost += OUT_OF_SEASON_PENALTY_MINUTES
         return cost * COST_SCALE + edge.total_minutes
@@ -89,10 +83,6 @@ class TravelGraph:
 
     def find_path(self, from_city_id: str, to_city_id: str) -> list[RideEdge]:
         source, target = self.get_indexes([from_city_id, to_city_id])
-        if not self.is_connected[source, target]:
-            raise NoConnectionError(
-                {"cities": f"no connection from {from_city_id} to {to_city_id}"}
-            )
         indexes = [target]
         while indexes[-1] != source:
             indexes.append(self._predecessors[source, indexes[-1]])

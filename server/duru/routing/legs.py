@@ -49,7 +49,8 @@ def _list_selectable_legs(
     graph: TravelGraph, from_city_id: str, to_city_id: str
 ) -> tuple[Leg, ...]:
     """Direct rides and overnight journeys that run this month, fastest first."""
-    paths = [[edge] for edge in graph.list_direct_edges(from_city_id, to_city_id)]
+    direct_edges = graph.list_direct_edges(from_city_id, to_city_id)
+    paths = [[edge] for edge in direct_edges if edge.is_overnight or not edge.is_at_night]
     paths += _find_overnight_paths(graph, from_city_id, to_city_id)
     legs = [build_leg(graph, path) for path in paths]
     running_legs = [leg for leg in legs if not leg.is_out_of_season]

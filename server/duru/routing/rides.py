@@ -43,8 +43,14 @@ class RideEdge:
         return self.lead_minutes + self.minutes + self.trail_minutes
 
     @property
+    def is_at_night(self) -> bool:
+        return self.connection.is_overnight or self.connection.mode == "nightTrain"
+
+    @property
     def is_overnight(self) -> bool:
-        return is_overnight_service(self.connection)
+        """Whether the ride replaces a night at a stop."""
+        whole_minutes = get_duration_minutes(self.connection)
+        return self.is_at_night and self.minutes >= min(MIN_OVERNIGHT_MINUTES, whole_minutes)
 
     def reverse(self) -> "RideEdge":
         # The airport transfers swap ends; boarding and alighting do not.
@@ -59,10 +65,6 @@ class RideEdge:
         )
 
 
-def is_overnight_service(connection: Connection) -> bool:
-    return connection.is_overnight or connection.mode == "nightTrain"
-
-
 def is_in_season(months: tuple[int, ...], month: int) -> bool:
     """Empty `months` means all year."""
     return not months or month in months
@@ -73,7 +75,7 @@ def get_duration_minutes(connection: Connection) -> int:
 
 
 def list_ride_edges(catalog: Catalog) -> list[RideEdge]:
-    """Both directions of every ride that a traveller can take."""
+    """Both directions of every ride."""
     # Reversed, so that the first airport listed for a city is the one kept.
     transfer_minutes = {
         airport.city_id: airport.transfer_minutes for airport in reversed(catalog.airports.values())
@@ -89,15 +91,10 @@ def list_ride_edges(catalog: Catalog) -> list[RideEdge]:
 def _split_connection(
     connection: Connection, transfer_minutes: dict[str, int]
 ) -> Iterator[RideEdge]:
-    min_minutes = 0
-    if is_overnight_service(connection):
-        min_minutes = min(MIN_OVERNIGHT_MINUTES, get_duration_minutes(connection))
-
     for (from_id, departure), (to_id, arrival) in combinations(connection.calls.items(), 2):
         lead_minutes = BOARDING_MINUTES[connection.mode]
         trail_minutes = ALIGHTING_MINUTES[connection.mode]
         if connection.mode == "flight":
             lead_minutes += transfer_minutes.get(from_id, DEFAULT_AIRPORT_TRANSFER_MINUTES)
             trail_minutes += transfer_minutes.get(to_id, DEFAULT_AIRPORT_TRANSFER_MINUTES)
-        if (minutes := arrival - departure) >= min_minutes:
-            yield RideEdge(connection, from_id, to_id, minutes, lead_minutes, trail_minutes)
+        yield RideEdge(connection, from_id, to_id, arrival - departure, lead_minutes, trail_minutes)
