@@ -30,6 +30,7 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
     },
   },
   plugins: [
+    "expo-iap",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["en", "ko"] }],
     [

@@ -2,7 +2,9 @@ import "@expo/metro-runtime";
 import "./preview.css";
 import { App } from "@duru/client/src/App";
 import type { Adapters } from "@duru/client/src/adapters";
+import { createFakeBilling } from "@duru/dev-fakes/billing";
 import { registerRootComponent } from "expo";
+import { browserFileSharer } from "./fileSharer";
 import { PreviewMapView } from "./map/PreviewMapView";
 import { browserNetwork } from "./network";
 import { getPreviewSetting } from "./previewSettings";
@@ -12,6 +14,8 @@ const apiUrl = getPreviewSetting("apiUrl") ?? `http://${location.hostname}:8000`
 
 const adapters: Adapters = {
   apiUrl,
+  billing: createFakeBilling(() => getPreviewSetting("store")),
+  fileSharer: browserFileSharer,
   MapView: PreviewMapView,
   network: browserNetwork,
   tokenStore: browserTokenStore,

@@ -1,6 +1,7 @@
 import { App } from "@duru/client/src/App";
 import type { Adapters } from "@duru/client/src/adapters";
 import { createNativeAdapters } from "@duru/client/src/adapters/native";
+import { createFakeBilling } from "@duru/dev-fakes/billing";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
@@ -10,6 +11,7 @@ const apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? `http://${bundlerH
 
 const adapters: Adapters = {
   ...createNativeAdapters(apiUrl),
+  billing: createFakeBilling(() => process.env.EXPO_PUBLIC_FAKE_STORE),
 };
 
 registerRootComponent(() => <App adapters={adapters} />);

@@ -1,4 +1,6 @@
 import { type ComponentType, createContext, useContext } from "react";
+import type { Billing } from "./billing";
+import type { FileSharer } from "./fileSharer";
 import type { MapViewProps } from "./map";
 import type { Network } from "./network";
 import type { TokenStore } from "./tokenStore";
@@ -6,6 +8,8 @@ import type { TokenStore } from "./tokenStore";
 /** Everything that an entry point hands to the app. */
 export type Adapters = {
   apiUrl: string;
+  billing: Billing;
+  fileSharer: FileSharer;
   MapView: ComponentType<MapViewProps>;
   network: Network;
   tokenStore: TokenStore;

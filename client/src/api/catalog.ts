@@ -25,3 +25,7 @@ export function getCityDetailQuery(cityId: string) {
 export const defaultPartiesQuery = createOfflineQuery(["catalog", "defaultParties"], () =>
   sendRequest("get", "/default-parties", {}),
 );
+
+export const photoCreditsQuery = createOfflineQuery(["catalog", "photos"], () =>
+  sendRequest("get", "/photos", {}),
+);

@@ -18,14 +18,24 @@ import { PostcardFan } from "./MiniPostcard";
 
 const SHORT_SCREEN_HEIGHT = 700;
 
+type Props = {
+  action?: ReactNode;
+  /** Lets the content start behind the header. */
+  isHeaderFloating?: boolean;
+  children: ReactNode;
+};
+
 /** The frame of Sign-in and the Paywall: a sky, a close button and an optional action. */
-export function PostcardScreen({ action, children }: { action?: ReactNode; children: ReactNode }) {
+export function PostcardScreen({ action, isHeaderFloating, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen background="surface">
       <LinearGradient colors={gradients.skyToSurface} style={styles.sky} />
-      <Row justify="space-between" style={styles.header}>
+      <Row
+        justify="space-between"
+        style={[styles.header, isHeaderFloating && styles.floatingHeader]}
+      >
         <IconButton icon={X} accessibilityLabel={t("common.close")} onPress={navigation.goBack} />
         {action}
       </Row>
@@ -61,5 +71,6 @@ export function PosterFan({ cityIds, width = 114 }: { cityIds: string[]; width?:
 const styles = StyleSheet.create({
   sky: { position: "absolute", top: 0, left: 0, right: 0, height: 280 },
   header: { height: HEADER_HEIGHT, paddingHorizontal: SCREEN_MARGIN },
+  floatingHeader: { zIndex: 1, marginBottom: -HEADER_HEIGHT, pointerEvents: "box-none" },
   illustration: { marginTop: 4, marginBottom: 16 },
 });

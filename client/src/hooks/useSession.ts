@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { updateUser, userQuery } from "../api/account";
+import { refreshUser, updateUser, userQuery } from "../api/account";
 import { tokenAtom, type User, userAtom } from "../state/session";
 import { useFormat } from "./useFormat";
+import { useSocketEvent } from "./useSocketEvent";
 
 /** Null for a guest. Available offline, and after the token has expired. */
 export function useUser(): User | null {
@@ -26,6 +27,7 @@ export function useUserSync(): void {
   const { mutate } = useUpdateUser();
   const userId = data?.id;
   const hasOtherLanguage = useUser()?.language !== language;
+  useSocketEvent("userChanged", refreshUser);
 
   useEffect(() => {
     if (userId && hasOtherLanguage) mutate({ language });

@@ -3,6 +3,7 @@ import { createURL } from "expo-linking";
 import * as SplashScreen from "expo-splash-screen";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "../adapters";
+import { usePurchaseRecovery } from "../hooks/usePacks";
 import { useUserSync } from "../hooks/useSession";
 import { colors } from "../ui";
 import { navigationRef } from "./navigationRef";
@@ -20,6 +21,7 @@ export function AppNavigation() {
   // Re-renders on a change of language, which recomputes the tab labels.
   useTranslation();
   useUserSync();
+  usePurchaseRecovery();
   return (
     <Navigation
       ref={navigationRef}

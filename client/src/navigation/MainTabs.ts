@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import House from "lucide-react-native/icons/house";
+import UserRound from "lucide-react-native/icons/user-round";
+import { AccountScreen } from "../screens/account/AccountScreen";
 import { StartScreen } from "../screens/start/StartScreen";
 import { colors } from "../ui";
 import { createTabOptions } from "./tabOptions";
@@ -12,5 +14,10 @@ export const MainTabs = createBottomTabNavigator({
   },
   screens: {
     Start: { screen: StartScreen, options: createTabOptions("start", House), linking: "" },
+    Account: {
+      screen: AccountScreen,
+      options: createTabOptions("account", UserRound),
+      linking: "account",
+    },
   },
 });

@@ -1,5 +1,10 @@
 import { createStackNavigator } from "@react-navigation/stack";
+import { CreditsScreen } from "../screens/account/CreditsScreen";
+import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
+import { LegalScreen } from "../screens/account/LegalScreen";
+import { NotificationSettingsScreen } from "../screens/account/NotificationSettingsScreen";
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
+import { PaywallScreen } from "../screens/paywall/PaywallScreen";
 import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
 import { SignInScreen } from "../screens/signIn/SignInScreen";
 import { TasteQuizScreen } from "../screens/tasteQuiz/TasteQuizScreen";
@@ -21,6 +26,11 @@ export const RootStack = createStackNavigator({
     Templates: TemplatesScreen,
     TemplateDetail: { screen: TemplateDetailScreen, linking: "templates/:templateId" },
     SignIn: { screen: SignInScreen, options: promptOptions, linking: "sign-in" },
+    Paywall: { screen: PaywallScreen, options: promptOptions },
+    NotificationSettings: NotificationSettingsScreen,
+    DeleteAccount: DeleteAccountScreen,
+    Credits: CreditsScreen,
+    Legal: LegalScreen,
   },
 });
 

@@ -3,10 +3,22 @@ import type { TokenStore } from "../adapters/tokenStore";
 import { httpClient } from "../api/client";
 import { ApiError } from "../api/errors";
 import { suspendSession } from "../api/session";
+import type { Feature } from "../state/packs";
 import { tokenAtom } from "../state/session";
-import { signInPrompt } from "./prompts";
+import { paywallPrompt, signInPrompt } from "./prompts";
 
-/** Sends the token with every call, and returns to sign-in when the server refuses it. */
+/** Chooses the Paywall's headline. */
+const FEATURE_BY_PATH_SUFFIX: Record<string, Feature> = {
+  "/quotes": "quotes",
+  "/guidebook.pdf": "guidebook",
+  "/ai/itinerary": "aiItinerary",
+  "/chat": "assistant",
+};
+
+/**
+ * Sends the token with every call. A 401 returns to sign-in. A 402 opens the Paywall, and the call
+ * is sent again after a purchase, so its caller sees the 402 only if the user declines.
+ */
 export function installSessionInterceptors(tokenStore: TokenStore): () => void {
   const { request, response } = httpClient.interceptors;
 
@@ -28,6 +40,12 @@ export function installSessionInterceptors(tokenStore: TokenStore): () => void {
       void signInPrompt.open("session", {});
       await suspendSession(tokenStore);
     }
+    if (isCurrentSession && error.status === 402 && error.requiredPack) {
+      const { method, url = "" } = error.request;
+      const params = { pack: error.requiredPack, feature: findFeature(url) };
+      if (await paywallPrompt.open(`${method} ${url}`, params))
+        return httpClient.request(error.request);
+    }
     throw error;
   });
 
@@ -40,4 +58,8 @@ export function installSessionInterceptors(tokenStore: TokenStore): () => void {
 function getAuthorization(): string | null {
   const token = getDefaultStore().get(tokenAtom);
   return token && `Bearer ${token}`;
+}
+
+function findFeature(url: string): Feature | undefined {
+  return Object.entries(FEATURE_BY_PATH_SUFFIX).find(([suffix]) => url.endsWith(suffix))?.[1];
 }

@@ -1,3 +1,5 @@
+import type { Feature } from "../state/packs";
+import type { Pack } from "../state/session";
 import { navigationRef } from "./navigationRef";
 
 /** A screen that interrupts actions, and tells each one on closing whether it may go on. */
@@ -11,6 +13,12 @@ export type SignInParams = { message?: string };
 
 export const signInPrompt = createPrompt<SignInParams>((params) =>
   navigationRef.navigate("SignIn", params),
+);
+
+export type PaywallParams = { pack: Pack; feature?: Feature };
+
+export const paywallPrompt = createPrompt<PaywallParams>((params) =>
+  navigationRef.navigate("Paywall", params),
 );
 
 function createPrompt<Params>(showScreen: (params: Params) => void): Prompt<Params> {

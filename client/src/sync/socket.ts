@@ -3,6 +3,7 @@ import { io, type Socket } from "socket.io-client";
 /** The server's events and their payloads. `connect` also fires after each reconnect. */
 export type SocketEvents = {
   connect: undefined;
+  userChanged: Record<string, never>;
   tripChanged: { tripId: string; version: number };
 };
 

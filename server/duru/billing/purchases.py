@@ -89,4 +89,4 @@ def _save_purchase(user_id: UUID, store: StoreName, purchase: StorePurchase) -> 
     repository.save_entitlement(user_id, store, purchase)
     if purchase.replaced_purchase_id:
         repository.end_entitlement(store, purchase.replaced_purchase_id, purchase.starts_at)
-    emit_event("user:changed", {}, get_user_room(user_id))
+    emit_event("userChanged", {}, get_user_room(user_id))

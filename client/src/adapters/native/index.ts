@@ -1,4 +1,6 @@
 import type { Adapters } from "..";
+import { storeBilling } from "./billing";
+import { nativeFileSharer } from "./fileSharer";
 import { GoogleMapView } from "./GoogleMapView";
 import { createNativeNetwork } from "./network";
 import { secureTokenStore } from "./tokenStore";
@@ -6,6 +8,8 @@ import { secureTokenStore } from "./tokenStore";
 export function createNativeAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
+    billing: storeBilling,
+    fileSharer: nativeFileSharer,
     MapView: GoogleMapView,
     network: createNativeNetwork(apiUrl),
     tokenStore: secureTokenStore,

@@ -1,5 +1,9 @@
+export { account } from "./account";
 export { common } from "./common";
+export { credits } from "./credits";
 export { format } from "./format";
+export { legal } from "./legal";
+export { packs } from "./packs";
 export { plan } from "./plan";
 export { route } from "./route";
 export { signIn } from "./signIn";

@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import Bell from "lucide-react-native/icons/bell";
+import FileText from "lucide-react-native/icons/file-text";
+import Info from "lucide-react-native/icons/info";
+import Languages from "lucide-react-native/icons/languages";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { OfflineBanner } from "../../components/OfflineBanner";
+import { useUser } from "../../hooks/useSession";
+import { useSignInGate } from "../../hooks/useSignInGate";
+import { languagePreferenceAtom } from "../../state/language";
+import { ListCard, ListRow, Screen, ScrollBody, TabHeader } from "../../ui";
+import { AccountActions } from "./AccountActions";
+import { LanguageSheet } from "./LanguageSheet";
+import { PacksCard } from "./PacksCard";
+import { GuestCard, ProfileCard } from "./ProfileCard";
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const runSignedIn = useSignInGate();
+  const languagePreference = useAtomValue(languagePreferenceAtom);
+  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+
+  return (
+    <Screen>
+      <TabHeader title={t("common.tabs.account")} />
+      <ScrollBody>
+        {user && <OfflineBanner message={t("account.offline")} />}
+        {user ? <ProfileCard user={user} /> : <GuestCard />}
+        <PacksCard user={user} />
+        <ListCard inset={48}>
+          <ListRow
+            icon={Languages}
+            title={t("account.language.title")}
+            value={t(`account.language.${languagePreference}`)}
+            onPress={() => setIsLanguageSheetOpen(true)}
+          />
+          <ListRow
+            icon={Bell}
+            title={t("account.notifications.title")}
+            value={user ? t(user.prepAlertsOn ? "account.on" : "account.off") : undefined}
+            onPress={() => runSignedIn(() => navigation.navigate("NotificationSettings"))}
+          />
+        </ListCard>
+        <ListCard inset={48}>
+          <ListRow
+            icon={Info}
+            title={t("credits.title")}
+            onPress={() => navigation.navigate("Credits")}
+          />
+          <ListRow
+            icon={FileText}
+            title={t("legal.terms.title")}
+            onPress={() => navigation.navigate("Legal", { document: "terms" })}
+          />
+          <ListRow
+            icon={ShieldCheck}
+            title={t("legal.privacy.title")}
+            onPress={() => navigation.navigate("Legal", { document: "privacy" })}
+          />
+        </ListCard>
+        {user && <AccountActions />}
+      </ScrollBody>
+      {isLanguageSheetOpen && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}
+    </Screen>
+  );
+}
