@@ -566,8 +566,8 @@ places:
     name: El Corte Inglés
     nameKo: 엘 코르테 잉글레스
     kind: departmentStore
-    lat: 41.39257
-    lng: 2.14637
+    lat: 41.3878
+    lng: 2.1715
     visitMinutes: 60
     description: {en: "Department store with a tax-refund desk", ko: "택스 리펀 창구가 있는 백화점"}
   - id: portal-de-l-angel

@@ -89,6 +89,14 @@ places:
     lng: -6.29357
     visitMinutes: 25
     description: {en: "Found beneath the oldest quarter", ko: "가장 오래된 동네 아래의 극장"}
+  - id: gran-teatro-falla
+    name: Gran Teatro Falla
+    nameKo: 파야 대극장
+    kind: theatre
+    lat: 36.53382
+    lng: -6.30236
+    visitMinutes: 15
+    description: {en: "Red-striped home of the carnival choirs", ko: "카니발 합창 경연이 열리는 극장"}
   - id: casa-manteca
     name: Casa Manteca
     nameKo: 카사 만테카

@@ -72,6 +72,15 @@ places:
     lng: 2.82491
     visitMinutes: 25
     description: {en: "The blunt spire above the river houses", ko: "강변 집들 위로 솟은 첨탑"}
+  - id: cinema-museum
+    name: Cinema Museum
+    nameKo: 영화 박물관
+    kind: museum
+    lat: 41.98367
+    lng: 2.82236
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Magic lanterns and early cameras", ko: "환등기와 초기 카메라"}
   - id: el-celler-de-can-roca
     name: El Celler de Can Roca
     nameKo: 엘 세예르 데 칸 로카

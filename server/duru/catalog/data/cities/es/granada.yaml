@@ -77,8 +77,8 @@ places:
     name: Royal Chapel
     nameKo: 왕실 예배당
     kind: church
-    lat: 37.17599
-    lng: -3.59904
+    lat: 37.1763
+    lng: -3.5987
     visitMinutes: 40
     description: {en: "Tombs of Isabella and Ferdinand", ko: "이사벨 여왕 부부의 무덤"}
   - id: sacromonte

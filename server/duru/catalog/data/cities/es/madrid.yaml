@@ -387,8 +387,8 @@ places:
     name: Mercado de San Miguel
     nameKo: 산 미겔 시장
     kind: foodMarket
-    lat: 40.41441
-    lng: -3.70969
+    lat: 40.4154
+    lng: -3.709
     visitMinutes: 60
     description: {en: "Tapas stalls in an iron-and-glass hall", ko: "유리 건물 안 타파스 시장"}
   - id: sobrino-de-botin

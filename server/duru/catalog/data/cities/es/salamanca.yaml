@@ -111,6 +111,30 @@ places:
     lng: -5.6702
     visitMinutes: 25
     description: {en: "The skyline from across the Tormes", ko: "강 건너에서 보는 대성당"}
+  - id: university-of-salamanca
+    name: University of Salamanca
+    nameKo: 살라망카 대학
+    kind: landmark
+    lat: 40.96144
+    lng: -5.66726
+    visitMinutes: 60
+    description: {en: "Find the frog on the carved façade", ko: "정문 조각 속 개구리 찾기"}
+  - id: san-esteban
+    name: San Esteban
+    nameKo: 산 에스테반 수도원
+    kind: church
+    lat: 40.96082
+    lng: -5.66255
+    visitMinutes: 45
+    description: {en: "Where Columbus argued his case", ko: "콜럼버스가 항해를 설득한 곳"}
+  - id: calixto-and-melibea-garden
+    name: Calixto and Melibea Garden
+    nameKo: 칼릭스토와 멜리베아 정원
+    kind: park
+    lat: 40.95936
+    lng: -5.66582
+    visitMinutes: 20
+    description: {en: "A lovers' garden on the old wall", ko: "성벽 위 연인들의 정원"}
   - id: el-bardo
     name: El Bardo
     kind: restaurant

@@ -122,6 +122,22 @@ places:
     lng: -1.99852
     visitMinutes: 30
     description: {en: "A royal lawn between two beaches", ko: "두 해변 사이 왕실 잔디 정원"}
+  - id: plaza-de-la-constitucion
+    name: Plaza de la Constitución
+    nameKo: 헌법 광장
+    kind: square
+    lat: 43.32361
+    lng: -1.98489
+    visitMinutes: 20
+    description: {en: "Numbered balconies from its bullring days", ko: "번호 붙은 발코니의 옛 투우 광장"}
+  - id: aquarium
+    name: Aquarium
+    nameKo: 산세바스티안 수족관
+    kind: amusement
+    lat: 43.32288
+    lng: -1.99206
+    visitMinutes: 90
+    description: {en: "A whale skeleton and a shark tunnel", ko: "고래 뼈와 상어 터널"}
   - id: ganbara
     name: Ganbara
     nameKo: 간바라
@@ -147,6 +163,30 @@ places:
     closedOn: [mon, sun]
     bookAhead: true
     description: {en: "The house that began new Basque cooking", ko: "새 바스크 요리의 본가"}
+  - id: gandarias
+    name: Gandarias
+    nameKo: 간다리아스
+    kind: bar
+    lat: 43.32404
+    lng: -1.98576
+    visitMinutes: 45
+    description: {en: "The sirloin pintxo with green pepper", ko: "고추를 얹은 안심 핀초"}
+  - id: casa-urola
+    name: Casa Urola
+    nameKo: 카사 우롤라
+    kind: bar
+    lat: 43.32334
+    lng: -1.98441
+    visitMinutes: 45
+    description: {en: "Scallop with almond cream at the bar", ko: "아몬드 크림을 곁들인 가리비"}
+  - id: goiz-argi
+    name: Goiz Argi
+    nameKo: 고이스 아르기
+    kind: bar
+    lat: 43.32359
+    lng: -1.98333
+    visitMinutes: 25
+    description: {en: "Grilled prawn skewers", ko: "새우 꼬치구이"}
   - id: lukas
     name: Lukas
     kind: store

@@ -101,6 +101,22 @@ places:
     lng: -8.49366
     visitMinutes: 40
     description: {en: "Where walkers first see the spires", ko: "순례자가 첨탑을 처음 보는 언덕"}
+  - id: alameda-park
+    name: Alameda Park
+    nameKo: 알라메다 공원
+    kind: viewpoint
+    lat: 42.87743
+    lng: -8.54837
+    visitMinutes: 45
+    description: {en: "The classic view of the cathedral towers", ko: "대성당 첨탑이 가장 잘 보이는 길"}
+  - id: san-martino-pinario
+    name: San Martiño Pinario
+    nameKo: 산 마르티뇨 피나리오 수도원
+    kind: church
+    lat: 42.88194
+    lng: -8.54444
+    visitMinutes: 40
+    description: {en: "A towering gilded altarpiece", ko: "거대한 황금 제단이 있는 수도원"}
   - id: o-gato-negro
     name: O Gato Negro
     kind: restaurant

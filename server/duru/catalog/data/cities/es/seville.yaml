@@ -199,6 +199,39 @@ places:
     visitMinutes: 100
     closedOn: [mon]
     description: {en: "Roman arena in Trajan's home town", ko: "트라야누스 황제 고향의 경기장"}
+  - id: plaza-de-america
+    name: Plaza de América
+    nameKo: 아메리카 광장
+    kind: square
+    lat: 37.3716
+    lng: -5.98739
+    visitMinutes: 25
+    description: {en: "White doves between Expo pavilions", ko: "흰 비둘기가 모이는 박람회 광장"}
+  - id: san-luis-de-los-franceses
+    name: San Luis de los Franceses
+    nameKo: 산 루이스 성당
+    kind: church
+    lat: 37.39838
+    lng: -5.98831
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "A dizzying Jesuit baroque rotunda", ko: "어지러울 만큼 화려한 원형 성당"}
+  - id: hospital-de-la-caridad
+    name: Hospital de la Caridad
+    nameKo: 자선 병원
+    kind: church
+    lat: 37.384
+    lng: -5.99539
+    visitMinutes: 40
+    description: {en: "Murillos beside two grim vanitas scenes", ko: "무리요의 그림이 걸린 예배당"}
+  - id: murillo-gardens
+    name: Murillo Gardens
+    nameKo: 무리요 정원
+    kind: park
+    lat: 37.38346
+    lng: -5.98791
+    visitMinutes: 25
+    description: {en: "Giant figs along the Alcázar wall", ko: "알카사르 담장 옆 고목 정원"}
   - id: el-rinconcillo
     name: El Rinconcillo
     nameKo: 엘 링콘시요

@@ -70,8 +70,8 @@ places:
     name: Garachico
     nameKo: 가라치코
     kind: district
-    lat: 28.3797
-    lng: -16.7626
+    lat: 28.3735
+    lng: -16.764
     visitMinutes: 240
     isExcursion: true
     description: {en: "Lava pools in the Youn's Kitchen village", ko: "윤식당을 찍은 용암 수영장 마을"}

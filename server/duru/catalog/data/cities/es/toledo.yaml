@@ -112,6 +112,22 @@ places:
     lng: -4.03423
     visitMinutes: 20
     description: {en: "Medieval span with a zip line beside it", ko: "집라인이 옆을 지나는 중세 다리"}
+  - id: cristo-de-la-luz
+    name: Cristo de la Luz
+    nameKo: 크리스토 데 라 루스 모스크
+    kind: church
+    lat: 39.86056
+    lng: -4.02425
+    visitMinutes: 20
+    description: {en: "A tiny mosque from the year 999", ko: "999년에 지은 작은 모스크"}
+  - id: bisagra-gate
+    name: Bisagra Gate
+    nameKo: 비사그라 문
+    kind: landmark
+    lat: 39.8625
+    lng: -4.0252
+    visitMinutes: 10
+    description: {en: "The imperial eagle over the main gate", ko: "쌍두 독수리를 새긴 정문"}
   - id: bar-ludena
     name: Bar Ludeña
     nameKo: 루데냐

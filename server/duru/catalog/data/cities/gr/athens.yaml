@@ -196,6 +196,38 @@ places:
     visitMinutes: 240
     isExcursion: true
     description: {en: "Sunset through columns on a sea cliff", ko: "바다 절벽 위 신전의 노을"}
+  - id: byzantine-and-christian-museum
+    name: Byzantine and Christian Museum
+    nameKo: 비잔틴 기독교 박물관
+    kind: museum
+    lat: 37.97507
+    lng: 23.74452
+    visitMinutes: 90
+    description: {en: "Icons in a villa with a garden café", ko: "정원 저택에서 보는 성화"}
+  - id: stavros-niarchos-cultural-center
+    name: Stavros Niarchos Cultural Center
+    nameKo: 니아르코스 문화 센터
+    kind: park
+    lat: 37.9397
+    lng: 23.6917
+    visitMinutes: 90
+    description: {en: "A park sloping up to a sea view", ko: "바다가 보이는 옥상 공원"}
+  - id: kapnikarea
+    name: Kapnikarea
+    nameKo: 카프니카레아 교회
+    kind: church
+    lat: 37.97637
+    lng: 23.7286
+    visitMinutes: 15
+    description: {en: "An 11th-century church amid the shops", ko: "쇼핑가 한복판의 천 년 된 교회"}
+  - id: lake-vouliagmeni
+    name: Lake Vouliagmeni
+    nameKo: 불리아그메니 호수
+    kind: spa
+    lat: 37.8075
+    lng: 23.78556
+    visitMinutes: 150
+    description: {en: "Warm mineral water under a cliff", ko: "절벽 아래 따뜻한 온천 호수"}
   - id: o-thanasis
     name: O Thanasis
     nameKo: 타나시스

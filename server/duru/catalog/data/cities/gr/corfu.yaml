@@ -88,6 +88,22 @@ places:
     lng: 19.92475
     visitMinutes: 60
     description: {en: "In the British governor's palace", ko: "영국 총독 궁전의 동양 미술"}
+  - id: vlacherna-monastery
+    name: Vlacherna Monastery
+    nameKo: 블라헤르나 수도원
+    kind: viewpoint
+    lat: 39.58994
+    lng: 19.91714
+    visitMinutes: 60
+    description: {en: "A white islet under the landing planes", ko: "비행기가 스쳐 가는 하얀 섬"}
+  - id: st-spyridon
+    name: St Spyridon
+    nameKo: 성 스피리돈 성당
+    kind: church
+    lat: 39.6251
+    lng: 19.9227
+    visitMinutes: 20
+    description: {en: "The red-domed belfry of the patron saint", ko: "붉은 돔 종탑의 수호성인 성당"}
   - id: rex
     name: Rex
     kind: restaurant

@@ -94,6 +94,14 @@ places:
     lng: 25.13117
     visitMinutes: 60
     description: {en: "Kazantzakis's study and two El Grecos", ko: "카잔차키스의 서재"}
+  - id: venetian-walls
+    name: Venetian Walls
+    nameKo: 베네치아 성벽
+    kind: viewpoint
+    lat: 35.33271
+    lng: 25.13066
+    visitMinutes: 60
+    description: {en: "Walk round to Kazantzakis's grave", ko: "카잔차키스의 묘로 가는 성벽 길"}
   - id: ippokampos
     name: Ippokampos
     kind: restaurant

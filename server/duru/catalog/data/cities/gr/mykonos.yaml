@@ -52,8 +52,8 @@ places:
     name: Delos
     nameKo: 델로스섬
     kind: ruins
-    lat: 37.38948
-    lng: 25.26904
+    lat: 37.399
+    lng: 25.2663
     visitMinutes: 240
     isExcursion: true
     description: {en: "Apollo's island, one great ruin", ko: "섬 전체가 유적인 아폴론의 고향"}

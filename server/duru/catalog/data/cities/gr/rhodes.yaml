@@ -81,6 +81,22 @@ places:
     lng: 28.06445
     visitMinutes: 100
     description: {en: "Moths gather by a stream in summer", ko: "여름이면 나방 떼가 모이는 계곡"}
+  - id: mandraki-windmills
+    name: Mandraki Windmills
+    nameKo: 만드라키 풍차
+    kind: landmark
+    lat: 36.44897
+    lng: 28.22797
+    visitMinutes: 30
+    description: {en: "On the harbour where the Colossus stood", ko: "거상이 섰다는 항구의 풍차"}
+  - id: acropolis-of-rhodes
+    name: Acropolis of Rhodes
+    nameKo: 로도스 아크로폴리스
+    kind: ruins
+    lat: 36.4402
+    lng: 28.2109
+    visitMinutes: 60
+    description: {en: "A stadium and temple, free at sunset", ko: "노을 질 때 좋은 경기장과 신전"}
   - id: taverna-kostas
     name: Taverna Kostas
     kind: restaurant

@@ -133,6 +133,38 @@ places:
     visitMinutes: 240
     isExcursion: true
     description: {en: "The caldera's quiet other side", ko: "칼데라 건너편의 조용한 섬"}
+  - id: oia-castle
+    name: Oia Castle
+    nameKo: 이아 성채
+    kind: viewpoint
+    lat: 36.46019
+    lng: 25.37328
+    visitMinutes: 75
+    description: {en: "The sunset spot; arrive an hour early", ko: "노을 명당, 한 시간 전에 가세요"}
+  - id: emporio
+    name: Emporio
+    nameKo: 엠포리오 마을
+    kind: district
+    lat: 36.35897
+    lng: 25.44593
+    visitMinutes: 50
+    description: {en: "A fortified maze with almost no shops", ko: "가게 하나 없는 미로 같은 성채"}
+  - id: vlychada-beach
+    name: Vlychada Beach
+    nameKo: 블리하다 해변
+    kind: beach
+    lat: 36.33931
+    lng: 25.43155
+    visitMinutes: 120
+    description: {en: "Wind-carved cliffs of white ash", ko: "바람이 깎은 화산재 절벽 해변"}
+  - id: koutsoyannopoulos-wine-museum
+    name: Koutsoyannopoulos Wine Museum
+    nameKo: 와인 박물관
+    kind: museum
+    lat: 36.397
+    lng: 25.45986
+    visitMinutes: 75
+    description: {en: "Cave cellars and a Vinsanto tasting", ko: "동굴 저장고와 빈산토 시음"}
   - id: argo
     name: Argo
     kind: restaurant

@@ -100,6 +100,23 @@ places:
     lng: 22.95389
     visitMinutes: 90
     description: {en: "Gold wreaths of ancient Macedon", ko: "마케도니아의 황금 화관"}
+  - id: museum-of-byzantine-culture
+    name: Museum of Byzantine Culture
+    nameKo: 비잔틴 문화 박물관
+    kind: museum
+    lat: 40.6239
+    lng: 22.955
+    visitMinutes: 75
+    description: {en: "Painted tombs and mosaics, well explained", ko: "무덤 벽화와 모자이크"}
+  - id: heptapyrgion
+    name: Heptapyrgion
+    nameKo: 엡타피르기오 요새
+    kind: castle
+    lat: 40.64417
+    lng: 22.96194
+    visitMinutes: 45
+    closedOn: [tue]
+    description: {en: "The citadel that became a prison", ko: "감옥으로 쓰이던 언덕 위 성채"}
   - id: ouzo-melathron
     name: Ouzo Melathron
     kind: restaurant

@@ -113,3 +113,11 @@ places:
     lng: 14.60244
     visitMinutes: 75
     description: {en: "Pizza under a roof of lemon trees", ko: "레몬나무 아래에서 먹는 피자"}
+  - id: sal-de-riso
+    name: Sal De Riso
+    nameKo: 살 데 리소
+    kind: dessert
+    lat: 40.64952
+    lng: 14.62741
+    visitMinutes: 30
+    description: {en: "Ricotta and pear cake in Minori", ko: "미노리의 리코타 배 케이크"}

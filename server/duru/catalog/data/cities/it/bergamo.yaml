@@ -78,6 +78,15 @@ places:
     lng: 9.67561
     visitMinutes: 90
     description: {en: "Botticelli, Bellini and Raphael", ko: "보티첼리와 라파엘로 컬렉션"}
+  - id: campanone
+    name: Campanone
+    nameKo: 캄파노네 종탑
+    kind: viewpoint
+    lat: 45.70398
+    lng: 9.66308
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "Still rings a hundred times at ten", ko: "밤 10시에 종을 백 번 치는 탑"}
   - id: da-mimmo
     name: Da Mimmo
     kind: restaurant

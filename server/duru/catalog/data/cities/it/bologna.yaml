@@ -107,6 +107,22 @@ places:
     visitMinutes: 75
     bookAhead: true
     description: {en: "Racing bikes beside the factory", ko: "공장 옆 경주용 모터사이클"}
+  - id: santa-maria-della-vita
+    name: Santa Maria della Vita
+    nameKo: 산타 마리아 델라 비타 성당
+    kind: church
+    lat: 44.49335
+    lng: 11.34461
+    visitMinutes: 25
+    description: {en: "Terracotta mourners caught mid-scream", ko: "절규하는 테라코타 군상"}
+  - id: san-domenico
+    name: San Domenico
+    nameKo: 산 도메니코 성당
+    kind: church
+    lat: 44.48941
+    lng: 11.34418
+    visitMinutes: 30
+    description: {en: "An angel by the young Michelangelo", ko: "젊은 미켈란젤로의 천사상"}
   - id: osteria-dell-orsa
     name: Osteria dell'Orsa
     nameKo: 오스테리아 델로르사

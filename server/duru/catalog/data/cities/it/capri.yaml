@@ -106,6 +106,23 @@ places:
     lng: 14.19889
     visitMinutes: 75
     description: {en: "Swim off the rocks and stay for sunset", ko: "바위에서 수영하고 보는 노을"}
+  - id: san-michele-arcangelo
+    name: San Michele Arcangelo
+    nameKo: 산 미켈레 성당
+    kind: church
+    lat: 40.55478
+    lng: 14.2172
+    visitMinutes: 20
+    description: {en: "A majolica floor of the Garden of Eden", ko: "에덴동산을 그린 타일 바닥"}
+  - id: certosa-di-san-giacomo
+    name: Certosa di San Giacomo
+    nameKo: 산 자코모 수도원
+    kind: church
+    lat: 40.54779
+    lng: 14.24521
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Quiet cloisters facing the sea stacks", ko: "바위섬이 보이는 고요한 회랑"}
   - id: trattoria-il-solitario
     name: Trattoria Il Solitario
     kind: restaurant

@@ -122,6 +122,22 @@ places:
     lng: 15.09028
     visitMinutes: 45
     description: {en: "A rococo ballroom, by guided visit", ko: "로코코 무도회장이 있는 저택"}
+  - id: via-dei-crociferi
+    name: Via dei Crociferi
+    nameKo: 크로치페리 거리
+    kind: district
+    lat: 37.50497
+    lng: 15.08483
+    visitMinutes: 30
+    description: {en: "Four baroque churches in one short street", ko: "바로크 성당이 이어지는 짧은 길"}
+  - id: teatro-massimo-bellini
+    name: Teatro Massimo Bellini
+    nameKo: 벨리니 극장
+    kind: theatre
+    lat: 37.50417
+    lng: 15.09
+    visitMinutes: 45
+    description: {en: "Opened with the local composer's Norma", ko: "노르마로 문을 연 오페라 극장"}
   - id: scirocco
     name: Scirocco
     kind: restaurant

@@ -52,8 +52,8 @@ places:
     name: Villa del Balbianello
     nameKo: 빌라 델 발비아넬로
     kind: palace
-    lat: 45.97014
-    lng: 9.19655
+    lat: 45.9651
+    lng: 9.2025
     visitMinutes: 240
     closedOn: [mon, wed]
     bookAhead: true

@@ -174,8 +174,8 @@ places:
     name: Opera del Duomo Museum
     nameKo: 두오모 오페라 박물관
     kind: museum
-    lat: 43.7727
-    lng: 11.25582
+    lat: 43.7731
+    lng: 11.258
     visitMinutes: 75
     description: {en: "The original doors and a late Pietà", ko: "천국의 문 원본과 만년의 피에타"}
   - id: san-miniato-al-monte
@@ -558,8 +558,8 @@ places:
     name: San Lorenzo Leather Market
     nameKo: 산 로렌초 가죽 시장
     kind: market
-    lat: 43.7766
-    lng: 11.25107
+    lat: 43.7762
+    lng: 11.2538
     visitMinutes: 45
     description: {en: "Bags and belts; compare and haggle", ko: "흥정하며 고르는 가방과 벨트"}
   - id: mercato-centrale

@@ -97,6 +97,22 @@ places:
     lng: 9.04611
     visitMinutes: 100
     description: {en: "A cliff promenade and seaside parks", ko: "바닷가 절벽 산책로와 공원"}
+  - id: columbus-s-house
+    name: Columbus's House
+    nameKo: 콜럼버스의 집
+    kind: landmark
+    lat: 44.40561
+    lng: 8.93511
+    visitMinutes: 20
+    description: {en: "A small rebuilt house by the city gate", ko: "성문 옆에 복원한 작은 집"}
+  - id: la-lanterna
+    name: La Lanterna
+    nameKo: 란테르나 등대
+    kind: landmark
+    lat: 44.40454
+    lng: 8.90464
+    visitMinutes: 60
+    description: {en: "The port's symbol since 1543", ko: "1543년부터 항구를 비춘 등대"}
   - id: antica-friggitoria-carega
     name: Antica Friggitoria Carega
     kind: restaurant

@@ -96,3 +96,19 @@ places:
     lng: 10.50472
     visitMinutes: 25
     description: {en: "A golden mosaic across the façade", ko: "정면을 덮은 황금 모자이크"}
+  - id: torre-delle-ore
+    name: Torre delle Ore
+    nameKo: 시계탑
+    kind: viewpoint
+    lat: 43.8434
+    lng: 10.5042
+    visitMinutes: 30
+    description: {en: "Wooden stairs past the clockwork", ko: "시계 장치 옆으로 오르는 탑"}
+  - id: via-fillungo
+    name: Via Fillungo
+    nameKo: 필룽고 거리
+    kind: shoppingStreet
+    lat: 43.84447
+    lng: 10.50419
+    visitMinutes: 45
+    description: {en: "Old shopfronts on the main lane", ko: "옛 간판이 남은 중심 상점가"}

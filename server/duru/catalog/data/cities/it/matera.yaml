@@ -55,8 +55,8 @@ places:
     name: Murgia Park
     nameKo: 무르자 공원
     kind: viewpoint
-    lat: 40.63014
-    lng: 16.65205
+    lat: 40.664
+    lng: 16.6178
     visitMinutes: 150
     description: {en: "Rock churches and the view across the gorge", ko: "협곡 건너에서 보는 동굴 도시"}
   - id: matera-cathedral

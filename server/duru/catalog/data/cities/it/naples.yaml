@@ -197,6 +197,47 @@ places:
     lng: 14.25812
     visitMinutes: 50
     description: {en: "A Roman market street lies below", ko: "지하에 로마 시장이 남은 성당"}
+  - id: pio-monte-della-misericordia
+    name: Pio Monte della Misericordia
+    nameKo: 피오 몬테 델라 미세리코르디아
+    kind: church
+    lat: 40.85187
+    lng: 14.26043
+    visitMinutes: 30
+    description: {en: "Caravaggio's Seven Works of Mercy", ko: "카라바조의 일곱 가지 자비"}
+  - id: piazza-bellini
+    name: Piazza Bellini
+    nameKo: 벨리니 광장
+    kind: square
+    lat: 40.84958
+    lng: 14.25212
+    visitMinutes: 30
+    description: {en: "Evening drinks around Greek walls", ko: "그리스 성벽 옆 저녁의 노천 바"}
+  - id: gaiola
+    name: Gaiola
+    nameKo: 가이올라섬
+    kind: nature
+    lat: 40.7917
+    lng: 14.187
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Snorkel over sunken Roman ruins", ko: "로마 유적 위의 스노클링"}
+  - id: villa-floridiana
+    name: Villa Floridiana
+    nameKo: 빌라 플로리디아나
+    kind: park
+    lat: 40.8394
+    lng: 14.23005
+    visitMinutes: 45
+    description: {en: "A shady Vomero park with a bay terrace", ko: "나폴리만이 보이는 언덕 공원"}
+  - id: palazzo-dello-spagnolo
+    name: Palazzo dello Spagnolo
+    nameKo: 스파뇰로 궁전
+    kind: landmark
+    lat: 40.8568
+    lng: 14.2544
+    visitMinutes: 15
+    description: {en: "Hawk-wing stairs in the Sanità quarter", ko: "날개처럼 펼쳐진 바로크 계단"}
   - id: da-michele
     name: Da Michele
     nameKo: 다 미켈레

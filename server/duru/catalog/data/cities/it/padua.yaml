@@ -117,6 +117,14 @@ places:
     lng: 11.88068
     visitMinutes: 60
     description: {en: "On the same spot since 1545", ko: "1545년부터 자리를 지킨 식물원"}
+  - id: piazza-dei-signori
+    name: Piazza dei Signori
+    nameKo: 시뇨리 광장
+    kind: square
+    lat: 45.4077
+    lng: 11.8735
+    visitMinutes: 30
+    description: {en: "Spritz under an astronomical clock", ko: "천문 시계 아래 스프리츠 한 잔"}
   - id: bar-dei-osei
     name: Bar dei Osei
     kind: bar

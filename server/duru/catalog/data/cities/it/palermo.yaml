@@ -105,6 +105,23 @@ places:
     lng: 13.33917
     visitMinutes: 45
     description: {en: "Corridors of clothed mummies", ko: "옷을 입은 미라가 늘어선 지하"}
+  - id: santa-caterina
+    name: Santa Caterina
+    nameKo: 산타 카테리나 성당
+    kind: church
+    lat: 38.11558
+    lng: 13.3626
+    visitMinutes: 60
+    description: {en: "Marble inlay and the nuns' cannoli", ko: "수녀원 비법의 카놀리가 있는 곳"}
+  - id: palazzo-abatellis
+    name: Palazzo Abatellis
+    nameKo: 아바텔리스 미술관
+    kind: gallery
+    lat: 38.11667
+    lng: 13.37111
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Antonello's Virgin in blue", ko: "안토넬로의 푸른 성모"}
   - id: ballaro-market
     name: Ballarò Market
     nameKo: 발라로 시장
@@ -135,3 +152,11 @@ places:
     lng: 13.3594
     visitMinutes: 60
     description: {en: "Car-free street of ceramics and sweets", ko: "도자기와 과자 가게의 보행로"}
+  - id: vucciria
+    name: Vucciria
+    nameKo: 부치리아 시장
+    kind: market
+    lat: 38.1174
+    lng: 13.36374
+    visitMinutes: 45
+    description: {en: "Stalls by day, street bars by night", ko: "낮엔 시장, 밤엔 노천 주점"}

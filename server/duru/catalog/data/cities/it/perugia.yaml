@@ -88,6 +88,14 @@ places:
     lng: 12.3831
     visitMinutes: 15
     description: {en: "Pink and blue reliefs facing a lawn", ko: "잔디밭 앞 파스텔빛 부조"}
+  - id: perugia-cathedral
+    name: Perugia Cathedral
+    nameKo: 페루자 대성당
+    kind: church
+    lat: 43.11269
+    lng: 12.38921
+    visitMinutes: 25
+    description: {en: "Its steps are the town's sitting room", ko: "시민들이 계단에 모이는 성당"}
   - id: dal-mi-cocco
     name: Dal Mi' Cocco
     kind: restaurant

@@ -93,3 +93,11 @@ places:
     visitMinutes: 240
     isExcursion: true
     description: {en: "Beech woods above two gulfs", ko: "두 바다가 보이는 너도밤나무 산"}
+  - id: il-pirata
+    name: Il Pirata
+    kind: restaurant
+    lat: 40.6123
+    lng: 14.53854
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Seafood on the rocks at Praiano", ko: "프라이아노 바위 위의 해산물"}

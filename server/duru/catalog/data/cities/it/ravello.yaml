@@ -70,3 +70,11 @@ places:
     lng: 14.6126
     visitMinutes: 15
     description: {en: "The Jonah mosaic that caught Escher's eye", ko: "요나 모자이크가 있는 작은 성당"}
+  - id: cumpa-cosimo
+    name: Cumpa' Cosimo
+    nameKo: 쿰파 코시모
+    kind: restaurant
+    lat: 40.65057
+    lng: 14.61146
+    visitMinutes: 75
+    description: {en: "Family trattoria with a pasta sampler", ko: "파스타 모둠이 있는 가족 식당"}

@@ -88,6 +88,14 @@ places:
     lng: 12.23237
     visitMinutes: 45
     description: {en: "A green mosaic meadow with sheep", ko: "양 떼가 노니는 초록 모자이크"}
+  - id: mausoleum-of-theodoric
+    name: Mausoleum of Theodoric
+    nameKo: 테오도리쿠스 영묘
+    kind: ruins
+    lat: 44.42505
+    lng: 12.20917
+    visitMinutes: 30
+    description: {en: "Roofed by a single 200-tonne stone", ko: "통돌 하나로 덮은 왕의 무덤"}
   - id: al-passatore
     name: Al Passatore
     kind: restaurant

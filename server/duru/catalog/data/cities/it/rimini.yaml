@@ -93,8 +93,8 @@ places:
     name: City Museum
     nameKo: 리미니 시립 박물관
     kind: museum
-    lat: 44.07271
-    lng: 12.5623
+    lat: 44.06261
+    lng: 12.56698
     visitMinutes: 60
     closedOn: [mon]
     description: {en: "A Roman surgeon's full set of tools", ko: "로마 외과 의사의 수술 도구"}

@@ -99,8 +99,8 @@ places:
     name: Monteriggioni
     nameKo: 몬테리조니
     kind: castle
-    lat: 43.36699
-    lng: 11.21804
+    lat: 43.39
+    lng: 11.2233
     visitMinutes: 150
     isExcursion: true
     description: {en: "A tiny village in a crown of towers", ko: "왕관 같은 성벽 속 작은 마을"}

@@ -87,3 +87,12 @@ places:
     lng: 15.29539
     visitMinutes: 45
     description: {en: "The fortress at the island's tip", ko: "섬 끝을 지키는 요새"}
+  - id: paolo-orsi-museum
+    name: Paolo Orsi Museum
+    nameKo: 파올로 오르시 박물관
+    kind: museum
+    lat: 37.07639
+    lng: 15.28639
+    visitMinutes: 100
+    closedOn: [mon]
+    description: {en: "Greek Sicily, and dwarf elephants", ko: "그리스 유물과 난쟁이 코끼리"}

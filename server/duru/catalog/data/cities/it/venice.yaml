@@ -226,8 +226,8 @@ places:
     name: Lido
     nameKo: 리도섬
     kind: beach
-    lat: 45.38333
-    lng: 12.35
+    lat: 45.413
+    lng: 12.377
     visitMinutes: 120
     description: {en: "Long beaches on the film festival's island", ko: "영화제가 열리는 해변의 섬"}
   - id: punta-della-dogana
@@ -452,14 +452,6 @@ places:
     lng: 12.33341
     visitMinutes: 45
     description: {en: "Fried calamari behind the fish market", ko: "어시장 뒤 오징어튀김 선술집"}
-  - id: dal-moro-s
-    name: Dal Moro's
-    nameKo: 달 모로스
-    kind: restaurant
-    lat: 45.43615
-    lng: 12.33981
-    visitMinutes: 25
-    description: {en: "Fresh pasta in a takeaway box", ko: "상자에 담아 주는 생면 파스타"}
   - id: trattoria-alla-rivetta
     name: Trattoria alla Rivetta
     kind: restaurant

@@ -113,6 +113,22 @@ places:
     lng: 11.00722
     visitMinutes: 50
     description: {en: "Cypresses and a maze from the 1500s", ko: "사이프러스와 미로의 옛 정원"}
+  - id: piazza-dei-signori
+    name: Piazza dei Signori
+    nameKo: 시뇨리 광장
+    kind: square
+    lat: 45.4436
+    lng: 10.9982
+    visitMinutes: 20
+    description: {en: "Dante's statue among the palaces", ko: "단테 동상이 선 궁전 광장"}
+  - id: sant-anastasia
+    name: Sant'Anastasia
+    nameKo: 산타나스타시아 성당
+    kind: church
+    lat: 45.44528
+    lng: 10.99972
+    visitMinutes: 30
+    description: {en: "Flowered vaults and a Pisanello fresco", ko: "꽃무늬 천장과 피사넬로 벽화"}
   - id: al-pompiere
     name: Al Pompiere
     nameKo: 알 폼피에레

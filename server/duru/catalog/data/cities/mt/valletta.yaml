@@ -110,6 +110,30 @@ places:
     lng: 14.50931
     visitMinutes: 15
     description: {en: "Renzo Piano's entrance by the Triton Fountain", ko: "트리톤 분수 앞 렌초 피아노의 문"}
+  - id: lower-barrakka-gardens
+    name: Lower Barrakka Gardens
+    nameKo: 로어 바라카 정원
+    kind: park
+    lat: 35.8975
+    lng: 14.51778
+    visitMinutes: 25
+    description: {en: "A little temple at the harbour mouth", ko: "항구 어귀의 작은 신전 정원"}
+  - id: national-museum-of-archaeology
+    name: National Museum of Archaeology
+    nameKo: 국립 고고학 박물관
+    kind: museum
+    lat: 35.8975
+    lng: 14.51125
+    visitMinutes: 60
+    description: {en: "The tiny prehistoric Sleeping Lady", ko: "선사 시대의 잠자는 여인상"}
+  - id: manoel-theatre
+    name: Manoel Theatre
+    nameKo: 마노엘 극장
+    kind: theatre
+    lat: 35.89983
+    lng: 14.51282
+    visitMinutes: 30
+    description: {en: "A gilded playhouse from 1731", ko: "1731년에 지은 금빛 극장"}
   - id: caffe-cordina
     name: Caffe Cordina
     nameKo: 카페 코르디나

@@ -85,6 +85,22 @@ places:
     lng: -8.49332
     visitMinutes: 120
     description: {en: "Roman mosaics and working fountains", ko: "로마 모자이크와 분수 정원"}
+  - id: almedina-gate
+    name: Almedina Gate
+    nameKo: 알메디나 문
+    kind: landmark
+    lat: 40.20884
+    lng: -8.42877
+    visitMinutes: 15
+    description: {en: "The way up to the back-breaker steps", ko: "윗마을로 오르는 옛 성문"}
+  - id: portugal-dos-pequenitos
+    name: Portugal dos Pequenitos
+    nameKo: 포르투갈 미니어처 공원
+    kind: amusement
+    lat: 40.2023
+    lng: -8.4344
+    visitMinutes: 90
+    description: {en: "The country's houses at child height", ko: "아이 키에 맞춘 작은 포르투갈"}
   - id: cafe-santa-cruz
     name: Café Santa Cruz
     nameKo: 카페 산타 크루스

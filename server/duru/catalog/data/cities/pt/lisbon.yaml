@@ -430,8 +430,8 @@ places:
     name: A Ginjinha
     nameKo: 아 진지냐
     kind: bar
-    lat: 38.71571
-    lng: -9.1401
+    lat: 38.7147
+    lng: -9.1389
     visitMinutes: 10
     description: {en: "Cherry liqueur by the shot since 1840", ko: "1840년부터 파는 체리주 한 잔"}
   - id: as-bifanas-do-afonso

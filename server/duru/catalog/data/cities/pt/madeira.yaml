@@ -87,6 +87,23 @@ places:
     visitMinutes: 40
     closedOn: [sun]
     description: {en: "Ronaldo's trophies in his home town", ko: "호날두 고향의 트로피 전시관"}
+  - id: monte-palace-garden
+    name: Monte Palace Garden
+    nameKo: 몬트 팰리스 정원
+    kind: park
+    lat: 32.67585
+    lng: -16.90101
+    visitMinutes: 120
+    description: {en: "Waterfalls, tiles and koi ponds", ko: "폭포와 타일이 있는 열대 정원"}
+  - id: pico-ruivo
+    name: Pico Ruivo
+    nameKo: 피쿠 후이부
+    kind: nature
+    lat: 32.75873
+    lng: -16.94226
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "The island's summit, by a paved trail", ko: "돌길로 오르는 섬의 최고봉"}
   - id: barreirinha-bar-cafe
     name: Barreirinha Bar Café
     kind: bar

@@ -35,8 +35,8 @@ places:
     name: Tavira Island
     nameKo: 타비라섬
     kind: beach
-    lat: 37.087
-    lng: -7.666
+    lat: 37.111
+    lng: -7.62
     visitMinutes: 210
     description: {en: "A ferry hop to miles of sand", ko: "배로 건너가는 긴 모래섬"}
   - id: tavira-castle
