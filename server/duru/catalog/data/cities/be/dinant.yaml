@@ -29,3 +29,59 @@ passInfo:
   reservations:
     en: Belgian InterCity and local trains take no reservations.
     ko: 벨기에 인터시티와 완행열차는 예약 없이 타요.
+places:
+  - id: citadel-of-dinant
+    name: Citadel of Dinant
+    nameKo: 디낭 성채
+    kind: castle
+    lat: 50.2617
+    lng: 4.91339
+    visitMinutes: 90
+    description: {en: "By cable car or 408 steps", ko: "케이블카나 408계단으로 올라요"}
+  - id: notre-dame-de-dinant
+    name: Notre-Dame de Dinant
+    nameKo: 노트르담 성당
+    kind: church
+    lat: 50.26105
+    lng: 4.91224
+    visitMinutes: 20
+    description: {en: "An onion spire pressed against the cliff", ko: "절벽에 붙은 양파 모양 종탑"}
+  - id: maison-de-monsieur-sax
+    name: Maison de Monsieur Sax
+    nameKo: 아돌프 삭스의 집
+    kind: museum
+    lat: 50.2618
+    lng: 4.9111
+    visitMinutes: 20
+    description: {en: "A small free display at his birthplace", ko: "색소폰 발명가의 생가"}
+  - id: maison-leffe
+    name: Maison Leffe
+    nameKo: 메종 레페
+    kind: museum
+    lat: 50.25681
+    lng: 4.91094
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "The abbey beer's story, with a glass", ko: "레페 맥주의 역사와 시음"}
+  - id: rocher-bayard
+    name: Rocher Bayard
+    nameKo: 바야르 바위
+    kind: nature
+    lat: 50.24462
+    lng: 4.92116
+    visitMinutes: 20
+    description: {en: "A rock needle that the road squeezes past", ko: "길이 비집고 지나는 바위 기둥"}
+  - id: la-broche
+    name: La Broche
+    kind: restaurant
+    lat: 50.25676
+    lng: 4.91561
+    visitMinutes: 75
+  - id: jacobs
+    name: Jacobs
+    nameKo: 자콥스
+    kind: store
+    lat: 50.26017
+    lng: 4.91313
+    visitMinutes: 15
+    description: {en: "Rock-hard honey biscuits, to suck not bite", ko: "돌처럼 단단한 꿀 과자"}

@@ -33,3 +33,42 @@ connections:
     isPassCovered: true
     changeAt: [Barvaux]
     isApproximate: true
+places:
+  - id: chateau-de-durbuy
+    name: Château de Durbuy
+    nameKo: 뒤르뷔성
+    kind: castle
+    lat: 50.3527
+    lng: 5.4559
+    visitMinutes: 20
+    description: {en: "The counts' private castle over the river", ko: "강 위에 선 백작의 사유 성"}
+  - id: halle-aux-bles
+    name: Halle aux Blés
+    nameKo: 옛 곡물 시장
+    kind: landmark
+    lat: 50.3521
+    lng: 5.45622
+    visitMinutes: 20
+    description: {en: "The timbered hall among the stone lanes", ko: "돌 골목 사이의 목조 회관"}
+  - id: topiary-park
+    name: Topiary Park
+    nameKo: 토피어리 공원
+    kind: park
+    lat: 50.3536
+    lng: 5.4535
+    visitMinutes: 45
+    description: {en: "Box trees clipped into 250 figures", ko: "회양목을 다듬은 조각 정원"}
+  - id: megaliths-of-weris
+    name: Megaliths of Wéris
+    nameKo: 베리스 거석군
+    kind: ruins
+    lat: 50.33759
+    lng: 5.53277
+    visitMinutes: 60
+    description: {en: "Dolmens and menhirs in open fields", ko: "들판의 고인돌과 선돌"}
+  - id: durbuy-o
+    name: Durbuy Ô
+    kind: restaurant
+    lat: 50.36514
+    lng: 5.46543
+    visitMinutes: 75

@@ -42,3 +42,51 @@ connections:
     fareEur: 10
     isPassCovered: true
     isApproximate: true
+places:
+  - id: st-rumbolds-cathedral
+    name: St Rumbold's Cathedral
+    nameKo: 성 롬바우츠 대성당
+    kind: church
+    lat: 51.02889
+    lng: 4.47833
+    visitMinutes: 75
+    description: {en: "Over 500 steps to a glass skywalk", ko: "500여 계단 위의 전망대"}
+  - id: grote-markt
+    name: Grote Markt
+    nameKo: 그로터 마르크트
+    kind: square
+    lat: 51.02805
+    lng: 4.48046
+    visitMinutes: 20
+    description: {en: "Gables of five centuries around the square", ko: "여러 시대의 건물이 두른 광장"}
+  - id: hof-van-busleyden
+    name: Hof van Busleyden
+    nameKo: 부슬레이던 저택
+    kind: museum
+    lat: 51.03101
+    lng: 4.48224
+    visitMinutes: 75
+    closedOn: [wed]
+    description: {en: "Burgundian art in a Renaissance palace", ko: "르네상스 저택의 부르고뉴 미술"}
+  - id: kazerne-dossin
+    name: Kazerne Dossin
+    nameKo: 도신 병영 기념관
+    kind: museum
+    lat: 51.03415
+    lng: 4.47931
+    visitMinutes: 90
+    closedOn: [wed]
+    description: {en: "A Holocaust memorial at the transit camp", ko: "수용소 터의 홀로코스트 기념관"}
+  - id: cosma
+    name: Cosma
+    kind: restaurant
+    lat: 51.02851
+    lng: 4.48272
+    visitMinutes: 75
+  - id: bruul
+    name: Bruul
+    nameKo: 브륄 거리
+    kind: shoppingStreet
+    lat: 51.026
+    lng: 4.4813
+    visitMinutes: 30

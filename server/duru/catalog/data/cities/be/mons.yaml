@@ -39,3 +39,44 @@ connections:
     fareEur: 11
     isPassCovered: true
     isApproximate: true
+places:
+  - id: belfry-of-mons
+    name: Belfry of Mons
+    nameKo: 몽스 종탑
+    kind: viewpoint
+    lat: 50.45414
+    lng: 3.95
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Belgium's only Baroque belfry", ko: "벨기에 유일의 바로크 종탑"}
+  - id: grand-place
+    name: Grand-Place
+    nameKo: 그랑플라스
+    kind: square
+    lat: 50.45448
+    lng: 3.95239
+    visitMinutes: 20
+    description: {en: "The lucky monkey sits by the town hall door", ko: "시청 문 옆의 행운의 원숭이"}
+  - id: st-waltrudes-church
+    name: St Waltrude's Church
+    nameKo: 생트보드뤼 성당
+    kind: church
+    lat: 50.45333
+    lng: 3.9475
+    visitMinutes: 30
+    description: {en: "Alabaster statues and a golden carriage", ko: "설화 석고상과 황금 마차"}
+  - id: maison-van-gogh
+    name: Maison Van Gogh
+    nameKo: 반 고흐의 집
+    kind: museum
+    lat: 50.44139
+    lng: 3.92528
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "Where the preacher decided to paint", ko: "전도사 고흐가 화가가 된 집"}
+  - id: la-table-du-boucher
+    name: La Table du Boucher
+    kind: restaurant
+    lat: 50.45378
+    lng: 3.95445
+    visitMinutes: 75

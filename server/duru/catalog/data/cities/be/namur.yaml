@@ -46,3 +46,50 @@ connections:
     fareEur: 24
     isPassCovered: true
     isApproximate: true
+places:
+  - id: citadel-of-namur
+    name: Citadel of Namur
+    nameKo: 나뮈르 성채
+    kind: castle
+    lat: 50.46056
+    lng: 4.86528
+    visitMinutes: 120
+    description: {en: "Ramparts, tunnels and a golden turtle", ko: "지하 통로와 황금 거북 조각"}
+  - id: st-aubins-cathedral
+    name: St Aubin's Cathedral
+    nameKo: 생토뱅 대성당
+    kind: church
+    lat: 50.46457
+    lng: 4.86001
+    visitMinutes: 20
+    description: {en: "A domed Italianate cathedral", ko: "이탈리아풍 돔 성당"}
+  - id: felicien-rops-museum
+    name: Félicien Rops Museum
+    nameKo: 펠리시앵 롭스 미술관
+    kind: gallery
+    lat: 50.46308
+    lng: 4.86243
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Provocative prints by Baudelaire's friend", ko: "보들레르 친구의 도발적인 판화"}
+  - id: belfry-of-namur
+    name: Belfry of Namur
+    nameKo: 나뮈르 종탑
+    kind: landmark
+    lat: 50.46389
+    lng: 4.86706
+    visitMinutes: 10
+    description: {en: "A round tower from the old town wall", ko: "옛 성벽에서 남은 둥근 탑"}
+  - id: lespieglerie
+    name: L'Espièglerie
+    kind: restaurant
+    lat: 50.46428
+    lng: 4.8715
+    visitMinutes: 75
+  - id: rue-de-fer
+    name: Rue de Fer
+    nameKo: 페르 거리
+    kind: shoppingStreet
+    lat: 50.4665
+    lng: 4.8652
+    visitMinutes: 30

@@ -40,3 +40,50 @@ connections:
     fareEur: 27
     isPassCovered: true
     isApproximate: true
+places:
+  - id: james-ensor-house
+    name: James Ensor House
+    nameKo: 제임스 앙소르의 집
+    kind: museum
+    lat: 51.23333
+    lng: 2.91597
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "The shell shop and studio of the mask painter", ko: "가면 화가의 작업실"}
+  - id: mercator
+    name: Mercator
+    nameKo: 메르카토르호
+    kind: museum
+    lat: 51.22689
+    lng: 2.91938
+    visitMinutes: 45
+    description: {en: "A three-masted training ship", ko: "돛대 셋의 옛 실습 범선"}
+  - id: st-peter-and-st-paul
+    name: St Peter and St Paul
+    nameKo: 성 베드로와 바울 성당
+    kind: church
+    lat: 51.22972
+    lng: 2.92167
+    visitMinutes: 20
+    description: {en: "Neo-Gothic spires beside the station", ko: "역 옆의 신고딕 쌍탑"}
+  - id: fort-napoleon
+    name: Fort Napoleon
+    nameKo: 나폴레옹 요새
+    kind: castle
+    lat: 51.23889
+    lng: 2.93417
+    visitMinutes: 60
+    description: {en: "In the dunes, across by free ferry", ko: "무료 배로 건너는 모래 언덕 요새"}
+  - id: bistro-mathilda
+    name: Bistro Mathilda
+    kind: restaurant
+    lat: 51.22988
+    lng: 2.91459
+    visitMinutes: 75
+  - id: kapellestraat
+    name: Kapellestraat
+    nameKo: 카펠러 거리
+    kind: shoppingStreet
+    lat: 51.2295
+    lng: 2.9186
+    visitMinutes: 30

@@ -41,3 +41,50 @@ connections:
     isPassCovered: true
     changeAt: [Kolding]
     isApproximate: true
+places:
+  - id: aros
+    name: ARoS
+    nameKo: 아로스 미술관
+    kind: gallery
+    lat: 56.15389
+    lng: 10.19961
+    visitMinutes: 120
+    description: {en: "Olafur Eliasson's rainbow walkway", ko: "올라퍼 엘리아슨의 무지개 길"}
+  - id: den-gamle-by
+    name: Den Gamle By
+    nameKo: 덴 감레 뷔
+    kind: museum
+    lat: 56.15889
+    lng: 10.19167
+    visitMinutes: 180
+    description: {en: "Town life from 1600 to the 2010s", ko: "시대별 거리를 되살린 민속촌"}
+  - id: moesgaard-museum
+    name: Moesgaard Museum
+    nameKo: 모에스고르 박물관
+    kind: museum
+    lat: 56.08885
+    lng: 10.22354
+    visitMinutes: 150
+    closedOn: [mon]
+    description: {en: "A bog body under a sloping grass roof", ko: "잔디 지붕 아래의 습지 미라"}
+  - id: aarhus-cathedral
+    name: Aarhus Cathedral
+    nameKo: 오르후스 대성당
+    kind: church
+    lat: 56.15686
+    lng: 10.21058
+    visitMinutes: 30
+    description: {en: "Denmark's longest church, with frescoes", ko: "덴마크에서 가장 긴 성당"}
+  - id: restaurant-et
+    name: Restaurant ET
+    kind: restaurant
+    lat: 56.15374
+    lng: 10.21116
+    visitMinutes: 75
+  - id: stroget
+    name: Strøget
+    nameKo: 스트뢰에
+    kind: shoppingStreet
+    lat: 56.154
+    lng: 10.2064
+    visitMinutes: 60

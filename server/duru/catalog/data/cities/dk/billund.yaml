@@ -39,3 +39,40 @@ connections:
     calls: {aarhus: 0, billund: 90}
     fareEur: 24
     isApproximate: true
+places:
+  - id: lego-house
+    name: LEGO House
+    nameKo: 레고 하우스
+    kind: amusement
+    lat: 55.7307
+    lng: 9.1149
+    visitMinutes: 240
+    bookAhead: true
+    description: {en: "25 million bricks to build with", ko: "브릭 2,500만 개로 노는 집"}
+  - id: legoland-billund
+    name: Legoland Billund
+    nameKo: 레고랜드 빌룬
+    kind: amusement
+    lat: 55.73556
+    lng: 9.12611
+    visitMinutes: 360
+    bookAhead: true
+    description: {en: "The original park; closed in midwinter", ko: "한겨울에는 쉬는 원조 레고랜드"}
+  - id: jelling-stones
+    name: Jelling Stones
+    nameKo: 옐링 비석
+    kind: ruins
+    lat: 55.75687
+    lng: 9.41812
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "Denmark's birth certificate in runes", ko: "덴마크의 탄생을 새긴 룬 비석"}
+  - id: koldinghus
+    name: Koldinghus
+    nameKo: 콜딩후스
+    kind: castle
+    lat: 55.49167
+    lng: 9.47417
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A burnt royal castle, boldly restored", ko: "불탄 왕궁을 되살린 박물관"}

@@ -39,3 +39,53 @@ connections:
     fareEur: 12
     isPassCovered: true
     isApproximate: true
+places:
+  - id: kronborg-castle
+    name: Kronborg Castle
+    nameKo: 크론보르성
+    kind: castle
+    lat: 56.03861
+    lng: 12.62194
+    visitMinutes: 120
+    description: {en: "Hamlet's ramparts and dark casemates", ko: "햄릿의 성벽과 지하 포대"}
+  - id: maritime-museum
+    name: Maritime Museum
+    nameKo: 덴마크 해양 박물관
+    kind: museum
+    lat: 56.03897
+    lng: 12.61616
+    visitMinutes: 90
+    description: {en: "Built around an empty dry dock", ko: "옛 독 안에 지은 박물관"}
+  - id: louisiana-museum
+    name: Louisiana Museum
+    nameKo: 루이지애나 미술관
+    kind: gallery
+    lat: 55.96944
+    lng: 12.54306
+    visitMinutes: 180
+    closedOn: [mon]
+    description: {en: "Giacometti and Calder by the Sound", ko: "바닷가의 자코메티와 칼더"}
+  - id: frederiksborg-castle
+    name: Frederiksborg Castle
+    nameKo: 프레데릭스보르성
+    kind: castle
+    lat: 55.935
+    lng: 12.3013
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A Renaissance palace on three islets", ko: "호수 위의 르네상스 궁전"}
+  - id: carmelite-priory
+    name: Carmelite Priory
+    nameKo: 카르멜 수도원
+    kind: church
+    lat: 56.0369
+    lng: 12.613
+    visitMinutes: 30
+    description: {en: "A complete brick cloister", ko: "온전히 남은 벽돌 회랑"}
+  - id: stengade
+    name: Stengade
+    nameKo: 스텐가데
+    kind: shoppingStreet
+    lat: 56.0347
+    lng: 12.613
+    visitMinutes: 30

@@ -32,3 +32,44 @@ connections:
     isPassCovered: true
     changeAt: [Bramming]
     isApproximate: true
+places:
+  - id: ribe-cathedral
+    name: Ribe Cathedral
+    nameKo: 리베 대성당
+    kind: church
+    lat: 55.32804
+    lng: 8.7615
+    visitMinutes: 45
+    description: {en: "Climb the tower for a view of the marshes", ko: "탑에서 습지가 보이는 성당"}
+  - id: viking-museum
+    name: Viking Museum
+    nameKo: 리베 바이킹 박물관
+    kind: museum
+    lat: 55.32809
+    lng: 8.76872
+    visitMinutes: 60
+    description: {en: "Finds from the market of the 700s", ko: "8세기 장터에서 나온 유물"}
+  - id: st-catherines-priory
+    name: St Catherine's Priory
+    nameKo: 성 카타리나 수도원
+    kind: church
+    lat: 55.32733
+    lng: 8.76524
+    visitMinutes: 20
+    description: {en: "A quiet Dominican cloister", ko: "고요한 도미니코회 회랑"}
+  - id: riberhus
+    name: Riberhus
+    nameKo: 리베르후스 성터
+    kind: ruins
+    lat: 55.33087
+    lng: 8.75656
+    visitMinutes: 20
+    description: {en: "A moated mound with Queen Dagmar's statue", ko: "왕비 동상이 선 해자 언덕"}
+  - id: weis-stue
+    name: Weis Stue
+    nameKo: 바이스 스투에
+    kind: restaurant
+    lat: 55.3283
+    lng: 8.7625
+    visitMinutes: 75
+    description: {en: "Danish dishes in a tiny inn from 1600", ko: "1600년 여관의 덴마크 요리"}

@@ -38,3 +38,44 @@ connections:
     fareEur: 45
     isPassCovered: true
     isApproximate: true
+places:
+  - id: viking-ship-museum
+    name: Viking Ship Museum
+    nameKo: 바이킹 배 박물관
+    kind: museum
+    lat: 55.65014
+    lng: 12.07894
+    visitMinutes: 120
+    description: {en: "Five original ships, and replicas to sail", ko: "실제 바이킹 배 다섯 척"}
+  - id: roskilde-cathedral
+    name: Roskilde Cathedral
+    nameKo: 로스킬레 대성당
+    kind: church
+    lat: 55.64267
+    lng: 12.08031
+    visitMinutes: 60
+    description: {en: "Nearly forty royal tombs", ko: "덴마크 왕과 왕비들의 묘"}
+  - id: roskilde-museum
+    name: Roskilde Museum
+    nameKo: 로스킬레 박물관
+    kind: museum
+    lat: 55.6423
+    lng: 12.0836
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "The story of the first capital", ko: "옛 수도의 역사"}
+  - id: city-park
+    name: City Park
+    nameKo: 시립 공원
+    kind: park
+    lat: 55.646
+    lng: 12.081
+    visitMinutes: 30
+    description: {en: "The green slope from cathedral to fjord", ko: "성당에서 피오르로 가는 언덕"}
+  - id: algade
+    name: Algade
+    nameKo: 알가데
+    kind: shoppingStreet
+    lat: 55.6417
+    lng: 12.085
+    visitMinutes: 30

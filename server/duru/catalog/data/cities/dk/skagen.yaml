@@ -31,3 +31,52 @@ connections:
     fareEur: 35
     changeAt: [Frederikshavn]
     isApproximate: true
+places:
+  - id: grenen
+    name: Grenen
+    nameKo: 그레넨곶
+    kind: nature
+    lat: 57.7444
+    lng: 10.647
+    visitMinutes: 90
+    description: {en: "Stand with a foot in each sea; no swimming", ko: "두 바다가 만나는 곳, 수영 금지"}
+  - id: skagens-museum
+    name: Skagens Museum
+    nameKo: 스카겐 미술관
+    kind: gallery
+    lat: 57.7246
+    lng: 10.5973
+    visitMinutes: 90
+    description: {en: "Krøyer's blue evenings on the beach", ko: "크뢰위에르의 푸른 저녁 해변"}
+  - id: sand-covered-church
+    name: Sand-Covered Church
+    nameKo: 모래에 묻힌 교회
+    kind: landmark
+    lat: 57.71361
+    lng: 10.5505
+    visitMinutes: 30
+    description: {en: "Only the white tower is left above the dunes", ko: "모래 위로 탑만 남은 교회"}
+  - id: grey-lighthouse
+    name: Grey Lighthouse
+    nameKo: 회색 등대
+    kind: viewpoint
+    lat: 57.7355
+    lng: 10.6302
+    visitMinutes: 40
+    description: {en: "A view of the spit and migrating birds", ko: "모래톱과 철새를 보는 등대"}
+  - id: anchers-hus
+    name: Anchers Hus
+    nameKo: 앙케르의 집
+    kind: museum
+    lat: 57.72613
+    lng: 10.59691
+    visitMinutes: 40
+    description: {en: "The painter couple's home, left intact", ko: "화가 부부가 살던 집"}
+  - id: skagen-fiskerestaurant
+    name: Skagen Fiskerestaurant
+    nameKo: 스카겐 생선 식당
+    kind: restaurant
+    lat: 57.7186
+    lng: 10.5885
+    visitMinutes: 75
+    description: {en: "Shrimp in a red harbour warehouse", ko: "항구의 빨간 창고에서 먹는 새우"}

@@ -54,3 +54,30 @@ connections:
     reservationEur: 49
     isOvernight: true
     isApproximate: true
+places:
+  - id: icebreaker-sampo
+    name: Icebreaker Sampo
+    nameKo: 삼포 쇄빙선
+    kind: ride
+    lat: 65.664
+    lng: 24.525
+    visitMinutes: 240
+    bookAhead: true
+    isExcursion: true
+    description: {en: "Winter cruises with a float among the ice", ko: "얼음 바다에 떠 보는 겨울 크루즈"}
+  - id: snowcastle
+    name: SnowCastle
+    nameKo: 케미 눈의 성
+    kind: landmark
+    lat: 65.7261
+    lng: 24.5687
+    visitMinutes: 75
+    description: {en: "Ice sculptures and an ice restaurant", ko: "얼음 조각과 얼음 식당"}
+  - id: kemi-church
+    name: Kemi Church
+    nameKo: 케미 교회
+    kind: church
+    lat: 65.73222
+    lng: 24.56306
+    visitMinutes: 20
+    description: {en: "A pink neo-Gothic church", ko: "분홍빛 신고딕 교회"}

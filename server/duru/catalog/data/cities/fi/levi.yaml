@@ -37,3 +37,39 @@ connections:
     calls: {helsinki: 0, levi: 90}
     fareEur: 150
     isApproximate: true
+places:
+  - id: levi-fell
+    name: Levi Fell
+    nameKo: 레비산
+    kind: ride
+    lat: 67.79917
+    lng: 24.82139
+    visitMinutes: 180
+    description: {en: "Gondolas run to the slopes and summit", ko: "곤돌라로 오르는 스키장 정상"}
+  - id: pallas-yllastunturi-national-park
+    name: Pallas-Yllästunturi National Park
+    nameKo: 팔라스 윌래스 국립공원
+    kind: nature
+    lat: 68.0931
+    lng: 24.01989
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "A chain of round fells and very clean air", ko: "둥근 산이 이어지는 국립공원"}
+  - id: aakenustunturi
+    name: Aakenustunturi
+    nameKo: 아케누스산
+    kind: nature
+    lat: 67.69167
+    lng: 24.46556
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A quiet fell hike past a wartime wreck", ko: "한적한 툰드라 언덕 하이킹"}
+  - id: yllas
+    name: Ylläs
+    nameKo: 윌래스산
+    kind: ride
+    lat: 67.56611
+    lng: 24.23306
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Finland's longest ski runs", ko: "핀란드에서 가장 긴 슬로프"}

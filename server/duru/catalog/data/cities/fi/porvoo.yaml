@@ -30,3 +30,51 @@ connections:
     calls: {helsinki: 0, porvoo: 55}
     fareEur: 9
     isApproximate: true
+places:
+  - id: old-bridge
+    name: Old Bridge
+    nameKo: 포르보 옛 다리
+    kind: viewpoint
+    lat: 60.3969
+    lng: 25.6547
+    visitMinutes: 30
+    description: {en: "The view of the red riverside storehouses", ko: "붉은 강변 창고가 보이는 다리"}
+  - id: porvoo-cathedral
+    name: Porvoo Cathedral
+    nameKo: 포르보 대성당
+    kind: church
+    lat: 60.39719
+    lng: 25.65785
+    visitMinutes: 30
+    description: {en: "A steep white gable on top of the hill", ko: "언덕 위 하얀 박공의 성당"}
+  - id: old-town-hall
+    name: Old Town Hall
+    nameKo: 옛 시청사
+    kind: museum
+    lat: 60.39519
+    lng: 25.65806
+    visitMinutes: 40
+    description: {en: "A museum with famously sloping floors", ko: "바닥이 기울어진 박물관"}
+  - id: runeberg-home
+    name: Runeberg Home
+    nameKo: 루네베리의 집
+    kind: museum
+    lat: 60.39033
+    lng: 25.66353
+    visitMinutes: 40
+    description: {en: "The national poet's rooms and garden", ko: "국민 시인의 집과 정원"}
+  - id: var
+    name: VÅR
+    kind: restaurant
+    lat: 60.39632
+    lng: 25.66403
+    visitMinutes: 150
+    bookAhead: true
+  - id: valikatu
+    name: Välikatu
+    nameKo: 발리카투
+    kind: shoppingStreet
+    lat: 60.3952
+    lng: 25.6592
+    visitMinutes: 45
+    description: {en: "Toys, sweets and design in wooden houses", ko: "목조 집의 장난감과 과자 가게"}

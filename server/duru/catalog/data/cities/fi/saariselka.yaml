@@ -37,3 +37,39 @@ connections:
     calls: {helsinki: 0, saariselka: 100}
     fareEur: 150
     isApproximate: true
+places:
+  - id: kaunispaa
+    name: Kaunispää
+    nameKo: 카우니스패 언덕
+    kind: viewpoint
+    lat: 68.4339
+    lng: 27.4431
+    visitMinutes: 90
+    description: {en: "A bare summit with a long toboggan run", ko: "긴 눈썰매 길이 시작되는 정상"}
+  - id: urho-kekkonen-national-park
+    name: Urho Kekkonen National Park
+    nameKo: 우르호 케코넨 국립공원
+    kind: nature
+    lat: 68.33878
+    lng: 28.34516
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "Marked trails into Lapland's wilderness", ko: "라플란드 황야로 드는 트레일"}
+  - id: siida
+    name: Siida
+    nameKo: 시다 사미 박물관
+    kind: museum
+    lat: 68.91083
+    lng: 27.01361
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "The Sámi museum beside Lake Inari", ko: "이나리 호숫가의 사미 박물관"}
+  - id: lake-inari
+    name: Lake Inari
+    nameKo: 이나리 호수
+    kind: nature
+    lat: 68.95965
+    lng: 27.60171
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Three thousand islands, frozen half the year", ko: "반년은 얼어 있는 거대한 호수"}

@@ -32,3 +32,42 @@ connections:
     isPassCovered: true
     changeAt: [Parikkala]
     isApproximate: true
+places:
+  - id: olavinlinna
+    name: Olavinlinna
+    nameKo: 올라빈린나성
+    kind: castle
+    lat: 61.86371
+    lng: 28.90124
+    visitMinutes: 90
+    description: {en: "Three round towers on a rock in the lake", ko: "호수 바위 위 세 개의 둥근 탑"}
+  - id: riihisaari-museum
+    name: Riihisaari Museum
+    nameKo: 리히사리 박물관
+    kind: museum
+    lat: 61.8635
+    lng: 28.895
+    visitMinutes: 60
+    description: {en: "Old steamers and the Saimaa ringed seal", ko: "옛 증기선과 사이마 물범 이야기"}
+  - id: savonlinna-cathedral
+    name: Savonlinna Cathedral
+    nameKo: 사본린나 대성당
+    kind: church
+    lat: 61.86846
+    lng: 28.87715
+    visitMinutes: 20
+    description: {en: "Red brick on a hill above the water", ko: "물가 언덕의 붉은 벽돌 성당"}
+  - id: majakka
+    name: Majakka
+    kind: restaurant
+    lat: 61.86741
+    lng: 28.88636
+    visitMinutes: 75
+    description: {en: "Fried vendace by the passenger harbour", ko: "선착장 앞의 흰송어 튀김"}
+  - id: taito-shop
+    name: Taito Shop
+    kind: store
+    lat: 61.8681
+    lng: 28.8813
+    visitMinutes: 20
+    description: {en: "Finnish handicrafts", ko: "핀란드 수공예품"}

@@ -38,3 +38,53 @@ connections:
     fareEur: 20
     isPassCovered: true
     isApproximate: true
+places:
+  - id: moomin-museum
+    name: Moomin Museum
+    nameKo: 무민 박물관
+    kind: museum
+    lat: 61.49583
+    lng: 23.78167
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Tove Jansson's originals and tiny tableaux", ko: "토베 얀손의 원화와 입체 모형"}
+  - id: pyynikki-tower
+    name: Pyynikki Tower
+    nameKo: 퓌니키 전망탑
+    kind: viewpoint
+    lat: 61.49633
+    lng: 23.732
+    visitMinutes: 60
+    description: {en: "Two lakes in view, doughnuts at the bottom", ko: "두 호수 전망과 명물 도넛"}
+  - id: tampere-cathedral
+    name: Tampere Cathedral
+    nameKo: 탐페레 대성당
+    kind: church
+    lat: 61.50251
+    lng: 23.7698
+    visitMinutes: 30
+    description: {en: "Hugo Simberg's strange, tender frescoes", ko: "후고 심베리의 독특한 벽화"}
+  - id: nasinneula
+    name: Näsinneula
+    nameKo: 내신네울라 타워
+    kind: viewpoint
+    lat: 61.50479
+    lng: 23.74266
+    visitMinutes: 45
+    description: {en: "A 168 m tower over the lakeside funfair", ko: "호숫가 놀이공원의 168m 탑"}
+  - id: 4-vuodenaikaa
+    name: 4 Vuodenaikaa
+    kind: restaurant
+    lat: 61.49733
+    lng: 23.75915
+    visitMinutes: 75
+    description: {en: "Fish lunches inside the market hall", ko: "시장 안의 생선 점심"}
+  - id: tampere-market-hall
+    name: Tampere Market Hall
+    nameKo: 탐페레 시장
+    kind: market
+    lat: 61.49704
+    lng: 23.75873
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "Try black sausage with lingonberry", ko: "링곤베리를 곁들인 검은 소시지"}

@@ -45,3 +45,54 @@ connections:
     fareEur: 50
     isOvernight: true
     isApproximate: true
+places:
+  - id: turku-castle
+    name: Turku Castle
+    nameKo: 투르쿠성
+    kind: castle
+    lat: 60.43528
+    lng: 22.22764
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "A maze of medieval and Renaissance rooms", ko: "미로 같은 중세의 방들"}
+  - id: turku-cathedral
+    name: Turku Cathedral
+    nameKo: 투르쿠 대성당
+    kind: church
+    lat: 60.45243
+    lng: 22.27839
+    visitMinutes: 30
+    description: {en: "Finland's mother church since 1300", ko: "1300년에 축성된 핀란드의 본당"}
+  - id: moominworld
+    name: Moominworld
+    nameKo: 무민 월드
+    kind: amusement
+    lat: 60.47306
+    lng: 22.00472
+    visitMinutes: 270
+    isExcursion: true
+    description: {en: "The blue house, open mainly in summer", ko: "주로 여름에 여는 무민의 섬"}
+  - id: luostarinmaki
+    name: Luostarinmäki
+    nameKo: 루오스타린매키
+    kind: museum
+    lat: 60.44694
+    lng: 22.2775
+    visitMinutes: 75
+    description: {en: "Craftsmen's lanes that escaped the 1827 fire", ko: "대화재를 피한 장인들의 골목"}
+  - id: cafe-qwensel
+    name: Café Qwensel
+    kind: cafe
+    lat: 60.44872
+    lng: 22.26731
+    visitMinutes: 45
+    description: {en: "Old-fashioned baking in an 18th-century yard", ko: "18세기 안뜰의 옛날식 과자"}
+  - id: turku-market-hall
+    name: Turku Market Hall
+    nameKo: 투르쿠 시장
+    kind: market
+    lat: 60.44972
+    lng: 22.26611
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "Archipelago bread and smoked fish", ko: "군도의 흑빵과 훈제 생선"}

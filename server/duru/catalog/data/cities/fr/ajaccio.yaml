@@ -51,3 +51,51 @@ connections:
     fareEur: 75
     isOvernight: true
     isApproximate: true
+places:
+  - id: maison-bonaparte
+    name: Maison Bonaparte
+    nameKo: 나폴레옹 생가
+    kind: museum
+    lat: 41.9179
+    lng: 8.7383
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "The family home where he was born in 1769", ko: "1769년 황제가 태어난 집"}
+  - id: musee-fesch
+    name: Musée Fesch
+    nameKo: 페슈 미술관
+    kind: gallery
+    lat: 41.92167
+    lng: 8.73833
+    visitMinutes: 90
+    description: {en: "His uncle's Botticelli and Titians", ko: "보티첼리와 티치아노"}
+  - id: pointe-de-la-parata
+    name: Pointe de la Parata
+    nameKo: 파라타곶
+    kind: viewpoint
+    lat: 41.895
+    lng: 8.6086
+    visitMinutes: 120
+    description: {en: "A Genoese tower facing the Sanguinaires", ko: "상기네르 제도를 마주한 탑"}
+  - id: ajaccio-cathedral
+    name: Ajaccio Cathedral
+    nameKo: 아작시오 대성당
+    kind: church
+    lat: 41.9175
+    lng: 8.73796
+    visitMinutes: 20
+    description: {en: "Napoleon's baptismal font is by the door", ko: "나폴레옹이 세례를 받은 성당"}
+  - id: le-20123
+    name: Le 20123
+    kind: restaurant
+    lat: 41.91797
+    lng: 8.73736
+    visitMinutes: 75
+    description: {en: "Corsican dinners in a mock village square", ko: "산골 마을처럼 꾸민 코르시카 식당"}
+  - id: rue-fesch
+    name: Rue Fesch
+    nameKo: 페슈 거리
+    kind: shoppingStreet
+    lat: 41.921
+    lng: 8.7381
+    visitMinutes: 30

@@ -32,3 +32,42 @@ connections:
     fareEur: 14
     isPassCovered: true
     isApproximate: true
+places:
+  - id: albi-cathedral
+    name: Albi Cathedral
+    nameKo: 생트세실 대성당
+    kind: church
+    lat: 43.92849
+    lng: 2.14257
+    visitMinutes: 60
+    description: {en: "Bare brick outside, every inch painted inside", ko: "안쪽이 온통 벽화인 벽돌 성당"}
+  - id: musee-toulouse-lautrec
+    name: Musée Toulouse-Lautrec
+    nameKo: 툴루즈 로트레크 미술관
+    kind: gallery
+    lat: 43.92934
+    lng: 2.14317
+    visitMinutes: 90
+    description: {en: "All his posters, in the bishops' fortress", ko: "주교궁에 걸린 물랭 루주 포스터"}
+  - id: pont-vieux
+    name: Pont Vieux
+    nameKo: 퐁 비외
+    kind: viewpoint
+    lat: 43.9312
+    lng: 2.14456
+    visitMinutes: 20
+    description: {en: "A thousand-year-old bridge with the best view", ko: "천 년 된 다리에서 보는 전경"}
+  - id: saint-salvi-cloister
+    name: Saint-Salvi Cloister
+    nameKo: 생살비 회랑
+    kind: church
+    lat: 43.92801
+    lng: 2.1446
+    visitMinutes: 20
+    description: {en: "A tiny garden hidden behind the shops", ko: "상가 뒤에 숨은 작은 회랑"}
+  - id: lepicurien
+    name: L'Épicurien
+    kind: restaurant
+    lat: 43.92459
+    lng: 2.14899
+    visitMinutes: 75

@@ -56,3 +56,52 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: chateau-dangers
+    name: Château d'Angers
+    nameKo: 앙제성
+    kind: castle
+    lat: 47.47
+    lng: -0.56
+    visitMinutes: 120
+    description: {en: "Holds the 14th-century Apocalypse Tapestry", ko: "14세기 묵시록 태피스트리"}
+  - id: angers-cathedral
+    name: Angers Cathedral
+    nameKo: 생모리스 대성당
+    kind: church
+    lat: 47.47056
+    lng: -0.555
+    visitMinutes: 30
+    description: {en: "At the top of a long stair from the river", ko: "강에서 긴 계단을 오르면 나와요"}
+  - id: museum-of-fine-arts
+    name: Museum of Fine Arts
+    nameKo: 앙제 미술관
+    kind: gallery
+    lat: 47.46889
+    lng: -0.55472
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Watteau and Ingres in a Gothic mansion", ko: "고딕 저택의 프랑스 회화"}
+  - id: chateau-de-saumur
+    name: Château de Saumur
+    nameKo: 소뮈르성
+    kind: castle
+    lat: 47.25611
+    lng: -0.0725
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A white castle above sparkling wine cellars", ko: "루아르 강변의 하얀 성"}
+  - id: bouillon-baron
+    name: Bouillon Baron
+    kind: restaurant
+    lat: 47.47581
+    lng: -0.54812
+    visitMinutes: 75
+  - id: maison-dadam
+    name: Maison d'Adam
+    nameKo: 아담의 집
+    kind: store
+    lat: 47.47034
+    lng: -0.55417
+    visitMinutes: 30
+    description: {en: "Crafts in a carved house from 1491", ko: "조각 가득한 옛집의 공예점"}

@@ -49,3 +49,52 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: picasso-museum
+    name: Picasso Museum
+    nameKo: 피카소 미술관
+    kind: gallery
+    lat: 43.58083
+    lng: 7.12833
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "What he painted here in 1946", ko: "1946년 이곳에서 그린 작품들"}
+  - id: fort-carre
+    name: Fort Carré
+    nameKo: 카레 요새
+    kind: castle
+    lat: 43.59028
+    lng: 7.12722
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A star fort above the yacht harbour", ko: "요트 항구 위의 별 모양 요새"}
+  - id: cap-dantibes
+    name: Cap d'Antibes
+    nameKo: 앙티브곶
+    kind: nature
+    lat: 43.54972
+    lng: 7.13
+    visitMinutes: 120
+    description: {en: "A rocky shore path below the villas", ko: "별장 아래 바위 해안 산책로"}
+  - id: la-garoupe
+    name: La Garoupe
+    nameKo: 가루프 언덕
+    kind: viewpoint
+    lat: 43.5642
+    lng: 7.13207
+    visitMinutes: 45
+    description: {en: "A sailors' chapel and a view to the Alps", ko: "알프스까지 보이는 예배당"}
+  - id: le-vauban
+    name: Le Vauban
+    kind: restaurant
+    lat: 43.58199
+    lng: 7.12647
+    visitMinutes: 75
+  - id: marche-provencal
+    name: Marché Provençal
+    nameKo: 프로방스 시장
+    kind: market
+    lat: 43.5809
+    lng: 7.1275
+    visitMinutes: 40
+    description: {en: "Spices, cheese and flowers each morning", ko: "향신료와 치즈, 꽃의 아침 시장"}

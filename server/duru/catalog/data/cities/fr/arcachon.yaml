@@ -32,3 +32,34 @@ connections:
     fareEur: 12
     isPassCovered: true
     isApproximate: true
+places:
+  - id: dune-du-pilat
+    name: Dune du Pilat
+    nameKo: 필라 사구
+    kind: nature
+    lat: 44.5893
+    lng: -1.2133
+    visitMinutes: 150
+    description: {en: "Over 100 m of sand between forest and sea", ko: "숲과 바다 사이 100m 모래 언덕"}
+  - id: winter-town
+    name: Winter Town
+    nameKo: 겨울 마을
+    kind: district
+    lat: 44.6587
+    lng: -1.1729
+    visitMinutes: 60
+    description: {en: "Fanciful villas among the pines", ko: "소나무 숲의 화려한 옛 별장"}
+  - id: arcachon-beach
+    name: Arcachon Beach
+    nameKo: 아르카숑 해변
+    kind: beach
+    lat: 44.6631
+    lng: -1.1645
+    visitMinutes: 90
+    description: {en: "Calm sand in front of the château casino", ko: "고성 카지노 앞의 잔잔한 해변"}
+  - id: acacia
+    name: Acacia
+    kind: restaurant
+    lat: 44.66253
+    lng: -1.16723
+    visitMinutes: 75

@@ -40,3 +40,66 @@ connections:
     fareEur: 24
     isPassCovered: true
     isApproximate: true
+places:
+  - id: arles-amphitheatre
+    name: Arles Amphitheatre
+    nameKo: 아를 원형 경기장
+    kind: ruins
+    lat: 43.67775
+    lng: 4.63092
+    visitMinutes: 60
+    description: {en: "A medieval tower gives a view to the Rhône", ko: "탑에 오르면 론강이 보여요"}
+  - id: place-du-forum
+    name: Place du Forum
+    nameKo: 포룸 광장
+    kind: square
+    lat: 43.67678
+    lng: 4.62631
+    visitMinutes: 20
+    description: {en: "The scene of Café Terrace at Night", ko: "밤의 카페 테라스의 배경"}
+  - id: espace-van-gogh
+    name: Espace Van Gogh
+    nameKo: 에스파스 반 고흐
+    kind: landmark
+    lat: 43.6758
+    lng: 4.6254
+    visitMinutes: 20
+    description: {en: "His hospital garden, planted as he painted it", ko: "그림대로 가꾼 옛 병원 정원"}
+  - id: st-trophime
+    name: St Trophime
+    nameKo: 생트로핌 성당
+    kind: church
+    lat: 43.67667
+    lng: 4.62806
+    visitMinutes: 45
+    description: {en: "A carved portal and a fine cloister", ko: "정교한 조각의 정문과 회랑"}
+  - id: alyscamps
+    name: Alyscamps
+    nameKo: 알리스캉
+    kind: ruins
+    lat: 43.67139
+    lng: 4.63694
+    visitMinutes: 45
+    description: {en: "An avenue of tombs painted with Gauguin", ko: "고흐와 고갱이 함께 그린 묘지 길"}
+  - id: roman-theatre
+    name: Roman Theatre
+    nameKo: 고대 극장
+    kind: ruins
+    lat: 43.67639
+    lng: 4.62972
+    visitMinutes: 30
+    description: {en: "Two columns remain on the stage", ko: "기둥 둘이 남은 로마 극장"}
+  - id: le-gibolin
+    name: Le Gibolin
+    kind: restaurant
+    lat: 43.67695
+    lng: 4.62413
+    visitMinutes: 75
+  - id: actes-sud-bookshop
+    name: Actes Sud Bookshop
+    nameKo: 악트 쉬드 서점
+    kind: store
+    lat: 43.67844
+    lng: 4.62508
+    visitMinutes: 30
+    description: {en: "The publisher's own shop on the Rhône", ko: "론 강변의 출판사 직영 서점"}

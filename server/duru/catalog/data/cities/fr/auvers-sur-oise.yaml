@@ -33,3 +33,38 @@ connections:
     isPassCovered: true
     changeAt: [Valmondois]
     isApproximate: true
+places:
+  - id: auberge-ravoux
+    name: Auberge Ravoux
+    nameKo: 라부 여관
+    kind: museum
+    lat: 49.0708
+    lng: 2.1714
+    visitMinutes: 45
+    closedOn: [mon, tue]
+    description: {en: "The attic room where Van Gogh died", ko: "고흐가 숨을 거둔 다락방"}
+  - id: auvers-church
+    name: Auvers Church
+    nameKo: 오베르 교회
+    kind: church
+    lat: 49.0727
+    lng: 2.1753
+    visitMinutes: 20
+    description: {en: "The church of the painting in the Orsay", ko: "오르세의 그림 속 그 교회"}
+  - id: van-goghs-grave
+    name: Van Gogh's Grave
+    nameKo: 고흐의 묘
+    kind: landmark
+    lat: 49.0753
+    lng: 2.1789
+    visitMinutes: 30
+    description: {en: "Vincent and Theo lie under one ivy", ko: "담쟁이 아래 나란한 형제의 묘"}
+  - id: chateau-dauvers
+    name: Château d'Auvers
+    nameKo: 오베르성
+    kind: castle
+    lat: 49.0731
+    lng: 2.1656
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Terraced gardens and shows about the painter", ko: "계단식 정원과 고흐 전시"}

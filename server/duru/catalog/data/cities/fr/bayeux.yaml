@@ -69,3 +69,58 @@ connections:
     isPassCovered: true
     changeAt: [Pontorson]
     isApproximate: true
+places:
+  - id: bayeux-cathedral
+    name: Bayeux Cathedral
+    nameKo: 바이외 대성당
+    kind: church
+    lat: 49.27556
+    lng: -0.70333
+    visitMinutes: 45
+    description: {en: "Consecrated before William the Conqueror", ko: "정복왕 윌리엄 시대의 성당"}
+  - id: normandy-american-cemetery
+    name: Normandy American Cemetery
+    nameKo: 노르망디 미군 묘지
+    kind: landmark
+    lat: 49.36
+    lng: -0.8575
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "White crosses above Omaha Beach", ko: "오마하 해변 위의 하얀 십자가"}
+  - id: battle-of-normandy-museum
+    name: Battle of Normandy Museum
+    nameKo: 노르망디 전투 박물관
+    kind: museum
+    lat: 49.2735
+    lng: -0.7115
+    visitMinutes: 90
+    description: {en: "The summer of 1944, day by day", ko: "1944년 여름의 전투 기록"}
+  - id: bayeux-war-cemetery
+    name: Bayeux War Cemetery
+    nameKo: 바이외 전쟁 묘지
+    kind: landmark
+    lat: 49.27361
+    lng: -0.71444
+    visitMinutes: 30
+    description: {en: "The largest Commonwealth cemetery of that war", ko: "영연방 전사자들의 묘역"}
+  - id: mahb
+    name: MAHB
+    nameKo: 바롱 제라르 박물관
+    kind: museum
+    lat: 49.2762
+    lng: -0.7037
+    visitMinutes: 60
+    description: {en: "Lace and porcelain in the bishop's palace", ko: "주교관의 레이스와 도자기"}
+  - id: la-rapiere
+    name: La Rapière
+    kind: restaurant
+    lat: 49.27634
+    lng: -0.69922
+    visitMinutes: 75
+  - id: rue-saint-jean
+    name: Rue Saint-Jean
+    nameKo: 생장 거리
+    kind: shoppingStreet
+    lat: 49.2774
+    lng: -0.7
+    visitMinutes: 30

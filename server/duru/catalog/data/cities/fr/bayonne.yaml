@@ -66,3 +66,53 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: bayonne-cathedral
+    name: Bayonne Cathedral
+    nameKo: 바욘 대성당
+    kind: church
+    lat: 43.49056
+    lng: -1.47722
+    visitMinutes: 40
+    description: {en: "Twin spires and a large Gothic cloister", ko: "쌍둥이 첨탑과 넓은 회랑"}
+  - id: basque-museum
+    name: Basque Museum
+    nameKo: 바스크 박물관
+    kind: museum
+    lat: 43.492
+    lng: -1.47378
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Pelota, farm life and dances", ko: "바스크 사람들의 삶과 놀이"}
+  - id: musee-bonnat-helleu
+    name: Musée Bonnat-Helleu
+    nameKo: 보나 엘뢰 미술관
+    kind: gallery
+    lat: 43.4922
+    lng: -1.4722
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "Goya, Ingres and master drawings", ko: "고야와 앵그르, 거장의 소묘"}
+  - id: chateau-vieux
+    name: Château-Vieux
+    nameKo: 샤토 비외
+    kind: castle
+    lat: 43.4919
+    lng: -1.4779
+    visitMinutes: 15
+    description: {en: "Round towers, seen from outside only", ko: "밖에서만 보는 둥근 탑의 성"}
+  - id: chez-txotx
+    name: Chez Txotx
+    kind: restaurant
+    lat: 43.48946
+    lng: -1.47505
+    visitMinutes: 75
+    description: {en: "Basque cider-house food on the quay", ko: "강변의 바스크 시드르 식당"}
+  - id: pierre-ibaialde
+    name: Pierre Ibaialde
+    nameKo: 피에르 이바이알드
+    kind: store
+    lat: 43.48948
+    lng: -1.47216
+    visitMinutes: 20
+    description: {en: "A ham curer who shows you the drying room", ko: "건조실을 보여 주는 생햄 공방"}

@@ -40,3 +40,52 @@ connections:
     fareEur: 35
     isPassCovered: true
     isApproximate: true
+places:
+  - id: hospices-de-beaune
+    name: Hospices de Beaune
+    nameKo: 오스피스 드 본
+    kind: museum
+    lat: 47.02194
+    lng: 4.83667
+    visitMinutes: 90
+    description: {en: "Glazed roofs and a Last Judgement altarpiece", ko: "타일 지붕과 최후의 심판 제단화"}
+  - id: notre-dame-de-beaune
+    name: Notre-Dame de Beaune
+    nameKo: 노트르담 성당
+    kind: church
+    lat: 47.0243
+    lng: 4.83665
+    visitMinutes: 20
+    description: {en: "Tapestries of the life of the Virgin", ko: "성모의 생애를 짠 태피스트리"}
+  - id: maison-joseph-drouhin
+    name: Maison Joseph Drouhin
+    nameKo: 조제프 드루앵
+    kind: landmark
+    lat: 47.02328
+    lng: 4.83622
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "Tastings in the dukes' old cellars", ko: "옛 공작의 저장고에서 하는 시음"}
+  - id: clos-de-vougeot
+    name: Clos de Vougeot
+    nameKo: 클로 드 부조
+    kind: castle
+    lat: 47.17492
+    lng: 4.95548
+    visitMinutes: 90
+    description: {en: "The monks' giant presses among the vines", ko: "포도밭 속 수도사들의 압착장"}
+  - id: la-table-du-square
+    name: La Table du Square
+    kind: restaurant
+    lat: 47.02631
+    lng: 4.83523
+    visitMinutes: 75
+  - id: saturday-market
+    name: Saturday Market
+    nameKo: 토요 시장
+    kind: market
+    lat: 47.0226
+    lng: 4.8374
+    visitMinutes: 60
+    closedOn: [mon, tue, wed, thu, fri, sun]
+    description: {en: "Cheese and sausage outside the Hospices", ko: "오스피스 앞의 치즈와 소시지"}

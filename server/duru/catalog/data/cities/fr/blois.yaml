@@ -48,3 +48,52 @@ connections:
     fareEur: 12
     isPassCovered: true
     isApproximate: true
+places:
+  - id: chateau-de-blois
+    name: Château de Blois
+    nameKo: 블루아성
+    kind: castle
+    lat: 47.5855
+    lng: 1.33095
+    visitMinutes: 90
+    description: {en: "An open spiral stair and a royal murder", ko: "나선 계단이 유명한 왕궁"}
+  - id: chateau-de-chambord
+    name: Château de Chambord
+    nameKo: 샹보르성
+    kind: castle
+    lat: 47.61611
+    lng: 1.51722
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A roofscape of turrets in a deer forest", ko: "사냥 숲 속 첨탑의 성"}
+  - id: chateau-de-cheverny
+    name: Château de Cheverny
+    nameKo: 슈베르니성
+    kind: castle
+    lat: 47.50028
+    lng: 1.45806
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The model for Tintin's Marlinspike Hall", ko: "땡땡 만화 속 저택의 모델"}
+  - id: maison-de-la-magie
+    name: Maison de la Magie
+    nameKo: 마술의 집
+    kind: museum
+    lat: 47.58639
+    lng: 1.33295
+    visitMinutes: 90
+    description: {en: "Dragons lean out of the windows", ko: "창문에서 용이 나오는 마술관"}
+  - id: blois-cathedral
+    name: Blois Cathedral
+    nameKo: 블루아 대성당
+    kind: church
+    lat: 47.58849
+    lng: 1.33652
+    visitMinutes: 20
+    description: {en: "A rose terrace behind looks over the Loire", ko: "루아르강이 보이는 장미 테라스"}
+  - id: brut-maison-de-cuisine
+    name: Brut Maison de Cuisine
+    kind: restaurant
+    lat: 47.58347
+    lng: 1.3385
+    visitMinutes: 75

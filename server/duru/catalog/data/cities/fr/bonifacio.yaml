@@ -30,3 +30,43 @@ connections:
     calls: {ajaccio: 0, bonifacio: 195}
     fareEur: 25
     isApproximate: true
+places:
+  - id: citadel
+    name: Citadel
+    nameKo: 보니파시오 성채
+    kind: castle
+    lat: 41.38778
+    lng: 9.15946
+    visitMinutes: 90
+    description: {en: "Tall houses on the very edge of the cliff", ko: "절벽 끝에 선 요새 마을"}
+  - id: king-of-aragons-stairs
+    name: King of Aragon's Stairs
+    nameKo: 아라곤 왕의 계단
+    kind: landmark
+    lat: 41.3864
+    lng: 9.1561
+    visitMinutes: 40
+    description: {en: "187 steps cut down the cliff face", ko: "절벽을 깎아 만든 187계단"}
+  - id: capo-pertusato
+    name: Capo Pertusato
+    nameKo: 페르투사토곶
+    kind: viewpoint
+    lat: 41.36778
+    lng: 9.18444
+    visitMinutes: 120
+    description: {en: "A cliff walk looking back at the town", ko: "마을을 돌아보는 절벽 산책"}
+  - id: sainte-marie-majeure
+    name: Sainte-Marie-Majeure
+    nameKo: 생트마리 마죄르 성당
+    kind: church
+    lat: 41.38714
+    lng: 9.15934
+    visitMinutes: 15
+    description: {en: "Its loggia covers the town cistern", ko: "옛 저수조 위에 선 성당"}
+  - id: da-passano
+    name: Da Passano
+    kind: restaurant
+    lat: 41.38796
+    lng: 9.16372
+    visitMinutes: 75
+    description: {en: "Corsican small plates on the harbour", ko: "항구에서 먹는 코르시카 요리"}

@@ -31,3 +31,51 @@ passInfo:
   reservations:
     en: TGV INOUI needs a seat reservation; most TER trains do not. OUIGO does not take passes.
     ko: TGV INOUI는 좌석 예약이 필요하고 TER은 대부분 예약 없이 타요. OUIGO는 패스로 탈 수 없어요.
+places:
+  - id: la-croisette
+    name: La Croisette
+    nameKo: 크루아제트 거리
+    kind: district
+    lat: 43.54917
+    lng: 7.02667
+    visitMinutes: 60
+    description: {en: "Palms, palace hotels and sandy beaches", ko: "야자수와 고급 호텔의 해변 길"}
+  - id: palais-des-festivals
+    name: Palais des Festivals
+    nameKo: 팔레 데 페스티발
+    kind: landmark
+    lat: 43.55086
+    lng: 7.0174
+    visitMinutes: 30
+    description: {en: "The festival steps and stars' handprints", ko: "영화제 계단과 배우들의 손도장"}
+  - id: le-suquet
+    name: Le Suquet
+    nameKo: 르 쉬케
+    kind: viewpoint
+    lat: 43.55056
+    lng: 7.01025
+    visitMinutes: 45
+    description: {en: "The old hill quarter above the port", ko: "항구가 보이는 구시가 언덕"}
+  - id: aux-bons-enfants
+    name: Aux Bons Enfants
+    kind: restaurant
+    lat: 43.55162
+    lng: 7.01197
+    visitMinutes: 75
+    description: {en: "Provençal dishes from the market next door", ko: "시장 재료로 만드는 프로방스 요리"}
+  - id: rue-dantibes
+    name: Rue d'Antibes
+    nameKo: 앙티브 거리
+    kind: shoppingStreet
+    lat: 43.55248
+    lng: 7.02172
+    visitMinutes: 60
+    description: {en: "The main shopping street behind the seafront", ko: "해변 뒤편의 중심 쇼핑가"}
+  - id: marche-forville
+    name: Marché Forville
+    nameKo: 포르빌 시장
+    kind: market
+    lat: 43.55211
+    lng: 7.01213
+    visitMinutes: 40
+    description: {en: "Morning produce and hot socca", ko: "아침 농산물과 따끈한 소카"}

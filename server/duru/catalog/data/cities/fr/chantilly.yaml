@@ -33,3 +33,52 @@ connections:
     fareEur: 9
     isPassCovered: true
     isApproximate: true
+places:
+  - id: chateau-de-chantilly
+    name: Château de Chantilly
+    nameKo: 샹티이성
+    kind: castle
+    lat: 49.19389
+    lng: 2.48583
+    visitMinutes: 120
+    closedOn: [tue]
+    description: {en: "A moated château in Le Nôtre's gardens", ko: "르노트르의 정원에 둘러싸인 성"}
+  - id: musee-conde
+    name: Musée Condé
+    nameKo: 콩데 미술관
+    kind: gallery
+    lat: 49.19394
+    lng: 2.48528
+    visitMinutes: 60
+    closedOn: [tue]
+    description: {en: "Three Raphaels, hung as the duke left them", ko: "라파엘로 세 점이 걸린 회랑"}
+  - id: great-stables
+    name: Great Stables
+    nameKo: 대마구간
+    kind: museum
+    lat: 49.19362
+    lng: 2.47946
+    visitMinutes: 60
+    closedOn: [tue]
+    description: {en: "Riding displays under a stone dome", ko: "돔 아래에서 열리는 승마 공연"}
+  - id: potager-des-princes
+    name: Potager des Princes
+    nameKo: 왕자들의 채소 정원
+    kind: park
+    lat: 49.19601
+    lng: 2.47573
+    visitMinutes: 60
+    description: {en: "Themed gardens with rabbits and hens", ko: "토끼와 닭이 사는 테마 정원"}
+  - id: le-vertugadin
+    name: Le Vertugadin
+    kind: restaurant
+    lat: 49.19454
+    lng: 2.47666
+    visitMinutes: 75
+  - id: rue-du-connetable
+    name: Rue du Connétable
+    nameKo: 코네타블 거리
+    kind: shoppingStreet
+    lat: 49.19456
+    lng: 2.47884
+    visitMinutes: 30

@@ -38,3 +38,51 @@ connections:
     fareEur: 19
     isPassCovered: true
     isApproximate: true
+places:
+  - id: chartres-cathedral
+    name: Chartres Cathedral
+    nameKo: 샤르트르 대성당
+    kind: church
+    lat: 48.44778
+    lng: 1.48778
+    visitMinutes: 90
+    description: {en: "Medieval blue glass and a floor labyrinth", ko: "푸른 유리창과 바닥의 미로"}
+  - id: maison-picassiette
+    name: Maison Picassiette
+    nameKo: 피카시에트의 집
+    kind: museum
+    lat: 48.44211
+    lng: 1.50684
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "A cottage covered in broken crockery", ko: "깨진 접시로 뒤덮은 집"}
+  - id: saint-pierre-church
+    name: Saint-Pierre Church
+    nameKo: 생피에르 성당
+    kind: church
+    lat: 48.4435
+    lng: 1.49273
+    visitMinutes: 20
+    description: {en: "More old glass, with nobody there", ko: "한적하게 보는 옛 스테인드글라스"}
+  - id: porte-guillaume
+    name: Porte Guillaume
+    nameKo: 기욤 문
+    kind: ruins
+    lat: 48.44693
+    lng: 1.49352
+    visitMinutes: 20
+    description: {en: "A ruined gate on the walk along the Eure", ko: "강변 산책길의 옛 성문 터"}
+  - id: bistrot-racines
+    name: Bistrot Racines
+    kind: restaurant
+    lat: 48.447
+    lng: 1.48807
+    visitMinutes: 75
+  - id: place-billard-market
+    name: Place Billard Market
+    nameKo: 비야르 광장 시장
+    kind: market
+    lat: 48.4456
+    lng: 1.4898
+    visitMinutes: 30
+    description: {en: "An iron canopy, busy on Saturday morning", ko: "토요일 아침의 철골 지붕 시장"}

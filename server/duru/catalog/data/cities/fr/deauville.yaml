@@ -49,3 +49,52 @@ connections:
     isPassCovered: true
     changeAt: [Lisieux]
     isApproximate: true
+places:
+  - id: deauville-beach
+    name: Deauville Beach
+    nameKo: 도빌 해변
+    kind: beach
+    lat: 49.362
+    lng: 0.0673
+    visitMinutes: 90
+    description: {en: "Cabins named for film stars line the boards", ko: "배우 이름이 적힌 탈의실과 산책로"}
+  - id: casino-de-deauville
+    name: Casino de Deauville
+    nameKo: 도빌 카지노
+    kind: landmark
+    lat: 49.3594
+    lng: 0.0697
+    visitMinutes: 30
+    description: {en: "A white Belle Époque palace facing the sea", ko: "바다를 마주한 하얀 카지노"}
+  - id: trouville
+    name: Trouville
+    nameKo: 트루빌
+    kind: district
+    lat: 49.3661
+    lng: 0.07872
+    visitMinutes: 60
+    description: {en: "The fishing town across the river", ko: "강 건너의 소박한 어촌"}
+  - id: mont-canisy
+    name: Mont Canisy
+    nameKo: 몽 카니지
+    kind: viewpoint
+    lat: 49.34083
+    lng: 0.04
+    visitMinutes: 60
+    description: {en: "Wartime bunkers and a view of the coast", ko: "해안이 보이는 언덕의 벙커"}
+  - id: trouville-fish-market
+    name: Trouville Fish Market
+    nameKo: 트루빌 어시장
+    kind: foodMarket
+    lat: 49.3648
+    lng: 0.0823
+    visitMinutes: 60
+    description: {en: "Pick shellfish and eat it at the stall", ko: "고른 해산물을 그 자리에서 먹어요"}
+  - id: place-morny
+    name: Place Morny
+    nameKo: 모르니 광장
+    kind: shoppingStreet
+    lat: 49.3593
+    lng: 0.0759
+    visitMinutes: 30
+    description: {en: "Boutiques and the covered market nearby", ko: "부티크가 모인 중심 광장"}

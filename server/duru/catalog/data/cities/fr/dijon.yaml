@@ -66,3 +66,68 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: palace-of-the-dukes
+    name: Palace of the Dukes
+    nameKo: 부르고뉴 대공 궁전
+    kind: palace
+    lat: 47.32194
+    lng: 5.04139
+    visitMinutes: 45
+    description: {en: "Faces a half-moon square of fountains", ko: "반원형 광장을 마주한 궁전"}
+  - id: museum-of-fine-arts
+    name: Museum of Fine Arts
+    nameKo: 디종 미술관
+    kind: gallery
+    lat: 47.3216
+    lng: 5.04267
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "Alabaster mourners on the ducal tombs", ko: "공작의 묘를 두른 애도자 조각"}
+  - id: notre-dame-de-dijon
+    name: Notre-Dame de Dijon
+    nameKo: 노트르담 성당
+    kind: church
+    lat: 47.32265
+    lng: 5.04153
+    visitMinutes: 20
+    description: {en: "Touch the owl with your left hand", ko: "왼손으로 만지는 행운의 부엉이"}
+  - id: dijon-cathedral
+    name: Dijon Cathedral
+    nameKo: 생베니뉴 대성당
+    kind: church
+    lat: 47.32139
+    lng: 5.03444
+    visitMinutes: 30
+    description: {en: "A thousand-year-old round crypt", ko: "천 년 된 원형 지하 성당"}
+  - id: well-of-moses
+    name: Well of Moses
+    nameKo: 모세의 우물
+    kind: landmark
+    lat: 47.32125
+    lng: 5.01665
+    visitMinutes: 30
+    description: {en: "Claus Sluter's lifelike prophets", ko: "살아 있는 듯한 예언자 조각"}
+  - id: so
+    name: So
+    kind: restaurant
+    lat: 47.31964
+    lng: 5.041
+    visitMinutes: 75
+  - id: les-halles
+    name: Les Halles
+    nameKo: 디종 중앙 시장
+    kind: market
+    lat: 47.3237
+    lng: 5.03979
+    visitMinutes: 45
+    closedOn: [mon, wed, sun]
+    description: {en: "Époisses, snails and gingerbread", ko: "치즈와 달팽이, 향신료 빵"}
+  - id: rue-de-la-liberte
+    name: Rue de la Liberté
+    nameKo: 리베르테 거리
+    kind: shoppingStreet
+    lat: 47.32223
+    lng: 5.0377
+    visitMinutes: 40
+    description: {en: "Maille sells mustard on tap here", ko: "마이유 머스터드 본점이 있는 거리"}

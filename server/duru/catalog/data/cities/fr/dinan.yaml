@@ -36,3 +36,43 @@ connections:
     calls: {rennes: 0, dinan: 75}
     fareEur: 2.5
     isApproximate: true
+places:
+  - id: rue-du-jerzual
+    name: Rue du Jerzual
+    nameKo: 제르쥐알 거리
+    kind: district
+    lat: 48.4556
+    lng: -2.042
+    visitMinutes: 45
+    description: {en: "A steep lane of workshops down to the port", ko: "항구로 내려가는 공방 골목"}
+  - id: chateau-de-dinan
+    name: Château de Dinan
+    nameKo: 디낭성
+    kind: castle
+    lat: 48.45028
+    lng: -2.04489
+    visitMinutes: 60
+    description: {en: "The duke's keep on the ramparts", ko: "성벽 위 공작의 탑"}
+  - id: basilique-saint-sauveur
+    name: Basilique Saint-Sauveur
+    nameKo: 생소뵈르 성당
+    kind: church
+    lat: 48.4536
+    lng: -2.04145
+    visitMinutes: 30
+    description: {en: "The garden behind overlooks the river", ko: "뒤뜰에서 강이 내려다보여요"}
+  - id: fort-la-latte
+    name: Fort la Latte
+    nameKo: 라 라트 요새
+    kind: castle
+    lat: 48.66833
+    lng: -2.28444
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A pink castle on a sea cliff", ko: "바다 절벽 위의 분홍빛 성"}
+  - id: colibri
+    name: Colibri
+    kind: restaurant
+    lat: 48.45383
+    lng: -2.0449
+    visitMinutes: 75

@@ -31,3 +31,42 @@ connections:
     calls: {colmar: 0, eguisheim: 15}
     fareEur: 3
     isApproximate: true
+places:
+  - id: rue-du-rempart
+    name: Rue du Rempart
+    nameKo: 성벽 골목
+    kind: district
+    lat: 48.042
+    lng: 7.3069
+    visitMinutes: 45
+    description: {en: "A circular lane of tiny painted houses", ko: "작은 집들이 둥글게 이어진 골목"}
+  - id: chateau-saint-leon
+    name: Château Saint-Léon
+    nameKo: 생레옹성
+    kind: castle
+    lat: 48.04267
+    lng: 7.30607
+    visitMinutes: 20
+    description: {en: "A pope's birthplace, with a painted chapel", ko: "교황 레오 9세가 태어난 곳"}
+  - id: three-castles
+    name: Three Castles
+    nameKo: 세 개의 성
+    kind: ruins
+    lat: 48.03861
+    lng: 7.27278
+    visitMinutes: 90
+    description: {en: "Sandstone towers above the vines", ko: "포도밭 위 능선의 성탑"}
+  - id: chateau-du-hohlandsbourg
+    name: Château du Hohlandsbourg
+    nameKo: 올랑스부르성
+    kind: castle
+    lat: 48.06
+    lng: 7.26917
+    visitMinutes: 90
+    description: {en: "Ramparts with a view to the Black Forest", ko: "검은 숲까지 보이는 성벽"}
+  - id: au-vieux-porche
+    name: Au Vieux Porche
+    kind: restaurant
+    lat: 48.0424
+    lng: 7.30378
+    visitMinutes: 75

@@ -41,3 +41,45 @@ connections:
     fareEur: 8
     isPassCovered: true
     isApproximate: true
+places:
+  - id: avenue-de-champagne
+    name: Avenue de Champagne
+    nameKo: 샴페인 거리
+    kind: district
+    lat: 49.042
+    lng: 3.966
+    visitMinutes: 75
+    description: {en: "Mansions above 110 km of cellars", ko: "지하 저장고 위의 저택 거리"}
+  - id: moet-and-chandon
+    name: Moët & Chandon
+    nameKo: 모엣 샹동
+    kind: landmark
+    lat: 49.0428
+    lng: 3.9597
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "Cellar tours at the home of Dom Pérignon", ko: "돔 페리뇽의 본가 저장고 투어"}
+  - id: hautvillers-abbey
+    name: Hautvillers Abbey
+    nameKo: 오빌레 수도원
+    kind: church
+    lat: 49.08194
+    lng: 3.94122
+    visitMinutes: 60
+    description: {en: "Dom Pérignon's tomb in a vineyard village", ko: "돔 페리뇽 수도사가 잠든 곳"}
+  - id: champagne-ayala
+    name: Champagne Ayala
+    nameKo: 아얄라 샴페인 하우스
+    kind: landmark
+    lat: 49.05696
+    lng: 4.0059
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "A smaller house in grand cru Aÿ", ko: "그랑 크뤼 마을 아이의 양조장"}
+  - id: la-grillade-gourmande
+    name: La Grillade Gourmande
+    kind: restaurant
+    lat: 49.04496
+    lng: 3.96142
+    visitMinutes: 75
+    description: {en: "Meat and fish grilled over a wood fire", ko: "장작불에 굽는 고기와 생선"}

@@ -51,3 +51,58 @@ connections:
     fareEur: 9
     changeAt: [Le Havre]
     isApproximate: true
+places:
+  - id: falaise-daval
+    name: Falaise d'Aval
+    nameKo: 아발 절벽
+    kind: viewpoint
+    lat: 49.707
+    lng: 0.194
+    visitMinutes: 75
+    description: {en: "The great arch and its needle", ko: "코끼리 바위와 바늘 바위"}
+  - id: falaise-damont
+    name: Falaise d'Amont
+    nameKo: 아몽 절벽
+    kind: viewpoint
+    lat: 49.71105
+    lng: 0.20539
+    visitMinutes: 45
+    description: {en: "A sailors' chapel with the classic view", ko: "작은 예배당이 선 전망 언덕"}
+  - id: etretat-beach
+    name: Étretat Beach
+    nameKo: 에트르타 해변
+    kind: beach
+    lat: 49.70821
+    lng: 0.20154
+    visitMinutes: 45
+    description: {en: "White pebbles, which must stay on the beach", ko: "가져가면 안 되는 하얀 조약돌"}
+  - id: la-manneporte
+    name: La Manneporte
+    nameKo: 만포르트
+    kind: nature
+    lat: 49.70429
+    lng: 0.18917
+    visitMinutes: 45
+    description: {en: "The largest arch, further along the path", ko: "더 걸어가면 나오는 가장 큰 아치"}
+  - id: le-clos-lupin
+    name: Le Clos Lupin
+    nameKo: 뤼팽의 집
+    kind: museum
+    lat: 49.70594
+    lng: 0.20742
+    visitMinutes: 45
+    description: {en: "Home of the author of Arsène Lupin", ko: "괴도 뤼팽 작가가 살던 집"}
+  - id: le-bel-ami
+    name: Le Bel Ami
+    kind: restaurant
+    lat: 49.70713
+    lng: 0.20322
+    visitMinutes: 75
+  - id: old-market-hall
+    name: Old Market Hall
+    nameKo: 옛 목조 시장
+    kind: market
+    lat: 49.70796
+    lng: 0.20391
+    visitMinutes: 20
+    description: {en: "Caramels and cider in a timber hall", ko: "목조 건물 속 캐러멜과 시드르"}

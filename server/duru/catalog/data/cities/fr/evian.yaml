@@ -40,3 +40,49 @@ connections:
     calls: {lausanne: 0, evian: 35}
     fareEur: 22
     isApproximate: true
+places:
+  - id: cachat-spring
+    name: Cachat Spring
+    nameKo: 카샤 샘
+    kind: landmark
+    lat: 46.39967
+    lng: 6.59236
+    visitMinutes: 20
+    description: {en: "Evian water runs free from the wall", ko: "에비앙 생수를 무료로 받아요"}
+  - id: palais-lumiere
+    name: Palais Lumière
+    nameKo: 팔레 뤼미에르
+    kind: gallery
+    lat: 46.40125
+    lng: 6.59161
+    visitMinutes: 60
+    description: {en: "Exhibitions in the domed former baths", ko: "옛 온천장의 전시관"}
+  - id: buvette-cachat
+    name: Buvette Cachat
+    nameKo: 카샤 음수장
+    kind: landmark
+    lat: 46.40013
+    lng: 6.59194
+    visitMinutes: 20
+    description: {en: "An Art Nouveau pump room of wood and glass", ko: "나무와 유리의 아르누보 건물"}
+  - id: villa-lumiere
+    name: Villa Lumière
+    nameKo: 빌라 뤼미에르
+    kind: landmark
+    lat: 46.40131
+    lng: 6.59104
+    visitMinutes: 20
+    description: {en: "The film family's villa, now the town hall", ko: "시청이 된 뤼미에르 가문의 별장"}
+  - id: le-muratore
+    name: Le Muratore
+    kind: restaurant
+    lat: 46.40065
+    lng: 6.59126
+    visitMinutes: 75
+  - id: rue-nationale
+    name: Rue Nationale
+    nameKo: 나시오날 거리
+    kind: shoppingStreet
+    lat: 46.4004
+    lng: 6.5908
+    visitMinutes: 30

@@ -39,3 +39,51 @@ connections:
     fareEur: 2.55
     isPassCovered: true
     isApproximate: true
+places:
+  - id: chateau-de-fontainebleau
+    name: Château de Fontainebleau
+    nameKo: 퐁텐블로 궁전
+    kind: palace
+    lat: 48.40194
+    lng: 2.69806
+    visitMinutes: 150
+    closedOn: [tue]
+    description: {en: "Napoleon's throne and a horseshoe stair", ko: "나폴레옹의 옥좌와 말굽 계단"}
+  - id: forest-of-fontainebleau
+    name: Forest of Fontainebleau
+    nameKo: 퐁텐블로 숲
+    kind: nature
+    lat: 48.39704
+    lng: 2.69236
+    visitMinutes: 120
+    description: {en: "Sandy trails among famous boulders", ko: "볼더링으로 유명한 바위 숲"}
+  - id: vaux-le-vicomte
+    name: Vaux-le-Vicomte
+    nameKo: 보르비콩트성
+    kind: castle
+    lat: 48.56583
+    lng: 2.71415
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "The château that made Louis XIV jealous", ko: "루이 14세가 질투한 성"}
+  - id: barbizon
+    name: Barbizon
+    nameKo: 바르비종
+    kind: district
+    lat: 48.4453
+    lng: 2.6044
+    visitMinutes: 90
+    description: {en: "The village where Millet painted The Angelus", ko: "밀레가 만종을 그린 마을"}
+  - id: loree-des-sablons
+    name: L'Orée des Sablons
+    kind: restaurant
+    lat: 48.40476
+    lng: 2.69823
+    visitMinutes: 75
+  - id: rue-grande
+    name: Rue Grande
+    nameKo: 그랑드 거리
+    kind: shoppingStreet
+    lat: 48.4068
+    lng: 2.7035
+    visitMinutes: 30

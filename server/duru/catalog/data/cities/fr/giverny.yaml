@@ -49,3 +49,45 @@ connections:
     isPassCovered: true
     changeAt: [Vernon-Giverny]
     isApproximate: true
+places:
+  - id: monets-house-and-gardens
+    name: Monet's House and Gardens
+    nameKo: 모네의 집과 정원
+    kind: park
+    lat: 49.0751
+    lng: 1.5338
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "The lily pond; open April to October", ko: "4~10월에 여는 수련 연못"}
+  - id: musee-des-impressionnismes
+    name: Musée des Impressionnismes
+    nameKo: 인상파 미술관
+    kind: gallery
+    lat: 49.0763
+    lng: 1.53128
+    visitMinutes: 60
+    description: {en: "Changing shows beside a poppy meadow", ko: "양귀비 들판 옆의 기획 전시"}
+  - id: eglise-sainte-radegonde
+    name: Église Sainte-Radegonde
+    nameKo: 생트라드공드 교회
+    kind: church
+    lat: 49.07753
+    lng: 1.52355
+    visitMinutes: 20
+    description: {en: "Monet lies in the family grave outside", ko: "모네가 잠든 마을 교회"}
+  - id: chateau-des-tourelles
+    name: Château des Tourelles
+    nameKo: 투렐성
+    kind: landmark
+    lat: 49.09806
+    lng: 1.48861
+    visitMinutes: 15
+    description: {en: "A small keep beside Vernon's old mill", ko: "베르농 옛 물레방아 옆의 작은 성"}
+  - id: hotel-baudy
+    name: Hôtel Baudy
+    nameKo: 오텔 보디
+    kind: restaurant
+    lat: 49.07688
+    lng: 1.52783
+    visitMinutes: 75
+    description: {en: "The painters' old inn, with a rose garden", ko: "화가들이 묵던 장미 정원 식당"}

@@ -32,3 +32,52 @@ connections:
     fareEur: 6
     changeAt: [Cavaillon]
     isApproximate: true
+places:
+  - id: gordes-viewpoint
+    name: Gordes Viewpoint
+    nameKo: 고르드 전망대
+    kind: viewpoint
+    lat: 43.90817
+    lng: 5.19789
+    visitMinutes: 20
+    description: {en: "The whole village from the approach road", ko: "마을 전체가 보이는 길가 전망"}
+  - id: senanque-abbey
+    name: Sénanque Abbey
+    nameKo: 세낭크 수도원
+    kind: church
+    lat: 43.92833
+    lng: 5.18694
+    visitMinutes: 75
+    description: {en: "Lavender peaks from late June to mid-July", ko: "6월 말~7월 중순의 라벤더"}
+  - id: village-des-bories
+    name: Village des Bories
+    nameKo: 보리 마을
+    kind: landmark
+    lat: 43.9074
+    lng: 5.18006
+    visitMinutes: 45
+    description: {en: "Huts of stacked stone, built without mortar", ko: "돌만 쌓아 지은 옛 오두막"}
+  - id: fontaine-de-vaucluse
+    name: Fontaine de Vaucluse
+    nameKo: 퐁텐 드 보클뤼즈
+    kind: nature
+    lat: 43.91787
+    lng: 5.13276
+    visitMinutes: 90
+    description: {en: "An emerald river springs from a cliff", ko: "절벽에서 솟는 에메랄드빛 샘"}
+  - id: les-bories
+    name: Les Bories
+    kind: restaurant
+    lat: 43.92183
+    lng: 5.1947
+    visitMinutes: 120
+    bookAhead: true
+  - id: tuesday-market
+    name: Tuesday Market
+    nameKo: 화요 시장
+    kind: market
+    lat: 43.91111
+    lng: 5.2
+    visitMinutes: 45
+    closedOn: [mon, wed, thu, fri, sat, sun]
+    description: {en: "Stalls circle the castle in the morning", ko: "성을 둘러싸는 아침 장"}

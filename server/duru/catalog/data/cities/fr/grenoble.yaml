@@ -63,3 +63,52 @@ connections:
     fareEur: 32
     isPassCovered: true
     isApproximate: true
+places:
+  - id: bastille
+    name: Bastille
+    nameKo: 바스티유 요새
+    kind: viewpoint
+    lat: 45.19877
+    lng: 5.72514
+    visitMinutes: 120
+    description: {en: "Up by bubble cable car, down on foot", ko: "케이블카로 오르는 전망 요새"}
+  - id: museum-of-grenoble
+    name: Museum of Grenoble
+    nameKo: 그르노블 미술관
+    kind: gallery
+    lat: 45.1945
+    lng: 5.7324
+    visitMinutes: 120
+    closedOn: [tue]
+    description: {en: "An early champion of Matisse and Picasso", ko: "마티스와 피카소의 컬렉션"}
+  - id: place-saint-andre
+    name: Place Saint-André
+    nameKo: 생탕드레 광장
+    kind: square
+    lat: 45.19278
+    lng: 5.72806
+    visitMinutes: 20
+    description: {en: "Terraces before the old parliament", ko: "옛 고등법원 앞의 테라스"}
+  - id: old-bishops-palace
+    name: Old Bishops' Palace
+    nameKo: 옛 주교관 박물관
+    kind: museum
+    lat: 45.19302
+    lng: 5.73214
+    visitMinutes: 60
+    description: {en: "A 4th-century baptistery in the basement", ko: "지하에 남은 4세기 세례당"}
+  - id: tohu-bohu
+    name: Tohu Bohu
+    kind: restaurant
+    lat: 45.19355
+    lng: 5.73074
+    visitMinutes: 75
+  - id: halle-sainte-claire
+    name: Halle Sainte-Claire
+    nameKo: 생트클레르 시장
+    kind: market
+    lat: 45.19078
+    lng: 5.73083
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "Walnuts and Saint-Marcellin cheese", ko: "호두와 생마르슬랭 치즈"}

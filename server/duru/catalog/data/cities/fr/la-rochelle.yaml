@@ -48,3 +48,52 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: old-port
+    name: Old Port
+    nameKo: 라로셸 구항구
+    kind: district
+    lat: 46.15583
+    lng: -1.15361
+    visitMinutes: 60
+    description: {en: "Quayside cafés between the towers", ko: "두 탑 사이의 부둣가 카페"}
+  - id: saint-nicolas-tower
+    name: Saint Nicolas Tower
+    nameKo: 생니콜라 탑
+    kind: castle
+    lat: 46.1558
+    lng: -1.15333
+    visitMinutes: 45
+    description: {en: "The leaning guard of the harbour mouth", ko: "항구 입구의 기울어진 탑"}
+  - id: aquarium-la-rochelle
+    name: Aquarium La Rochelle
+    nameKo: 라로셸 아쿠아리움
+    kind: museum
+    lat: 46.15327
+    lng: -1.15054
+    visitMinutes: 120
+    description: {en: "Sharks and a tunnel of jellyfish", ko: "상어와 해파리 터널"}
+  - id: town-hall
+    name: Town Hall
+    nameKo: 라로셸 시청
+    kind: landmark
+    lat: 46.1596
+    lng: -1.15125
+    visitMinutes: 20
+    description: {en: "A Renaissance court behind battlements", ko: "성벽 안의 르네상스 안뜰"}
+  - id: ernest-le-glacier
+    name: Ernest le Glacier
+    nameKo: 에르네스트
+    kind: dessert
+    lat: 46.15844
+    lng: -1.15193
+    visitMinutes: 20
+    description: {en: "The port's favourite ice cream", ko: "항구에서 인기 있는 아이스크림"}
+  - id: central-market
+    name: Central Market
+    nameKo: 중앙 시장
+    kind: market
+    lat: 46.162
+    lng: -1.1489
+    visitMinutes: 45
+    description: {en: "Oysters in a 19th-century hall each morning", ko: "아침마다 굴을 파는 옛 시장"}

@@ -73,3 +73,54 @@ connections:
     isPassCovered: true
     changeAt: [Kortrijk]
     isApproximate: true
+places:
+  - id: grand-place
+    name: Grand Place
+    nameKo: 그랑플라스
+    kind: square
+    lat: 50.63694
+    lng: 3.06333
+    visitMinutes: 30
+    description: {en: "Flemish gables around the Goddess column", ko: "여신상을 둘러싼 플랑드르풍 광장"}
+  - id: vieille-bourse
+    name: Vieille Bourse
+    nameKo: 옛 증권 거래소
+    kind: landmark
+    lat: 50.637
+    lng: 3.06427
+    visitMinutes: 30
+    description: {en: "Book stalls and chess in the courtyard", ko: "안뜰의 헌책 장터와 체스판"}
+  - id: palais-des-beaux-arts
+    name: Palais des Beaux-Arts
+    nameKo: 릴 미술관
+    kind: gallery
+    lat: 50.63092
+    lng: 3.06117
+    visitMinutes: 120
+    closedOn: [tue]
+    description: {en: "Rubens, Goya and relief maps of forts", ko: "루벤스와 고야의 대작"}
+  - id: hospice-comtesse
+    name: Hospice Comtesse
+    nameKo: 콩테스 구빈원
+    kind: museum
+    lat: 50.64111
+    lng: 3.06317
+    visitMinutes: 60
+    closedOn: [tue]
+    description: {en: "Delft-tiled rooms in the old town", ko: "푸른 타일로 꾸민 옛 병원"}
+  - id: meert
+    name: Méert
+    nameKo: 메르
+    kind: dessert
+    lat: 50.6378
+    lng: 3.0614
+    visitMinutes: 30
+    description: {en: "Thin vanilla waffles since 1849", ko: "1849년부터 만든 바닐라 와플"}
+  - id: furet-du-nord
+    name: Furet du Nord
+    nameKo: 퓌레 뒤 노르
+    kind: store
+    lat: 50.633
+    lng: 3.05
+    visitMinutes: 30
+    description: {en: "A huge bookshop on the main square", ko: "광장의 대형 서점"}

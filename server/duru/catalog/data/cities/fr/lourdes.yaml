@@ -50,3 +50,52 @@ connections:
     reservationEur: 20
     isOvernight: true
     isApproximate: true
+places:
+  - id: massabielle-grotto
+    name: Massabielle Grotto
+    nameKo: 마사비엘 동굴
+    kind: church
+    lat: 43.09754
+    lng: -0.05851
+    visitMinutes: 60
+    description: {en: "Site of the 1858 apparitions and the spring", ko: "1858년 성모 발현지와 샘물"}
+  - id: rosary-basilica
+    name: Rosary Basilica
+    nameKo: 로사리오 대성당
+    kind: church
+    lat: 43.0975
+    lng: -0.0575
+    visitMinutes: 30
+    description: {en: "Mosaic chapels under a gilded crown", ko: "황금 왕관 아래의 모자이크"}
+  - id: upper-basilica
+    name: Upper Basilica
+    nameKo: 무염 시태 성당
+    kind: church
+    lat: 43.0975
+    lng: -0.05806
+    visitMinutes: 30
+    description: {en: "The spire built directly above the grotto", ko: "동굴 바로 위에 세운 성당"}
+  - id: lourdes-castle
+    name: Lourdes Castle
+    nameKo: 루르드성
+    kind: castle
+    lat: 43.09667
+    lng: -0.04917
+    visitMinutes: 75
+    description: {en: "A Pyrenean museum on a rock", ko: "바위 위 요새의 피레네 박물관"}
+  - id: pic-du-jer
+    name: Pic du Jer
+    nameKo: 픽 뒤 제르
+    kind: viewpoint
+    lat: 43.0797
+    lng: -0.03111
+    visitMinutes: 90
+    description: {en: "A funicular from 1900 to a mountain view", ko: "옛 푸니쿨라로 오르는 전망대"}
+  - id: rue-de-la-grotte
+    name: Rue de la Grotte
+    nameKo: 그로트 거리
+    kind: shoppingStreet
+    lat: 43.0952
+    lng: -0.0495
+    visitMinutes: 30
+    description: {en: "Rosaries, candles and water bottles", ko: "묵주와 초, 성수병 가게"}

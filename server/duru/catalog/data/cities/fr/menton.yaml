@@ -50,3 +50,44 @@ connections:
     reservationEur: 3
     changeAt: [Ventimiglia]
     isApproximate: true
+places:
+  - id: basilica-of-st-michael
+    name: Basilica of St Michael
+    nameKo: 생미셸 성당
+    kind: church
+    lat: 43.77699
+    lng: 7.5071
+    visitMinutes: 40
+    description: {en: "Yellow zigzag stairs climb from the beach", ko: "해변에서 오르는 노란 계단"}
+  - id: val-rahmeh-garden
+    name: Val Rahmeh Garden
+    nameKo: 발 라메 식물원
+    kind: park
+    lat: 43.7847
+    lng: 7.5112
+    visitMinutes: 60
+    closedOn: [tue]
+    description: {en: "Subtropical plants around an ochre villa", ko: "저택을 둘러싼 아열대 정원"}
+  - id: serre-de-la-madone
+    name: Serre de la Madone
+    nameKo: 세르 드 라 마돈
+    kind: park
+    lat: 43.7755
+    lng: 7.4755
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Terraces and pools in a hidden valley", ko: "골짜기의 계단식 정원"}
+  - id: lorangerie
+    name: L'Orangerie
+    kind: restaurant
+    lat: 43.77606
+    lng: 7.5031
+    visitMinutes: 75
+  - id: covered-market
+    name: Covered Market
+    nameKo: 망통 시장
+    kind: market
+    lat: 43.77523
+    lng: 7.50613
+    visitMinutes: 30
+    description: {en: "Lemon jam, oil and tarts", ko: "레몬 잼과 레몬 타르트"}

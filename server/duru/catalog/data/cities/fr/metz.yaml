@@ -57,3 +57,52 @@ connections:
     fareEur: 29
     isPassCovered: true
     isApproximate: true
+places:
+  - id: metz-cathedral
+    name: Metz Cathedral
+    nameKo: 메스 대성당
+    kind: church
+    lat: 49.12028
+    lng: 6.17556
+    visitMinutes: 45
+    description: {en: "6,500 square metres of stained glass", ko: "6,500㎡의 스테인드글라스"}
+  - id: centre-pompidou-metz
+    name: Centre Pompidou-Metz
+    nameKo: 퐁피두 메스
+    kind: gallery
+    lat: 49.10806
+    lng: 6.18
+    visitMinutes: 120
+    closedOn: [tue]
+    description: {en: "Modern art under Shigeru Ban's woven roof", ko: "반 시게루의 모자 지붕 미술관"}
+  - id: temple-neuf
+    name: Temple Neuf
+    nameKo: 탕플 뇌프
+    kind: church
+    lat: 49.12058
+    lng: 6.17186
+    visitMinutes: 20
+    description: {en: "A dark church on the tip of an island", ko: "강 가운데 섬 끝의 교회"}
+  - id: germans-gate
+    name: Germans' Gate
+    nameKo: 독일인의 문
+    kind: landmark
+    lat: 49.11785
+    lng: 6.1856
+    visitMinutes: 30
+    description: {en: "A castle that is also a bridge", ko: "다리를 겸한 중세 성문"}
+  - id: derriere
+    name: Derrière
+    kind: restaurant
+    lat: 49.11678
+    lng: 6.17791
+    visitMinutes: 75
+  - id: covered-market
+    name: Covered Market
+    nameKo: 메스 실내 시장
+    kind: market
+    lat: 49.1195
+    lng: 6.1744
+    visitMinutes: 30
+    closedOn: [mon, sun]
+    description: {en: "Mirabelle plums beside the cathedral", ko: "대성당 옆의 미라벨 자두"}

@@ -65,3 +65,59 @@ connections:
     fareEur: 32
     isPassCovered: true
     isApproximate: true
+places:
+  - id: place-de-la-comedie
+    name: Place de la Comédie
+    nameKo: 코메디 광장
+    kind: square
+    lat: 43.60866
+    lng: 3.8799
+    visitMinutes: 30
+    description: {en: "An oval of cafés around the Three Graces", ko: "삼미신 분수를 둘러싼 광장"}
+  - id: musee-fabre
+    name: Musée Fabre
+    nameKo: 파브르 미술관
+    kind: gallery
+    lat: 43.61174
+    lng: 3.88019
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "Courbet and the blacks of Soulages", ko: "쿠르베와 술라주의 작품"}
+  - id: promenade-du-peyrou
+    name: Promenade du Peyrou
+    nameKo: 페루 산책로
+    kind: park
+    lat: 43.6113
+    lng: 3.87012
+    visitMinutes: 30
+    description: {en: "A water temple at the end of an aqueduct", ko: "수도교 끝의 노을 명소"}
+  - id: montpellier-cathedral
+    name: Montpellier Cathedral
+    nameKo: 생피에르 대성당
+    kind: church
+    lat: 43.61333
+    lng: 3.87417
+    visitMinutes: 20
+    description: {en: "Two rocket-like pillars hold up the porch", ko: "거대한 두 기둥의 현관"}
+  - id: jardin-des-plantes
+    name: Jardin des Plantes
+    nameKo: 몽펠리에 식물원
+    kind: park
+    lat: 43.6143
+    lng: 3.8717
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "France's oldest botanical garden", ko: "프랑스에서 가장 오래된 식물원"}
+  - id: lartichaut
+    name: L'Artichaut
+    kind: restaurant
+    lat: 43.61037
+    lng: 3.87552
+    visitMinutes: 75
+  - id: halles-castellane
+    name: Halles Castellane
+    nameKo: 카스텔란 시장
+    kind: market
+    lat: 43.61017
+    lng: 3.87678
+    visitMinutes: 30

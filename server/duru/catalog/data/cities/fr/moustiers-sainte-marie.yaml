@@ -32,3 +32,45 @@ connections:
     fareEur: 15
     changeAt: [Riez]
     isApproximate: true
+places:
+  - id: notre-dame-de-beauvoir
+    name: Notre-Dame de Beauvoir
+    nameKo: 노트르담 드 보부아르
+    kind: church
+    lat: 43.8486
+    lng: 6.2239
+    visitMinutes: 60
+    description: {en: "262 steps to the chapel under the star", ko: "별 아래 262계단 위의 예배당"}
+  - id: pont-du-galetas
+    name: Pont du Galetas
+    nameKo: 갈르타 다리
+    kind: nature
+    lat: 43.8017
+    lng: 6.2494
+    visitMinutes: 180
+    description: {en: "Hire a pedal boat to enter the gorge", ko: "보트를 빌려 협곡으로 들어가요"}
+  - id: verdon-gorge
+    name: Verdon Gorge
+    nameKo: 베르동 협곡
+    kind: nature
+    lat: 43.73778
+    lng: 6.36389
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A rim road above 700 m cliffs", ko: "700m 절벽 위의 드라이브"}
+  - id: lake-of-sainte-croix
+    name: Lake of Sainte-Croix
+    nameKo: 생트크루아 호수
+    kind: nature
+    lat: 43.76361
+    lng: 6.18389
+    visitMinutes: 120
+    description: {en: "Turquoise water with swimming beaches", ko: "수영할 수 있는 옥빛 호수"}
+  - id: la-bastide-de-moustiers
+    name: La Bastide de Moustiers
+    kind: restaurant
+    lat: 43.83848
+    lng: 6.21823
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Alain Ducasse's country inn and garden", ko: "알랭 뒤카스의 시골 여관 식당"}

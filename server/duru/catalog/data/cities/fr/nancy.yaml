@@ -55,3 +55,54 @@ connections:
     calls: {nancy: 0, strasbourg: 85}
     fareEur: 28
     isPassCovered: true
+places:
+  - id: place-stanislas
+    name: Place Stanislas
+    nameKo: 스타니슬라스 광장
+    kind: square
+    lat: 48.69361
+    lng: 6.18333
+    visitMinutes: 45
+    description: {en: "Gilded gates, and light shows in summer", ko: "황금 철문과 여름밤 조명 쇼"}
+  - id: museum-of-fine-arts
+    name: Museum of Fine Arts
+    nameKo: 낭시 미술관
+    kind: gallery
+    lat: 48.69346
+    lng: 6.18234
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "Hundreds of Daum glass pieces downstairs", ko: "지하의 돔 유리 공예 컬렉션"}
+  - id: musee-de-lecole-de-nancy
+    name: Musée de l'École de Nancy
+    nameKo: 낭시파 미술관
+    kind: museum
+    lat: 48.68028
+    lng: 6.16583
+    visitMinutes: 75
+    closedOn: [mon, tue]
+    description: {en: "Whole rooms of Art Nouveau", ko: "방 전체가 아르누보인 저택"}
+  - id: parc-de-la-pepiniere
+    name: Parc de la Pépinière
+    nameKo: 페피니에르 공원
+    kind: park
+    lat: 48.6981
+    lng: 6.185
+    visitMinutes: 45
+    description: {en: "Roses and peacocks beside the square", ko: "광장 옆의 장미와 공작새"}
+  - id: brasserie-lexcelsior
+    name: Brasserie L'Excelsior
+    nameKo: 엑셀시오르
+    kind: restaurant
+    lat: 48.69077
+    lng: 6.17552
+    visitMinutes: 75
+    description: {en: "Quiche lorraine under a fern-patterned ceiling", ko: "아르누보 홀에서 먹는 키슈 로렌"}
+  - id: central-market
+    name: Central Market
+    nameKo: 중앙 시장
+    kind: market
+    lat: 48.6895
+    lng: 6.1827
+    visitMinutes: 30
+    closedOn: [mon]

@@ -30,3 +30,71 @@ passInfo:
   reservations:
     en: TGV INOUI needs a seat reservation; most TER trains do not. OUIGO does not take passes.
     ko: TGV INOUI는 좌석 예약이 필요하고 TER은 대부분 예약 없이 타요. OUIGO는 패스로 탈 수 없어요.
+places:
+  - id: les-machines-de-lile
+    name: Les Machines de l'Île
+    nameKo: 기계 섬
+    kind: amusement
+    lat: 47.2062
+    lng: -1.5645
+    visitMinutes: 120
+    description: {en: "Ride a 12 m mechanical elephant", ko: "12m 기계 코끼리를 타요"}
+  - id: castle-of-the-dukes
+    name: Castle of the Dukes
+    nameKo: 브르타뉴 공작성
+    kind: castle
+    lat: 47.21614
+    lng: -1.54914
+    visitMinutes: 90
+    description: {en: "Free ramparts around a history museum", ko: "성벽 산책이 무료인 공작의 성"}
+  - id: nantes-museum-of-arts
+    name: Nantes Museum of Arts
+    nameKo: 낭트 미술관
+    kind: gallery
+    lat: 47.21944
+    lng: -1.54722
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "La Tour to Kandinsky in white halls", ko: "라투르부터 칸딘스키까지"}
+  - id: jardin-des-plantes
+    name: Jardin des Plantes
+    nameKo: 낭트 식물원
+    kind: park
+    lat: 47.21944
+    lng: -1.54278
+    visitMinutes: 60
+    description: {en: "Camellias and giant topiary by the station", ko: "역 앞의 동백 정원"}
+  - id: jules-verne-museum
+    name: Jules Verne Museum
+    nameKo: 쥘 베른 박물관
+    kind: museum
+    lat: 47.20162
+    lng: -1.57735
+    visitMinutes: 60
+    closedOn: [tue]
+    description: {en: "Manuscripts and models above the Loire", ko: "강 언덕의 원고와 모형"}
+  - id: la-cigale
+    name: La Cigale
+    nameKo: 라 시갈
+    kind: restaurant
+    lat: 47.21278
+    lng: -1.56211
+    visitMinutes: 75
+    description: {en: "A brasserie tiled in Art Nouveau since 1895", ko: "1895년의 아르누보 브라스리"}
+  - id: passage-pommeraye
+    name: Passage Pommeraye
+    nameKo: 파사주 포므레
+    kind: shoppingStreet
+    lat: 47.21348
+    lng: -1.55958
+    visitMinutes: 30
+    description: {en: "A three-level arcade of statues and stairs", ko: "조각과 계단의 3층 아케이드"}
+  - id: talensac-market
+    name: Talensac Market
+    nameKo: 탈랑사크 시장
+    kind: market
+    lat: 47.22148
+    lng: -1.55786
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Atlantic seafood and Muscadet", ko: "대서양 해산물과 뮈스카데"}

@@ -49,3 +49,60 @@ connections:
     fareEur: 80
     isPassCovered: true
     reservationEur: 10
+places:
+  - id: arena-of-nimes
+    name: Arena of Nîmes
+    nameKo: 님 원형 경기장
+    kind: ruins
+    lat: 43.83489
+    lng: 4.35963
+    visitMinutes: 75
+    description: {en: "Climb to the top tier, still complete", ko: "꼭대기 층까지 온전한 경기장"}
+  - id: maison-carree
+    name: Maison Carrée
+    nameKo: 메종 카레
+    kind: ruins
+    lat: 43.83819
+    lng: 4.35611
+    visitMinutes: 30
+    description: {en: "A Roman temple with its roof on", ko: "지붕까지 남은 로마 신전"}
+  - id: pont-du-gard
+    name: Pont du Gard
+    nameKo: 퐁뒤가르
+    kind: ruins
+    lat: 43.9473
+    lng: 4.5355
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "The aqueduct bridge, with swimming below", ko: "아래에서 물놀이하는 로마 수도교"}
+  - id: jardins-de-la-fontaine
+    name: Jardins de la Fontaine
+    nameKo: 퐁텐 정원
+    kind: park
+    lat: 43.839
+    lng: 4.34977
+    visitMinutes: 60
+    description: {en: "Baroque canals below a Roman tower", ko: "로마 탑 아래의 수로 정원"}
+  - id: musee-de-la-romanite
+    name: Musée de la Romanité
+    nameKo: 로마 문명 박물관
+    kind: museum
+    lat: 43.8354
+    lng: 4.36081
+    visitMinutes: 90
+    description: {en: "Mosaics behind a glass toga", ko: "유리 물결 건물의 모자이크"}
+  - id: la-table-du-2
+    name: La Table du 2
+    kind: restaurant
+    lat: 43.83383
+    lng: 4.35985
+    visitMinutes: 75
+    description: {en: "A rooftop brasserie facing the arena", ko: "경기장이 보이는 옥상 식당"}
+  - id: les-halles
+    name: Les Halles
+    nameKo: 님 중앙 시장
+    kind: market
+    lat: 43.8395
+    lng: 4.3586
+    visitMinutes: 40
+    description: {en: "Picholine olives and cod brandade", ko: "올리브와 대구 브랑다드"}

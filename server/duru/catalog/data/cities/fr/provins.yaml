@@ -31,3 +31,36 @@ connections:
     fareEur: 2.55
     isPassCovered: true
     isApproximate: true
+places:
+  - id: caesars-tower
+    name: Caesar's Tower
+    nameKo: 세자르 탑
+    kind: castle
+    lat: 48.5614
+    lng: 3.29
+    visitMinutes: 45
+    description: {en: "An octagonal keep with views of the Brie", ko: "들판이 보이는 팔각 성탑"}
+  - id: porte-saint-jean
+    name: Porte Saint-Jean
+    nameKo: 생장 문과 성벽
+    kind: landmark
+    lat: 48.5613
+    lng: 3.2808
+    visitMinutes: 45
+    description: {en: "Climb onto the best stretch of rampart", ko: "가장 잘 남은 성벽에 올라요"}
+  - id: saint-quiriace
+    name: Saint-Quiriace
+    nameKo: 생키리아스 성당
+    kind: church
+    lat: 48.5603
+    lng: 3.2914
+    visitMinutes: 20
+    description: {en: "A domed church that was never finished", ko: "끝내 완성하지 못한 돔 성당"}
+  - id: place-du-chatel
+    name: Place du Châtel
+    nameKo: 샤텔 광장
+    kind: square
+    lat: 48.562
+    lng: 3.2878
+    visitMinutes: 20
+    description: {en: "Timbered houses where the fairs were held", ko: "중세 장이 서던 광장"}

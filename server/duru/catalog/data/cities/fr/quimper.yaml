@@ -56,3 +56,53 @@ connections:
     fareEur: 38
     isPassCovered: true
     isApproximate: true
+places:
+  - id: quimper-cathedral
+    name: Quimper Cathedral
+    nameKo: 생코랑탱 대성당
+    kind: church
+    lat: 47.99556
+    lng: -4.10222
+    visitMinutes: 30
+    description: {en: "Its nave bends noticeably to the left", ko: "본당이 살짝 휘어 있는 성당"}
+  - id: breton-museum
+    name: Breton Museum
+    nameKo: 브르타뉴 박물관
+    kind: museum
+    lat: 47.9952
+    lng: -4.1026
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Lace headdresses in the bishop's palace", ko: "주교관에서 보는 전통 의상"}
+  - id: concarneau-walled-town
+    name: Concarneau Walled Town
+    nameKo: 콩카르노 성곽 마을
+    kind: district
+    lat: 47.8725
+    lng: -3.9144
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A fortified islet in a fishing harbour", ko: "어항 가운데 떠 있는 요새 섬"}
+  - id: pointe-du-raz
+    name: Pointe du Raz
+    nameKo: 라곶
+    kind: nature
+    lat: 48.04028
+    lng: -4.74111
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Granite cliffs facing the open Atlantic", ko: "대서양으로 뻗은 화강암 절벽"}
+  - id: eclosion
+    name: Éclosion
+    kind: restaurant
+    lat: 47.99522
+    lng: -4.10639
+    visitMinutes: 75
+  - id: rue-kereon
+    name: Rue Kéréon
+    nameKo: 케레옹 거리
+    kind: shoppingStreet
+    lat: 47.9959
+    lng: -4.1048
+    visitMinutes: 30
+    description: {en: "Timbered shopfronts framing the spires", ko: "첨탑이 보이는 목조 상점가"}

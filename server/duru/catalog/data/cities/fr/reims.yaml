@@ -50,3 +50,61 @@ connections:
     reservationEur: 10
     changeAt: [Champagne-Ardenne TGV]
     isApproximate: true
+places:
+  - id: reims-cathedral
+    name: Reims Cathedral
+    nameKo: 랭스 대성당
+    kind: church
+    lat: 49.25389
+    lng: 4.03417
+    visitMinutes: 60
+    description: {en: "A smiling angel and windows by Chagall", ko: "미소 짓는 천사와 샤갈의 창"}
+  - id: basilica-of-saint-remi
+    name: Basilica of Saint-Remi
+    nameKo: 생레미 성당
+    kind: church
+    lat: 49.24306
+    lng: 4.04194
+    visitMinutes: 30
+    description: {en: "A long Romanesque nave near the cellars", ko: "샴페인 저장고 옆 로마네스크 성당"}
+  - id: champagne-pommery
+    name: Champagne Pommery
+    nameKo: 포므리 샴페인 하우스
+    kind: landmark
+    lat: 49.2447
+    lng: 4.0497
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "Art in chalk cellars, 116 steps down", ko: "지하 백악 동굴의 저장고 투어"}
+  - id: porte-de-mars
+    name: Porte de Mars
+    nameKo: 마르스 문
+    kind: ruins
+    lat: 49.26061
+    lng: 4.02994
+    visitMinutes: 15
+    description: {en: "A very wide Roman arch", ko: "폭이 넓은 로마 개선문"}
+  - id: foujita-chapel
+    name: Foujita Chapel
+    nameKo: 후지타 예배당
+    kind: church
+    lat: 49.26417
+    lng: 4.03806
+    visitMinutes: 20
+    description: {en: "Frescoed by the Japanese painter at eighty", ko: "화가 후지타가 그린 벽화 예배당"}
+  - id: brasserie-le-jardin
+    name: Brasserie Le Jardin
+    nameKo: 르 자르댕
+    kind: restaurant
+    lat: 49.24084
+    lng: 4.05052
+    visitMinutes: 75
+    description: {en: "The relaxed brasserie of Les Crayères", ko: "고성 호텔 정원의 브라스리"}
+  - id: halles-du-boulingrin
+    name: Halles du Boulingrin
+    nameKo: 불랭그랭 시장
+    kind: market
+    lat: 49.2603
+    lng: 4.0319
+    visitMinutes: 40
+    description: {en: "A concrete Art Deco vault, best on Saturday", ko: "토요일에 좋은 아르데코 시장"}

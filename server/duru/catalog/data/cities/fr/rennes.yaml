@@ -71,3 +71,54 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: parlement-de-bretagne
+    name: Parlement de Bretagne
+    nameKo: 브르타뉴 고등법원
+    kind: landmark
+    lat: 48.11283
+    lng: -1.67781
+    visitMinutes: 45
+    description: {en: "Gilded chambers, seen on guided tours", ko: "투어로 보는 황금빛 법정"}
+  - id: parc-du-thabor
+    name: Parc du Thabor
+    nameKo: 타보르 공원
+    kind: park
+    lat: 48.11417
+    lng: -1.67
+    visitMinutes: 60
+    description: {en: "Roses, an aviary and glasshouses", ko: "장미원과 온실이 있는 공원"}
+  - id: rennes-cathedral
+    name: Rennes Cathedral
+    nameKo: 렌 대성당
+    kind: church
+    lat: 48.11168
+    lng: -1.68326
+    visitMinutes: 20
+    description: {en: "Plain outside, gold and marble within", ko: "겉은 수수하고 안은 화려한 성당"}
+  - id: museum-of-fine-arts
+    name: Museum of Fine Arts
+    nameKo: 렌 미술관
+    kind: gallery
+    lat: 48.10944
+    lng: -1.675
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Home of La Tour's The Newborn", ko: "라투르의 갓난아기가 있는 곳"}
+  - id: breizh-cafe-rennes
+    name: Breizh Café Rennes
+    nameKo: 브레즈 카페
+    kind: restaurant
+    lat: 48.11233
+    lng: -1.68329
+    visitMinutes: 75
+    description: {en: "Galettes beside the market halls", ko: "시장 옆의 갈레트 전문점"}
+  - id: marche-des-lices
+    name: Marché des Lices
+    nameKo: 리스 시장
+    kind: market
+    lat: 48.113
+    lng: -1.6839
+    visitMinutes: 60
+    closedOn: [mon, tue, wed, thu, fri, sun]
+    description: {en: "Saturday morning; try a galette-saucisse", ko: "토요일 아침의 소시지 갈레트"}

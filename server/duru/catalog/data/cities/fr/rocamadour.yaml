@@ -43,3 +43,37 @@ connections:
     reservationEur: 10
     changeAt: [Brive-la-Gaillarde]
     isApproximate: true
+places:
+  - id: sanctuary-of-rocamadour
+    name: Sanctuary of Rocamadour
+    nameKo: 로카마두르 성지
+    kind: church
+    lat: 44.7995
+    lng: 1.6178
+    visitMinutes: 75
+    description: {en: "The Black Madonna, 216 steps up", ko: "216계단 위의 검은 성모"}
+  - id: chateau-ramparts
+    name: Château Ramparts
+    nameKo: 로카마두르 성벽
+    kind: viewpoint
+    lat: 44.7992
+    lng: 1.6169
+    visitMinutes: 30
+    description: {en: "Look straight down on the chapels", ko: "성당이 발아래 보이는 성벽"}
+  - id: gouffre-de-padirac
+    name: Gouffre de Padirac
+    nameKo: 파디라크 동굴
+    kind: nature
+    lat: 44.85805
+    lng: 1.75014
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "A boat ride on a river 100 m underground", ko: "지하 100m의 강을 배로 건너요"}
+  - id: grotte-des-merveilles
+    name: Grotte des Merveilles
+    nameKo: 메르베유 동굴
+    kind: nature
+    lat: 44.8051
+    lng: 1.62518
+    visitMinutes: 45
+    description: {en: "Prehistoric hands and horses", ko: "선사 시대의 손자국과 말 그림"}

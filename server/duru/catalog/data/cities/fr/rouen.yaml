@@ -39,3 +39,63 @@ connections:
     fareEur: 25
     isPassCovered: true
     reservationEur: 2
+places:
+  - id: rouen-cathedral
+    name: Rouen Cathedral
+    nameKo: 루앙 대성당
+    kind: church
+    lat: 49.4402
+    lng: 1.095
+    visitMinutes: 45
+    description: {en: "The façade that Monet painted thirty times", ko: "모네가 서른 번 그린 정면"}
+  - id: gros-horloge
+    name: Gros-Horloge
+    nameKo: 대시계
+    kind: landmark
+    lat: 49.44156
+    lng: 1.09118
+    visitMinutes: 30
+    description: {en: "A golden one-handed clock over the street", ko: "거리 위에 걸린 황금 시계"}
+  - id: church-of-st-joan-of-arc
+    name: Church of St Joan of Arc
+    nameKo: 잔 다르크 성당
+    kind: church
+    lat: 49.44295
+    lng: 1.08834
+    visitMinutes: 30
+    description: {en: "Stands where she was burned in 1431", ko: "화형당한 자리에 세운 성당"}
+  - id: museum-of-fine-arts
+    name: Museum of Fine Arts
+    nameKo: 루앙 미술관
+    kind: gallery
+    lat: 49.44472
+    lng: 1.09472
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "A free and rich Impressionist collection", ko: "무료로 보는 인상파 컬렉션"}
+  - id: church-of-saint-maclou
+    name: Church of Saint-Maclou
+    nameKo: 생마클루 성당
+    kind: church
+    lat: 49.4398
+    lng: 1.0983
+    visitMinutes: 20
+    description: {en: "Flamboyant Gothic among leaning houses", ko: "기울어진 목조 가옥 사이의 성당"}
+  - id: la-couronne
+    name: La Couronne
+    nameKo: 라 쿠론
+    kind: restaurant
+    lat: 49.44278
+    lng: 1.08762
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "Rouen duck at an inn dating from 1345", ko: "1345년 여관의 루앙식 오리 요리"}
+  - id: vieux-marche
+    name: Vieux-Marché
+    nameKo: 비외 마르셰
+    kind: market
+    lat: 49.44314
+    lng: 1.08862
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "Norman cheeses and cider", ko: "노르망디 치즈와 시드르"}

@@ -24,3 +24,44 @@ activities:
 nearby:
   - {name: Roncesvalles, nameKo: 론세스바예스, lat: 43.0092, lng: -1.3197, travelMinutes: 40}
   - {name: Bayonne, nameKo: 바욘, lat: 43.4915, lng: -1.4755, travelMinutes: 62}
+places:
+  - id: pilgrim-office
+    name: Pilgrim Office
+    nameKo: 순례자 사무소
+    kind: landmark
+    lat: 43.1636
+    lng: -1.235
+    visitMinutes: 30
+    description: {en: "Get your credential and the weather report", ko: "순례자 여권을 받는 곳"}
+  - id: citadel
+    name: Citadel
+    nameKo: 생장 성채
+    kind: viewpoint
+    lat: 43.1625
+    lng: -1.2325
+    visitMinutes: 40
+    description: {en: "Grassy bastions facing the Pyrenees", ko: "피레네를 바라보는 풀밭 요새"}
+  - id: porte-saint-jacques
+    name: Porte Saint-Jacques
+    nameKo: 생자크 문
+    kind: landmark
+    lat: 43.1645
+    lng: -1.2331
+    visitMinutes: 15
+    description: {en: "The gate by which pilgrims enter", ko: "순례자가 마을로 들어서는 문"}
+  - id: notre-dame-du-bout-du-pont
+    name: Notre-Dame du Bout du Pont
+    nameKo: 노트르담 성당
+    kind: church
+    lat: 43.1624
+    lng: -1.2365
+    visitMinutes: 20
+    description: {en: "Red stone beside the bridge over the Nive", ko: "니브강 다리 옆의 붉은 성당"}
+  - id: rue-despagne
+    name: Rue d'Espagne
+    nameKo: 에스파뉴 거리
+    kind: shoppingStreet
+    lat: 43.1616
+    lng: -1.2365
+    visitMinutes: 30
+    description: {en: "Espadrilles and last supplies for the trail", ko: "순례 준비물과 에스파드리유"}

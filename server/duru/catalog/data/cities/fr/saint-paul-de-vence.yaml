@@ -31,3 +31,54 @@ connections:
     fareEur: 4
     changeAt: [Cagnes-sur-Mer]
     isApproximate: true
+places:
+  - id: fondation-maeght
+    name: Fondation Maeght
+    nameKo: 매그 재단 미술관
+    kind: gallery
+    lat: 43.70059
+    lng: 7.11509
+    visitMinutes: 90
+    description: {en: "Miró and Giacometti among the pines", ko: "소나무 숲의 미로와 자코메티"}
+  - id: grande-fontaine
+    name: Grande Fontaine
+    nameKo: 그랑드 퐁텐
+    kind: landmark
+    lat: 43.69655
+    lng: 7.12206
+    visitMinutes: 20
+    description: {en: "The urn fountain at the village's heart", ko: "마을 한가운데의 항아리 분수"}
+  - id: chagalls-grave
+    name: Chagall's Grave
+    nameKo: 샤갈의 묘
+    kind: landmark
+    lat: 43.6949
+    lng: 7.1229
+    visitMinutes: 20
+    description: {en: "Visitors leave pebbles on the plain slab", ko: "조약돌이 놓인 소박한 무덤"}
+  - id: rosary-chapel
+    name: Rosary Chapel
+    nameKo: 로사리오 예배당
+    kind: church
+    lat: 43.7275
+    lng: 7.11278
+    visitMinutes: 45
+    closedOn: [mon, sun]
+    description: {en: "Matisse designed every detail", ko: "마티스가 모든 것을 설계했어요"}
+  - id: la-colombe-dor
+    name: La Colombe d'Or
+    nameKo: 라 콜롱브 도르
+    kind: restaurant
+    lat: 43.6992
+    lng: 7.1217
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Lunch among paintings left by its guests", ko: "거장들의 그림이 걸린 여관 식당"}
+  - id: rue-grande
+    name: Rue Grande
+    nameKo: 그랑드 거리
+    kind: shoppingStreet
+    lat: 43.6968
+    lng: 7.1223
+    visitMinutes: 45
+    description: {en: "Galleries from one gate to the other", ko: "성문에서 성문까지 이어진 갤러리"}

@@ -36,3 +36,52 @@ connections:
     calls: {arles: 0, saint-remy-de-provence: 50}
     fareEur: 3
     isApproximate: true
+places:
+  - id: saint-paul-de-mausole
+    name: Saint-Paul-de-Mausole
+    nameKo: 생폴 드 모졸 요양원
+    kind: museum
+    lat: 43.77667
+    lng: 4.83516
+    visitMinutes: 60
+    description: {en: "Van Gogh's room and the field he saw from it", ko: "고흐의 병실과 창밖의 들판"}
+  - id: glanum
+    name: Glanum
+    nameKo: 글라눔 유적
+    kind: ruins
+    lat: 43.77389
+    lng: 4.8325
+    visitMinutes: 75
+    description: {en: "A Greek and Roman town around a spring", ko: "샘을 둘러싼 고대 도시"}
+  - id: chateau-des-baux
+    name: Château des Baux
+    nameKo: 레보성
+    kind: castle
+    lat: 43.74444
+    lng: 4.79694
+    visitMinutes: 120
+    description: {en: "A ruined citadel on a white spur", ko: "하얀 바위산 위의 성터"}
+  - id: carrieres-des-lumieres
+    name: Carrières des Lumières
+    nameKo: 빛의 채석장
+    kind: gallery
+    lat: 43.7493
+    lng: 4.7966
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Paintings projected across quarry walls", ko: "채석장 벽을 채우는 미디어 아트"}
+  - id: bistrot-canto-cigalo
+    name: Bistrot Canto Cigalo
+    kind: restaurant
+    lat: 43.78543
+    lng: 4.84139
+    visitMinutes: 75
+  - id: wednesday-market
+    name: Wednesday Market
+    nameKo: 수요 시장
+    kind: market
+    lat: 43.7887
+    lng: 4.8298
+    visitMinutes: 60
+    closedOn: [mon, tue, thu, fri, sat, sun]
+    description: {en: "Linen, olives and soap through the old town", ko: "구시가를 채우는 리넨과 올리브"}

@@ -47,3 +47,52 @@ connections:
     fareEur: 55
     months: [6, 7, 8, 9]
     isApproximate: true
+places:
+  - id: citadel
+    name: Citadel
+    nameKo: 생트로페 성채
+    kind: castle
+    lat: 43.2722
+    lng: 6.64458
+    visitMinutes: 60
+    description: {en: "A maritime museum with a view of the gulf", ko: "만이 내려다보이는 해양 박물관"}
+  - id: pampelonne
+    name: Pampelonne
+    nameKo: 팜플론 해변
+    kind: beach
+    lat: 43.22794
+    lng: 6.66853
+    visitMinutes: 180
+    description: {en: "A long strip of sand and beach clubs", ko: "비치 클럽이 늘어선 모래 해변"}
+  - id: notre-dame-de-lassomption
+    name: Notre-Dame-de-l'Assomption
+    nameKo: 생트로페 성당
+    kind: church
+    lat: 43.27286
+    lng: 6.64013
+    visitMinutes: 15
+    description: {en: "The red and yellow bell tower", ko: "빨강과 노랑의 종탑"}
+  - id: gendarmerie-and-cinema-museum
+    name: Gendarmerie and Cinema Museum
+    nameKo: 헌병대와 영화 박물관
+    kind: museum
+    lat: 43.26944
+    lng: 6.63556
+    visitMinutes: 45
+    description: {en: "Bardot and the comedies filmed here", ko: "이곳에서 찍은 영화 이야기"}
+  - id: senequier
+    name: Sénéquier
+    nameKo: 세네키에
+    kind: cafe
+    lat: 43.27221
+    lng: 6.63912
+    visitMinutes: 45
+    description: {en: "Red chairs facing the yachts", ko: "요트를 마주한 빨간 테라스"}
+  - id: place-des-lices-market
+    name: Place des Lices Market
+    nameKo: 리스 광장 시장
+    kind: market
+    lat: 43.26982
+    lng: 6.64139
+    visitMinutes: 60
+    description: {en: "Tuesday and Saturday mornings", ko: "화요일과 토요일 아침의 장"}

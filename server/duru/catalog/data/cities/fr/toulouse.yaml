@@ -50,3 +50,61 @@ connections:
     isPassCovered: true
     reservationEur: 20
     isOvernight: true
+places:
+  - id: capitole
+    name: Capitole
+    nameKo: 카피톨
+    kind: square
+    lat: 43.60444
+    lng: 1.444
+    visitMinutes: 40
+    description: {en: "The painted state rooms are free to see", ko: "벽화 홀을 무료로 여는 시청"}
+  - id: basilica-of-saint-sernin
+    name: Basilica of Saint-Sernin
+    nameKo: 생세르냉 성당
+    kind: church
+    lat: 43.60849
+    lng: 1.44213
+    visitMinutes: 40
+    description: {en: "A vast Romanesque pilgrim church in brick", ko: "벽돌로 지은 거대한 순례 성당"}
+  - id: jacobins-convent
+    name: Jacobins Convent
+    nameKo: 자코뱅 수도원
+    kind: church
+    lat: 43.60389
+    lng: 1.44021
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "One pillar spreads like a palm tree", ko: "야자수처럼 펼쳐진 기둥"}
+  - id: cite-de-lespace
+    name: Cité de l'Espace
+    nameKo: 우주 박물관
+    kind: museum
+    lat: 43.58692
+    lng: 1.49328
+    visitMinutes: 210
+    description: {en: "Step inside a Mir space station", ko: "미르 우주 정거장에 들어가요"}
+  - id: pont-neuf
+    name: Pont Neuf
+    nameKo: 퐁네프
+    kind: landmark
+    lat: 43.59935
+    lng: 1.43904
+    visitMinutes: 30
+    description: {en: "Sunset from the Garonne's steps", ko: "노을 지는 가론강의 다리"}
+  - id: victor-hugo-market
+    name: Victor Hugo Market
+    nameKo: 빅토르 위고 시장
+    kind: foodMarket
+    lat: 43.6067
+    lng: 1.4466
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Cassoulet lunches on the upper floor", ko: "2층 식당에서 먹는 카술레"}
+  - id: rue-dalsace-lorraine
+    name: Rue d'Alsace-Lorraine
+    nameKo: 알자스 로렌 거리
+    kind: shoppingStreet
+    lat: 43.6018
+    lng: 1.44564
+    visitMinutes: 60

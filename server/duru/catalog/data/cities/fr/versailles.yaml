@@ -40,3 +40,66 @@ connections:
     fareEur: 2.55
     isPassCovered: true
     isApproximate: true
+places:
+  - id: palace-of-versailles
+    name: Palace of Versailles
+    nameKo: 베르사유 궁전
+    kind: palace
+    lat: 48.80472
+    lng: 2.12028
+    visitMinutes: 180
+    closedOn: [mon]
+    bookAhead: true
+    description: {en: "The Hall of Mirrors and the king's bedchamber", ko: "거울의 방과 왕의 침실"}
+  - id: gardens-of-versailles
+    name: Gardens of Versailles
+    nameKo: 베르사유 정원
+    kind: park
+    lat: 48.80806
+    lng: 2.10833
+    visitMinutes: 120
+    description: {en: "Fountains play on show days, spring to autumn", ko: "봄부터 가을까지 열리는 분수 쇼"}
+  - id: petit-trianon
+    name: Petit Trianon
+    nameKo: 프티 트리아농
+    kind: palace
+    lat: 48.81569
+    lng: 2.10972
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Marie Antoinette's private retreat", ko: "마리 앙투아네트의 별궁"}
+  - id: grand-trianon
+    name: Grand Trianon
+    nameKo: 그랑 트리아농
+    kind: palace
+    lat: 48.81472
+    lng: 2.10472
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A low palace of pink marble", ko: "분홍 대리석의 별궁"}
+  - id: potager-du-roi
+    name: Potager du Roi
+    nameKo: 왕의 채소밭
+    kind: park
+    lat: 48.79861
+    lng: 2.12111
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "The king's kitchen garden, still harvested", ko: "지금도 수확하는 왕실 텃밭"}
+  - id: ore
+    name: Ore
+    nameKo: 오르
+    kind: restaurant
+    lat: 48.804
+    lng: 2.12166
+    visitMinutes: 75
+    description: {en: "Alain Ducasse's café inside the palace", ko: "궁전 안 알랭 뒤카스의 식당"}
+  - id: marche-notre-dame
+    name: Marché Notre-Dame
+    nameKo: 노트르담 시장
+    kind: market
+    lat: 48.8068
+    lng: 2.1323
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Buy a picnic for the Grand Canal", ko: "피크닉 장을 보기 좋은 시장"}

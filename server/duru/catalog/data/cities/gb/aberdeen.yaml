@@ -63,3 +63,50 @@ connections:
     calls: {london: 0, aberdeen: 95}
     fareEur: 100
     isApproximate: true
+places:
+  - id: dunnottar-castle
+    name: Dunnottar Castle
+    nameKo: 던노타성
+    kind: castle
+    lat: 56.94569
+    lng: -2.19677
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "Ruins on a rock ringed by the sea", ko: "바다에 둘러싸인 절벽 위 성터"}
+  - id: st-machars-cathedral
+    name: St Machar's Cathedral
+    nameKo: 세인트 마카 대성당
+    kind: church
+    lat: 57.1698
+    lng: -2.10243
+    visitMinutes: 40
+    description: {en: "A heraldic ceiling in cobbled Old Aberdeen", ko: "문장 천장이 있는 옛 성당"}
+  - id: marischal-college
+    name: Marischal College
+    nameKo: 매리셜 칼리지
+    kind: landmark
+    lat: 57.14966
+    lng: -2.09683
+    visitMinutes: 15
+    description: {en: "A cliff of spiky white granite", ko: "하얀 화강암의 거대한 건물"}
+  - id: aberdeen-art-gallery
+    name: Aberdeen Art Gallery
+    nameKo: 애버딘 미술관
+    kind: gallery
+    lat: 57.14819
+    lng: -2.10271
+    visitMinutes: 90
+    description: {en: "Free, with a rooftop terrace", ko: "옥상 테라스가 있는 무료 미술관"}
+  - id: moonfish-cafe
+    name: Moonfish Cafe
+    kind: restaurant
+    lat: 57.1474
+    lng: -2.0988
+    visitMinutes: 75
+  - id: union-square
+    name: Union Square
+    nameKo: 유니언 스퀘어
+    kind: departmentStore
+    lat: 57.14369
+    lng: -2.09661
+    visitMinutes: 60

@@ -43,3 +43,44 @@ connections:
     isPassCovered: true
     changeAt: [Chesterfield]
     isApproximate: true
+places:
+  - id: chatsworth-house
+    name: Chatsworth House
+    nameKo: 채츠워스 하우스
+    kind: palace
+    lat: 53.22778
+    lng: -1.61
+    visitMinutes: 210
+    description: {en: "Mr Darcy's Pemberley in the 2005 film", ko: "영화 오만과 편견의 저택"}
+  - id: haddon-hall
+    name: Haddon Hall
+    nameKo: 해든 홀
+    kind: castle
+    lat: 53.1939
+    lng: -1.6498
+    visitMinutes: 90
+    description: {en: "A medieval manor with rose terraces", ko: "장미 테라스가 있는 중세 저택"}
+  - id: monsal-dale
+    name: Monsal Dale
+    nameKo: 몬살 데일
+    kind: nature
+    lat: 53.24472
+    lng: -1.73172
+    visitMinutes: 90
+    description: {en: "A viaduct on the old railway trail", ko: "옛 철길의 고가교와 계곡"}
+  - id: old-house-museum
+    name: Old House Museum
+    nameKo: 올드 하우스 박물관
+    kind: museum
+    lat: 53.2135
+    lng: -1.67984
+    visitMinutes: 45
+    description: {en: "Village life in a Tudor tax collector's home", ko: "튜더 시대 집의 생활사 전시"}
+  - id: old-original-bakewell-pudding-shop
+    name: Old Original Bakewell Pudding Shop
+    nameKo: 베이크웰 푸딩 가게
+    kind: cafe
+    lat: 53.2137
+    lng: -1.675
+    visitMinutes: 45
+    description: {en: "Warm almond pudding with custard", ko: "커스터드를 곁들인 아몬드 푸딩"}

@@ -65,3 +65,64 @@ connections:
     fareEur: 22
     isPassCovered: true
     isApproximate: true
+places:
+  - id: titanic-belfast
+    name: Titanic Belfast
+    nameKo: 타이태닉 벨파스트
+    kind: museum
+    lat: 54.6081
+    lng: -5.91
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "Built on the slipway where the ship rose", ko: "배를 만든 자리에 선 박물관"}
+  - id: giants-causeway
+    name: Giant's Causeway
+    nameKo: 자이언츠 코즈웨이
+    kind: nature
+    lat: 55.24083
+    lng: -6.51167
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "40,000 basalt columns step into the sea", ko: "바다로 이어지는 주상절리"}
+  - id: belfast-city-hall
+    name: Belfast City Hall
+    nameKo: 벨파스트 시청사
+    kind: landmark
+    lat: 54.5965
+    lng: -5.93005
+    visitMinutes: 45
+    description: {en: "A free exhibition under the green dome", ko: "초록 돔 아래의 무료 전시"}
+  - id: shankill-road
+    name: Shankill Road
+    nameKo: 샹킬 로드
+    kind: district
+    lat: 54.60417
+    lng: -5.95146
+    visitMinutes: 60
+    description: {en: "Murals beside the peace wall", ko: "평화의 벽과 정치 벽화"}
+  - id: ulster-museum
+    name: Ulster Museum
+    nameKo: 얼스터 박물관
+    kind: museum
+    lat: 54.582
+    lng: -5.935
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Armada gold and the story of the Troubles", ko: "무적함대 보물과 분쟁의 역사"}
+  - id: crown-liquor-saloon
+    name: Crown Liquor Saloon
+    nameKo: 크라운 바
+    kind: bar
+    lat: 54.5947
+    lng: -5.93423
+    visitMinutes: 60
+    description: {en: "Gaslit booths in a Victorian gin palace", ko: "가스등이 켜진 빅토리아 펍"}
+  - id: st-georges-market
+    name: St George's Market
+    nameKo: 세인트 조지 마켓
+    kind: market
+    lat: 54.5958
+    lng: -5.92203
+    visitMinutes: 60
+    closedOn: [mon, tue, wed, thu]
+    description: {en: "Food, crafts and music, Friday to Sunday", ko: "금~일요일의 먹거리와 공예 시장"}

@@ -80,3 +80,54 @@ connections:
     fareEur: 80
     isPassCovered: true
     isApproximate: true
+places:
+  - id: library-of-birmingham
+    name: Library of Birmingham
+    nameKo: 버밍엄 도서관
+    kind: landmark
+    lat: 52.4798
+    lng: -1.9085
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Free roof gardens behind metal rings", ko: "무료 옥상 정원이 있는 도서관"}
+  - id: birmingham-museum-and-art-gallery
+    name: Birmingham Museum and Art Gallery
+    nameKo: 버밍엄 미술관
+    kind: gallery
+    lat: 52.48028
+    lng: -1.90361
+    visitMinutes: 90
+    closedOn: [mon, tue]
+    description: {en: "Known for its Pre-Raphaelites", ko: "라파엘 전파로 유명한 미술관"}
+  - id: cadbury-world
+    name: Cadbury World
+    nameKo: 캐드버리 월드
+    kind: amusement
+    lat: 52.42995
+    lng: -1.93263
+    visitMinutes: 180
+    bookAhead: true
+    description: {en: "Chocolate rides in the Bournville village", ko: "초콜릿 공장 마을의 체험관"}
+  - id: st-philips-cathedral
+    name: St Philip's Cathedral
+    nameKo: 세인트 필립 대성당
+    kind: church
+    lat: 52.4812
+    lng: -1.89891
+    visitMinutes: 20
+    description: {en: "Four glowing Burne-Jones windows", ko: "번존스의 스테인드글라스"}
+  - id: canalside-cafe
+    name: Canalside Cafe
+    kind: cafe
+    lat: 52.47709
+    lng: -1.90983
+    visitMinutes: 45
+    description: {en: "A lock-keeper's cottage at Gas Street Basin", ko: "운하 옆 오두막 카페"}
+  - id: bullring
+    name: Bullring
+    nameKo: 불링
+    kind: departmentStore
+    lat: 52.4777
+    lng: -1.89418
+    visitMinutes: 90
+    description: {en: "The mall with the silver-disc Selfridges", ko: "은빛 원반 건물이 있는 쇼핑몰"}

@@ -31,3 +31,55 @@ passInfo:
   reservations:
     en: Daytime trains need no reservation; where seats can be reserved, it is free at a station.
     ko: 주간 열차는 예약 없이 타요. 지정석이 있는 열차는 역에서 무료로 예약할 수 있어요.
+places:
+  - id: durdle-door
+    name: Durdle Door
+    nameKo: 더들 도어
+    kind: nature
+    lat: 50.62111
+    lng: -2.27667
+    visitMinutes: 270
+    isExcursion: true
+    description: {en: "A limestone arch on the Jurassic Coast", ko: "쥐라기 해안의 석회암 아치"}
+  - id: bournemouth-pier
+    name: Bournemouth Pier
+    nameKo: 본머스 피어
+    kind: beach
+    lat: 50.71611
+    lng: -1.87564
+    visitMinutes: 90
+    description: {en: "Sand and painted huts on either side", ko: "양옆으로 펼쳐진 모래 해변"}
+  - id: russell-cotes-museum
+    name: Russell-Cotes Museum
+    nameKo: 러셀 코츠 미술관
+    kind: gallery
+    lat: 50.7176
+    lng: -1.8707
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "A collector's exuberant clifftop villa", ko: "수집가의 화려한 절벽 위 저택"}
+  - id: old-harry-rocks
+    name: Old Harry Rocks
+    nameKo: 올드 해리 록스
+    kind: nature
+    lat: 50.6423
+    lng: -1.9236
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Chalk stacks at the end of an easy walk", ko: "산책길 끝의 하얀 바위 기둥"}
+  - id: corfe-castle
+    name: Corfe Castle
+    nameKo: 코프성
+    kind: castle
+    lat: 50.6399
+    lng: -2.0589
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Shattered towers over a stone village", ko: "돌 마을 위의 무너진 성"}
+  - id: westbeach
+    name: WestBeach
+    kind: restaurant
+    lat: 50.7156
+    lng: -1.87761
+    visitMinutes: 75
+    description: {en: "Fish on a deck beside the sand", ko: "모래밭 옆에서 먹는 생선 요리"}

@@ -45,3 +45,52 @@ connections:
     isPassCovered: true
     changeAt: [Moreton-in-Marsh]
     isApproximate: true
+places:
+  - id: river-windrush-green
+    name: River Windrush Green
+    nameKo: 윈드러시 강변
+    kind: district
+    lat: 51.8847
+    lng: -1.7572
+    visitMinutes: 45
+    description: {en: "Five low bridges and plenty of ducks", ko: "낮은 돌다리와 오리가 있는 개울"}
+  - id: arlington-row
+    name: Arlington Row
+    nameKo: 바이버리 알링턴 로
+    kind: district
+    lat: 51.7584
+    lng: -1.8347
+    visitMinutes: 120
+    description: {en: "Bibury's row of weavers' cottages", ko: "바이버리의 옛 직공 오두막"}
+  - id: cotswold-motoring-museum
+    name: Cotswold Motoring Museum
+    nameKo: 코츠월드 자동차 박물관
+    kind: museum
+    lat: 51.8847
+    lng: -1.75917
+    visitMinutes: 60
+    description: {en: "Vintage cars in the old mill", ko: "옛 방앗간의 클래식 카"}
+  - id: birdland
+    name: Birdland
+    nameKo: 버드랜드
+    kind: park
+    lat: 51.8803
+    lng: -1.75417
+    visitMinutes: 90
+    description: {en: "King penguins beside the river", ko: "강가에서 만나는 킹펭귄"}
+  - id: sudeley-castle
+    name: Sudeley Castle
+    nameKo: 수들리성
+    kind: castle
+    lat: 51.94722
+    lng: -1.95611
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Rose gardens where Katherine Parr lies", ko: "왕비가 잠든 장미 정원의 성"}
+  - id: high-street
+    name: High Street
+    nameKo: 하이 스트리트
+    kind: shoppingStreet
+    lat: 51.8852
+    lng: -1.7586
+    visitMinutes: 30

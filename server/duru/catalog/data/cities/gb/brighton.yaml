@@ -40,3 +40,53 @@ connections:
     fareEur: 26
     isPassCovered: true
     isApproximate: true
+places:
+  - id: seven-sisters
+    name: Seven Sisters
+    nameKo: 세븐 시스터즈
+    kind: nature
+    lat: 50.756
+    lng: 0.16
+    visitMinutes: 270
+    isExcursion: true
+    description: {en: "White cliffs by bus; keep back from the edge", ko: "버스로 가는 하얀 절벽"}
+  - id: brighton-palace-pier
+    name: Brighton Palace Pier
+    nameKo: 팰리스 피어
+    kind: amusement
+    lat: 50.8164
+    lng: -0.13722
+    visitMinutes: 60
+    description: {en: "Rides and doughnuts over the sea", ko: "바다 위의 놀이공원"}
+  - id: royal-pavilion
+    name: Royal Pavilion
+    nameKo: 로열 파빌리온
+    kind: palace
+    lat: 50.82236
+    lng: -0.13772
+    visitMinutes: 90
+    description: {en: "Indian domes outside, dragons inside", ko: "인도풍 돔의 해변 별궁"}
+  - id: brighton-museum
+    name: Brighton Museum
+    nameKo: 브라이턴 박물관
+    kind: museum
+    lat: 50.8237
+    lng: -0.13804
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Design, fashion and Dalí's lips sofa", ko: "디자인과 패션 컬렉션"}
+  - id: terre-a-terre
+    name: Terre à Terre
+    kind: restaurant
+    lat: 50.82021
+    lng: -0.13917
+    visitMinutes: 75
+    description: {en: "Playful vegetarian cooking since 1993", ko: "1993년부터 이어온 채식 식당"}
+  - id: the-lanes
+    name: The Lanes
+    nameKo: 더 레인스
+    kind: shoppingStreet
+    lat: 50.8219
+    lng: -0.1408
+    visitMinutes: 60
+    description: {en: "Jewellers in a tangle of alleys", ko: "보석 가게가 모인 좁은 골목"}

@@ -39,3 +39,53 @@ connections:
     calls: {london: 0, bath: 79, bristol: 93}
     fareEur: 65
     isPassCovered: true
+places:
+  - id: clifton-suspension-bridge
+    name: Clifton Suspension Bridge
+    nameKo: 클리프턴 현수교
+    kind: landmark
+    lat: 51.455
+    lng: -2.62776
+    visitMinutes: 60
+    description: {en: "Free to walk, 75 m above the Avon", ko: "협곡 위 75m를 걷는 다리"}
+  - id: ss-great-britain
+    name: SS Great Britain
+    nameKo: SS 그레이트 브리튼
+    kind: museum
+    lat: 51.4492
+    lng: -2.6084
+    visitMinutes: 120
+    description: {en: "Brunel's iron liner on a sea of glass", ko: "유리 바다에 뜬 철제 여객선"}
+  - id: bristol-cathedral
+    name: Bristol Cathedral
+    nameKo: 브리스틀 대성당
+    kind: church
+    lat: 51.45167
+    lng: -2.60056
+    visitMinutes: 30
+    description: {en: "A rare hall church on College Green", ko: "잔디 광장의 고딕 성당"}
+  - id: bristol-museum
+    name: Bristol Museum
+    nameKo: 브리스틀 박물관
+    kind: museum
+    lat: 51.4561
+    lng: -2.6053
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Banksy's paint-pot angel greets you", ko: "뱅크시의 천사상이 맞아 줘요"}
+  - id: riverstation
+    name: Riverstation
+    kind: restaurant
+    lat: 51.4491
+    lng: -2.59348
+    visitMinutes: 75
+    description: {en: "A harbourside terrace in an old police post", ko: "옛 수상 경찰서의 테라스 식당"}
+  - id: st-nicholas-market
+    name: St Nicholas Market
+    nameKo: 세인트 니컬러스 마켓
+    kind: market
+    lat: 51.45404
+    lng: -2.59308
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Records, crafts and lunch stalls", ko: "음반과 공예품, 점심 노점"}

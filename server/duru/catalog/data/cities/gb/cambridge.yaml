@@ -40,3 +40,61 @@ connections:
     fareEur: 34
     isPassCovered: true
     isApproximate: true
+places:
+  - id: kings-college-chapel
+    name: King's College Chapel
+    nameKo: 킹스 칼리지 예배당
+    kind: church
+    lat: 52.20472
+    lng: 0.11639
+    visitMinutes: 60
+    description: {en: "The world's largest fan vault", ko: "세계 최대의 부채꼴 천장"}
+  - id: trinity-college
+    name: Trinity College
+    nameKo: 트리니티 칼리지
+    kind: landmark
+    lat: 52.2074
+    lng: 0.1174
+    visitMinutes: 30
+    description: {en: "Newton's apple tree stands by the gate", ko: "정문 옆 뉴턴의 사과나무"}
+  - id: mathematical-bridge
+    name: Mathematical Bridge
+    nameKo: 수학의 다리
+    kind: ride
+    lat: 52.2022
+    lng: 0.11504
+    visitMinutes: 60
+    description: {en: "Punts set off from just beside it", ko: "펀팅이 출발하는 나무다리"}
+  - id: st-johns-college
+    name: St John's College
+    nameKo: 세인트 존스 칼리지
+    kind: landmark
+    lat: 52.20806
+    lng: 0.11667
+    visitMinutes: 45
+    description: {en: "Home of the Bridge of Sighs", ko: "탄식의 다리가 있는 칼리지"}
+  - id: fitzwilliam-museum
+    name: Fitzwilliam Museum
+    nameKo: 피츠윌리엄 박물관
+    kind: museum
+    lat: 52.20028
+    lng: 0.11944
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Titian to Monet, free", ko: "무료로 보는 티치아노와 모네"}
+  - id: fitzbillies
+    name: Fitzbillies
+    nameKo: 피츠빌리스
+    kind: cafe
+    lat: 52.20203
+    lng: 0.11807
+    visitMinutes: 45
+    description: {en: "Sticky Chelsea buns since 1920", ko: "1920년부터 구운 첼시 번"}
+  - id: market-square
+    name: Market Square
+    nameKo: 마켓 광장
+    kind: market
+    lat: 52.2053
+    lng: 0.119
+    visitMinutes: 30
+    description: {en: "Books and street food every day", ko: "매일 서는 헌책과 먹거리 장"}

@@ -39,3 +39,52 @@ connections:
     fareEur: 42
     isPassCovered: true
     isApproximate: true
+places:
+  - id: canterbury-cathedral
+    name: Canterbury Cathedral
+    nameKo: 캔터베리 대성당
+    kind: church
+    lat: 51.27981
+    lng: 1.083
+    visitMinutes: 90
+    description: {en: "A candle marks where Becket's shrine stood", ko: "토머스 베켓이 순교한 성당"}
+  - id: st-augustines-abbey
+    name: St Augustine's Abbey
+    nameKo: 성 아우구스티누스 수도원
+    kind: ruins
+    lat: 51.27813
+    lng: 1.08821
+    visitMinutes: 45
+    description: {en: "Ruins of the mission of 597", ko: "597년 선교가 시작된 수도원 터"}
+  - id: westgate
+    name: Westgate
+    nameKo: 웨스트게이트
+    kind: landmark
+    lat: 51.2814
+    lng: 1.07583
+    visitMinutes: 40
+    description: {en: "A medieval gate beside riverside gardens", ko: "강변 정원 옆의 중세 성문"}
+  - id: st-martins-church
+    name: St Martin's Church
+    nameKo: 세인트 마틴 교회
+    kind: church
+    lat: 51.27804
+    lng: 1.09371
+    visitMinutes: 20
+    description: {en: "England's oldest working parish church", ko: "잉글랜드에서 가장 오래된 교회"}
+  - id: the-goods-shed
+    name: The Goods Shed
+    nameKo: 굿즈 셰드
+    kind: foodMarket
+    lat: 51.2844
+    lng: 1.0764
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A farmers' market and kitchen by the station", ko: "역 옆의 농산물 시장과 식당"}
+  - id: high-street
+    name: High Street
+    nameKo: 하이 스트리트
+    kind: shoppingStreet
+    lat: 51.2795
+    lng: 1.0798
+    visitMinutes: 30

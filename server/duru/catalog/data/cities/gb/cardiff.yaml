@@ -47,3 +47,53 @@ connections:
     fareEur: 55
     isPassCovered: true
     isApproximate: true
+places:
+  - id: cardiff-castle
+    name: Cardiff Castle
+    nameKo: 카디프성
+    kind: castle
+    lat: 51.48231
+    lng: -3.18111
+    visitMinutes: 120
+    description: {en: "A Norman keep and gilded fantasy rooms", ko: "노르만 성탑과 화려한 방"}
+  - id: national-museum-cardiff
+    name: National Museum Cardiff
+    nameKo: 카디프 국립 박물관
+    kind: museum
+    lat: 51.48558
+    lng: -3.17713
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Free Monets and a Van Gogh", ko: "무료로 보는 모네와 고흐"}
+  - id: wales-millennium-centre
+    name: Wales Millennium Centre
+    nameKo: 웨일스 밀레니엄 센터
+    kind: theatre
+    lat: 51.46504
+    lng: -3.16353
+    visitMinutes: 45
+    description: {en: "Poetry cut into a copper front on the bay", ko: "시구를 새긴 구릿빛 공연장"}
+  - id: caerphilly-castle
+    name: Caerphilly Castle
+    nameKo: 케어필리성
+    kind: castle
+    lat: 51.57605
+    lng: -3.22033
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Lakes and a leaning tower", ko: "호수와 기울어진 탑의 성"}
+  - id: purple-poppadom
+    name: Purple Poppadom
+    kind: restaurant
+    lat: 51.48145
+    lng: -3.19767
+    visitMinutes: 75
+  - id: cardiff-market
+    name: Cardiff Market
+    nameKo: 카디프 시장
+    kind: market
+    lat: 51.4801
+    lng: -3.1787
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "Welsh cakes hot from the griddle", ko: "갓 구운 웰시 케이크"}

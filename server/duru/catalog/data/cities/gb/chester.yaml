@@ -55,3 +55,50 @@ connections:
     fareEur: 7
     isPassCovered: true
     isApproximate: true
+places:
+  - id: city-walls
+    name: City Walls
+    nameKo: 체스터 성벽
+    kind: landmark
+    lat: 53.1897
+    lng: -2.8929
+    visitMinutes: 60
+    description: {en: "Passes over the ornate Eastgate Clock", ko: "화려한 시계탑을 지나는 성벽 길"}
+  - id: chester-cathedral
+    name: Chester Cathedral
+    nameKo: 체스터 대성당
+    kind: church
+    lat: 53.19194
+    lng: -2.89056
+    visitMinutes: 45
+    description: {en: "Red sandstone and carved choir stalls", ko: "붉은 사암과 정교한 성가대석"}
+  - id: roman-amphitheatre
+    name: Roman Amphitheatre
+    nameKo: 로마 원형 경기장
+    kind: ruins
+    lat: 53.1892
+    lng: -2.887
+    visitMinutes: 20
+    description: {en: "Half of Britain's largest arena", ko: "영국 최대 로마 경기장의 절반"}
+  - id: chester-zoo
+    name: Chester Zoo
+    nameKo: 체스터 동물원
+    kind: park
+    lat: 53.22667
+    lng: -2.88417
+    visitMinutes: 240
+    description: {en: "One of the country's largest zoos", ko: "영국에서 손꼽히게 큰 동물원"}
+  - id: blackstocks-fish-and-chips
+    name: Blackstocks Fish & Chips
+    kind: restaurant
+    lat: 53.1929
+    lng: -2.89299
+    visitMinutes: 30
+  - id: the-rows
+    name: The Rows
+    nameKo: 더 로우스
+    kind: shoppingStreet
+    lat: 53.1902
+    lng: -2.8916
+    visitMinutes: 60
+    description: {en: "Medieval galleries of shops on two levels", ko: "2층으로 이어진 중세 상점 회랑"}

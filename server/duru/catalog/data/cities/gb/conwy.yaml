@@ -34,3 +34,53 @@ connections:
     fareEur: 38
     isPassCovered: true
     isApproximate: true
+places:
+  - id: conwy-castle
+    name: Conwy Castle
+    nameKo: 콘위성
+    kind: castle
+    lat: 53.28015
+    lng: -3.82563
+    visitMinutes: 90
+    description: {en: "Climb the towers of Edward I's fortress", ko: "에드워드 1세가 지은 요새"}
+  - id: smallest-house
+    name: Smallest House
+    nameKo: 영국에서 가장 작은 집
+    kind: landmark
+    lat: 53.28234
+    lng: -3.82858
+    visitMinutes: 15
+    description: {en: "A red cottage 1.8 m wide", ko: "폭 1.8m의 빨간 집"}
+  - id: conwy-suspension-bridge
+    name: Conwy Suspension Bridge
+    nameKo: 콘위 현수교
+    kind: landmark
+    lat: 53.2805
+    lng: -3.82382
+    visitMinutes: 20
+    description: {en: "Telford matched it to the castle", ko: "성과 어울리게 지은 현수교"}
+  - id: snowdon
+    name: Snowdon
+    nameKo: 스노든산
+    kind: ride
+    lat: 53.06886
+    lng: -4.07559
+    visitMinutes: 300
+    bookAhead: true
+    isExcursion: true
+    description: {en: "Wales's summit, on foot or by rack railway", ko: "산악열차로도 오르는 웨일스 최고봉"}
+  - id: the-jackdaw
+    name: The Jackdaw
+    kind: restaurant
+    lat: 53.28145
+    lng: -3.82911
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "A small Welsh tasting-menu restaurant", ko: "작은 웨일스 코스 요리점"}
+  - id: high-street
+    name: High Street
+    nameKo: 하이 스트리트
+    kind: shoppingStreet
+    lat: 53.2811
+    lng: -3.829
+    visitMinutes: 20

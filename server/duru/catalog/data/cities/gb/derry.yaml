@@ -44,3 +44,50 @@ connections:
     calls: {derry: 0, galway: 330}
     fareEur: 32
     isApproximate: true
+places:
+  - id: city-walls
+    name: City Walls
+    nameKo: 데리 성벽
+    kind: landmark
+    lat: 54.99367
+    lng: -7.32469
+    visitMinutes: 60
+    description: {en: "A mile of ramparts with their cannon", ko: "대포가 놓인 17세기 성벽"}
+  - id: free-derry-corner
+    name: Free Derry Corner
+    nameKo: 프리 데리 코너
+    kind: landmark
+    lat: 54.99578
+    lng: -7.32678
+    visitMinutes: 45
+    description: {en: "The gable at the heart of the murals", ko: "벽화 거리 한가운데의 벽"}
+  - id: guildhall
+    name: Guildhall
+    nameKo: 길드홀
+    kind: landmark
+    lat: 54.9975
+    lng: -7.31944
+    visitMinutes: 30
+    description: {en: "Stained glass in a red sandstone hall", ko: "스테인드글라스의 붉은 시청"}
+  - id: peace-bridge
+    name: Peace Bridge
+    nameKo: 평화의 다리
+    kind: landmark
+    lat: 54.998
+    lng: -7.3163
+    visitMinutes: 20
+    description: {en: "An S-shaped handshake across the Foyle", ko: "악수를 형상화한 S자 다리"}
+  - id: browns-bonds-hill
+    name: Browns Bonds Hill
+    kind: restaurant
+    lat: 54.99325
+    lng: -7.31184
+    visitMinutes: 75
+  - id: craft-village
+    name: Craft Village
+    nameKo: 크래프트 빌리지
+    kind: store
+    lat: 54.9964
+    lng: -7.3213
+    visitMinutes: 30
+    description: {en: "Makers' shops in a hidden courtyard", ko: "숨은 안뜰의 공방들"}

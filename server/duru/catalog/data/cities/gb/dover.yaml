@@ -40,3 +40,36 @@ connections:
     fareEur: 11
     isPassCovered: true
     isApproximate: true
+places:
+  - id: dover-castle
+    name: Dover Castle
+    nameKo: 도버성
+    kind: castle
+    lat: 51.12827
+    lng: 1.3235
+    visitMinutes: 180
+    description: {en: "A Norman keep above the Dunkirk tunnels", ko: "됭케르크 작전을 지휘한 터널"}
+  - id: white-cliffs-of-dover
+    name: White Cliffs of Dover
+    nameKo: 화이트 클리프
+    kind: nature
+    lat: 51.1323
+    lng: 1.3386
+    visitMinutes: 120
+    description: {en: "A clifftop path high above the ferries", ko: "페리를 내려다보는 절벽 길"}
+  - id: dover-museum
+    name: Dover Museum
+    nameKo: 도버 박물관
+    kind: museum
+    lat: 51.12478
+    lng: 1.31321
+    visitMinutes: 45
+    description: {en: "A sea-going boat from the Bronze Age", ko: "청동기 시대의 배"}
+  - id: samphire-hoe
+    name: Samphire Hoe
+    nameKo: 샘파이어 호
+    kind: nature
+    lat: 51.1056
+    lng: 1.275
+    visitMinutes: 90
+    description: {en: "A shore made of Channel Tunnel chalk", ko: "해저 터널 흙으로 만든 해안 공원"}

@@ -30,3 +30,43 @@ passInfo:
   reservations:
     en: Daytime trains need no reservation; where seats can be reserved, it is free at a station.
     ko: 주간 열차는 예약 없이 타요. 지정석이 있는 열차는 역에서 무료로 예약할 수 있어요.
+places:
+  - id: durham-cathedral
+    name: Durham Cathedral
+    nameKo: 더럼 대성당
+    kind: church
+    lat: 54.77348
+    lng: -1.57621
+    visitMinutes: 75
+    description: {en: "Giant carved pillars and Harry's cloister", ko: "거대한 기둥과 호그와트 회랑"}
+  - id: durham-castle
+    name: Durham Castle
+    nameKo: 더럼성
+    kind: castle
+    lat: 54.7749
+    lng: -1.57558
+    visitMinutes: 60
+    bookAhead: true
+    description: {en: "A student college, shown by guides", ko: "학생 기숙사로 쓰는 성"}
+  - id: framwellgate-bridge
+    name: Framwellgate Bridge
+    nameKo: 프램웰게이트 다리
+    kind: viewpoint
+    lat: 54.7761
+    lng: -1.57797
+    visitMinutes: 20
+    description: {en: "Castle and cathedral above the weir", ko: "성과 성당이 함께 보이는 다리"}
+  - id: isla
+    name: Isla
+    kind: restaurant
+    lat: 54.77782
+    lng: -1.58241
+    visitMinutes: 75
+  - id: durham-market-hall
+    name: Durham Market Hall
+    nameKo: 더럼 실내 시장
+    kind: market
+    lat: 54.77733
+    lng: -1.57622
+    visitMinutes: 30
+    closedOn: [sun]

@@ -48,3 +48,44 @@ connections:
     fareEur: 15
     isPassCovered: true
     isApproximate: true
+places:
+  - id: seven-sisters
+    name: Seven Sisters
+    nameKo: 세븐 시스터즈
+    kind: nature
+    lat: 50.756
+    lng: 0.16
+    visitMinutes: 180
+    description: {en: "A rolling line of chalk cliffs", ko: "물결치듯 이어지는 백악 절벽"}
+  - id: beachy-head
+    name: Beachy Head
+    nameKo: 비치 헤드
+    kind: viewpoint
+    lat: 50.7375
+    lng: 0.2475
+    visitMinutes: 75
+    description: {en: "A 162 m drop to a striped lighthouse", ko: "등대를 내려다보는 162m 절벽"}
+  - id: eastbourne-pier
+    name: Eastbourne Pier
+    nameKo: 이스트본 피어
+    kind: landmark
+    lat: 50.7664
+    lng: 0.294
+    visitMinutes: 30
+    description: {en: "Gold domes on Victorian iron legs", ko: "황금 돔이 있는 빅토리아 부두"}
+  - id: pevensey-castle
+    name: Pevensey Castle
+    nameKo: 페번지성
+    kind: castle
+    lat: 50.8192
+    lng: 0.33311
+    visitMinutes: 60
+    description: {en: "Roman walls where the Normans landed", ko: "노르만군이 상륙한 곳의 성터"}
+  - id: the-tiger-inn
+    name: The Tiger Inn
+    nameKo: 타이거 인
+    kind: bar
+    lat: 50.7577
+    lng: 0.2053
+    visitMinutes: 60
+    description: {en: "A village green pub for cliff walkers", ko: "절벽 길 도보 여행자의 펍"}

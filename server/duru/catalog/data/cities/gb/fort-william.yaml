@@ -36,9 +36,9 @@ connections:
     mode: nightTrain
     operatorId: caledonian-sleeper
     calls: {london: 0, fort-william: 765}
-    fareEur: 95
+    fareEur: 240
     isPassCovered: true
-    reservationEur: 40
+    reservationEur: 190
     isOvernight: true
     isApproximate: true
   - id: glasgow-fort-william-west-highland-line
@@ -55,3 +55,47 @@ connections:
     calls: {inverness: 0, fort-william: 118}
     fareEur: 17
     isApproximate: true
+places:
+  - id: glenfinnan-viaduct
+    name: Glenfinnan Viaduct
+    nameKo: 글렌피넌 고가교
+    kind: landmark
+    lat: 56.8763
+    lng: -5.43166
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The Hogwarts Express crosses its 21 arches", ko: "호그와트 급행열차의 다리"}
+  - id: glen-coe
+    name: Glen Coe
+    nameKo: 글렌코
+    kind: nature
+    lat: 56.66778
+    lng: -4.98667
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A brooding valley of steep ridges", ko: "웅장한 능선의 하이랜드 골짜기"}
+  - id: ben-nevis
+    name: Ben Nevis
+    nameKo: 벤네비스
+    kind: nature
+    lat: 56.79689
+    lng: -5.00368
+    visitMinutes: 480
+    isExcursion: true
+    description: {en: "A full day's climb to 1,345 m", ko: "하루가 걸리는 영국 최고봉"}
+  - id: west-highland-museum
+    name: West Highland Museum
+    nameKo: 웨스트 하이랜드 박물관
+    kind: museum
+    lat: 56.81764
+    lng: -5.11102
+    visitMinutes: 45
+    description: {en: "A secret portrait of Bonnie Prince Charlie", ko: "숨겨진 왕자의 초상화"}
+  - id: high-street
+    name: High Street
+    nameKo: 하이 스트리트
+    kind: shoppingStreet
+    lat: 56.8178
+    lng: -5.111
+    visitMinutes: 30
+    description: {en: "Outdoor gear and whisky", ko: "등산용품과 위스키"}

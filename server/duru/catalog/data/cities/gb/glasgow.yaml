@@ -52,9 +52,9 @@ connections:
     mode: nightTrain
     operatorId: caledonian-sleeper
     calls: {london: 0, glasgow: 455}
-    fareEur: 90
+    fareEur: 240
     isPassCovered: true
-    reservationEur: 40
+    reservationEur: 190
     isOvernight: true
     isApproximate: true
   - id: edinburgh-glasgow-scotrail
@@ -70,3 +70,60 @@ connections:
     calls: {london: 0, glasgow: 85}
     fareEur: 85
     isApproximate: true
+places:
+  - id: kelvingrove
+    name: Kelvingrove
+    nameKo: 켈빈그로브 미술관
+    kind: gallery
+    lat: 55.86861
+    lng: -4.29064
+    visitMinutes: 120
+    description: {en: "Dalí's Christ and a daily organ recital", ko: "달리의 그림과 오르간 연주"}
+  - id: glasgow-cathedral
+    name: Glasgow Cathedral
+    nameKo: 글래스고 대성당
+    kind: church
+    lat: 55.8631
+    lng: -4.2346
+    visitMinutes: 45
+    description: {en: "Medieval and whole, below the Necropolis", ko: "온전히 남은 중세 성당"}
+  - id: university-of-glasgow
+    name: University of Glasgow
+    nameKo: 글래스고 대학교
+    kind: landmark
+    lat: 55.87194
+    lng: -4.2875
+    visitMinutes: 45
+    description: {en: "Vaulted cloisters worthy of Hogwarts", ko: "호그와트를 닮은 회랑"}
+  - id: riverside-museum
+    name: Riverside Museum
+    nameKo: 리버사이드 박물관
+    kind: museum
+    lat: 55.86511
+    lng: -4.30639
+    visitMinutes: 90
+    description: {en: "Trams and a tall ship, by Zaha Hadid", ko: "자하 하디드가 지은 교통 박물관"}
+  - id: city-chambers
+    name: City Chambers
+    nameKo: 글래스고 시청사
+    kind: landmark
+    lat: 55.86099
+    lng: -4.24867
+    visitMinutes: 40
+    description: {en: "Free tours of the marble staircases", ko: "대리석 계단을 보는 무료 투어"}
+  - id: cafe-gandolfi
+    name: Café Gandolfi
+    nameKo: 카페 간돌피
+    kind: restaurant
+    lat: 55.8582
+    lng: -4.2441
+    visitMinutes: 75
+    description: {en: "Cullen skink and haggis at sculpted tables", ko: "훈제 대구 수프와 해기스"}
+  - id: princes-square
+    name: Princes Square
+    nameKo: 프린스 스퀘어
+    kind: departmentStore
+    lat: 55.8591
+    lng: -4.25438
+    visitMinutes: 45
+    description: {en: "An Art Nouveau court on Buchanan Street", ko: "뷰캐넌 거리의 아르누보 상가"}

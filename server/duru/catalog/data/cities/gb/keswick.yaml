@@ -50,3 +50,52 @@ connections:
     isPassCovered: true
     changeAt: [Penrith]
     isApproximate: true
+places:
+  - id: derwentwater
+    name: Derwentwater
+    nameKo: 더웬트 호수
+    kind: ride
+    lat: 54.58333
+    lng: -3.15
+    visitMinutes: 60
+    description: {en: "Hop on and off the wooden launches", ko: "나무배로 도는 호수"}
+  - id: catbells
+    name: Catbells
+    nameKo: 캣벨스
+    kind: nature
+    lat: 54.5683
+    lng: -3.1708
+    visitMinutes: 180
+    description: {en: "A small fell with a big view", ko: "낮지만 전망이 좋은 언덕"}
+  - id: castlerigg-stone-circle
+    name: Castlerigg Stone Circle
+    nameKo: 캐슬리그 스톤 서클
+    kind: ruins
+    lat: 54.6028
+    lng: -3.09843
+    visitMinutes: 30
+    description: {en: "Ancient stones in a ring of mountains", ko: "산에 둘러싸인 고대 선돌"}
+  - id: derwent-pencil-museum
+    name: Derwent Pencil Museum
+    nameKo: 연필 박물관
+    kind: museum
+    lat: 54.6046
+    lng: -3.1419
+    visitMinutes: 45
+    description: {en: "The pencil's home town tells its story", ko: "연필이 태어난 마을의 전시관"}
+  - id: lodore-falls
+    name: Lodore Falls
+    nameKo: 로도어 폭포
+    kind: nature
+    lat: 54.5576
+    lng: -3.1378
+    visitMinutes: 45
+    description: {en: "Best after rain", ko: "비 온 뒤가 좋은 숲속 폭포"}
+  - id: market-square
+    name: Market Square
+    nameKo: 마켓 광장
+    kind: market
+    lat: 54.6007
+    lng: -3.1371
+    visitMinutes: 30
+    description: {en: "Stalls on Thursday and Saturday", ko: "목요일과 토요일에 서는 장"}

@@ -55,3 +55,53 @@ connections:
     fareEur: 65
     isPassCovered: true
     isApproximate: true
+places:
+  - id: royal-armouries-museum
+    name: Royal Armouries Museum
+    nameKo: 왕립 무기 박물관
+    kind: museum
+    lat: 53.7919
+    lng: -1.53226
+    visitMinutes: 120
+    description: {en: "Henry VIII's armour, and an elephant's", ko: "헨리 8세와 코끼리의 갑옷"}
+  - id: kirkstall-abbey
+    name: Kirkstall Abbey
+    nameKo: 커크스톨 수도원
+    kind: ruins
+    lat: 53.82054
+    lng: -1.60806
+    visitMinutes: 60
+    description: {en: "Cistercian ruins by the Aire", ko: "강변에 남은 수도원 유적"}
+  - id: leeds-art-gallery
+    name: Leeds Art Gallery
+    nameKo: 리즈 미술관
+    kind: gallery
+    lat: 53.8001
+    lng: -1.5481
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Henry Moore in his student city", ko: "헨리 무어의 조각"}
+  - id: corn-exchange
+    name: Corn Exchange
+    nameKo: 콘 익스체인지
+    kind: landmark
+    lat: 53.7959
+    lng: -1.5402
+    visitMinutes: 30
+    description: {en: "Small shops under an oval dome", ko: "타원형 돔 아래의 작은 가게들"}
+  - id: tiled-hall-cafe
+    name: Tiled Hall Café
+    kind: cafe
+    lat: 53.7999
+    lng: -1.54855
+    visitMinutes: 45
+    description: {en: "Tea in a Victorian reading room", ko: "타일로 덮인 옛 열람실 카페"}
+  - id: kirkgate-market
+    name: Kirkgate Market
+    nameKo: 커크게이트 시장
+    kind: market
+    lat: 53.7972
+    lng: -1.5397
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Where Marks & Spencer began as a stall", ko: "막스 앤 스펜서가 시작된 시장"}

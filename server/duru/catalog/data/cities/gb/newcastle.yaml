@@ -39,3 +39,62 @@ connections:
     fareEur: 90
     isPassCovered: true
     isApproximate: true
+places:
+  - id: millennium-bridge
+    name: Millennium Bridge
+    nameKo: 밀레니엄 브리지
+    kind: landmark
+    lat: 54.96944
+    lng: -1.59972
+    visitMinutes: 40
+    description: {en: "Tilts like an eyelid to let boats through", ko: "눈꺼풀처럼 열리는 다리"}
+  - id: newcastle-castle
+    name: Newcastle Castle
+    nameKo: 뉴캐슬성
+    kind: castle
+    lat: 54.96883
+    lng: -1.61036
+    visitMinutes: 60
+    description: {en: "The keep that named the city", ko: "도시 이름의 유래가 된 성"}
+  - id: baltic
+    name: Baltic
+    nameKo: 발틱 현대 미술관
+    kind: gallery
+    lat: 54.96917
+    lng: -1.59778
+    visitMinutes: 75
+    closedOn: [mon, tue]
+    description: {en: "Free art and a view from a flour mill", ko: "제분소를 고친 무료 미술관"}
+  - id: angel-of-the-north
+    name: Angel of the North
+    nameKo: 북방의 천사
+    kind: landmark
+    lat: 54.91411
+    lng: -1.58942
+    visitMinutes: 30
+    description: {en: "Gormley's steel figure with 54 m wings", ko: "날개 폭 54m의 강철 조각"}
+  - id: housesteads-roman-fort
+    name: Housesteads Roman Fort
+    nameKo: 하우스스테즈 로마 요새
+    kind: ruins
+    lat: 55.013
+    lng: -2.331
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "The finest stretch of Hadrian's Wall", ko: "하드리아누스 방벽의 백미"}
+  - id: the-broad-chare
+    name: The Broad Chare
+    kind: bar
+    lat: 54.9699
+    lng: -1.60465
+    visitMinutes: 60
+    description: {en: "Scotch eggs and ale by the Quayside", ko: "강변 펍의 스카치 에그"}
+  - id: grainger-market
+    name: Grainger Market
+    nameKo: 그레인저 마켓
+    kind: market
+    lat: 54.9729
+    lng: -1.6149
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "A covered market trading since 1835", ko: "1835년에 문을 연 실내 시장"}

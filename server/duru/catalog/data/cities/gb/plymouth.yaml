@@ -42,3 +42,53 @@ connections:
     isPassCovered: true
     changeAt: [St Erth]
     isApproximate: true
+places:
+  - id: plymouth-hoe
+    name: Plymouth Hoe
+    nameKo: 플리머스 호
+    kind: park
+    lat: 50.36444
+    lng: -4.14222
+    visitMinutes: 45
+    description: {en: "Where Drake is said to have finished his bowls", ko: "바다가 펼쳐지는 잔디 언덕"}
+  - id: smeatons-tower
+    name: Smeaton's Tower
+    nameKo: 스미턴 등대
+    kind: viewpoint
+    lat: 50.3644
+    lng: -4.14183
+    visitMinutes: 30
+    description: {en: "Climb the red and white lighthouse", ko: "올라갈 수 있는 줄무늬 등대"}
+  - id: royal-citadel
+    name: Royal Citadel
+    nameKo: 로열 시타델
+    kind: castle
+    lat: 50.3649
+    lng: -4.13805
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "A working fort, open for guided tours", ko: "투어로 보는 현역 요새"}
+  - id: eden-project
+    name: Eden Project
+    nameKo: 에덴 프로젝트
+    kind: park
+    lat: 50.36194
+    lng: -4.74472
+    visitMinutes: 270
+    isExcursion: true
+    description: {en: "A rainforest under bubble domes", ko: "거품 돔 속의 열대 우림"}
+  - id: barbican-kitchen
+    name: Barbican Kitchen
+    kind: restaurant
+    lat: 50.36777
+    lng: -4.13776
+    visitMinutes: 75
+    description: {en: "A brasserie inside the gin distillery", ko: "진 증류소 안의 브라스리"}
+  - id: plymouth-market
+    name: Plymouth Market
+    nameKo: 플리머스 시장
+    kind: market
+    lat: 50.37187
+    lng: -4.14644
+    visitMinutes: 30
+    closedOn: [sun]

@@ -56,3 +56,50 @@ connections:
     fareEur: 60
     isPassCovered: true
     isApproximate: true
+places:
+  - id: hms-victory
+    name: HMS Victory
+    nameKo: 빅토리호
+    kind: museum
+    lat: 50.80176
+    lng: -1.1096
+    visitMinutes: 90
+    description: {en: "Walk the decks where Nelson fell", ko: "넬슨 제독이 전사한 기함"}
+  - id: mary-rose-museum
+    name: Mary Rose Museum
+    nameKo: 메리 로즈 박물관
+    kind: museum
+    lat: 50.8022
+    lng: -1.109
+    visitMinutes: 90
+    description: {en: "A Tudor warship raised from the seabed", ko: "바다에서 건진 튜더 시대 전함"}
+  - id: spinnaker-tower
+    name: Spinnaker Tower
+    nameKo: 스피니커 타워
+    kind: viewpoint
+    lat: 50.7956
+    lng: -1.10857
+    visitMinutes: 45
+    description: {en: "A glass floor 100 m over the harbour", ko: "항구 위 100m의 유리 바닥"}
+  - id: hms-warrior
+    name: HMS Warrior
+    nameKo: 워리어호
+    kind: museum
+    lat: 50.79833
+    lng: -1.10889
+    visitMinutes: 60
+    description: {en: "The iron-hulled warship of 1860", ko: "1860년의 철갑 전함"}
+  - id: abarbistro
+    name: Abarbistro
+    kind: restaurant
+    lat: 50.7918
+    lng: -1.1047
+    visitMinutes: 75
+  - id: gunwharf-quays
+    name: Gunwharf Quays
+    nameKo: 건워프 키스
+    kind: outlet
+    lat: 50.7956
+    lng: -1.1059
+    visitMinutes: 120
+    description: {en: "Waterfront outlets under the tower", ko: "타워 아래의 바닷가 아웃렛"}

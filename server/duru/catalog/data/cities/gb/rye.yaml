@@ -50,3 +50,49 @@ connections:
     isPassCovered: true
     changeAt: [Ashford International]
     isApproximate: true
+places:
+  - id: mermaid-street
+    name: Mermaid Street
+    nameKo: 머메이드 거리
+    kind: district
+    lat: 50.9499
+    lng: 0.7312
+    visitMinutes: 30
+    description: {en: "Cobbles and houses with odd names", ko: "별난 이름의 집이 늘어선 자갈길"}
+  - id: ypres-tower
+    name: Ypres Tower
+    nameKo: 이프르 탑
+    kind: castle
+    lat: 50.9498
+    lng: 0.73559
+    visitMinutes: 40
+    description: {en: "A small fort looking over the marsh", ko: "습지를 내려다보는 작은 요새"}
+  - id: lamb-house
+    name: Lamb House
+    nameKo: 램 하우스
+    kind: museum
+    lat: 50.9499
+    lng: 0.7327
+    visitMinutes: 45
+    description: {en: "Henry James's house and walled garden", ko: "소설가 헨리 제임스의 집"}
+  - id: camber-sands
+    name: Camber Sands
+    nameKo: 캠버 샌즈
+    kind: beach
+    lat: 50.9332
+    lng: 0.79608
+    visitMinutes: 90
+    description: {en: "Dunes and a very wide beach", ko: "모래 언덕이 있는 넓은 해변"}
+  - id: the-union-rye
+    name: The Union Rye
+    kind: restaurant
+    lat: 50.95088
+    lng: 0.73457
+    visitMinutes: 75
+  - id: high-street
+    name: High Street
+    nameKo: 하이 스트리트
+    kind: shoppingStreet
+    lat: 50.9514
+    lng: 0.7333
+    visitMinutes: 30

@@ -40,3 +40,54 @@ connections:
     fareEur: 45
     isPassCovered: true
     isApproximate: true
+places:
+  - id: stonehenge
+    name: Stonehenge
+    nameKo: 스톤헨지
+    kind: ruins
+    lat: 51.17889
+    lng: -1.82611
+    visitMinutes: 210
+    bookAhead: true
+    isExcursion: true
+    description: {en: "A shuttle bus runs from the station", ko: "역에서 셔틀로 가는 거석 유적"}
+  - id: salisbury-cathedral
+    name: Salisbury Cathedral
+    nameKo: 솔즈베리 대성당
+    kind: church
+    lat: 51.06472
+    lng: -1.7975
+    visitMinutes: 75
+    description: {en: "A 123 m spire and a 1215 Magna Carta", ko: "123m 첨탑과 대헌장 원본"}
+  - id: old-sarum
+    name: Old Sarum
+    nameKo: 올드 새럼
+    kind: ruins
+    lat: 51.09333
+    lng: -1.80472
+    visitMinutes: 60
+    description: {en: "The hillfort where the city first stood", ko: "도시가 처음 세워진 언덕 요새"}
+  - id: st-thomass-church
+    name: St Thomas's Church
+    nameKo: 세인트 토머스 교회
+    kind: church
+    lat: 51.069
+    lng: -1.79683
+    visitMinutes: 20
+    description: {en: "A huge medieval Doom painting", ko: "중세의 최후의 심판 벽화"}
+  - id: the-haunch-of-venison
+    name: The Haunch of Venison
+    nameKo: 혼치 오브 베니슨
+    kind: bar
+    lat: 51.0688
+    lng: -1.7969
+    visitMinutes: 60
+    description: {en: "A crooked old inn with a pewter bar", ko: "주석 바가 있는 오래된 펍"}
+  - id: charter-market
+    name: Charter Market
+    nameKo: 차터 마켓
+    kind: market
+    lat: 51.0694
+    lng: -1.7955
+    visitMinutes: 40
+    description: {en: "On the square every Tuesday and Saturday", ko: "화요일과 토요일의 광장 시장"}

@@ -35,3 +35,51 @@ connections:
     isPassCovered: true
     changeAt: [Leuchars]
     isApproximate: true
+places:
+  - id: old-course
+    name: Old Course
+    nameKo: 올드 코스
+    kind: landmark
+    lat: 56.3433
+    lng: -2.8028
+    visitMinutes: 45
+    description: {en: "Anyone may walk it on Sundays", ko: "일요일에는 누구나 걷는 골프 성지"}
+  - id: st-andrews-cathedral
+    name: St Andrews Cathedral
+    nameKo: 세인트앤드루스 대성당
+    kind: ruins
+    lat: 56.34003
+    lng: -2.78775
+    visitMinutes: 45
+    description: {en: "Ruins of Scotland's largest church", ko: "스코틀랜드 최대 성당의 폐허"}
+  - id: st-andrews-castle
+    name: St Andrews Castle
+    nameKo: 세인트앤드루스성
+    kind: castle
+    lat: 56.34218
+    lng: -2.79006
+    visitMinutes: 45
+    description: {en: "Crawl through a siege tunnel", ko: "공성 땅굴이 남은 바닷가 성"}
+  - id: world-golf-museum
+    name: World Golf Museum
+    nameKo: 세계 골프 박물관
+    kind: museum
+    lat: 56.34357
+    lng: -2.80238
+    visitMinutes: 60
+    description: {en: "Five centuries of clubs and trophies", ko: "골프채와 트로피의 역사"}
+  - id: the-seafood-ristorante
+    name: The Seafood Ristorante
+    kind: restaurant
+    lat: 56.34382
+    lng: -2.80028
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "A glass box above the bay", ko: "바다 위 유리 건물의 해산물"}
+  - id: market-street
+    name: Market Street
+    nameKo: 마켓 스트리트
+    kind: shoppingStreet
+    lat: 56.3405
+    lng: -2.796
+    visitMinutes: 30

@@ -41,3 +41,46 @@ connections:
     isPassCovered: true
     changeAt: [St Erth]
     isApproximate: true
+places:
+  - id: tate-st-ives
+    name: Tate St Ives
+    nameKo: 테이트 세인트아이브스
+    kind: gallery
+    lat: 50.21472
+    lng: -5.48472
+    visitMinutes: 90
+    description: {en: "Modern art facing Porthmeor's surf", ko: "파도를 마주한 현대 미술관"}
+  - id: st-michaels-mount
+    name: St Michael's Mount
+    nameKo: 세인트 마이클스 마운트
+    kind: castle
+    lat: 50.11694
+    lng: -5.47797
+    visitMinutes: 210
+    bookAhead: true
+    isExcursion: true
+    description: {en: "A castle island with a tidal causeway", ko: "썰물에 걸어가는 성의 섬"}
+  - id: leach-pottery
+    name: Leach Pottery
+    nameKo: 리치 도예 공방
+    kind: museum
+    lat: 50.20664
+    lng: -5.49342
+    visitMinutes: 45
+    description: {en: "The studio that joined East and West", ko: "동서양 도예가 만난 가마"}
+  - id: porthminster-beach-cafe
+    name: Porthminster Beach Café
+    nameKo: 포스민스터 비치 카페
+    kind: restaurant
+    lat: 50.20815
+    lng: -5.47555
+    visitMinutes: 75
+    description: {en: "Seafood right on the sand", ko: "모래밭 바로 앞의 해산물"}
+  - id: fore-street
+    name: Fore Street
+    nameKo: 포어 스트리트
+    kind: shoppingStreet
+    lat: 50.2143
+    lng: -5.4799
+    visitMinutes: 30
+    description: {en: "Pasties, fudge and little galleries", ko: "패스티와 퍼지, 작은 갤러리"}

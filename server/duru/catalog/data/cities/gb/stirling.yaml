@@ -46,3 +46,44 @@ connections:
     fareEur: 50
     isPassCovered: true
     isApproximate: true
+places:
+  - id: stirling-castle
+    name: Stirling Castle
+    nameKo: 스털링성
+    kind: castle
+    lat: 56.12389
+    lng: -3.94778
+    visitMinutes: 150
+    description: {en: "The Stuart palace, repainted in full colour", ko: "화려하게 복원한 스튜어트 왕궁"}
+  - id: wallace-monument
+    name: Wallace Monument
+    nameKo: 월리스 기념탑
+    kind: viewpoint
+    lat: 56.13881
+    lng: -3.91802
+    visitMinutes: 90
+    description: {en: "246 steps past Braveheart's sword", ko: "브레이브하트의 검이 있는 탑"}
+  - id: church-of-the-holy-rude
+    name: Church of the Holy Rude
+    nameKo: 홀리 루드 교회
+    kind: church
+    lat: 56.12079
+    lng: -3.94454
+    visitMinutes: 20
+    description: {en: "James VI was crowned here as a baby", ko: "아기 왕이 대관식을 올린 교회"}
+  - id: doune-castle
+    name: Doune Castle
+    nameKo: 둔성
+    kind: castle
+    lat: 56.18516
+    lng: -4.05025
+    visitMinutes: 75
+    description: {en: "Familiar from Outlander and Monty Python", ko: "드라마 아웃랜더의 촬영지"}
+  - id: the-portcullis
+    name: The Portcullis
+    nameKo: 포트컬리스
+    kind: bar
+    lat: 56.1219
+    lng: -3.9437
+    visitMinutes: 60
+    description: {en: "Pub lunches just below the castle", ko: "성 바로 아래의 펍"}

@@ -57,3 +57,61 @@ connections:
     isPassCovered: true
     changeAt: [Leamington Spa]
     isApproximate: true
+places:
+  - id: shakespeares-birthplace
+    name: Shakespeare's Birthplace
+    nameKo: 셰익스피어 생가
+    kind: museum
+    lat: 52.1939
+    lng: -1.708
+    visitMinutes: 60
+    description: {en: "Actors perform requests in the garden", ko: "정원에서 배우들이 대사를 읊어요"}
+  - id: anne-hathaways-cottage
+    name: Anne Hathaway's Cottage
+    nameKo: 앤 해서웨이의 집
+    kind: museum
+    lat: 52.19065
+    lng: -1.7315
+    visitMinutes: 60
+    description: {en: "His wife's thatched farmhouse", ko: "아내가 자란 초가집"}
+  - id: royal-shakespeare-theatre
+    name: Royal Shakespeare Theatre
+    nameKo: 로열 셰익스피어 극장
+    kind: theatre
+    lat: 52.1904
+    lng: -1.70392
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "The RSC's riverside home", ko: "왕립 극단의 강변 극장"}
+  - id: holy-trinity-church
+    name: Holy Trinity Church
+    nameKo: 홀리 트리니티 교회
+    kind: church
+    lat: 52.1864
+    lng: -1.7074
+    visitMinutes: 30
+    description: {en: "His grave carries a curse", ko: "저주 문구가 새겨진 무덤"}
+  - id: warwick-castle
+    name: Warwick Castle
+    nameKo: 워릭성
+    kind: castle
+    lat: 52.2796
+    lng: -1.58561
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Towers, falconry and summer jousts", ko: "마상 시합이 열리는 중세 성"}
+  - id: garrick-inn
+    name: Garrick Inn
+    nameKo: 개릭 인
+    kind: bar
+    lat: 52.1918
+    lng: -1.70728
+    visitMinutes: 60
+    description: {en: "Pies behind a carved Tudor front", ko: "튜더 시대 건물의 펍"}
+  - id: henley-street
+    name: Henley Street
+    nameKo: 헨리 스트리트
+    kind: shoppingStreet
+    lat: 52.1936
+    lng: -1.7073
+    visitMinutes: 30

@@ -40,3 +40,50 @@ connections:
     fareEur: 95
     isPassCovered: true
     isApproximate: true
+places:
+  - id: winchester-cathedral
+    name: Winchester Cathedral
+    nameKo: 윈체스터 대성당
+    kind: church
+    lat: 51.06072
+    lng: -1.31333
+    visitMinutes: 75
+    description: {en: "Jane Austen's grave is in the north aisle", ko: "제인 오스틴의 묘가 있는 성당"}
+  - id: great-hall
+    name: Great Hall
+    nameKo: 그레이트 홀
+    kind: castle
+    lat: 51.0618
+    lng: -1.32026
+    visitMinutes: 40
+    description: {en: "The painted Round Table hangs here", ko: "아서왕의 원탁이 걸린 홀"}
+  - id: wolvesey-castle
+    name: Wolvesey Castle
+    nameKo: 울브지성
+    kind: ruins
+    lat: 51.05917
+    lng: -1.31
+    visitMinutes: 30
+    description: {en: "Free ruins of the bishops' palace", ko: "무료로 보는 주교궁 유적"}
+  - id: hospital-of-st-cross
+    name: Hospital of St Cross
+    nameKo: 세인트 크로스 구빈원
+    kind: landmark
+    lat: 51.048
+    lng: -1.322
+    visitMinutes: 60
+    description: {en: "A meadow walk to a medieval almshouse", ko: "초원 길 끝의 중세 구빈원"}
+  - id: chesil-rectory
+    name: Chesil Rectory
+    kind: restaurant
+    lat: 51.06081
+    lng: -1.30711
+    visitMinutes: 75
+    description: {en: "British cooking in a 15th-century house", ko: "15세기 목조 건물의 영국 요리"}
+  - id: high-street
+    name: High Street
+    nameKo: 하이 스트리트
+    kind: shoppingStreet
+    lat: 51.0628
+    lng: -1.3156
+    visitMinutes: 30

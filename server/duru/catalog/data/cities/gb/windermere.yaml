@@ -67,3 +67,61 @@ connections:
     isPassCovered: true
     changeAt: [Oxenholme]
     isApproximate: true
+places:
+  - id: lake-windermere
+    name: Lake Windermere
+    nameKo: 윈더미어 호수
+    kind: ride
+    lat: 54.35833
+    lng: -2.93611
+    visitMinutes: 90
+    description: {en: "Steamers call at Bowness and Ambleside", ko: "호숫가 마을을 잇는 유람선"}
+  - id: hill-top
+    name: Hill Top
+    nameKo: 힐 톱
+    kind: museum
+    lat: 54.3517
+    lng: -2.97045
+    visitMinutes: 75
+    bookAhead: true
+    description: {en: "Beatrix Potter's farmhouse and garden", ko: "피터 래빗 작가의 농가"}
+  - id: orrest-head
+    name: Orrest Head
+    nameKo: 오레스트 헤드
+    kind: viewpoint
+    lat: 54.3872
+    lng: -2.9008
+    visitMinutes: 60
+    description: {en: "Twenty minutes up from the station", ko: "역에서 20분이면 오르는 전망대"}
+  - id: dove-cottage
+    name: Dove Cottage
+    nameKo: 도브 코티지
+    kind: museum
+    lat: 54.4543
+    lng: -3.0164
+    visitMinutes: 75
+    description: {en: "Wordsworth's home in Grasmere", ko: "시인 워즈워스가 살던 집"}
+  - id: blackwell
+    name: Blackwell
+    nameKo: 블랙웰 저택
+    kind: museum
+    lat: 54.3431
+    lng: -2.9236
+    visitMinutes: 60
+    description: {en: "Arts and Crafts rooms above the lake", ko: "호수가 보이는 공예 저택"}
+  - id: grasmere-gingerbread
+    name: Grasmere Gingerbread
+    nameKo: 그래스미어 진저브레드
+    kind: bakery
+    lat: 54.4577
+    lng: -3.024
+    visitMinutes: 20
+    description: {en: "Baked in the old schoolhouse since 1854", ko: "1854년부터 구운 생강 과자"}
+  - id: lakeland
+    name: Lakeland
+    nameKo: 레이크랜드
+    kind: store
+    lat: 54.3796
+    lng: -2.9024
+    visitMinutes: 30
+    description: {en: "The kitchenware chain's flagship by the station", ko: "역 옆의 주방용품 본점"}

@@ -48,3 +48,47 @@ connections:
     isPassCovered: true
     changeAt: [Slough, Reading]
     isApproximate: true
+places:
+  - id: windsor-castle
+    name: Windsor Castle
+    nameKo: 윈저성
+    kind: castle
+    lat: 51.48389
+    lng: -0.60444
+    visitMinutes: 150
+    closedOn: [tue, wed]
+    bookAhead: true
+    description: {en: "State rooms and a queen's dolls' house", ko: "왕실 접견실과 인형의 집"}
+  - id: st-georges-chapel
+    name: St George's Chapel
+    nameKo: 세인트 조지 예배당
+    kind: church
+    lat: 51.48361
+    lng: -0.60694
+    visitMinutes: 40
+    closedOn: [tue, wed, sun]
+    description: {en: "Elizabeth II is buried here", ko: "엘리자베스 2세가 잠든 곳"}
+  - id: windsor-great-park
+    name: Windsor Great Park
+    nameKo: 윈저 그레이트 파크
+    kind: park
+    lat: 51.44444
+    lng: -0.60417
+    visitMinutes: 90
+    description: {en: "The Long Walk leads out to the deer", ko: "롱 워크 끝의 사슴 공원"}
+  - id: eton-college
+    name: Eton College
+    nameKo: 이튼 칼리지
+    kind: landmark
+    lat: 51.49167
+    lng: -0.60944
+    visitMinutes: 40
+    description: {en: "The school of twenty prime ministers", ko: "총리 스무 명을 낸 명문 학교"}
+  - id: windsor-royal-station
+    name: Windsor Royal Station
+    nameKo: 윈저 로열 스테이션
+    kind: shoppingStreet
+    lat: 51.4832
+    lng: -0.6102
+    visitMinutes: 30
+    description: {en: "Shops in the Victorian station", ko: "빅토리아 시대 역사의 상점가"}

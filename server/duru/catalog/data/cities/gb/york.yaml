@@ -40,3 +40,61 @@ connections:
     isPassCovered: true
     changeAt: [Peterborough]
     isApproximate: true
+places:
+  - id: york-minster
+    name: York Minster
+    nameKo: 요크 민스터
+    kind: church
+    lat: 53.96194
+    lng: -1.08194
+    visitMinutes: 90
+    description: {en: "An east window the size of a tennis court", ko: "테니스장만 한 스테인드글라스"}
+  - id: city-walls
+    name: City Walls
+    nameKo: 요크 성벽
+    kind: landmark
+    lat: 53.9553
+    lng: -1.081
+    visitMinutes: 75
+    description: {en: "A free circuit of about 3 km", ko: "무료로 걷는 3km 성벽 길"}
+  - id: national-railway-museum
+    name: National Railway Museum
+    nameKo: 국립 철도 박물관
+    kind: museum
+    lat: 53.9598
+    lng: -1.09771
+    visitMinutes: 120
+    description: {en: "Mallard and the royal carriages, free", ko: "증기 기관차와 왕실 객차"}
+  - id: jorvik-viking-centre
+    name: Jorvik Viking Centre
+    nameKo: 요빅 바이킹 센터
+    kind: museum
+    lat: 53.9578
+    lng: -1.08056
+    visitMinutes: 60
+    bookAhead: true
+    description: {en: "Ride through the streets of 975", ko: "바이킹 마을을 타고 도는 체험관"}
+  - id: cliffords-tower
+    name: Clifford's Tower
+    nameKo: 클리퍼드 타워
+    kind: castle
+    lat: 53.95583
+    lng: -1.08
+    visitMinutes: 40
+    description: {en: "A roof deck on William's mound", ko: "언덕 위 성탑의 전망대"}
+  - id: bettys
+    name: Bettys
+    nameKo: 베티스
+    kind: cafe
+    lat: 53.9601
+    lng: -1.0842
+    visitMinutes: 60
+    description: {en: "Afternoon tea and Fat Rascal scones", ko: "줄 서는 애프터눈 티의 명가"}
+  - id: the-shambles
+    name: The Shambles
+    nameKo: 섐블스
+    kind: shoppingStreet
+    lat: 53.9594
+    lng: -1.08011
+    visitMinutes: 40
+    description: {en: "Wizard shops under overhanging gables", ko: "마법 가게가 모인 중세 골목"}

@@ -45,3 +45,53 @@ connections:
     calls: {london: 0, cork: 85}
     fareEur: 70
     isApproximate: true
+places:
+  - id: blarney-castle
+    name: Blarney Castle
+    nameKo: 블라니성
+    kind: castle
+    lat: 51.92889
+    lng: -8.57083
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Lean backwards to kiss the stone", ko: "누워서 입 맞추는 달변의 돌"}
+  - id: shandon-bells
+    name: Shandon Bells
+    nameKo: 샨던 종탑
+    kind: church
+    lat: 51.90333
+    lng: -8.47611
+    visitMinutes: 40
+    description: {en: "Ring the bells yourself on the way up", ko: "직접 종을 쳐 보는 탑"}
+  - id: saint-fin-barres-cathedral
+    name: Saint Fin Barre's Cathedral
+    nameKo: 세인트 핀바 대성당
+    kind: church
+    lat: 51.8944
+    lng: -8.48064
+    visitMinutes: 40
+    description: {en: "Three spires and a golden angel", ko: "첨탑 셋과 황금 천사"}
+  - id: butter-museum
+    name: Butter Museum
+    nameKo: 버터 박물관
+    kind: museum
+    lat: 51.90269
+    lng: -8.4767
+    visitMinutes: 40
+    description: {en: "How butter made the city rich", ko: "도시를 키운 버터 무역 이야기"}
+  - id: market-lane
+    name: Market Lane
+    kind: restaurant
+    lat: 51.8984
+    lng: -8.4681
+    visitMinutes: 75
+    description: {en: "Cooks with what the English Market sells", ko: "시장 재료로 만드는 아일랜드 요리"}
+  - id: english-market
+    name: English Market
+    nameKo: 잉글리시 마켓
+    kind: market
+    lat: 51.898
+    lng: -8.474
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Fish, cheese and spiced beef since 1788", ko: "1788년부터 이어온 식료품 시장"}

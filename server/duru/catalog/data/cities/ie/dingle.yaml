@@ -31,3 +31,53 @@ connections:
     fareEur: 18
     changeAt: [Tralee]
     isApproximate: true
+places:
+  - id: slea-head
+    name: Slea Head
+    nameKo: 슬리 헤드
+    kind: viewpoint
+    lat: 52.10617
+    lng: -10.46917
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The cliff road facing the Blasket Islands", ko: "섬을 마주 보는 해안 절벽 길"}
+  - id: gallarus-oratory
+    name: Gallarus Oratory
+    nameKo: 갈라루스 예배당
+    kind: ruins
+    lat: 52.1725
+    lng: -10.34944
+    visitMinutes: 30
+    description: {en: "A dry-stone chapel that still keeps out rain", ko: "돌만 쌓아 지은 작은 예배당"}
+  - id: conor-pass
+    name: Conor Pass
+    nameKo: 코너 패스
+    kind: viewpoint
+    lat: 52.18193
+    lng: -10.20731
+    visitMinutes: 40
+    description: {en: "A narrow pass with sea on both sides", ko: "양쪽으로 바다가 보이는 고개"}
+  - id: great-blasket-island
+    name: Great Blasket Island
+    nameKo: 그레이트 블래스킷섬
+    kind: nature
+    lat: 52.0925
+    lng: -10.5425
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "An abandoned village and a beach of seals", ko: "물범이 모이는 무인도"}
+  - id: solas
+    name: Solas
+    kind: restaurant
+    lat: 52.13962
+    lng: -10.27223
+    visitMinutes: 75
+    description: {en: "Tapas made with the local catch", ko: "현지 해산물로 만든 타파스"}
+  - id: green-street
+    name: Green Street
+    nameKo: 그린 스트리트
+    kind: shoppingStreet
+    lat: 52.1408
+    lng: -10.2712
+    visitMinutes: 30
+    description: {en: "Weavers, potters and jewellers", ko: "직물과 도자기, 장신구 공방"}

@@ -40,3 +40,71 @@ connections:
     fareEur: 22
     isPassCovered: true
     isApproximate: true
+places:
+  - id: cliffs-of-moher
+    name: Cliffs of Moher
+    nameKo: 모허 절벽
+    kind: nature
+    lat: 52.9719
+    lng: -9.4263
+    visitMinutes: 330
+    isExcursion: true
+    description: {en: "Sheer cliffs 200 m above the Atlantic", ko: "대서양 위 200m의 절벽"}
+  - id: kylemore-abbey
+    name: Kylemore Abbey
+    nameKo: 카일모어 수도원
+    kind: landmark
+    lat: 53.56168
+    lng: -9.88926
+    visitMinutes: 330
+    isExcursion: true
+    description: {en: "A lakeside castle in Connemara", ko: "코네마라 호숫가의 성"}
+  - id: the-claddagh
+    name: The Claddagh
+    nameKo: 클라다
+    kind: district
+    lat: 53.2674
+    lng: -9.05804
+    visitMinutes: 40
+    description: {en: "Swans and the painted Long Walk", ko: "백조와 색색의 집이 보이는 부두"}
+  - id: galway-cathedral
+    name: Galway Cathedral
+    nameKo: 골웨이 대성당
+    kind: church
+    lat: 53.27528
+    lng: -9.0575
+    visitMinutes: 30
+    description: {en: "A green dome by the salmon weir", ko: "연어가 오르는 강가의 성당"}
+  - id: galway-city-museum
+    name: Galway City Museum
+    nameKo: 골웨이 시립 박물관
+    kind: museum
+    lat: 53.26984
+    lng: -9.05351
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "A sailing hooker beside the Spanish Arch", ko: "스패니시 아치 옆의 박물관"}
+  - id: the-dough-bros
+    name: The Dough Bros
+    nameKo: 도우 브로스
+    kind: restaurant
+    lat: 53.27273
+    lng: -9.05173
+    visitMinutes: 45
+    description: {en: "Wood-fired pizza with Irish toppings", ko: "아일랜드 재료를 올린 화덕 피자"}
+  - id: murphys-ice-cream
+    name: Murphy's Ice Cream
+    nameKo: 머피스
+    kind: dessert
+    lat: 53.27211
+    lng: -9.05353
+    visitMinutes: 20
+    description: {en: "Sea salt and brown bread flavours", ko: "바다 소금 맛 아이스크림"}
+  - id: shop-street
+    name: Shop Street
+    nameKo: 숍 스트리트
+    kind: shoppingStreet
+    lat: 53.27286
+    lng: -9.05242
+    visitMinutes: 60
+    description: {en: "Aran sweaters, Claddagh rings and buskers", ko: "아란 스웨터와 클라다 반지"}

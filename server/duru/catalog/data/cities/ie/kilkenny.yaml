@@ -29,3 +29,53 @@ passInfo:
   reservations:
     en: Irish Rail trains need no reservation; a seat on InterCity trains is optional.
     ko: 아일랜드 열차는 예약 없이 타요. 인터시티 좌석 예약은 선택이에요.
+places:
+  - id: kilkenny-castle
+    name: Kilkenny Castle
+    nameKo: 킬케니성
+    kind: castle
+    lat: 52.65028
+    lng: -7.24917
+    visitMinutes: 90
+    description: {en: "A long picture gallery and free parkland", ko: "긴 회화 회랑과 넓은 잔디밭"}
+  - id: st-canices-cathedral
+    name: St Canice's Cathedral
+    nameKo: 세인트 캐니스 대성당
+    kind: church
+    lat: 52.65678
+    lng: -7.25714
+    visitMinutes: 45
+    description: {en: "Climb the round tower by ladders", ko: "사다리로 오르는 원형 탑"}
+  - id: rothe-house
+    name: Rothe House
+    nameKo: 로스 하우스
+    kind: museum
+    lat: 52.65471
+    lng: -7.25495
+    visitMinutes: 45
+    description: {en: "A merchant's home and garden from 1594", ko: "1594년 상인의 집과 정원"}
+  - id: rock-of-cashel
+    name: Rock of Cashel
+    nameKo: 록 오브 캐셜
+    kind: ruins
+    lat: 52.52
+    lng: -7.89
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Roofless churches on the kings' rock", ko: "왕들의 바위 위 성당 유적"}
+  - id: kytelers-inn
+    name: Kyteler's Inn
+    nameKo: 카이틀러스 인
+    kind: bar
+    lat: 52.6532
+    lng: -7.2532
+    visitMinutes: 60
+    description: {en: "Music in the house of an accused witch", ko: "마녀로 몰린 여인의 옛 여관"}
+  - id: kilkenny-design-centre
+    name: Kilkenny Design Centre
+    nameKo: 킬케니 디자인 센터
+    kind: store
+    lat: 52.6497
+    lng: -7.2503
+    visitMinutes: 30
+    description: {en: "Irish crafts in the castle stables", ko: "성 마구간의 아일랜드 공예품"}

@@ -49,3 +49,52 @@ connections:
     isPassCovered: true
     changeAt: [Mallow]
     isApproximate: true
+places:
+  - id: killarney-national-park
+    name: Killarney National Park
+    nameKo: 킬라니 국립공원
+    kind: nature
+    lat: 52.02099
+    lng: -9.50664
+    visitMinutes: 180
+    description: {en: "Red deer, lakes and level cycle paths", ko: "사슴과 호수 사이 자전거 길"}
+  - id: muckross-house
+    name: Muckross House
+    nameKo: 머크로스 하우스
+    kind: palace
+    lat: 52.01778
+    lng: -9.50167
+    visitMinutes: 90
+    description: {en: "A Victorian mansion with lakeside lawns", ko: "호숫가의 빅토리아 저택"}
+  - id: ross-castle
+    name: Ross Castle
+    nameKo: 로스성
+    kind: castle
+    lat: 52.041
+    lng: -9.531
+    visitMinutes: 60
+    description: {en: "Boats leave from below the tower", ko: "호수 보트가 떠나는 성탑"}
+  - id: gap-of-dunloe
+    name: Gap of Dunloe
+    nameKo: 던로 협곡
+    kind: nature
+    lat: 52.01667
+    lng: -9.6355
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A mountain pass by pony trap or on foot", ko: "마차나 도보로 넘는 고갯길"}
+  - id: muckross-abbey
+    name: Muckross Abbey
+    nameKo: 머크로스 수도원
+    kind: ruins
+    lat: 52.02611
+    lng: -9.49556
+    visitMinutes: 30
+    description: {en: "An ancient yew fills the cloister", ko: "회랑을 채운 늙은 주목"}
+  - id: main-street
+    name: Main Street
+    nameKo: 메인 스트리트
+    kind: shoppingStreet
+    lat: 52.0594
+    lng: -9.5089
+    visitMinutes: 30

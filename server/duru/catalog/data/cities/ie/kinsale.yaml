@@ -29,3 +29,41 @@ connections:
     calls: {cork: 0, kinsale: 50}
     fareEur: 6
     isApproximate: true
+places:
+  - id: charles-fort
+    name: Charles Fort
+    nameKo: 찰스 요새
+    kind: castle
+    lat: 51.6965
+    lng: -8.499
+    visitMinutes: 90
+    description: {en: "A star fort at the end of the Scilly Walk", ko: "해안 산책로 끝의 별 모양 요새"}
+  - id: jamess-fort
+    name: James's Fort
+    nameKo: 제임스 요새
+    kind: ruins
+    lat: 51.69964
+    lng: -8.51028
+    visitMinutes: 45
+    description: {en: "Grassy ruins on the opposite shore", ko: "건너편 언덕의 풀밭 요새"}
+  - id: desmond-castle
+    name: Desmond Castle
+    nameKo: 데즈먼드성
+    kind: landmark
+    lat: 51.7075
+    lng: -8.53056
+    visitMinutes: 15
+    description: {en: "A customs tower that held prisoners of war", ko: "포로 감옥이던 옛 세관 탑"}
+  - id: saint-francis-provisions
+    name: Saint Francis Provisions
+    kind: restaurant
+    lat: 51.70555
+    lng: -8.52293
+    visitMinutes: 75
+  - id: main-street
+    name: Main Street
+    nameKo: 메인 스트리트
+    kind: shoppingStreet
+    lat: 51.7051
+    lng: -8.5226
+    visitMinutes: 30

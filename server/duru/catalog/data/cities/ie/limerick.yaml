@@ -59,3 +59,55 @@ connections:
     fareEur: 18
     changeAt: [Ennis]
     isApproximate: true
+places:
+  - id: king-johns-castle
+    name: King John's Castle
+    nameKo: 존 왕의 성
+    kind: castle
+    lat: 52.66972
+    lng: -8.62556
+    visitMinutes: 90
+    description: {en: "A hands-on siege story by the Shannon", ko: "섀넌강가의 체험형 중세 성"}
+  - id: bunratty-castle
+    name: Bunratty Castle
+    nameKo: 번래티성
+    kind: castle
+    lat: 52.69667
+    lng: -8.81181
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A tower house with a folk village", ko: "민속촌이 딸린 성"}
+  - id: hunt-museum
+    name: Hunt Museum
+    nameKo: 헌트 박물관
+    kind: museum
+    lat: 52.6663
+    lng: -8.6245
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "One family's treasures in the Custom House", ko: "옛 세관에 모은 가문의 수집품"}
+  - id: st-marys-cathedral
+    name: St Mary's Cathedral
+    nameKo: 세인트 메리 대성당
+    kind: church
+    lat: 52.66831
+    lng: -8.62348
+    visitMinutes: 30
+    description: {en: "In daily use since 1168", ko: "1168년부터 이어온 성당"}
+  - id: the-locke-bar
+    name: The Locke Bar
+    nameKo: 로크 바
+    kind: bar
+    lat: 52.6672
+    lng: -8.6232
+    visitMinutes: 60
+    description: {en: "Irish music and dancing by the river", ko: "강가 펍의 음악과 춤"}
+  - id: milk-market
+    name: Milk Market
+    nameKo: 밀크 마켓
+    kind: market
+    lat: 52.6634
+    lng: -8.622
+    visitMinutes: 45
+    closedOn: [mon, tue, wed, thu]
+    description: {en: "Farm stalls under a tent, best on Saturday", ko: "토요일이 좋은 천막 시장"}

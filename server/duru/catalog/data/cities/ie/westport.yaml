@@ -37,3 +37,52 @@ connections:
     calls: {galway: 0, westport: 115}
     fareEur: 16
     isApproximate: true
+places:
+  - id: croagh-patrick
+    name: Croagh Patrick
+    nameKo: 크로 패트릭
+    kind: nature
+    lat: 53.7595
+    lng: -9.6584
+    visitMinutes: 270
+    isExcursion: true
+    description: {en: "A stony pilgrim climb above Clew Bay", ko: "섬 많은 만을 굽어보는 순례 산"}
+  - id: westport-house
+    name: Westport House
+    nameKo: 웨스트포트 하우스
+    kind: palace
+    lat: 53.8006
+    lng: -9.53556
+    visitMinutes: 90
+    description: {en: "Built on a pirate queen's dungeons", ko: "해적 여왕의 성터에 지은 저택"}
+  - id: achill-island
+    name: Achill Island
+    nameKo: 애킬섬
+    kind: nature
+    lat: 53.95889
+    lng: -10.03889
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "Cliff roads out to Keem Bay", ko: "킴 해변으로 가는 절벽 길"}
+  - id: kylemore-abbey
+    name: Kylemore Abbey
+    nameKo: 카일모어 수도원
+    kind: landmark
+    lat: 53.56168
+    lng: -9.88926
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A castle mirrored in a Connemara lake", ko: "호수에 비치는 성"}
+  - id: an-port-mor
+    name: An Port Mór
+    kind: restaurant
+    lat: 53.79903
+    lng: -9.52185
+    visitMinutes: 75
+  - id: bridge-street
+    name: Bridge Street
+    nameKo: 브리지 스트리트
+    kind: shoppingStreet
+    lat: 53.7995
+    lng: -9.5218
+    visitMinutes: 20

@@ -38,3 +38,60 @@ connections:
     calls: {reykjavik: 0, akureyri: 45}
     fareEur: 130
     isApproximate: true
+places:
+  - id: godafoss
+    name: Goðafoss
+    nameKo: 고다포스
+    kind: nature
+    lat: 65.68313
+    lng: -17.55038
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "A horseshoe fall right by the ring road", ko: "링 로드 옆의 말굽 폭포"}
+  - id: akureyri-church
+    name: Akureyri Church
+    nameKo: 아쿠레이리 교회
+    kind: church
+    lat: 65.67984
+    lng: -18.09097
+    visitMinutes: 20
+    description: {en: "Twin towers at the top of the steps", ko: "계단 위의 쌍둥이 탑"}
+  - id: botanical-garden
+    name: Botanical Garden
+    nameKo: 아쿠레이리 식물원
+    kind: park
+    lat: 65.6751
+    lng: -18.0934
+    visitMinutes: 45
+    description: {en: "Flowers just short of the Arctic Circle", ko: "북극권 바로 아래의 꽃밭"}
+  - id: akureyri-art-museum
+    name: Akureyri Art Museum
+    nameKo: 아쿠레이리 미술관
+    kind: gallery
+    lat: 65.6804
+    lng: -18.0919
+    visitMinutes: 45
+    description: {en: "Icelandic art in a former dairy", ko: "옛 유제품 공장의 미술관"}
+  - id: strikid
+    name: Strikið
+    nameKo: 스트리키드
+    kind: restaurant
+    lat: 65.68169
+    lng: -18.08941
+    visitMinutes: 75
+    description: {en: "Fish and lamb with a fjord view", ko: "피오르를 보며 먹는 생선과 양고기"}
+  - id: blaa-kannan
+    name: Bláa Kannan
+    nameKo: 블라우아 칸난
+    kind: cafe
+    lat: 65.6812
+    lng: -18.0895
+    visitMinutes: 45
+    description: {en: "Cakes in the blue corner house", ko: "파란 건물의 케이크 카페"}
+  - id: glerartorg
+    name: Glerártorg
+    nameKo: 글레라우르토르그
+    kind: departmentStore
+    lat: 65.68762
+    lng: -18.10281
+    visitMinutes: 40

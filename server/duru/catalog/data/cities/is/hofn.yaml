@@ -25,3 +25,47 @@ activities:
 nearby:
   - {name: Jökulsárlón, nameKo: 요쿨살론, lat: 64.048, lng: -16.18, travelMinutes: 60}
   - {name: Skaftafell, nameKo: 스카프타펠, lat: 64.016, lng: -16.966, travelMinutes: 100}
+places:
+  - id: jokulsarlon
+    name: Jökulsárlón
+    nameKo: 요쿨살론
+    kind: nature
+    lat: 64.07568
+    lng: -16.22975
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "Icebergs drift from lagoon to black beach", ko: "빙산이 떠다니는 빙하 호수"}
+  - id: vestrahorn
+    name: Vestrahorn
+    nameKo: 베스트라호른
+    kind: viewpoint
+    lat: 64.2444
+    lng: -14.972
+    visitMinutes: 90
+    description: {en: "Jagged peaks mirrored on black sand", ko: "검은 모래에 비치는 뾰족한 산"}
+  - id: fjallsarlon
+    name: Fjallsárlón
+    nameKo: 피얄살론
+    kind: nature
+    lat: 64.02166
+    lng: -16.39482
+    visitMinutes: 120
+    isExcursion: true
+    description: {en: "A quieter lagoon, closer to the ice", ko: "빙하가 더 가까운 조용한 호수"}
+  - id: svartifoss
+    name: Svartifoss
+    nameKo: 스바르티포스
+    kind: nature
+    lat: 64.0277
+    lng: -16.97525
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A fall framed by basalt organ pipes", ko: "주상절리 사이의 폭포"}
+  - id: pakkhus
+    name: Pakkhús
+    nameKo: 파크후스
+    kind: restaurant
+    lat: 64.2502
+    lng: -15.204
+    visitMinutes: 75
+    description: {en: "Langoustine in a harbour warehouse", ko: "항구 창고에서 먹는 랑구스틴"}

@@ -32,3 +32,45 @@ connections:
     calls: {akureyri: 0, myvatn: 90}
     fareEur: 26
     isApproximate: true
+places:
+  - id: hverir
+    name: Hverir
+    nameKo: 흐베리르
+    kind: nature
+    lat: 65.64722
+    lng: -16.82667
+    visitMinutes: 45
+    description: {en: "Boiling mud pots on an orange plain", ko: "주황빛 땅에서 끓는 진흙"}
+  - id: earth-lagoon-myvatn-nature-baths
+    name: Earth Lagoon (Mývatn Nature Baths)
+    nameKo: 미바튼 노천 온천
+    kind: spa
+    lat: 65.6308
+    lng: -16.8478
+    visitMinutes: 120
+    description: {en: "Milky blue water with a lake view", ko: "호수가 보이는 우윳빛 온천"}
+  - id: dettifoss
+    name: Dettifoss
+    nameKo: 데티포스
+    kind: nature
+    lat: 65.8143
+    lng: -16.38461
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A thundering grey wall of glacial water", ko: "굉음을 내는 빙하수 폭포"}
+  - id: viti-crater
+    name: Víti Crater
+    nameKo: 비티 분화구
+    kind: nature
+    lat: 65.71711
+    lng: -16.7538
+    visitMinutes: 45
+    description: {en: "A turquoise lake in the Krafla volcano", ko: "화산 속 옥빛 호수"}
+  - id: vogafjos
+    name: Vogafjós
+    nameKo: 보가피오스
+    kind: restaurant
+    lat: 65.6239
+    lng: -16.9226
+    visitMinutes: 75
+    description: {en: "Lava-baked bread beside the cowshed", ko: "외양간 옆에서 먹는 지열 빵"}

@@ -30,3 +30,35 @@ connections:
     calls: {luxembourg: 0, echternach: 50}
     fareEur: 0
     isApproximate: true
+places:
+  - id: abbey-of-echternach
+    name: Abbey of Echternach
+    nameKo: 에히터나흐 수도원
+    kind: church
+    lat: 49.81389
+    lng: 6.4225
+    visitMinutes: 45
+    description: {en: "St Willibrord's tomb and painted gospels", ko: "성 빌리브로르트의 묘와 필사본"}
+  - id: hohllay
+    name: Hohllay
+    nameKo: 홀라이 동굴
+    kind: nature
+    lat: 49.81547
+    lng: 6.35903
+    visitMinutes: 90
+    description: {en: "A cave where millstones were cut", ko: "맷돌을 캐던 숲속 동굴"}
+  - id: beaufort-castle
+    name: Beaufort Castle
+    nameKo: 보포르성
+    kind: castle
+    lat: 49.8336
+    lng: 6.28663
+    visitMinutes: 60
+    description: {en: "Ruins known for their blackcurrant liqueur", ko: "카시스 술로 유명한 성터"}
+  - id: rue-de-la-gare
+    name: Rue de la Gare
+    nameKo: 가르 거리
+    kind: shoppingStreet
+    lat: 49.814
+    lng: 6.4185
+    visitMinutes: 20

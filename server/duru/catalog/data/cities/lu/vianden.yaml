@@ -32,3 +32,44 @@ connections:
     isPassCovered: true
     changeAt: [Ettelbruck]
     isApproximate: true
+places:
+  - id: vianden-castle
+    name: Vianden Castle
+    nameKo: 비안덴성
+    kind: castle
+    lat: 49.935
+    lng: 6.20278
+    visitMinutes: 90
+    description: {en: "Romanesque halls and a two-storey chapel", ko: "로마네스크 홀과 2층 예배당"}
+  - id: vianden-chairlift
+    name: Vianden Chairlift
+    nameKo: 비안덴 체어리프트
+    kind: ride
+    lat: 49.937
+    lng: 6.2059
+    visitMinutes: 45
+    description: {en: "Floats over the river to a castle view", ko: "강을 건너 성 전망대로 올라요"}
+  - id: victor-hugo-house
+    name: Victor Hugo House
+    nameKo: 빅토르 위고의 집
+    kind: museum
+    lat: 49.9339
+    lng: 6.20784
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "His lodgings of 1871, by the bridge", ko: "1871년에 머문 다리 옆 집"}
+  - id: bourscheid-castle
+    name: Bourscheid Castle
+    nameKo: 부르샤이트성
+    kind: castle
+    lat: 49.90536
+    lng: 6.07967
+    visitMinutes: 75
+    description: {en: "Wide ruins over a bend of the Sûre", ko: "강굽이 위의 넓은 성터"}
+  - id: ancien-cinema
+    name: Ancien Cinéma
+    kind: cafe
+    lat: 49.93325
+    lng: 6.20671
+    visitMinutes: 45
+    description: {en: "Coffee and films in the old picture house", ko: "옛 영화관을 고친 카페"}

@@ -41,3 +41,44 @@ connections:
     fareEur: 60
     isPassCovered: true
     isApproximate: true
+places:
+  - id: kroller-muller-museum
+    name: Kröller-Müller Museum
+    nameKo: 크뢸러뮐러 미술관
+    kind: gallery
+    lat: 52.0958
+    lng: 5.8169
+    visitMinutes: 270
+    closedOn: [mon]
+    isExcursion: true
+    description: {en: "Café Terrace at Night, deep in the forest", ko: "숲속에서 보는 밤의 카페 테라스"}
+  - id: open-air-museum
+    name: Open Air Museum
+    nameKo: 네덜란드 야외 박물관
+    kind: museum
+    lat: 52.00944
+    lng: 5.90639
+    visitMinutes: 180
+    description: {en: "Farms and mills linked by old trams", ko: "옛 트램으로 도는 민속촌"}
+  - id: john-frost-bridge
+    name: John Frost Bridge
+    nameKo: 존 프로스트 다리
+    kind: landmark
+    lat: 51.97492
+    lng: 5.91175
+    visitMinutes: 30
+    description: {en: "The bridge too far of September 1944", ko: "영화 머나먼 다리의 현장"}
+  - id: st-eusebius-church
+    name: St Eusebius' Church
+    nameKo: 에우세비우스 교회
+    kind: viewpoint
+    lat: 51.97889
+    lng: 5.91
+    visitMinutes: 45
+    description: {en: "Glass balconies high on the tower", ko: "탑 위의 유리 발코니"}
+  - id: locals
+    name: Locals
+    kind: restaurant
+    lat: 51.98328
+    lng: 5.90213
+    visitMinutes: 75

@@ -39,3 +39,53 @@ connections:
     fareEur: 25
     isPassCovered: true
     isApproximate: true
+places:
+  - id: van-abbemuseum
+    name: Van Abbemuseum
+    nameKo: 반아베 미술관
+    kind: gallery
+    lat: 51.43472
+    lng: 5.48194
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Picasso and a trove of El Lissitzky", ko: "피카소와 러시아 구성주의"}
+  - id: philips-museum
+    name: Philips Museum
+    nameKo: 필립스 박물관
+    kind: museum
+    lat: 51.43935
+    lng: 5.47547
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "In the first light bulb factory", ko: "첫 전구 공장에 연 박물관"}
+  - id: philips-stadion
+    name: Philips Stadion
+    nameKo: 필립스 스타디움
+    kind: landmark
+    lat: 51.4417
+    lng: 5.4675
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "PSV's ground, a short walk from the station", ko: "박지성과 이영표가 뛰던 구장"}
+  - id: evoluon
+    name: Evoluon
+    nameKo: 에볼루온
+    kind: museum
+    lat: 51.44361
+    lng: 5.44694
+    visitMinutes: 75
+    description: {en: "A flying saucer from 1966", ko: "1966년에 지은 비행접시 건물"}
+  - id: lucie-cocina
+    name: Lucie Cocina
+    kind: restaurant
+    lat: 51.43672
+    lng: 5.4749
+    visitMinutes: 75
+  - id: strijp-s
+    name: Strijp-S
+    nameKo: 스트레이프 S
+    kind: shoppingStreet
+    lat: 51.4474
+    lng: 5.457
+    visitMinutes: 60
+    description: {en: "Design shops in the old Philips works", ko: "옛 공장 지대의 디자인 숍"}

@@ -42,3 +42,37 @@ connections:
     isPassCovered: true
     changeAt: [Steenwijk]
     isApproximate: true
+places:
+  - id: village-canal
+    name: Village Canal
+    nameKo: 마을 운하
+    kind: ride
+    lat: 52.723
+    lng: 6.0888
+    visitMinutes: 90
+    description: {en: "Hire an electric boat by the hour", ko: "시간 단위로 빌리는 전기 보트"}
+  - id: museum-t-olde-maat-uus
+    name: Museum 't Olde Maat Uus
+    nameKo: 농가 박물관
+    kind: museum
+    lat: 52.7237
+    lng: 6.089
+    visitMinutes: 45
+    description: {en: "A thatched farm as it was a century ago", ko: "100년 전 모습의 초가 농가"}
+  - id: bovenwijde
+    name: Bovenwijde
+    nameKo: 보번베이더 호수
+    kind: nature
+    lat: 52.722
+    lng: 6.105
+    visitMinutes: 60
+    description: {en: "A shallow lake behind the village", ko: "마을 뒤의 얕고 넓은 호수"}
+  - id: weerribben-wieden-national-park
+    name: Weerribben-Wieden National Park
+    nameKo: 베이리번 비던 국립공원
+    kind: nature
+    lat: 52.7769
+    lng: 5.9489
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Reed beds to explore by canoe", ko: "카누로 누비는 갈대 습지"}

@@ -41,3 +41,54 @@ connections:
     fareEur: 14
     isPassCovered: true
     isApproximate: true
+places:
+  - id: town-hall
+    name: Town Hall
+    nameKo: 하우다 시청사
+    kind: landmark
+    lat: 52.01154
+    lng: 4.71046
+    visitMinutes: 30
+    description: {en: "Red shutters in the middle of the square", ko: "광장 가운데 빨간 덧창의 시청"}
+  - id: sint-janskerk
+    name: Sint Janskerk
+    nameKo: 성 요한 교회
+    kind: church
+    lat: 52.01083
+    lng: 4.71139
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "The longest Dutch church, with 72 windows", ko: "스테인드글라스 72장의 긴 교회"}
+  - id: museum-gouda
+    name: Museum Gouda
+    nameKo: 하우다 박물관
+    kind: museum
+    lat: 52.01031
+    lng: 4.71197
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Altarpieces, pottery and clay pipes", ko: "제단화와 도자기, 점토 파이프"}
+  - id: kinderdijk
+    name: Kinderdijk
+    nameKo: 킨더다이크
+    kind: landmark
+    lat: 51.88333
+    lng: 4.63333
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "Rows of windmills along the dykes", ko: "둑을 따라 늘어선 풍차"}
+  - id: lizz
+    name: LIZZ
+    kind: restaurant
+    lat: 52.01054
+    lng: 4.7136
+    visitMinutes: 120
+    bookAhead: true
+  - id: cheese-market
+    name: Cheese Market
+    nameKo: 치즈 시장
+    kind: market
+    lat: 52.0122
+    lng: 4.7107
+    visitMinutes: 45
+    description: {en: "Thursday mornings from April to August", ko: "4~8월 목요일 아침에 열려요"}

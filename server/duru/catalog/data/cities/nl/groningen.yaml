@@ -42,3 +42,52 @@ connections:
     isPassCovered: true
     changeAt: [Almere Centrum]
     isApproximate: true
+places:
+  - id: groninger-museum
+    name: Groninger Museum
+    nameKo: 흐로닝어르 미술관
+    kind: gallery
+    lat: 53.21194
+    lng: 6.56556
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Postmodern pavilions in the canal", ko: "운하에 뜬 포스트모던 건물"}
+  - id: martini-tower
+    name: Martini Tower
+    nameKo: 마르티니 탑
+    kind: viewpoint
+    lat: 53.21917
+    lng: 6.56806
+    visitMinutes: 40
+    description: {en: "The old grey tower over the market", ko: "광장을 굽어보는 오래된 탑"}
+  - id: forum-groningen
+    name: Forum Groningen
+    nameKo: 포럼 흐로닝언
+    kind: viewpoint
+    lat: 53.21881
+    lng: 6.57024
+    visitMinutes: 45
+    description: {en: "Criss-cross escalators to a free roof", ko: "무료 옥상이 있는 문화 센터"}
+  - id: bourtange
+    name: Bourtange
+    nameKo: 부르탕어 요새
+    kind: castle
+    lat: 53.006
+    lng: 7.192
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A village inside a star of moats", ko: "별 모양 해자 속의 마을"}
+  - id: dokjard
+    name: Dokjard
+    kind: restaurant
+    lat: 53.21987
+    lng: 6.5571
+    visitMinutes: 75
+  - id: folkingestraat
+    name: Folkingestraat
+    nameKo: 폴킹어 거리
+    kind: shoppingStreet
+    lat: 53.2152
+    lng: 6.5648
+    visitMinutes: 30
+    description: {en: "Delis and independents near the station", ko: "개성 있는 가게가 모인 길"}

@@ -31,3 +31,53 @@ passInfo:
   reservations:
     en: Dutch domestic trains take no reservations. The pass's barcode opens the station gates.
     ko: 네덜란드 국내선은 예약 없이 타요. 개찰구는 패스 바코드로 통과해요.
+places:
+  - id: grote-kerk
+    name: Grote Kerk
+    nameKo: 성 바보 교회
+    kind: church
+    lat: 52.38083
+    lng: 4.63639
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "Mozart played its organ at ten", ko: "열 살의 모차르트가 친 오르간"}
+  - id: frans-hals-museum
+    name: Frans Hals Museum
+    nameKo: 프란스 할스 미술관
+    kind: gallery
+    lat: 52.37661
+    lng: 4.6336
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Lively group portraits in an almshouse", ko: "생기 넘치는 단체 초상화"}
+  - id: teylers-museum
+    name: Teylers Museum
+    nameKo: 테일러스 박물관
+    kind: museum
+    lat: 52.38056
+    lng: 4.64028
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Fossils and machines, unchanged since 1784", ko: "네덜란드에서 가장 오래된 박물관"}
+  - id: de-adriaan
+    name: De Adriaan
+    nameKo: 아드리안 풍차
+    kind: landmark
+    lat: 52.38381
+    lng: 4.64267
+    visitMinutes: 45
+    description: {en: "Guides take you up the riverside mill", ko: "안에 올라가 보는 강변 풍차"}
+  - id: cafe-samabe
+    name: Café Samabe
+    kind: restaurant
+    lat: 52.37964
+    lng: 4.63743
+    visitMinutes: 75
+  - id: grote-markt
+    name: Grote Markt
+    nameKo: 그로터 마르크트
+    kind: market
+    lat: 52.38137
+    lng: 4.63591
+    visitMinutes: 40
+    description: {en: "Flowers and cheese on Saturday", ko: "토요일의 꽃과 치즈 시장"}

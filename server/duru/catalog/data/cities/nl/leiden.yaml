@@ -62,3 +62,51 @@ connections:
     calls: {leiden: 0, lisse: 35}
     fareEur: 5
     isApproximate: true
+places:
+  - id: hortus-botanicus
+    name: Hortus Botanicus
+    nameKo: 레이던 식물원
+    kind: park
+    lat: 52.1571
+    lng: 4.48461
+    visitMinutes: 75
+    description: {en: "Where the first Dutch tulips flowered", ko: "네덜란드 첫 튤립이 핀 정원"}
+  - id: naturalis
+    name: Naturalis
+    nameKo: 나투랄리스
+    kind: museum
+    lat: 52.16472
+    lng: 4.47333
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "Meet Trix the T. rex", ko: "티라노사우루스 트릭스"}
+  - id: burcht
+    name: Burcht
+    nameKo: 뷔르흐트 요새
+    kind: viewpoint
+    lat: 52.15897
+    lng: 4.4924
+    visitMinutes: 20
+    description: {en: "A free ring wall above the rooftops", ko: "지붕이 내려다보이는 원형 요새"}
+  - id: national-museum-of-antiquities
+    name: National Museum of Antiquities
+    nameKo: 국립 고대 박물관
+    kind: museum
+    lat: 52.15833
+    lng: 4.48583
+    visitMinutes: 90
+    description: {en: "An Egyptian temple stands in the lobby", ko: "로비에 선 이집트 신전"}
+  - id: cafe-visscher
+    name: Café Visscher
+    kind: restaurant
+    lat: 52.16446
+    lng: 4.48433
+    visitMinutes: 75
+  - id: nieuwe-rijn-market
+    name: Nieuwe Rijn Market
+    nameKo: 니우어 레인 시장
+    kind: market
+    lat: 52.1582
+    lng: 4.492
+    visitMinutes: 45
+    description: {en: "Canalside stalls on Wednesday and Saturday", ko: "수요일과 토요일의 운하 시장"}

@@ -38,3 +38,38 @@ connections:
     fareEur: 12
     months: [4, 5]
     isApproximate: true
+places:
+  - id: keukenhof
+    name: Keukenhof
+    nameKo: 쾨켄호프
+    kind: park
+    lat: 52.26889
+    lng: 4.54722
+    visitMinutes: 210
+    bookAhead: true
+    description: {en: "Seven million bulbs, late March to mid-May", ko: "3월 말~5월 중순의 튤립 정원"}
+  - id: keukenhof-castle
+    name: Keukenhof Castle
+    nameKo: 쾨켄호프성
+    kind: castle
+    lat: 52.26782
+    lng: 4.54021
+    visitMinutes: 45
+    description: {en: "Free grounds, with dahlias in late summer", ko: "늦여름 달리아가 피는 정원"}
+  - id: lam-museum
+    name: LAM Museum
+    nameKo: LAM 미술관
+    kind: gallery
+    lat: 52.27126
+    lng: 4.54636
+    visitMinutes: 60
+    bookAhead: true
+    description: {en: "Art about food, one piece at a time", ko: "음식을 주제로 한 미술관"}
+  - id: huys-dever
+    name: Huys Dever
+    nameKo: 데버르 성탑
+    kind: castle
+    lat: 52.24892
+    lng: 4.54743
+    visitMinutes: 30
+    description: {en: "A 14th-century tower among bulb fields", ko: "꽃밭 사이의 14세기 탑"}

@@ -49,3 +49,54 @@ connections:
     isPassCovered: true
     changeAt: [Aachen Hbf]
     isApproximate: true
+places:
+  - id: vrijthof
+    name: Vrijthof
+    nameKo: 프레이트호프 광장
+    kind: square
+    lat: 50.84933
+    lng: 5.68839
+    visitMinutes: 30
+    description: {en: "Terraces facing two churches", ko: "두 교회를 마주한 테라스 광장"}
+  - id: basilica-of-saint-servatius
+    name: Basilica of Saint Servatius
+    nameKo: 성 세르바티우스 성당
+    kind: church
+    lat: 50.84882
+    lng: 5.6872
+    visitMinutes: 45
+    description: {en: "A golden shrine in the treasury", ko: "황금 성유물함이 있는 성당"}
+  - id: fort-sint-pieter
+    name: Fort Sint Pieter
+    nameKo: 신트 피터르 요새
+    kind: castle
+    lat: 50.83612
+    lng: 5.68408
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Guides lead into the marl tunnels below", ko: "가이드와 걷는 지하 채석 동굴"}
+  - id: bonnefanten-museum
+    name: Bonnefanten Museum
+    nameKo: 보네판턴 미술관
+    kind: gallery
+    lat: 50.84253
+    lng: 5.70198
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Old and new art under a silver rocket dome", ko: "은빛 로켓 돔의 미술관"}
+  - id: cafe-sjiek
+    name: Café Sjiek
+    nameKo: 카페 시크
+    kind: restaurant
+    lat: 50.8454
+    lng: 5.69239
+    visitMinutes: 75
+    description: {en: "Known for its sweet-and-sour stew", ko: "새콤달콤한 고기 스튜"}
+  - id: boekhandel-dominicanen
+    name: Boekhandel Dominicanen
+    nameKo: 도미니카넌 서점
+    kind: store
+    lat: 50.8503
+    lng: 5.6897
+    visitMinutes: 30
+    description: {en: "Bookshelves inside a Gothic church", ko: "고딕 성당 안의 서점"}

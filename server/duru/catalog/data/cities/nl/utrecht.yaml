@@ -31,3 +31,66 @@ passInfo:
   reservations:
     en: Dutch domestic trains take no reservations. The pass's barcode opens the station gates.
     ko: 네덜란드 국내선은 예약 없이 타요. 개찰구는 패스 바코드로 통과해요.
+places:
+  - id: dom-tower
+    name: Dom Tower
+    nameKo: 돔 탑
+    kind: viewpoint
+    lat: 52.09065
+    lng: 5.1214
+    visitMinutes: 60
+    bookAhead: true
+    description: {en: "465 steps up the tallest church tower", ko: "465계단의 가장 높은 교회 탑"}
+  - id: st-martins-cathedral
+    name: St Martin's Cathedral
+    nameKo: 돔 교회
+    kind: church
+    lat: 52.09092
+    lng: 5.12223
+    visitMinutes: 30
+    description: {en: "A storm took the nave; the cloister is free", ko: "폭풍에 본당을 잃은 교회와 회랑"}
+  - id: miffy-museum
+    name: Miffy Museum
+    nameKo: 미피 박물관
+    kind: museum
+    lat: 52.08407
+    lng: 5.12523
+    visitMinutes: 75
+    closedOn: [mon]
+    bookAhead: true
+    description: {en: "Play rooms made for small children", ko: "어린아이를 위한 미피의 방"}
+  - id: rietveld-schroder-house
+    name: Rietveld Schröder House
+    nameKo: 슈뢰더 하우스
+    kind: museum
+    lat: 52.08533
+    lng: 5.1476
+    visitMinutes: 60
+    closedOn: [mon]
+    bookAhead: true
+    description: {en: "A Mondrian painting you can walk through", ko: "몬드리안 그림 같은 집"}
+  - id: de-haar-castle
+    name: De Haar Castle
+    nameKo: 더 하르성
+    kind: castle
+    lat: 52.12143
+    lng: 4.98635
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "The largest castle in the Netherlands", ko: "네덜란드에서 가장 큰 성"}
+  - id: restaurant-blauw-utrecht
+    name: Restaurant Blauw Utrecht
+    nameKo: 블라우
+    kind: restaurant
+    lat: 52.08785
+    lng: 5.11952
+    visitMinutes: 75
+    description: {en: "A generous Indonesian rice table", ko: "푸짐한 인도네시아 한 상"}
+  - id: lijnmarkt
+    name: Lijnmarkt
+    nameKo: 레인마르크트
+    kind: shoppingStreet
+    lat: 52.08966
+    lng: 5.12058
+    visitMinutes: 40
+    description: {en: "Small shops backing onto the Oudegracht", ko: "옛 운하를 낀 작은 가게들"}

@@ -31,3 +31,28 @@ connections:
     calls: {amsterdam: 0, volendam: 30}
     fareEur: 6
     isApproximate: true
+places:
+  - id: volendam-harbour
+    name: Volendam Harbour
+    nameKo: 볼렌담 항구
+    kind: district
+    lat: 52.4933
+    lng: 5.0756
+    visitMinutes: 60
+    description: {en: "Smoked eel and costume photo studios", ko: "훈제 장어와 전통 의상 사진관"}
+  - id: marken
+    name: Marken
+    nameKo: 마르컨 마을
+    kind: museum
+    lat: 52.4605
+    lng: 5.1062
+    visitMinutes: 90
+    description: {en: "Green wooden houses on a former island", ko: "초록 목조 집이 모인 옛 섬마을"}
+  - id: paard-van-marken
+    name: Paard van Marken
+    nameKo: 마르컨 등대
+    kind: landmark
+    lat: 52.45972
+    lng: 5.13889
+    visitMinutes: 60
+    description: {en: "A white lighthouse at the end of the dyke", ko: "둑길 끝의 하얀 등대"}

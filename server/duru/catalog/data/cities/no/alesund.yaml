@@ -51,3 +51,52 @@ connections:
     calls: {bergen: 0, alesund: 45}
     fareEur: 100
     isApproximate: true
+places:
+  - id: aksla-viewpoint
+    name: Aksla Viewpoint
+    nameKo: 악슬라 전망대
+    kind: viewpoint
+    lat: 62.4742
+    lng: 6.1647
+    visitMinutes: 75
+    description: {en: "418 steps from the town park", ko: "공원에서 418계단을 올라요"}
+  - id: art-nouveau-centre
+    name: Art Nouveau Centre
+    nameKo: 아르누보 센터
+    kind: museum
+    lat: 62.47101
+    lng: 6.15109
+    visitMinutes: 60
+    description: {en: "The fire and rebuilding, in an old pharmacy", ko: "옛 약국에서 보는 재건 이야기"}
+  - id: atlantic-sea-park
+    name: Atlantic Sea-Park
+    nameKo: 대서양 수족관
+    kind: museum
+    lat: 62.46577
+    lng: 6.09562
+    visitMinutes: 120
+    description: {en: "Divers feed cod in a huge tank", ko: "잠수부가 먹이를 주는 대형 수조"}
+  - id: geirangerfjord
+    name: Geirangerfjord
+    nameKo: 게이랑에르 피오르
+    kind: nature
+    lat: 62.09444
+    lng: 7.08056
+    visitMinutes: 420
+    isExcursion: true
+    description: {en: "Day cruises run in summer", ko: "여름에 다니는 당일 크루즈"}
+  - id: alesund-church
+    name: Ålesund Church
+    nameKo: 올레순 교회
+    kind: church
+    lat: 62.4712
+    lng: 6.1459
+    visitMinutes: 20
+    description: {en: "Rough marble outside, frescoes within", ko: "프레스코화가 있는 돌 교회"}
+  - id: ingrids-glassverksted
+    name: Ingrids Glassverksted
+    kind: store
+    lat: 62.4734
+    lng: 6.1488
+    visitMinutes: 20
+    description: {en: "Coloured glass from a small workshop", ko: "작은 공방의 색유리 공예"}

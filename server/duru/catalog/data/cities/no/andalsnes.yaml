@@ -58,3 +58,36 @@ connections:
     fareEur: 35
     months: [7, 8]
     isApproximate: true
+places:
+  - id: trollstigen
+    name: Trollstigen
+    nameKo: 트롤스티겐
+    kind: viewpoint
+    lat: 62.45694
+    lng: 7.67333
+    visitMinutes: 180
+    description: {en: "Eleven hairpins; check that the road is open", ko: "열한 굽이 고갯길, 개통 확인 필수"}
+  - id: rampestreken
+    name: Rampestreken
+    nameKo: 람페스트레켄
+    kind: viewpoint
+    lat: 62.5636
+    lng: 7.7128
+    visitMinutes: 150
+    description: {en: "A steel ramp jutting over the valley", ko: "계곡 위로 튀어나온 철제 전망대"}
+  - id: troll-wall
+    name: Troll Wall
+    nameKo: 트롤 벽
+    kind: viewpoint
+    lat: 62.48627
+    lng: 7.71889
+    visitMinutes: 30
+    description: {en: "Europe's tallest vertical rock face", ko: "유럽에서 가장 높은 수직 암벽"}
+  - id: stigfossen
+    name: Stigfossen
+    nameKo: 스티그 폭포
+    kind: nature
+    lat: 62.45549
+    lng: 7.67157
+    visitMinutes: 20
+    description: {en: "The pass road crosses it on a stone bridge", ko: "고갯길 돌다리 아래의 폭포"}

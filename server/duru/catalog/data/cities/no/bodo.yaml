@@ -70,3 +70,36 @@ connections:
     fareEur: 10
     changeAt: [Moskenes]
     isApproximate: true
+places:
+  - id: saltstraumen
+    name: Saltstraumen
+    nameKo: 살트스트라우멘
+    kind: nature
+    lat: 67.23083
+    lng: 14.61139
+    visitMinutes: 120
+    description: {en: "Check the tide table for the whirlpools", ko: "물때를 맞춰 가는 소용돌이"}
+  - id: aviation-museum
+    name: Aviation Museum
+    nameKo: 노르웨이 항공 박물관
+    kind: museum
+    lat: 67.27667
+    lng: 14.41167
+    visitMinutes: 120
+    description: {en: "A U-2 spy plane in a propeller-shaped hall", ko: "U-2 정찰기가 있는 박물관"}
+  - id: keiservarden
+    name: Keiservarden
+    nameKo: 케이세르바르덴
+    kind: viewpoint
+    lat: 67.31482
+    lng: 14.4785
+    visitMinutes: 150
+    description: {en: "Stone steps to a view of the Lofoten wall", ko: "로포텐이 보이는 돌계단 언덕"}
+  - id: bodo-cathedral
+    name: Bodø Cathedral
+    nameKo: 보되 대성당
+    kind: church
+    lat: 67.2824
+    lng: 14.3821
+    visitMinutes: 20
+    description: {en: "Post-war concrete with a free-standing spire", ko: "종탑이 따로 선 전후의 성당"}

@@ -50,3 +50,54 @@ connections:
     fareEur: 105
     months: [4, 5, 6, 7, 8, 9, 10]
     isApproximate: true
+places:
+  - id: flam-railway
+    name: Flåm Railway
+    nameKo: 플롬 산악열차
+    kind: ride
+    lat: 60.8631
+    lng: 7.1144
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Climbs 866 m to Myrdal in under an hour", ko: "한 시간에 866m를 오르는 열차"}
+  - id: naeroyfjord
+    name: Nærøyfjord
+    nameKo: 네뢰위 피오르
+    kind: ride
+    lat: 60.94361
+    lng: 6.93139
+    visitMinutes: 180
+    bookAhead: true
+    description: {en: "A cruise through the narrowest arm", ko: "가장 좁은 피오르를 지나는 배"}
+  - id: stegastein
+    name: Stegastein
+    nameKo: 스테가스테인 전망대
+    kind: viewpoint
+    lat: 60.90833
+    lng: 7.2125
+    visitMinutes: 90
+    description: {en: "A platform 650 m above the fjord", ko: "피오르 위 650m의 전망대"}
+  - id: kjosfossen
+    name: Kjosfossen
+    nameKo: 쇼스 폭포
+    kind: nature
+    lat: 60.74611
+    lng: 7.1375
+    visitMinutes: 15
+    description: {en: "The train stops here for photographs", ko: "열차가 사진 찍으라고 서는 폭포"}
+  - id: undredal-stave-church
+    name: Undredal Stave Church
+    nameKo: 운드레달 목조 교회
+    kind: church
+    lat: 60.95088
+    lng: 7.10234
+    visitMinutes: 60
+    description: {en: "A tiny church in a goat cheese village", ko: "염소 치즈 마을의 작은 교회"}
+  - id: aegir-brewpub
+    name: Ægir BrewPub
+    nameKo: 에기르 브루펍
+    kind: bar
+    lat: 60.8636
+    lng: 7.117
+    visitMinutes: 60
+    description: {en: "Beer round a fire in a Viking-style hall", ko: "바이킹풍 건물의 양조장 펍"}

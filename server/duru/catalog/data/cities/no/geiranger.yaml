@@ -23,3 +23,44 @@ activities:
   - {en: Dalsnibba, ko: 달스니바 전망대}
 nearby:
   - {name: Hellesylt, nameKo: 헬레쉴트, lat: 62.085, lng: 6.87, travelMinutes: 65}
+places:
+  - id: geirangerfjord
+    name: Geirangerfjord
+    nameKo: 게이랑에르 피오르
+    kind: ride
+    lat: 62.09444
+    lng: 7.08056
+    visitMinutes: 90
+    description: {en: "See it from the ferry or a kayak", ko: "페리나 카약에서 보는 피오르"}
+  - id: seven-sisters
+    name: Seven Sisters
+    nameKo: 칠자매 폭포
+    kind: nature
+    lat: 62.10703
+    lng: 7.09422
+    visitMinutes: 20
+    description: {en: "Seven streams, seen only from the water", ko: "배에서만 보이는 일곱 줄기"}
+  - id: dalsnibba
+    name: Dalsnibba
+    nameKo: 달스니바 전망대
+    kind: viewpoint
+    lat: 62.04861
+    lng: 7.26917
+    visitMinutes: 120
+    description: {en: "A skywalk at 1,500 m, open in summer", ko: "여름에 여는 1,500m 전망대"}
+  - id: storsaeterfossen
+    name: Storsæterfossen
+    nameKo: 스토르세테르 폭포
+    kind: nature
+    lat: 62.10488
+    lng: 7.23074
+    visitMinutes: 150
+    description: {en: "A hike that ends behind the waterfall", ko: "폭포 뒤로 들어가는 하이킹"}
+  - id: geiranger-church
+    name: Geiranger Church
+    nameKo: 게이랑에르 교회
+    kind: church
+    lat: 62.0989
+    lng: 7.2069
+    visitMinutes: 15
+    description: {en: "A white octagon above the village", ko: "마을 위의 하얀 팔각 교회"}

@@ -37,3 +37,36 @@ connections:
     calls: {alta: 0, honningsvag: 235}
     fareEur: 35
     isApproximate: true
+places:
+  - id: north-cape
+    name: North Cape
+    nameKo: 노르카프
+    kind: viewpoint
+    lat: 71.1725
+    lng: 25.78444
+    visitMinutes: 180
+    description: {en: "The globe on a 307 m cliff", ko: "307m 절벽 위의 지구본"}
+  - id: kirkeporten
+    name: Kirkeporten
+    nameKo: 키르케포르텐
+    kind: nature
+    lat: 71.11465
+    lng: 25.80426
+    visitMinutes: 60
+    description: {en: "A rock arch that frames the cape's horn", ko: "노르카프가 보이는 바위 문"}
+  - id: honningsvag-church
+    name: Honningsvåg Church
+    nameKo: 호닝스보그 교회
+    kind: church
+    lat: 70.978
+    lng: 25.9789
+    visitMinutes: 15
+    description: {en: "The one building left standing in 1944", ko: "1944년에 홀로 남은 건물"}
+  - id: north-cape-museum
+    name: North Cape Museum
+    nameKo: 노르카프 박물관
+    kind: museum
+    lat: 70.98257
+    lng: 25.96782
+    visitMinutes: 45
+    description: {en: "Coastal life at 71 degrees north", ko: "북위 71도의 어촌 생활"}

@@ -34,3 +34,44 @@ connections:
     isPassCovered: true
     reservationEur: 5
     isApproximate: true
+places:
+  - id: maihaugen
+    name: Maihaugen
+    nameKo: 마이하우겐
+    kind: museum
+    lat: 61.11282
+    lng: 10.47843
+    visitMinutes: 150
+    description: {en: "Valley farms and homes of every decade", ko: "옛 농가를 옮겨 놓은 민속촌"}
+  - id: lysgardsbakken-ski-jump
+    name: Lysgårdsbakken Ski Jump
+    nameKo: 올림픽 스키 점프대
+    kind: viewpoint
+    lat: 61.125
+    lng: 10.4872
+    visitMinutes: 60
+    description: {en: "936 steps beside the 1994 hill", ko: "936계단으로 오르는 점프대"}
+  - id: norwegian-olympic-museum
+    name: Norwegian Olympic Museum
+    nameKo: 올림픽 박물관
+    kind: museum
+    lat: 61.11211
+    lng: 10.47769
+    visitMinutes: 60
+    description: {en: "Torches and medals of the Winter Games", ko: "동계 올림픽의 성화와 메달"}
+  - id: lillehammer-art-museum
+    name: Lillehammer Art Museum
+    nameKo: 릴레함메르 미술관
+    kind: gallery
+    lat: 61.11556
+    lng: 10.46389
+    visitMinutes: 60
+    description: {en: "Norwegian painting in a Snøhetta building", ko: "스뇌헤타가 지은 미술관"}
+  - id: storgata
+    name: Storgata
+    nameKo: 스토르가타
+    kind: shoppingStreet
+    lat: 61.115
+    lng: 10.466
+    visitMinutes: 40
+    description: {en: "A pedestrian street of wooden shops", ko: "목조 상점이 늘어선 보행자 거리"}

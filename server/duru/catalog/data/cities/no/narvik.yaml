@@ -60,3 +60,49 @@ connections:
     fareEur: 50
     isPassCovered: true
     isApproximate: true
+places:
+  - id: narvikfjellet
+    name: Narvikfjellet
+    nameKo: 나르비크 케이블카
+    kind: ride
+    lat: 68.4288
+    lng: 17.453
+    visitMinutes: 120
+    description: {en: "A gondola to the fjord panorama", ko: "피오르가 펼쳐지는 곤돌라"}
+  - id: museum-nord
+    name: Museum Nord
+    nameKo: 나르비크 박물관
+    kind: museum
+    lat: 68.43166
+    lng: 17.42534
+    visitMinutes: 60
+    description: {en: "The ore railway and the navvies who built it", ko: "철광 철도를 놓은 사람들"}
+  - id: halogaland-bridge
+    name: Hålogaland Bridge
+    nameKo: 홀로갈란 다리
+    kind: viewpoint
+    lat: 68.45972
+    lng: 17.48139
+    visitMinutes: 20
+    description: {en: "A long suspension span over the Rombak", ko: "피오르를 건너는 긴 현수교"}
+  - id: abisko-national-park
+    name: Abisko National Park
+    nameKo: 아비스코 국립공원
+    kind: nature
+    lat: 68.3243
+    lng: 18.68073
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "Over the border on the Ofoten Line", ko: "오포텐 철도로 가는 스웨덴 공원"}
+  - id: narvikguten-pub
+    name: Narvikguten Pub
+    kind: bar
+    lat: 68.43867
+    lng: 17.43076
+    visitMinutes: 60
+  - id: amfi-narvik
+    name: Amfi Narvik
+    kind: departmentStore
+    lat: 68.43856
+    lng: 17.42488
+    visitMinutes: 30

@@ -36,3 +36,38 @@ connections:
     calls: {voss: 0, odda: 120}
     fareEur: 18
     isApproximate: true
+places:
+  - id: trolltunga
+    name: Trolltunga
+    nameKo: 트롤퉁가
+    kind: nature
+    lat: 60.12417
+    lng: 6.74
+    visitMinutes: 660
+    isExcursion: true
+    description: {en: "A 10 to 12 hour hike; guides only in winter", ko: "10~12시간 산행, 겨울엔 가이드 필수"}
+  - id: latefossen
+    name: Låtefossen
+    nameKo: 로테 폭포
+    kind: nature
+    lat: 59.94767
+    lng: 6.58517
+    visitMinutes: 30
+    description: {en: "Twin falls that spray the road bridge", ko: "도로 위로 물보라가 치는 쌍폭포"}
+  - id: buarbreen
+    name: Buarbreen
+    nameKo: 부아르 빙하
+    kind: nature
+    lat: 60.04222
+    lng: 6.42306
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A rope-assisted walk to a glacier tongue", ko: "밧줄을 잡고 오르는 빙하 길"}
+  - id: hydropower-museum
+    name: Hydropower Museum
+    nameKo: 수력 발전 박물관
+    kind: museum
+    lat: 60.1192
+    lng: 6.55639
+    visitMinutes: 60
+    description: {en: "A cathedral-like power station on the fjord", ko: "피오르 옆의 웅장한 옛 발전소"}

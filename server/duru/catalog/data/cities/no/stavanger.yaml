@@ -63,3 +63,68 @@ connections:
     calls: {oslo: 0, stavanger: 55}
     fareEur: 85
     isApproximate: true
+places:
+  - id: preikestolen
+    name: Preikestolen
+    nameKo: 프레이케스톨렌
+    kind: nature
+    lat: 58.9864
+    lng: 6.1904
+    visitMinutes: 360
+    isExcursion: true
+    description: {en: "A four-hour return hike to Pulpit Rock", ko: "왕복 4시간의 절벽 하이킹"}
+  - id: old-stavanger
+    name: Old Stavanger
+    nameKo: 감레 스타방에르
+    kind: district
+    lat: 58.972
+    lng: 5.7256
+    visitMinutes: 45
+    description: {en: "173 white wooden cottages", ko: "하얀 목조 집 173채의 골목"}
+  - id: kjerag
+    name: Kjerag
+    nameKo: 셰라그
+    kind: nature
+    lat: 59.03306
+    lng: 6.59583
+    visitMinutes: 600
+    isExcursion: true
+    description: {en: "A boulder wedged 1,000 m up; summer only", ko: "여름에 오르는 절벽 틈의 바위"}
+  - id: petroleum-museum
+    name: Petroleum Museum
+    nameKo: 석유 박물관
+    kind: museum
+    lat: 58.97356
+    lng: 5.73494
+    visitMinutes: 90
+    description: {en: "How the North Sea made Norway rich", ko: "북해 유전의 역사"}
+  - id: swords-in-rock
+    name: Swords in Rock
+    nameKo: 바위에 꽂힌 검
+    kind: landmark
+    lat: 58.9414
+    lng: 5.67134
+    visitMinutes: 30
+    description: {en: "Three giant swords mark a Viking victory", ko: "바이킹의 승리를 기리는 세 검"}
+  - id: stavanger-cathedral
+    name: Stavanger Cathedral
+    nameKo: 스타방에르 대성당
+    kind: church
+    lat: 58.96979
+    lng: 5.73316
+    visitMinutes: 20
+    description: {en: "Norway's oldest cathedral", ko: "노르웨이에서 가장 오래된 대성당"}
+  - id: bravo
+    name: Bravo
+    kind: restaurant
+    lat: 58.9698
+    lng: 5.74647
+    visitMinutes: 75
+  - id: ovre-holmegate
+    name: Øvre Holmegate
+    nameKo: 외브레 홀메가테
+    kind: shoppingStreet
+    lat: 58.9719
+    lng: 5.7333
+    visitMinutes: 30
+    description: {en: "The street where every house is a new colour", ko: "집마다 색이 다른 상점 거리"}

@@ -53,3 +53,51 @@ connections:
     fareEur: 330
     isOvernight: true
     isApproximate: true
+places:
+  - id: nidaros-cathedral
+    name: Nidaros Cathedral
+    nameKo: 니다로스 대성당
+    kind: church
+    lat: 63.42687
+    lng: 10.3971
+    visitMinutes: 60
+    description: {en: "Built over St Olav's grave", ko: "성 올라프의 무덤 위에 선 성당"}
+  - id: old-town-bridge
+    name: Old Town Bridge
+    nameKo: 구시가 다리
+    kind: landmark
+    lat: 63.42813
+    lng: 10.40182
+    visitMinutes: 20
+    description: {en: "Red portals facing the stilted warehouses", ko: "색색의 창고가 보이는 빨간 다리"}
+  - id: kristiansten-fortress
+    name: Kristiansten Fortress
+    nameKo: 크리스티안스텐 요새
+    kind: viewpoint
+    lat: 63.42694
+    lng: 10.41056
+    visitMinutes: 45
+    description: {en: "A white tower with the city view", ko: "시내가 보이는 하얀 요새"}
+  - id: munkholmen
+    name: Munkholmen
+    nameKo: 뭉크홀멘섬
+    kind: nature
+    lat: 63.45103
+    lng: 10.38349
+    visitMinutes: 120
+    description: {en: "Monastery, prison, now a summer beach", ko: "감옥을 거쳐 해수욕장이 된 섬"}
+  - id: baklandet-skydsstation
+    name: Baklandet Skydsstation
+    nameKo: 바클란데 쉬스스타숀
+    kind: restaurant
+    lat: 63.42738
+    lng: 10.40333
+    visitMinutes: 75
+    description: {en: "Fish soup and aquavit in a coaching inn", ko: "옛 역참에서 먹는 생선 수프"}
+  - id: nordre-gate
+    name: Nordre gate
+    nameKo: 노르드레 거리
+    kind: shoppingStreet
+    lat: 63.4324
+    lng: 10.3975
+    visitMinutes: 30

@@ -55,3 +55,43 @@ connections:
     calls: {bergen: 0, voss: 105, flam: 170}
     fareEur: 45
     isApproximate: true
+places:
+  - id: voss-gondola
+    name: Voss Gondola
+    nameKo: 보스 곤돌라
+    kind: ride
+    lat: 60.6293
+    lng: 6.411
+    visitMinutes: 90
+    description: {en: "From the platform to the mountain top", ko: "승강장에서 산 정상까지"}
+  - id: tvindefossen
+    name: Tvindefossen
+    nameKo: 트빈데 폭포
+    kind: nature
+    lat: 60.7264
+    lng: 6.48639
+    visitMinutes: 30
+    description: {en: "Falls in steps beside the road", ko: "길가에서 층층이 떨어지는 폭포"}
+  - id: voss-church
+    name: Voss Church
+    nameKo: 보스 교회
+    kind: church
+    lat: 60.62876
+    lng: 6.4167
+    visitMinutes: 20
+    description: {en: "A stone church from 1277", ko: "1277년에 지은 돌 교회"}
+  - id: skjervefossen
+    name: Skjervefossen
+    nameKo: 셰르베 폭포
+    kind: nature
+    lat: 60.5879
+    lng: 6.6363
+    visitMinutes: 45
+    description: {en: "Twin falls with steps down into the spray", ko: "물보라 속으로 내려가는 쌍폭포"}
+  - id: vangsgata
+    name: Vangsgata
+    nameKo: 방스가타
+    kind: shoppingStreet
+    lat: 60.6285
+    lng: 6.418
+    visitMinutes: 20

@@ -29,3 +29,37 @@ passInfo:
   reservations:
     en: Night trains from Stockholm need a reservation, and berths sell out in winter.
     ko: 스톡홀름에서 오는 야간열차는 예약이 필요하고 겨울에는 침대칸이 일찍 매진돼요.
+places:
+  - id: abisko-national-park
+    name: Abisko National Park
+    nameKo: 아비스코 국립공원
+    kind: nature
+    lat: 68.3243
+    lng: 18.68073
+    visitMinutes: 150
+    description: {en: "Birch woods at the start of the Kungsleden", ko: "쿵스레덴이 시작되는 자작나무 숲"}
+  - id: aurora-sky-station
+    name: Aurora Sky Station
+    nameKo: 오로라 스카이 스테이션
+    kind: viewpoint
+    lat: 68.3617
+    lng: 18.7236
+    visitMinutes: 180
+    bookAhead: true
+    description: {en: "A night chairlift up Mount Nuolja", ko: "밤에 리프트로 오르는 관측소"}
+  - id: abisko-canyon
+    name: Abisko Canyon
+    nameKo: 아비스코 협곡
+    kind: nature
+    lat: 68.3578
+    lng: 18.775
+    visitMinutes: 60
+    description: {en: "Blue water in summer, icefalls in winter", ko: "여름엔 급류, 겨울엔 빙벽"}
+  - id: tornetrask
+    name: Torneträsk
+    nameKo: 토르네트레스크 호수
+    kind: nature
+    lat: 68.363
+    lng: 18.828
+    visitMinutes: 60
+    description: {en: "A dark shore with an open northern sky", ko: "북쪽 하늘이 트인 오로라 명소"}

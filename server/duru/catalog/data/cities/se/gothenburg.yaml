@@ -48,3 +48,53 @@ connections:
     fareEur: 40
     isPassCovered: true
     isApproximate: true
+places:
+  - id: haga
+    name: Haga
+    nameKo: 하가 지구
+    kind: district
+    lat: 57.6986
+    lng: 11.956
+    visitMinutes: 60
+    description: {en: "Wooden houses and giant cinnamon buns", ko: "목조 골목과 대형 시나몬 번"}
+  - id: liseberg
+    name: Liseberg
+    nameKo: 리세베리
+    kind: amusement
+    lat: 57.69556
+    lng: 11.99
+    visitMinutes: 240
+    description: {en: "Wooden coasters and a Christmas market", ko: "목조 코스터와 크리스마스 마켓"}
+  - id: gothenburg-museum-of-art
+    name: Gothenburg Museum of Art
+    nameKo: 예테보리 미술관
+    kind: gallery
+    lat: 57.69639
+    lng: 11.98056
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Nordic light painters behind Poseidon", ko: "포세이돈 분수 뒤의 북유럽 회화"}
+  - id: botanical-garden
+    name: Botanical Garden
+    nameKo: 예테보리 식물원
+    kind: park
+    lat: 57.68288
+    lng: 11.95039
+    visitMinutes: 90
+    description: {en: "A rock garden with a waterfall", ko: "폭포가 있는 바위 정원"}
+  - id: feskekorka
+    name: Feskekôrka
+    nameKo: 페스케셰르카
+    kind: foodMarket
+    lat: 57.70105
+    lng: 11.95768
+    visitMinutes: 60
+    description: {en: "A fish market shaped like a church", ko: "교회 모양의 수산 시장"}
+  - id: nordstan
+    name: Nordstan
+    nameKo: 노르드스탄
+    kind: departmentStore
+    lat: 57.70833
+    lng: 11.96917
+    visitMinutes: 60
+    description: {en: "A large mall joined to the station", ko: "중앙역과 이어진 대형 쇼핑몰"}

@@ -37,3 +37,38 @@ connections:
     calls: {stockholm: 0, kiruna: 95}
     fareEur: 120
     isApproximate: true
+places:
+  - id: icehotel
+    name: Icehotel
+    nameKo: 아이스호텔
+    kind: landmark
+    lat: 67.8507
+    lng: 20.5957
+    visitMinutes: 120
+    description: {en: "Sculpted suites, open to day visitors", ko: "낮에는 구경할 수 있는 얼음 객실"}
+  - id: kiruna-mine
+    name: Kiruna Mine
+    nameKo: 키루나 철광산
+    kind: museum
+    lat: 67.85028
+    lng: 20.19278
+    visitMinutes: 180
+    bookAhead: true
+    description: {en: "A bus tour 540 m underground", ko: "지하 540m로 가는 버스 투어"}
+  - id: luossavaara
+    name: Luossavaara
+    nameKo: 루오사바라산
+    kind: viewpoint
+    lat: 67.875
+    lng: 20.22222
+    visitMinutes: 75
+    description: {en: "The town's hill for auroras and midnight sun", ko: "오로라와 백야를 보는 동네 산"}
+  - id: abisko-national-park
+    name: Abisko National Park
+    nameKo: 아비스코 국립공원
+    kind: nature
+    lat: 68.3243
+    lng: 18.68073
+    visitMinutes: 330
+    isExcursion: true
+    description: {en: "Clear skies beside Lake Torneträsk", ko: "하늘이 맑은 호숫가 국립공원"}

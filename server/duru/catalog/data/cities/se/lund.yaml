@@ -38,3 +38,43 @@ connections:
     isPassCovered: true
     reservationEur: 7
     isApproximate: true
+places:
+  - id: lund-cathedral
+    name: Lund Cathedral
+    nameKo: 룬드 대성당
+    kind: church
+    lat: 55.70417
+    lng: 13.19361
+    visitMinutes: 45
+    description: {en: "A clock of jousting knights and a giant's crypt", ko: "천문 시계와 거인 전설의 지하실"}
+  - id: kulturen
+    name: Kulturen
+    nameKo: 쿨투렌
+    kind: museum
+    lat: 55.70458
+    lng: 13.19639
+    visitMinutes: 90
+    description: {en: "Two city blocks of historic houses", ko: "옛집을 모은 야외 박물관"}
+  - id: botanical-garden
+    name: Botanical Garden
+    nameKo: 룬드 식물원
+    kind: park
+    lat: 55.70389
+    lng: 13.20278
+    visitMinutes: 45
+    description: {en: "The university's free garden", ko: "대학이 가꾸는 무료 정원"}
+  - id: lundagard
+    name: Lundagård
+    nameKo: 룬다고르드
+    kind: park
+    lat: 55.70472
+    lng: 13.19361
+    visitMinutes: 20
+    description: {en: "Magnolias before the white university hall", ko: "목련이 피는 대학 본관 앞뜰"}
+  - id: cafe-ariman
+    name: Café Ariman
+    kind: cafe
+    lat: 55.70346
+    lng: 13.19371
+    visitMinutes: 45
+    description: {en: "A student café by the cathedral", ko: "대성당 옆의 학생 카페"}

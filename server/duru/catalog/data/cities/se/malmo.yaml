@@ -40,3 +40,53 @@ connections:
     isPassCovered: true
     reservationEur: 25
     isOvernight: true
+places:
+  - id: turning-torso
+    name: Turning Torso
+    nameKo: 터닝 토르소
+    kind: landmark
+    lat: 55.61333
+    lng: 12.97639
+    visitMinutes: 40
+    description: {en: "A 190 m tower that twists a quarter turn", ko: "90도 비틀린 190m 빌딩"}
+  - id: malmo-castle
+    name: Malmö Castle
+    nameKo: 말뫼성
+    kind: castle
+    lat: 55.605
+    lng: 12.9875
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Museums and an aquarium inside the moat", ko: "해자 안의 박물관과 수족관"}
+  - id: st-peters-church
+    name: St Peter's Church
+    nameKo: 성 베드로 교회
+    kind: church
+    lat: 55.60694
+    lng: 13.00344
+    visitMinutes: 20
+    description: {en: "White vaults in Baltic brick Gothic", ko: "하얀 천장의 벽돌 고딕 교회"}
+  - id: moderna-museet-malmo
+    name: Moderna Museet Malmö
+    nameKo: 말뫼 현대 미술관
+    kind: gallery
+    lat: 55.6046
+    lng: 13.0096
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "An orange box on a power station", ko: "발전소에 붙인 주황색 상자"}
+  - id: namu
+    name: Namu
+    nameKo: 나무
+    kind: restaurant
+    lat: 55.6052
+    lng: 12.99753
+    visitMinutes: 75
+    description: {en: "Korean cooking with Skåne produce", ko: "스웨덴 재료로 만드는 한식"}
+  - id: sodergatan
+    name: Södergatan
+    nameKo: 쇠데르가탄
+    kind: shoppingStreet
+    lat: 55.60425
+    lng: 13.00124
+    visitMinutes: 40

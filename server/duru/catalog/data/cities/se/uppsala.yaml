@@ -37,3 +37,59 @@ connections:
     fareEur: 10
     isPassCovered: true
     isApproximate: true
+places:
+  - id: uppsala-cathedral
+    name: Uppsala Cathedral
+    nameKo: 웁살라 대성당
+    kind: church
+    lat: 59.85806
+    lng: 17.63333
+    visitMinutes: 45
+    description: {en: "Gustav Vasa and Linnaeus are buried here", ko: "구스타브 바사 왕과 린네의 묘"}
+  - id: gamla-uppsala
+    name: Gamla Uppsala
+    nameKo: 감라 웁살라
+    kind: ruins
+    lat: 59.89444
+    lng: 17.63889
+    visitMinutes: 90
+    description: {en: "Three royal mounds from the 6th century", ko: "6세기 왕들의 고분"}
+  - id: gustavianum
+    name: Gustavianum
+    nameKo: 구스타비아눔
+    kind: museum
+    lat: 59.85767
+    lng: 17.6319
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "An anatomy theatre under the dome", ko: "돔 아래의 해부학 극장"}
+  - id: linnaean-garden
+    name: Linnaean Garden
+    nameKo: 린네 정원
+    kind: park
+    lat: 59.86222
+    lng: 17.63389
+    visitMinutes: 40
+    description: {en: "Planted to the botanist's own plan", ko: "린네의 설계대로 가꾼 정원"}
+  - id: uppsala-castle
+    name: Uppsala Castle
+    nameKo: 웁살라성
+    kind: castle
+    lat: 59.85359
+    lng: 17.63543
+    visitMinutes: 45
+    description: {en: "A pink castle with a view of the spires", ko: "대성당이 보이는 분홍빛 성"}
+  - id: hambergs
+    name: Hambergs
+    kind: restaurant
+    lat: 59.85798
+    lng: 17.63587
+    visitMinutes: 75
+    description: {en: "Fish and shellfish by the river", ko: "강가의 생선 요리점"}
+  - id: saluhallen
+    name: Saluhallen
+    nameKo: 웁살라 시장
+    kind: market
+    lat: 59.85917
+    lng: 17.63333
+    visitMinutes: 30

@@ -32,3 +32,44 @@ connections:
     fareEur: 11
     isPassCovered: true
     isApproximate: true
+places:
+  - id: ales-stones
+    name: Ale's Stones
+    nameKo: 알레 선돌
+    kind: ruins
+    lat: 55.3827
+    lng: 14.0544
+    visitMinutes: 90
+    description: {en: "59 boulders form a ship above the sea", ko: "바다 위 언덕의 배 모양 선돌"}
+  - id: greyfriars-abbey
+    name: Greyfriars Abbey
+    nameKo: 프란치스코 수도원
+    kind: church
+    lat: 55.43133
+    lng: 13.82
+    visitMinutes: 45
+    description: {en: "Brick cloisters with rose and herb gardens", ko: "장미와 허브 정원의 수도원"}
+  - id: st-marys-church
+    name: St Mary's Church
+    nameKo: 성모 마리아 교회
+    kind: church
+    lat: 55.42933
+    lng: 13.81884
+    visitMinutes: 20
+    description: {en: "A watchman still blows a horn each night", ko: "밤마다 파수꾼이 나팔을 불어요"}
+  - id: glimmingehus
+    name: Glimmingehus
+    nameKo: 글리밍에후스
+    kind: castle
+    lat: 55.50083
+    lng: 14.23083
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "A fortified manor from 1499", ko: "1499년에 지은 요새 저택"}
+  - id: stora-ostergatan
+    name: Stora Östergatan
+    nameKo: 스토라 외스테르가탄
+    kind: shoppingStreet
+    lat: 55.4298
+    lng: 13.824
+    visitMinutes: 30
