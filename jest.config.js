@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   "@shopify/flash-list",
   "lucide-react-native",
   "pretendard",
+  "circle-flags",
 ];
 
 function createProject(platform) {

@@ -1,5 +1,4 @@
 import "@expo/metro-runtime";
-import "./preview.css";
 import { App } from "@duru/client/src/App";
 import type { Adapters } from "@duru/client/src/adapters";
 import { createFakeBilling } from "@duru/dev-fakes/billing";

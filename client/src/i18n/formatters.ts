@@ -38,7 +38,8 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
     dateRange(startDate, endDate, options) {
       const full = options?.hasYear ? "dayMonthYear" : "dayMonth";
       if (startDate === endDate) return formatDate(startDate, full);
-      const short = startDate.slice(0, 7) === endDate.slice(0, 7) ? "day" : "dayMonth";
+      const otherMonth = startDate.slice(0, 4) === endDate.slice(0, 4) ? "dayMonth" : full;
+      const short = startDate.slice(0, 7) === endDate.slice(0, 7) ? "day" : otherMonth;
       // Korean states the shared year and month first, English last.
       const [start, end]: [DatePattern, DatePattern] =
         language === "ko" ? [full, short] : [short, full];

@@ -11,6 +11,10 @@ const PLAIN_LETTERS: Record<string, string> = {
   þ: "th",
 };
 
+// While typing, the first consonant of the next syllable shows as the last one of the previous.
+const FINAL_JAMO = "ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ";
+const INITIAL_JAMO = "ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ";
+
 /**
  * Drops case, accents, spaces and punctuation. Hangul stays decomposed into jamo, so that a
  * syllable that is still being typed matches.
@@ -20,7 +24,8 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]|[\s.,'’·-]/g, "")
-    .replace(/[łøđðıßæœþ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+    .replace(/[łøđðıßæœþ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[\u11a8-\u11c2]/g, (jamo) => INITIAL_JAMO[FINAL_JAMO.indexOf(jamo)] ?? jamo);
 }
 
 /**

@@ -24,6 +24,7 @@ import { formatLeg } from "./formatLeg";
 import { travelModeIcons } from "./travelModeIcons";
 
 const POSTER = { width: 60, height: 76 };
+const NEARBY_AREA_COUNT = 2;
 
 export type TimelineStop = { cityId: string; nights: number } & Partial<
   Pick<Schemas["RecommendedStop"], "activities" | "nearby" | "enRoute" | "departureDate">
@@ -111,7 +112,7 @@ function StopRow({ stop, number }: { stop: TimelineStop; number: number }) {
             <Text variant="caption" color="muted">
               {t("route.nearby")}
             </Text>
-            {stop.nearby.map((area) => (
+            {stop.nearby.slice(0, NEARBY_AREA_COUNT).map((area) => (
               <Tag key={area.name} label={format.name(area)} />
             ))}
           </Row>

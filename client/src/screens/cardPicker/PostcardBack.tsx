@@ -79,7 +79,7 @@ function CityFacts({ city }: { city: City }) {
     >
       {(detail) => (
         <>
-          <Text>{format.text(detail.description)}</Text>
+          <Text variant="bodySmall">{format.text(detail.description)}</Text>
           <View>
             <FactRow icon={Moon} label={t("plan.picker.usualStay")} value={usualStay} />
             <FactRow
@@ -111,7 +111,7 @@ function RegionFacts({ region }: { region: Region }) {
   const { width, height } = LOCATOR_SIZE;
   return (
     <>
-      <Text>{format.text(region.description)}</Text>
+      <Text variant="bodySmall">{format.text(region.description)}</Text>
       <View>
         <FactRow icon={Moon} label={t("plan.picker.usualStay")} value={usualStay} />
         <FactRow

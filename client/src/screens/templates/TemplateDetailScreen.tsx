@@ -16,6 +16,7 @@ import {
   Button,
   Card,
   Column,
+  colors,
   FloatingHeader,
   Footer,
   NavigationHeader,
@@ -30,7 +31,6 @@ import {
 import { getDaysForNights } from "../../utils/tripLimits";
 
 const MAP_SIZE = { width: 358, height: 200 };
-const NEARBY_AREA_COUNT = 2;
 
 export function TemplateDetailScreen({ route }: StaticScreenProps<{ templateId: string }>) {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ function TemplateDetail({ template }: { template: Template }) {
   const stops = template.stops.map((stop, index) => ({
     ...stop,
     activities: details[index]?.data?.activities,
-    nearby: details[index]?.data?.nearby.slice(0, NEARBY_AREA_COUNT),
+    nearby: details[index]?.data?.nearby,
   }));
 
   function changeCities(): void {
@@ -122,5 +122,10 @@ function TemplateDetail({ template }: { template: Template }) {
 const styles = StyleSheet.create({
   cover: { height: 300 },
   content: { marginTop: -72 },
-  map: { aspectRatio: MAP_SIZE.width / MAP_SIZE.height, borderRadius: radii.card },
+  map: {
+    aspectRatio: MAP_SIZE.width / MAP_SIZE.height,
+    borderRadius: radii.card,
+    borderWidth: 4,
+    borderColor: colors.surface,
+  },
 });
