@@ -191,6 +191,22 @@ places:
     lng: 4.35417
     visitMinutes: 10
     description: {en: "Manneken's sister, down a blind alley", ko: "막다른 골목의 소녀 동상"}
+  - id: house-of-european-history
+    name: House of European History
+    nameKo: 유럽 역사의 집
+    kind: museum
+    lat: 50.83994
+    lng: 4.37876
+    visitMinutes: 90
+    description: {en: "A free walk through the continent's century", ko: "무료로 보는 유럽 현대사"}
+  - id: koekelberg-basilica
+    name: Koekelberg Basilica
+    nameKo: 쾨켈베르크 대성당
+    kind: church
+    lat: 50.86667
+    lng: 4.31722
+    visitMinutes: 60
+    description: {en: "An Art Deco giant with a dome terrace", ko: "돔 전망대가 있는 아르데코 성당"}
   - id: chez-leon
     name: Chez Léon
     nameKo: 셰 레옹

@@ -80,3 +80,10 @@ places:
     lat: 50.45378
     lng: 3.95445
     visitMinutes: 75
+  - id: grandrue
+    name: Grand'Rue
+    nameKo: 그랑 뤼
+    kind: shoppingStreet
+    lat: 50.4518
+    lng: 3.9502
+    visitMinutes: 30

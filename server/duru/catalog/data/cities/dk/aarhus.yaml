@@ -75,6 +75,14 @@ places:
     lng: 10.21058
     visitMinutes: 30
     description: {en: "Denmark's longest church, with frescoes", ko: "덴마크에서 가장 긴 성당"}
+  - id: aarhus-city-hall
+    name: Aarhus City Hall
+    nameKo: 오르후스 시청
+    kind: landmark
+    lat: 56.15248
+    lng: 10.20316
+    visitMinutes: 20
+    description: {en: "Arne Jacobsen's marble and brass", ko: "아르네 야콥센이 설계한 시청"}
   - id: restaurant-et
     name: Restaurant ET
     kind: restaurant

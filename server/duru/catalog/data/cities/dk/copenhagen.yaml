@@ -198,6 +198,39 @@ places:
     lng: 12.57028
     visitMinutes: 20
     description: {en: "Andersen's statue gazes at Tivoli", ko: "티볼리를 바라보는 안데르센 동상"}
+  - id: thorvaldsens-museum
+    name: Thorvaldsens Museum
+    nameKo: 토르발센 미술관
+    kind: museum
+    lat: 55.67669
+    lng: 12.57827
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "White marbles against deep-coloured walls", ko: "짙은 색 벽 앞의 하얀 조각"}
+  - id: gefion-fountain
+    name: Gefion Fountain
+    nameKo: 게피온 분수
+    kind: landmark
+    lat: 55.68931
+    lng: 12.59763
+    visitMinutes: 10
+    description: {en: "A goddess ploughs with four oxen", ko: "황소 네 마리를 모는 여신"}
+  - id: christianshavn
+    name: Christianshavn
+    nameKo: 크리스티안스하운
+    kind: district
+    lat: 55.67361
+    lng: 12.59306
+    visitMinutes: 60
+    description: {en: "Houseboats on a quiet Dutch-style canal", ko: "하우스보트가 뜬 조용한 운하"}
+  - id: assistens-cemetery
+    name: Assistens Cemetery
+    nameKo: 아시스텐스 묘지
+    kind: park
+    lat: 55.69111
+    lng: 12.54889
+    visitMinutes: 45
+    description: {en: "Andersen's grave, in a park for picnics", ko: "안데르센이 잠든 공원 묘지"}
   - id: torvehallerne
     name: Torvehallerne
     nameKo: 토르브할렌

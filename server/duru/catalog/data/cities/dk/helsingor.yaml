@@ -82,6 +82,14 @@ places:
     lng: 12.613
     visitMinutes: 30
     description: {en: "A complete brick cloister", ko: "온전히 남은 벽돌 회랑"}
+  - id: vaerftets-madmarked
+    name: Værftets Madmarked
+    nameKo: 조선소 푸드 마켓
+    kind: foodMarket
+    lat: 56.038
+    lng: 12.613
+    visitMinutes: 60
+    description: {en: "Street food in a shipyard hall", ko: "옛 조선소의 푸드 홀"}
   - id: stengade
     name: Stengade
     nameKo: 스텐가데

@@ -80,3 +80,10 @@ places:
     lng: 10.5885
     visitMinutes: 75
     description: {en: "Shrimp in a red harbour warehouse", ko: "항구의 빨간 창고에서 먹는 새우"}
+  - id: sankt-laurentii-vej
+    name: Sankt Laurentii Vej
+    nameKo: 상크트 라우렌티 거리
+    kind: shoppingStreet
+    lat: 57.7244
+    lng: 10.59
+    visitMinutes: 30

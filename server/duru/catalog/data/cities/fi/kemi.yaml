@@ -81,3 +81,12 @@ places:
     lng: 24.56306
     visitMinutes: 20
     description: {en: "A pink neo-Gothic church", ko: "분홍빛 신고딕 교회"}
+  - id: bothnian-bay-national-park
+    name: Bothnian Bay National Park
+    nameKo: 보트니아만 국립공원
+    kind: nature
+    lat: 65.62278
+    lng: 24.31944
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "Low islands, reached by boat in summer", ko: "여름에 배로 가는 낮은 섬들"}

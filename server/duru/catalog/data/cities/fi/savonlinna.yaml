@@ -57,6 +57,24 @@ places:
     lng: 28.87715
     visitMinutes: 20
     description: {en: "Red brick on a hill above the water", ko: "물가 언덕의 붉은 벽돌 성당"}
+  - id: kerimaki-church
+    name: Kerimäki Church
+    nameKo: 케리매키 교회
+    kind: church
+    lat: 61.91262
+    lng: 29.28509
+    visitMinutes: 90
+    isExcursion: true
+    description: {en: "One of the world's largest wooden churches", ko: "세계에서 손꼽히게 큰 목조 교회"}
+  - id: linnansaari-national-park
+    name: Linnansaari National Park
+    nameKo: 린난사리 국립공원
+    kind: nature
+    lat: 62.11056
+    lng: 28.50944
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "Paddle among islands where seals bask", ko: "물범이 사는 호수의 섬들"}
   - id: majakka
     name: Majakka
     kind: restaurant

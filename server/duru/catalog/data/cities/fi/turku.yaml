@@ -80,6 +80,14 @@ places:
     lng: 22.2775
     visitMinutes: 75
     description: {en: "Craftsmen's lanes that escaped the 1827 fire", ko: "대화재를 피한 장인들의 골목"}
+  - id: aboa-vetus-ars-nova
+    name: Aboa Vetus Ars Nova
+    nameKo: 아보아 베투스
+    kind: museum
+    lat: 60.44972
+    lng: 22.27361
+    visitMinutes: 75
+    description: {en: "Medieval streets dug out under a villa", ko: "저택 지하에서 발굴한 중세 거리"}
   - id: cafe-qwensel
     name: Café Qwensel
     kind: cafe

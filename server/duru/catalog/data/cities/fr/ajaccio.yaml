@@ -76,6 +76,7 @@ places:
     lat: 41.895
     lng: 8.6086
     visitMinutes: 120
+    isExcursion: true
     description: {en: "A Genoese tower facing the Sanguinaires", ko: "상기네르 제도를 마주한 탑"}
   - id: ajaccio-cathedral
     name: Ajaccio Cathedral

@@ -71,3 +71,11 @@ places:
     lat: 43.92459
     lng: 2.14899
     visitMinutes: 75
+  - id: covered-market
+    name: Covered Market
+    nameKo: 알비 실내 시장
+    kind: market
+    lat: 43.9292
+    lng: 2.1452
+    visitMinutes: 30
+    closedOn: [mon]

@@ -121,6 +121,13 @@ places:
     lng: 6.12497
     visitMinutes: 75
     description: {en: "Raclette and fondue from a cheese ripener", ko: "치즈 장인의 라클레트와 퐁뒤"}
+  - id: brasserie-brunet
+    name: Brasserie Brunet
+    kind: restaurant
+    lat: 45.90147
+    lng: 6.123
+    visitMinutes: 75
+    description: {en: "Pâté en croûte and Savoy classics", ko: "파테와 사부아 전통 요리"}
   - id: old-town-market
     name: Old Town Market
     nameKo: 구시가 시장

@@ -84,6 +84,14 @@ places:
     lng: 7.13207
     visitMinutes: 45
     description: {en: "A sailors' chapel and a view to the Alps", ko: "알프스까지 보이는 예배당"}
+  - id: juan-les-pins
+    name: Juan-les-Pins
+    nameKo: 쥐앙레팽
+    kind: district
+    lat: 43.57111
+    lng: 7.10944
+    visitMinutes: 90
+    description: {en: "Sandy beaches and a July jazz festival", ko: "모래 해변과 7월의 재즈 축제"}
   - id: le-vauban
     name: Le Vauban
     kind: restaurant

@@ -57,6 +57,14 @@ places:
     lng: -1.1645
     visitMinutes: 90
     description: {en: "Calm sand in front of the château casino", ko: "고성 카지노 앞의 잔잔한 해변"}
+  - id: cap-ferret
+    name: Cap Ferret
+    nameKo: 캅 페레
+    kind: nature
+    lat: 44.62194
+    lng: -1.24972
+    visitMinutes: 180
+    description: {en: "Oyster villages across the bay by boat", ko: "배로 건너가는 굴 마을"}
   - id: acacia
     name: Acacia
     kind: restaurant

@@ -89,6 +89,23 @@ places:
     lng: 4.62972
     visitMinutes: 30
     description: {en: "Two columns remain on the stage", ko: "기둥 둘이 남은 로마 극장"}
+  - id: museum-of-ancient-arles
+    name: Museum of Ancient Arles
+    nameKo: 고대 아를 박물관
+    kind: museum
+    lat: 43.6725
+    lng: 4.61639
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "A 31 m Roman barge from the Rhône", ko: "론강에서 건진 로마 시대 배"}
+  - id: langlois-bridge
+    name: Langlois Bridge
+    nameKo: 랑글루아 다리
+    kind: landmark
+    lat: 43.65694
+    lng: 4.62111
+    visitMinutes: 30
+    description: {en: "A drawbridge like the one he painted", ko: "고흐의 도개교를 재현한 다리"}
   - id: le-gibolin
     name: Le Gibolin
     kind: restaurant

@@ -68,3 +68,11 @@ places:
     visitMinutes: 75
     closedOn: [mon]
     description: {en: "Terraced gardens and shows about the painter", ko: "계단식 정원과 고흐 전시"}
+  - id: maubuisson-abbey
+    name: Maubuisson Abbey
+    nameKo: 모뷔송 수도원
+    kind: landmark
+    lat: 49.0462
+    lng: 2.1168
+    visitMinutes: 60
+    description: {en: "Contemporary art in Cistercian halls", ko: "옛 수녀원의 현대 미술"}

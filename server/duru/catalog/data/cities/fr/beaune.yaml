@@ -73,6 +73,7 @@ places:
     lat: 47.17492
     lng: 4.95548
     visitMinutes: 90
+    isExcursion: true
     description: {en: "The monks' giant presses among the vines", ko: "포도밭 속 수도사들의 압착장"}
   - id: la-table-du-square
     name: La Table du Square

@@ -97,3 +97,10 @@ places:
     lat: 47.58347
     lng: 1.3385
     visitMinutes: 75
+  - id: rue-du-commerce
+    name: Rue du Commerce
+    nameKo: 코메르스 거리
+    kind: shoppingStreet
+    lat: 47.5869
+    lng: 1.3345
+    visitMinutes: 30

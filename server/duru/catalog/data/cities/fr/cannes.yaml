@@ -56,6 +56,23 @@ places:
     lng: 7.01025
     visitMinutes: 45
     description: {en: "The old hill quarter above the port", ko: "항구가 보이는 구시가 언덕"}
+  - id: ile-saint-honorat
+    name: Île Saint-Honorat
+    nameKo: 생토노라섬
+    kind: nature
+    lat: 43.50778
+    lng: 7.04583
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "Monks make wine on this tiny island", ko: "수도사들이 와인을 빚는 섬"}
+  - id: carlton-hotel
+    name: Carlton Hotel
+    nameKo: 칼튼 호텔
+    kind: landmark
+    lat: 43.54944
+    lng: 7.02722
+    visitMinutes: 15
+    description: {en: "Twin domes from To Catch a Thief", ko: "히치콕 영화에 나온 쌍둥이 돔"}
   - id: aux-bons-enfants
     name: Aux Bons Enfants
     kind: restaurant

@@ -64,6 +64,14 @@ places:
     lng: 2.35894
     visitMinutes: 20
     description: {en: "The place to see the walls lit up", ko: "성벽 야경을 보는 옛 다리"}
+  - id: carcassonne-cathedral
+    name: Carcassonne Cathedral
+    nameKo: 생미셸 대성당
+    kind: church
+    lat: 43.21098
+    lng: 2.35115
+    visitMinutes: 20
+    description: {en: "The lower town's single-naved church", ko: "아랫마을의 고딕 성당"}
   - id: brasserie-a-4-temps
     name: Brasserie à 4 Temps
     kind: restaurant

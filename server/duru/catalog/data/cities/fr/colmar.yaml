@@ -100,6 +100,15 @@ places:
     visitMinutes: 180
     isExcursion: true
     description: {en: "A wine village with a fortified bridge", ko: "돌다리와 성터가 있는 와인 마을"}
+  - id: neuf-brisach
+    name: Neuf-Brisach
+    nameKo: 뇌프브리자크
+    kind: district
+    lat: 48.01806
+    lng: 7.52833
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "Vauban's perfect octagon of a town", ko: "보방이 설계한 팔각 요새 마을"}
   - id: la-maison-rouge
     name: La Maison Rouge
     kind: restaurant

@@ -108,6 +108,15 @@ places:
     lng: 5.01665
     visitMinutes: 30
     description: {en: "Claus Sluter's lifelike prophets", ko: "살아 있는 듯한 예언자 조각"}
+  - id: musee-magnin
+    name: Musée Magnin
+    nameKo: 마냉 미술관
+    kind: museum
+    lat: 47.32092
+    lng: 5.04219
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Two collectors' paintings in their own home", ko: "수집가 남매의 저택 미술관"}
   - id: so
     name: So
     kind: restaurant

@@ -70,3 +70,11 @@ places:
     lat: 48.0424
     lng: 7.30378
     visitMinutes: 75
+  - id: grandrue
+    name: Grand'Rue
+    nameKo: 그랑 뤼
+    kind: shoppingStreet
+    lat: 48.0426
+    lng: 7.3052
+    visitMinutes: 30
+    description: {en: "Growers' tasting rooms along the main street", ko: "생산자의 와인 시음장이 이어져요"}

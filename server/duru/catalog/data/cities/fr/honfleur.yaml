@@ -67,6 +67,14 @@ places:
     visitMinutes: 45
     closedOn: [tue]
     description: {en: "A playful tour of the composer's birthplace", ko: "작곡가 생가의 엉뚱한 전시"}
+  - id: la-lieutenance
+    name: La Lieutenance
+    nameKo: 리외트낭스
+    kind: landmark
+    lat: 49.42142
+    lng: 0.23231
+    visitMinutes: 15
+    description: {en: "The old gatehouse guarding the dock", ko: "항구 입구를 지키던 옛 관저"}
   - id: saquana
     name: SaQuaNa
     nameKo: 사카나

@@ -39,7 +39,7 @@ connections:
     fareEur: 45
     isPassCovered: true
     reservationEur: 10
-  - id: london-brussels-train-via-lille
+  - id: london-brussels-train
     mode: train
     operatorId: eurostar
     calls: {london: 0, lille: 83, brussels: 118}
@@ -108,6 +108,23 @@ places:
     visitMinutes: 60
     closedOn: [tue]
     description: {en: "Delft-tiled rooms in the old town", ko: "푸른 타일로 꾸민 옛 병원"}
+  - id: belfry-of-lille
+    name: Belfry of Lille
+    nameKo: 릴 종탑
+    kind: viewpoint
+    lat: 50.63049
+    lng: 3.06982
+    visitMinutes: 45
+    bookAhead: true
+    description: {en: "104 m above the town hall", ko: "시청의 104m 종탑"}
+  - id: citadel-of-lille
+    name: Citadel of Lille
+    nameKo: 릴 성채
+    kind: park
+    lat: 50.64111
+    lng: 3.04444
+    visitMinutes: 60
+    description: {en: "A wooded walk around Vauban's star", ko: "별 모양 요새를 도는 숲길"}
   - id: meert
     name: Méert
     nameKo: 메르

@@ -77,6 +77,23 @@ places:
     visitMinutes: 60
     closedOn: [mon]
     description: {en: "Terraces and pools in a hidden valley", ko: "골짜기의 계단식 정원"}
+  - id: palais-carnoles-citrus-garden
+    name: Palais Carnolès Citrus Garden
+    nameKo: 카르놀레스 감귤 정원
+    kind: park
+    lat: 43.7673
+    lng: 7.4886
+    visitMinutes: 45
+    description: {en: "More than a hundred kinds of citrus", ko: "백 종이 넘는 감귤 나무"}
+  - id: villa-e-1027
+    name: Villa E-1027
+    nameKo: 빌라 E-1027
+    kind: landmark
+    lat: 43.75988
+    lng: 7.46319
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Eileen Gray's modernist house, by tour", ko: "아일린 그레이의 모더니즘 별장"}
   - id: lorangerie
     name: L'Orangerie
     kind: restaurant

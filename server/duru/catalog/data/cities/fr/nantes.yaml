@@ -73,6 +73,22 @@ places:
     visitMinutes: 60
     closedOn: [tue]
     description: {en: "Manuscripts and models above the Loire", ko: "강 언덕의 원고와 모형"}
+  - id: nantes-cathedral
+    name: Nantes Cathedral
+    nameKo: 낭트 대성당
+    kind: church
+    lat: 47.21843
+    lng: -1.55017
+    visitMinutes: 30
+    description: {en: "White vaults taller than Notre-Dame's", ko: "노트르담보다 높은 하얀 천장"}
+  - id: trentemoult
+    name: Trentemoult
+    nameKo: 트랑트무
+    kind: district
+    lat: 47.19407
+    lng: -1.58266
+    visitMinutes: 60
+    description: {en: "A painted fishing village, by river shuttle", ko: "수상 버스로 가는 색색의 마을"}
   - id: la-cigale
     name: La Cigale
     nameKo: 라 시갈

@@ -36,8 +36,8 @@ places:
     name: Promenade des Anglais
     nameKo: 영국인 산책로
     kind: district
-    lat: 43.69111
-    lng: 7.2475
+    lat: 43.6949
+    lng: 7.265
     visitMinutes: 60
     description: {en: "Seven kilometres of palms and blue chairs", ko: "파란 의자가 놓인 7km 해변 길"}
   - id: castle-hill

@@ -91,6 +91,14 @@ places:
     lng: 4.36081
     visitMinutes: 90
     description: {en: "Mosaics behind a glass toga", ko: "유리 물결 건물의 모자이크"}
+  - id: tour-magne
+    name: Tour Magne
+    nameKo: 마뉴 탑
+    kind: viewpoint
+    lat: 43.84306
+    lng: 4.34944
+    visitMinutes: 30
+    description: {en: "A Roman tower on the highest hill", ko: "가장 높은 언덕의 로마 탑"}
   - id: la-table-du-2
     name: La Table du 2
     kind: restaurant

@@ -159,8 +159,8 @@ places:
     name: Champs-Élysées
     nameKo: 샹젤리제 거리
     kind: district
-    lat: 48.87346
-    lng: 2.29603
+    lat: 48.8698
+    lng: 2.3078
     visitMinutes: 60
     description: {en: "Flagship stores up to the Arc de Triomphe", ko: "개선문까지 이어지는 대로"}
   - id: tuileries-garden
@@ -417,6 +417,64 @@ places:
     lng: 2.38278
     visitMinutes: 60
     description: {en: "Cliffs and steep lawns in an old quarry", ko: "채석장을 고친 절벽 공원"}
+  - id: grand-palais
+    name: Grand Palais
+    nameKo: 그랑 팔레
+    kind: gallery
+    lat: 48.86611
+    lng: 2.3125
+    visitMinutes: 90
+    description: {en: "Major exhibitions under a vast glass nave", ko: "거대한 유리 지붕의 전시장"}
+  - id: basilica-of-saint-denis
+    name: Basilica of Saint-Denis
+    nameKo: 생드니 대성당
+    kind: church
+    lat: 48.93556
+    lng: 2.35972
+    visitMinutes: 60
+    description: {en: "The first Gothic choir and the royal tombs", ko: "프랑스 왕들이 잠든 첫 고딕 성당"}
+  - id: musee-des-arts-et-metiers
+    name: Musée des Arts et Métiers
+    nameKo: 기술 공예 박물관
+    kind: museum
+    lat: 48.86611
+    lng: 2.35528
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Early aeroplanes hang inside a church", ko: "옛 성당에 매달린 초기 비행기"}
+  - id: musee-du-quai-branly
+    name: Musée du Quai Branly
+    nameKo: 케 브랑리 박물관
+    kind: museum
+    lat: 48.86083
+    lng: 2.2975
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "Masks and carvings from four continents", ko: "네 대륙의 가면과 조각"}
+  - id: musee-jacquemart-andre
+    name: Musée Jacquemart-André
+    nameKo: 자크마르 앙드레 미술관
+    kind: gallery
+    lat: 48.87543
+    lng: 2.31051
+    visitMinutes: 90
+    description: {en: "A collecting couple's mansion and tea room", ko: "수집가 부부의 저택과 살롱 드 테"}
+  - id: place-vendome
+    name: Place Vendôme
+    nameKo: 방돔 광장
+    kind: square
+    lat: 48.86747
+    lng: 2.32944
+    visitMinutes: 20
+    description: {en: "Jewellers around Napoleon's column", ko: "보석상이 둘러싼 팔각 광장"}
+  - id: parc-monceau
+    name: Parc Monceau
+    nameKo: 몽소 공원
+    kind: park
+    lat: 48.8794
+    lng: 2.30923
+    visitMinutes: 45
+    description: {en: "A colonnade and pond that Monet painted", ko: "모네가 그린 우아한 공원"}
   - id: cafe-de-flore
     name: Café de Flore
     nameKo: 카페 드 플로르

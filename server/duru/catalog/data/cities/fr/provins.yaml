@@ -64,3 +64,12 @@ places:
     lng: 3.2878
     visitMinutes: 20
     description: {en: "Timbered houses where the fairs were held", ko: "중세 장이 서던 광장"}
+  - id: vaux-le-vicomte
+    name: Vaux-le-Vicomte
+    nameKo: 보르비콩트성
+    kind: castle
+    lat: 48.56583
+    lng: 2.71415
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "The château and garden that led to Versailles", ko: "베르사유의 모델이 된 성"}

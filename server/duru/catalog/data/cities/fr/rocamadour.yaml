@@ -68,6 +68,7 @@ places:
     lng: 1.75014
     visitMinutes: 120
     bookAhead: true
+    isExcursion: true
     description: {en: "A boat ride on a river 100 m underground", ko: "지하 100m의 강을 배로 건너요"}
   - id: grotte-des-merveilles
     name: Grotte des Merveilles

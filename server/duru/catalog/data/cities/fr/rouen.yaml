@@ -81,6 +81,22 @@ places:
     lng: 1.0983
     visitMinutes: 20
     description: {en: "Flamboyant Gothic among leaning houses", ko: "기울어진 목조 가옥 사이의 성당"}
+  - id: saint-ouen-abbey
+    name: Saint-Ouen Abbey
+    nameKo: 생투앙 수도원 성당
+    kind: church
+    lat: 49.4425
+    lng: 1.09972
+    visitMinutes: 30
+    description: {en: "A bare, luminous Gothic nave", ko: "빛이 가득한 고딕 본당"}
+  - id: joan-of-arc-tower
+    name: Joan of Arc Tower
+    nameKo: 잔 다르크 탑
+    kind: castle
+    lat: 49.44639
+    lng: 1.09444
+    visitMinutes: 30
+    description: {en: "The last keep of the castle that held her", ko: "그가 갇혔던 성의 마지막 탑"}
   - id: la-couronne
     name: La Couronne
     nameKo: 라 쿠론

@@ -92,6 +92,30 @@ places:
     lng: 1.43904
     visitMinutes: 30
     description: {en: "Sunset from the Garonne's steps", ko: "노을 지는 가론강의 다리"}
+  - id: aeroscopia
+    name: Aeroscopia
+    nameKo: 아에로스코피아
+    kind: museum
+    lat: 43.6599
+    lng: 1.36053
+    visitMinutes: 120
+    description: {en: "Board Concorde and an A380", ko: "콩코드와 A380에 올라 봐요"}
+  - id: canal-du-midi
+    name: Canal du Midi
+    nameKo: 미디 운하
+    kind: district
+    lat: 43.61111
+    lng: 1.41833
+    visitMinutes: 45
+    description: {en: "A shady towpath for walking or cycling", ko: "플라타너스 그늘의 운하 길"}
+  - id: japanese-garden
+    name: Japanese Garden
+    nameKo: 일본 정원
+    kind: park
+    lat: 43.61167
+    lng: 1.43194
+    visitMinutes: 30
+    description: {en: "A red bridge and spring blossom", ko: "빨간 다리와 봄 벚꽃"}
   - id: victor-hugo-market
     name: Victor Hugo Market
     nameKo: 빅토르 위고 시장

@@ -81,3 +81,11 @@ places:
     lng: 4.07152
     visitMinutes: 75
     description: {en: "Natural wine and the local andouillette", ko: "내추럴 와인과 앙두예트"}
+  - id: les-halles
+    name: Les Halles
+    nameKo: 트루아 중앙 시장
+    kind: market
+    lat: 48.299
+    lng: 4.0729
+    visitMinutes: 30
+    description: {en: "Chaource cheese under an iron roof", ko: "철골 지붕 아래의 샤우르스 치즈"}

@@ -109,6 +109,22 @@ places:
     visitMinutes: 90
     closedOn: [mon]
     description: {en: "Armada gold and the story of the Troubles", ko: "무적함대 보물과 분쟁의 역사"}
+  - id: botanic-gardens
+    name: Botanic Gardens
+    nameKo: 벨파스트 식물원
+    kind: park
+    lat: 54.582
+    lng: -5.931
+    visitMinutes: 45
+    description: {en: "A curved palm house beside the university", ko: "대학 옆의 곡선 유리 온실"}
+  - id: cave-hill
+    name: Cave Hill
+    nameKo: 케이브 힐
+    kind: viewpoint
+    lat: 54.647
+    lng: -5.951
+    visitMinutes: 150
+    description: {en: "A basalt cliff above the city and lough", ko: "도시와 만을 굽어보는 절벽"}
   - id: crown-liquor-saloon
     name: Crown Liquor Saloon
     nameKo: 크라운 바

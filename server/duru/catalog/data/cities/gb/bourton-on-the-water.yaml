@@ -61,6 +61,7 @@ places:
     lat: 51.7584
     lng: -1.8347
     visitMinutes: 120
+    isExcursion: true
     description: {en: "Bibury's row of weavers' cottages", ko: "바이버리의 옛 직공 오두막"}
   - id: cotswold-motoring-museum
     name: Cotswold Motoring Museum
@@ -87,6 +88,14 @@ places:
     visitMinutes: 180
     isExcursion: true
     description: {en: "Rose gardens where Katherine Parr lies", ko: "왕비가 잠든 장미 정원의 성"}
+  - id: bakery-on-the-water
+    name: Bakery on the Water
+    nameKo: 베이커리 온 더 워터
+    kind: cafe
+    lat: 51.8846
+    lng: -1.7598
+    visitMinutes: 45
+    description: {en: "Scones in a riverside garden", ko: "개울가 정원에서 먹는 스콘"}
   - id: high-street
     name: High Street
     nameKo: 하이 스트리트

@@ -75,6 +75,14 @@ places:
     visitMinutes: 60
     closedOn: [mon]
     description: {en: "Design, fashion and Dalí's lips sofa", ko: "디자인과 패션 컬렉션"}
+  - id: volks-electric-railway
+    name: Volk's Electric Railway
+    nameKo: 볼크스 전기 철도
+    kind: ride
+    lat: 50.8182
+    lng: -0.1291
+    visitMinutes: 30
+    description: {en: "Has trundled along the beach since 1883", ko: "1883년부터 달리는 해변 열차"}
   - id: terre-a-terre
     name: Terre à Terre
     kind: restaurant

@@ -73,6 +73,22 @@ places:
     visitMinutes: 75
     closedOn: [mon]
     description: {en: "Banksy's paint-pot angel greets you", ko: "뱅크시의 천사상이 맞아 줘요"}
+  - id: cabot-tower
+    name: Cabot Tower
+    nameKo: 캐벗 타워
+    kind: viewpoint
+    lat: 51.454
+    lng: -2.6068
+    visitMinutes: 30
+    description: {en: "A free climb on Brandon Hill", ko: "무료로 오르는 언덕 위 탑"}
+  - id: st-mary-redcliffe
+    name: St Mary Redcliffe
+    nameKo: 세인트 메리 레드클리프
+    kind: church
+    lat: 51.4482
+    lng: -2.5899
+    visitMinutes: 30
+    description: {en: "A parish church as grand as a cathedral", ko: "대성당처럼 웅장한 교회"}
   - id: riverstation
     name: Riverstation
     kind: restaurant

@@ -82,6 +82,40 @@ places:
     visitMinutes: 90
     closedOn: [mon]
     description: {en: "Titian to Monet, free", ko: "무료로 보는 티치아노와 모네"}
+  - id: corpus-clock
+    name: Corpus Clock
+    nameKo: 코퍼스 시계
+    kind: landmark
+    lat: 52.204
+    lng: 0.11731
+    visitMinutes: 10
+    description: {en: "A golden dial with a time-eating insect", ko: "시간을 먹는 메뚜기 시계"}
+  - id: wren-library
+    name: Wren Library
+    nameKo: 렌 도서관
+    kind: landmark
+    lat: 52.2071
+    lng: 0.1149
+    visitMinutes: 20
+    closedOn: [sun]
+    description: {en: "Newton's notes and Winnie-the-Pooh; short hours", ko: "뉴턴의 노트와 곰돌이 푸 원고"}
+  - id: kettles-yard
+    name: Kettle's Yard
+    nameKo: 케틀스 야드
+    kind: gallery
+    lat: 52.21085
+    lng: 0.11464
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A home where pebbles sit beside Mirós", ko: "조약돌과 그림이 놓인 수집가의 집"}
+  - id: botanic-garden
+    name: Botanic Garden
+    nameKo: 케임브리지 식물원
+    kind: park
+    lat: 52.1938
+    lng: 0.12789
+    visitMinutes: 75
+    description: {en: "Glasshouses on the way from the station", ko: "역 가는 길의 대학 식물원"}
   - id: fitzbillies
     name: Fitzbillies
     nameKo: 피츠빌리스

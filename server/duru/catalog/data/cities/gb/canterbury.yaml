@@ -72,6 +72,14 @@ places:
     lng: 1.09371
     visitMinutes: 20
     description: {en: "England's oldest working parish church", ko: "잉글랜드에서 가장 오래된 교회"}
+  - id: roman-museum
+    name: Roman Museum
+    nameKo: 로마 박물관
+    kind: museum
+    lat: 51.2789
+    lng: 1.08139
+    visitMinutes: 45
+    description: {en: "A mosaic floor uncovered by wartime bombs", ko: "폭격으로 드러난 로마 모자이크"}
   - id: the-goods-shed
     name: The Goods Shed
     nameKo: 굿즈 셰드

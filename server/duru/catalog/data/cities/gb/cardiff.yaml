@@ -82,6 +82,22 @@ places:
     visitMinutes: 180
     isExcursion: true
     description: {en: "Lakes and a leaning tower", ko: "호수와 기울어진 탑의 성"}
+  - id: st-fagans
+    name: St Fagans
+    nameKo: 세인트 페이건스 민속촌
+    kind: museum
+    lat: 51.4869
+    lng: -3.2725
+    visitMinutes: 210
+    description: {en: "Welsh buildings moved stone by stone; free", ko: "웨일스 옛집을 옮긴 무료 민속촌"}
+  - id: castell-coch
+    name: Castell Coch
+    nameKo: 카스텔 코흐
+    kind: castle
+    lat: 51.53583
+    lng: -3.25472
+    visitMinutes: 75
+    description: {en: "A Victorian fairy tale in the beech woods", ko: "너도밤나무 숲의 동화 같은 성"}
   - id: purple-poppadom
     name: Purple Poppadom
     kind: restaurant

@@ -56,6 +56,22 @@ places:
     lng: -1.57797
     visitMinutes: 20
     description: {en: "Castle and cathedral above the weir", ko: "성과 성당이 함께 보이는 다리"}
+  - id: palace-green
+    name: Palace Green
+    nameKo: 팰리스 그린
+    kind: square
+    lat: 54.77444
+    lng: -1.57583
+    visitMinutes: 20
+    description: {en: "The lawn between castle and cathedral", ko: "성과 대성당 사이의 잔디밭"}
+  - id: elvet-bridge
+    name: Elvet Bridge
+    nameKo: 엘벳 다리
+    kind: landmark
+    lat: 54.7759
+    lng: -1.57335
+    visitMinutes: 15
+    description: {en: "Rowing boats for hire below the arches", ko: "보트를 빌리는 중세 돌다리"}
   - id: isla
     name: Isla
     kind: restaurant

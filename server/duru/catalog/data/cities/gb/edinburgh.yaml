@@ -188,6 +188,31 @@ places:
     lng: -3.19557
     visitMinutes: 90
     description: {en: "Five floors of illusions and a rooftop view", ko: "착시 체험과 옥상 전망"}
+  - id: scottish-national-portrait-gallery
+    name: Scottish National Portrait Gallery
+    nameKo: 국립 초상화 미술관
+    kind: gallery
+    lat: 55.9555
+    lng: -3.19354
+    visitMinutes: 60
+    description: {en: "A starry great hall in red sandstone", ko: "별이 그려진 중앙 홀"}
+  - id: scottish-parliament
+    name: Scottish Parliament
+    nameKo: 스코틀랜드 의회
+    kind: landmark
+    lat: 55.9523
+    lng: -3.1745
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Free entry to Miralles's oak chamber", ko: "무료로 둘러보는 현대식 의사당"}
+  - id: craigmillar-castle
+    name: Craigmillar Castle
+    nameKo: 크레이그밀러성
+    kind: castle
+    lat: 55.9257
+    lng: -3.14089
+    visitMinutes: 75
+    description: {en: "A quiet ruin with stairs to explore", ko: "한적하게 둘러보는 옛 성"}
   - id: cafe-royal
     name: Café Royal
     kind: bar
@@ -217,13 +242,6 @@ places:
     lng: -3.1908
     visitMinutes: 60
     description: {en: "Sausages, mash and haggis near Greyfriars", ko: "소시지와 매시, 해기스"}
-  - id: mimis-bakehouse
-    name: Mimi's Bakehouse
-    kind: cafe
-    lat: 55.9589
-    lng: -3.223
-    visitMinutes: 45
-    description: {en: "Big scones on the Shore at Leith", ko: "리스 항구의 큼직한 스콘"}
   - id: contini
     name: Contini
     kind: restaurant

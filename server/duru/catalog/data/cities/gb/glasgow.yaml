@@ -111,6 +111,38 @@ places:
     lng: -4.24867
     visitMinutes: 40
     description: {en: "Free tours of the marble staircases", ko: "대리석 계단을 보는 무료 투어"}
+  - id: glasgow-necropolis
+    name: Glasgow Necropolis
+    nameKo: 네크로폴리스
+    kind: viewpoint
+    lat: 55.86252
+    lng: -4.23111
+    visitMinutes: 45
+    description: {en: "A hill of Victorian tombs with a city view", ko: "시내가 보이는 언덕 묘지"}
+  - id: burrell-collection
+    name: Burrell Collection
+    nameKo: 버렐 컬렉션
+    kind: gallery
+    lat: 55.83094
+    lng: -4.30773
+    visitMinutes: 120
+    description: {en: "Tapestries and Degas in a woodland park", ko: "숲속 공원의 태피스트리와 드가"}
+  - id: botanic-gardens
+    name: Botanic Gardens
+    nameKo: 글래스고 식물원
+    kind: park
+    lat: 55.88014
+    lng: -4.29064
+    visitMinutes: 45
+    description: {en: "Tree ferns under the Kibble Palace dome", ko: "유리 돔 아래의 나무고사리"}
+  - id: gallery-of-modern-art
+    name: Gallery of Modern Art
+    nameKo: 현대 미술관
+    kind: gallery
+    lat: 55.86013
+    lng: -4.25238
+    visitMinutes: 45
+    description: {en: "The duke outside always wears a traffic cone", ko: "고깔을 쓴 동상이 지키는 미술관"}
   - id: cafe-gandolfi
     name: Café Gandolfi
     nameKo: 카페 간돌피
@@ -127,3 +159,11 @@ places:
     lng: -4.25438
     visitMinutes: 45
     description: {en: "An Art Nouveau court on Buchanan Street", ko: "뷰캐넌 거리의 아르누보 상가"}
+  - id: buchanan-street
+    name: Buchanan Street
+    nameKo: 뷰캐넌 거리
+    kind: shoppingStreet
+    lat: 55.86068
+    lng: -4.25411
+    visitMinutes: 60
+    description: {en: "The pedestrian heart of the Style Mile", ko: "글래스고의 중심 쇼핑가"}

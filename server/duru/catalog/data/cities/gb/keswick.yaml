@@ -91,6 +91,14 @@ places:
     lng: -3.1378
     visitMinutes: 45
     description: {en: "Best after rain", ko: "비 온 뒤가 좋은 숲속 폭포"}
+  - id: the-dog-and-gun
+    name: The Dog & Gun
+    nameKo: 도그 앤 건
+    kind: bar
+    lat: 54.6002
+    lng: -3.1364
+    visitMinutes: 60
+    description: {en: "The walkers' pub, known for its goulash", ko: "굴라시로 유명한 산꾼들의 펍"}
   - id: market-square
     name: Market Square
     nameKo: 마켓 광장

@@ -188,8 +188,8 @@ places:
     name: Notting Hill
     nameKo: 노팅 힐
     kind: district
-    lat: 51.5218
-    lng: -0.2113
+    lat: 51.5136
+    lng: -0.201
     visitMinutes: 60
     description: {en: "Pastel terraces and the film's bookshop", ko: "파스텔색 집과 영화 속 서점"}
   - id: st-jamess-park
@@ -311,8 +311,8 @@ places:
     name: Sherlock Holmes Museum
     nameKo: 셜록 홈스 박물관
     kind: museum
-    lat: 51.52369
-    lng: -0.161
+    lat: 51.52377
+    lng: -0.1585
     visitMinutes: 45
     description: {en: "Victorian rooms at 221B Baker Street", ko: "베이커가 221B의 탐정의 방"}
   - id: kew-gardens
@@ -381,6 +381,56 @@ places:
     lng: -0.13013
     visitMinutes: 20
     description: {en: "Film premieres and same-day theatre tickets", ko: "당일 뮤지컬 표를 사는 광장"}
+  - id: houses-of-parliament
+    name: Houses of Parliament
+    nameKo: 국회의사당
+    kind: landmark
+    lat: 51.49944
+    lng: -0.12417
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "Tours of both chambers, mostly on Saturdays", ko: "주로 토요일에 여는 의사당 투어"}
+  - id: british-library
+    name: British Library
+    nameKo: 영국 도서관
+    kind: landmark
+    lat: 51.52944
+    lng: -0.12694
+    visitMinutes: 60
+    description: {en: "Magna Carta and Beatles lyrics, free", ko: "대헌장과 비틀스 친필 가사"}
+  - id: cutty-sark
+    name: Cutty Sark
+    nameKo: 커티 사크
+    kind: museum
+    lat: 51.48278
+    lng: -0.00972
+    visitMinutes: 60
+    description: {en: "Walk beneath a tea clipper's golden hull", ko: "차를 나르던 범선의 금빛 선체"}
+  - id: sir-john-soanes-museum
+    name: Sir John Soane's Museum
+    nameKo: 존 손 경 박물관
+    kind: museum
+    lat: 51.5171
+    lng: -0.11691
+    visitMinutes: 60
+    closedOn: [mon, tue]
+    description: {en: "An architect's house crammed with antiquities", ko: "골동품으로 가득한 건축가의 집"}
+  - id: imperial-war-museum
+    name: Imperial War Museum
+    nameKo: 제국 전쟁 박물관
+    kind: museum
+    lat: 51.4958
+    lng: -0.10859
+    visitMinutes: 120
+    description: {en: "A Spitfire overhead and the world wars below", ko: "두 차례 세계 대전의 기록"}
+  - id: hampstead-heath
+    name: Hampstead Heath
+    nameKo: 햄프스테드 히스
+    kind: park
+    lat: 51.56111
+    lng: -0.16111
+    visitMinutes: 120
+    description: {en: "Wild meadows and swimming ponds", ko: "수영 연못이 있는 야생 공원"}
   - id: borough-market
     name: Borough Market
     nameKo: 버러 마켓

@@ -90,3 +90,10 @@ places:
     lng: -5.4761
     visitMinutes: 30
     description: {en: "Scallops from the green shack by the ferry", ko: "선착장 초록 오두막의 가리비"}
+  - id: george-street
+    name: George Street
+    nameKo: 조지 스트리트
+    kind: shoppingStreet
+    lat: 56.4152
+    lng: -5.4733
+    visitMinutes: 30

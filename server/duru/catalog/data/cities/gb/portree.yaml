@@ -46,6 +46,7 @@ places:
     lat: 57.50683
     lng: -6.17467
     visitMinutes: 150
+    isExcursion: true
     description: {en: "A steep hike to a rock needle", ko: "바위 기둥까지 오르는 하이킹"}
   - id: quiraing
     name: Quiraing
@@ -54,6 +55,7 @@ places:
     lat: 57.64111
     lng: -6.26726
     visitMinutes: 150
+    isExcursion: true
     description: {en: "A giant landslip of cliffs and hollows", ko: "거대한 산사태가 만든 절경"}
   - id: fairy-pools
     name: Fairy Pools
@@ -62,6 +64,7 @@ places:
     lat: 57.25
     lng: -6.2565
     visitMinutes: 120
+    isExcursion: true
     description: {en: "Clear blue pools under the Cuillin", ko: "산 아래 맑고 푸른 물웅덩이"}
   - id: dunvegan-castle
     name: Dunvegan Castle

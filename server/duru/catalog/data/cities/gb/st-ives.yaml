@@ -68,6 +68,23 @@ places:
     lng: -5.49342
     visitMinutes: 45
     description: {en: "The studio that joined East and West", ko: "동서양 도예가 만난 가마"}
+  - id: lands-end
+    name: Land's End
+    nameKo: 랜즈 엔드
+    kind: viewpoint
+    lat: 50.0677
+    lng: -5.71522
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Granite cliffs at England's western tip", ko: "잉글랜드 서쪽 끝의 절벽"}
+  - id: godrevy
+    name: Godrevy
+    nameKo: 고드레비
+    kind: nature
+    lat: 50.23828
+    lng: -5.39373
+    visitMinutes: 120
+    description: {en: "Seals, and Virginia Woolf's lighthouse", ko: "물범과 소설 등대로의 그 등대"}
   - id: porthminster-beach-cafe
     name: Porthminster Beach Café
     nameKo: 포스민스터 비치 카페

@@ -78,6 +78,7 @@ places:
     lat: 56.18516
     lng: -4.05025
     visitMinutes: 75
+    isExcursion: true
     description: {en: "Familiar from Outlander and Monty Python", ko: "드라마 아웃랜더의 촬영지"}
   - id: the-portcullis
     name: The Portcullis
@@ -87,3 +88,10 @@ places:
     lng: -3.9437
     visitMinutes: 60
     description: {en: "Pub lunches just below the castle", ko: "성 바로 아래의 펍"}
+  - id: thistles
+    name: Thistles
+    nameKo: 시슬스 쇼핑센터
+    kind: departmentStore
+    lat: 56.1175
+    lng: -3.934
+    visitMinutes: 45

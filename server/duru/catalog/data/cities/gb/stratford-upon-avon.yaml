@@ -100,6 +100,14 @@ places:
     visitMinutes: 240
     isExcursion: true
     description: {en: "Towers, falconry and summer jousts", ko: "마상 시합이 열리는 중세 성"}
+  - id: new-place
+    name: New Place
+    nameKo: 뉴 플레이스
+    kind: park
+    lat: 52.1911
+    lng: -1.70739
+    visitMinutes: 45
+    description: {en: "A garden on the site of his last house", ko: "마지막 집터에 꾸민 정원"}
   - id: garrick-inn
     name: Garrick Inn
     nameKo: 개릭 인

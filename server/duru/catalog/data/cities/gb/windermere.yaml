@@ -100,6 +100,7 @@ places:
     lat: 54.4543
     lng: -3.0164
     visitMinutes: 75
+    isExcursion: true
     description: {en: "Wordsworth's home in Grasmere", ko: "시인 워즈워스가 살던 집"}
   - id: blackwell
     name: Blackwell

@@ -84,6 +84,14 @@ places:
     lng: -0.60944
     visitMinutes: 40
     description: {en: "The school of twenty prime ministers", ko: "총리 스무 명을 낸 명문 학교"}
+  - id: the-two-brewers
+    name: The Two Brewers
+    nameKo: 투 브루어스
+    kind: bar
+    lat: 51.4806
+    lng: -0.6042
+    visitMinutes: 60
+    description: {en: "A small pub at the gate of the Long Walk", ko: "롱 워크 입구의 작은 펍"}
   - id: windsor-royal-station
     name: Windsor Royal Station
     nameKo: 윈저 로열 스테이션

@@ -82,6 +82,31 @@ places:
     lng: -1.08
     visitMinutes: 40
     description: {en: "A roof deck on William's mound", ko: "언덕 위 성탑의 전망대"}
+  - id: st-marys-abbey
+    name: St Mary's Abbey
+    nameKo: 세인트 메리 수도원
+    kind: ruins
+    lat: 53.9615
+    lng: -1.08822
+    visitMinutes: 30
+    description: {en: "Ruins among the Museum Gardens lawns", ko: "정원 잔디밭의 수도원 유적"}
+  - id: york-castle-museum
+    name: York Castle Museum
+    nameKo: 요크 캐슬 박물관
+    kind: museum
+    lat: 53.9556
+    lng: -1.07827
+    visitMinutes: 90
+    description: {en: "Walk down a rebuilt Victorian street", ko: "되살린 빅토리아 시대 거리"}
+  - id: castle-howard
+    name: Castle Howard
+    nameKo: 캐슬 하워드
+    kind: castle
+    lat: 54.12139
+    lng: -0.90583
+    visitMinutes: 270
+    isExcursion: true
+    description: {en: "The domed mansion seen in Bridgerton", ko: "드라마 브리저튼 속 저택"}
   - id: bettys
     name: Bettys
     nameKo: 베티스
@@ -90,6 +115,14 @@ places:
     lng: -1.0842
     visitMinutes: 60
     description: {en: "Afternoon tea and Fat Rascal scones", ko: "줄 서는 애프터눈 티의 명가"}
+  - id: skosh
+    name: Skosh
+    kind: restaurant
+    lat: 53.9568
+    lng: -1.0895
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "Inventive small plates on Micklegate", ko: "창의적인 작은 접시 요리"}
   - id: the-shambles
     name: The Shambles
     nameKo: 섐블스

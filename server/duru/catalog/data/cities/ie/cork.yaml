@@ -79,6 +79,14 @@ places:
     lng: -8.4767
     visitMinutes: 40
     description: {en: "How butter made the city rich", ko: "도시를 키운 버터 무역 이야기"}
+  - id: cork-city-gaol
+    name: Cork City Gaol
+    nameKo: 코크 시립 감옥
+    kind: museum
+    lat: 51.89955
+    lng: -8.49861
+    visitMinutes: 75
+    description: {en: "A castle-like prison with its inmates' stories", ko: "성처럼 생긴 옛 감옥"}
   - id: market-lane
     name: Market Lane
     kind: restaurant

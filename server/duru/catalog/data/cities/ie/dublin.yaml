@@ -189,6 +189,32 @@ places:
     lng: -6.2609
     visitMinutes: 10
     description: {en: "The fishmonger of the city's anthem", ko: "더블린 노래 속 생선 장수"}
+  - id: gpo-museum
+    name: GPO Museum
+    nameKo: 중앙 우체국 박물관
+    kind: museum
+    lat: 53.3495
+    lng: -6.2605
+    visitMinutes: 60
+    closedOn: [sun]
+    description: {en: "Headquarters of the 1916 Easter Rising", ko: "1916년 부활절 봉기의 본부"}
+  - id: irish-museum-of-modern-art
+    name: Irish Museum of Modern Art
+    nameKo: 아일랜드 현대 미술관
+    kind: gallery
+    lat: 53.3429
+    lng: -6.3
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "New art in a 17th-century soldiers' hospital", ko: "17세기 병원 건물의 현대 미술"}
+  - id: glasnevin-cemetery
+    name: Glasnevin Cemetery
+    nameKo: 글래스네빈 묘지
+    kind: landmark
+    lat: 53.37222
+    lng: -6.27778
+    visitMinutes: 90
+    description: {en: "Guided stories of the nation's founders", ko: "독립 영웅들이 잠든 묘지"}
   - id: the-brazen-head
     name: The Brazen Head
     nameKo: 브레이즌 헤드

@@ -54,6 +54,15 @@ places:
     lng: -8.53056
     visitMinutes: 15
     description: {en: "A customs tower that held prisoners of war", ko: "포로 감옥이던 옛 세관 탑"}
+  - id: timoleague-friary
+    name: Timoleague Friary
+    nameKo: 티몰리그 수도원
+    kind: ruins
+    lat: 51.64306
+    lng: -8.76333
+    visitMinutes: 120
+    isExcursion: true
+    description: {en: "Franciscan ruins at the head of an estuary", ko: "강어귀의 수도원 유적"}
   - id: saint-francis-provisions
     name: Saint Francis Provisions
     kind: restaurant

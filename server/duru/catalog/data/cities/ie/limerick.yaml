@@ -102,6 +102,13 @@ places:
     lng: -8.6232
     visitMinutes: 60
     description: {en: "Irish music and dancing by the river", ko: "강가 펍의 음악과 춤"}
+  - id: the-curragower
+    name: The Curragower
+    kind: restaurant
+    lat: 52.6686
+    lng: -8.6278
+    visitMinutes: 75
+    description: {en: "Chowder with a view of the castle", ko: "성을 바라보며 먹는 차우더"}
   - id: milk-market
     name: Milk Market
     nameKo: 밀크 마켓

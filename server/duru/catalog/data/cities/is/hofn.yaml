@@ -42,6 +42,7 @@ places:
     lat: 64.2444
     lng: -14.972
     visitMinutes: 90
+    isExcursion: true
     description: {en: "Jagged peaks mirrored on black sand", ko: "검은 모래에 비치는 뾰족한 산"}
   - id: fjallsarlon
     name: Fjallsárlón

@@ -65,6 +65,7 @@ places:
     lat: 65.71711
     lng: -16.7538
     visitMinutes: 45
+    isExcursion: true
     description: {en: "A turquoise lake in the Krafla volcano", ko: "화산 속 옥빛 호수"}
   - id: vogafjos
     name: Vogafjós

@@ -112,6 +112,14 @@ places:
     lng: -21.94811
     visitMinutes: 90
     description: {en: "From the Viking settlers to today", ko: "바이킹 정착부터 오늘까지"}
+  - id: videy
+    name: Viðey
+    nameKo: 비데이섬
+    kind: nature
+    lat: 64.16609
+    lng: -21.85378
+    visitMinutes: 150
+    description: {en: "Birds and Yoko Ono's tower of light", ko: "오노 요코의 빛의 탑이 있는 섬"}
   - id: baejarins-beztu-pylsur
     name: Bæjarins Beztu Pylsur
     nameKo: 바이야린스 베즈튀

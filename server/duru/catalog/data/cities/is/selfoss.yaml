@@ -75,6 +75,7 @@ places:
     lng: -21.39562
     visitMinutes: 75
     bookAhead: true
+    isExcursion: true
     description: {en: "A guided walk through a lava tube", ko: "가이드와 걷는 용암 터널"}
   - id: old-dairy-food-hall
     name: Old Dairy Food Hall

@@ -41,6 +41,7 @@ places:
     lat: 63.52972
     lng: -19.51389
     visitMinutes: 60
+    isExcursion: true
     description: {en: "A 60 m curtain with rainbows in the spray", ko: "무지개가 뜨는 60m 폭포"}
   - id: dyrholaey
     name: Dyrhólaey
@@ -67,6 +68,7 @@ places:
     lng: -19.29749
     visitMinutes: 180
     bookAhead: true
+    isExcursion: true
     description: {en: "Guided walks on the ice", ko: "가이드와 걷는 빙하"}
   - id: sudur-vik
     name: Suður-Vík

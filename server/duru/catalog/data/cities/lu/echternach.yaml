@@ -55,6 +55,14 @@ places:
     lng: 6.28663
     visitMinutes: 60
     description: {en: "Ruins known for their blackcurrant liqueur", ko: "카시스 술로 유명한 성터"}
+  - id: old-bridge
+    name: Old Bridge
+    nameKo: 에히터나흐 옛 다리
+    kind: landmark
+    lat: 49.8127
+    lng: 6.42639
+    visitMinutes: 15
+    description: {en: "Stroll over the Sûre into Germany", ko: "걸어서 독일로 건너는 돌다리"}
   - id: rue-de-la-gare
     name: Rue de la Gare
     nameKo: 가르 거리

@@ -84,6 +84,14 @@ places:
     visitMinutes: 90
     closedOn: [mon]
     description: {en: "Old and new art under a silver rocket dome", ko: "은빛 로켓 돔의 미술관"}
+  - id: basilica-of-our-lady
+    name: Basilica of Our Lady
+    nameKo: 성모 성당
+    kind: church
+    lat: 50.84762
+    lng: 5.69344
+    visitMinutes: 20
+    description: {en: "A dark Romanesque church lit by candles", ko: "촛불이 가득한 로마네스크 성당"}
   - id: cafe-sjiek
     name: Café Sjiek
     nameKo: 카페 시크

@@ -78,6 +78,33 @@ places:
     visitMinutes: 210
     isExcursion: true
     description: {en: "The largest castle in the Netherlands", ko: "네덜란드에서 가장 큰 성"}
+  - id: museum-speelklok
+    name: Museum Speelklok
+    nameKo: 오르골 박물관
+    kind: museum
+    lat: 52.09029
+    lng: 5.1189
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Music boxes and street organs, played live", ko: "오르골과 거리 오르간 연주"}
+  - id: centraal-museum
+    name: Centraal Museum
+    nameKo: 센트랄 미술관
+    kind: gallery
+    lat: 52.08333
+    lng: 5.12583
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Dick Bruna's studio is in the attic", ko: "미피 작가의 작업실이 있어요"}
+  - id: railway-museum
+    name: Railway Museum
+    nameKo: 철도 박물관
+    kind: museum
+    lat: 52.08778
+    lng: 5.13167
+    visitMinutes: 150
+    closedOn: [mon]
+    description: {en: "Old trains and rides in a disused station", ko: "옛 역에 모인 기차와 놀이 기구"}
   - id: restaurant-blauw-utrecht
     name: Restaurant Blauw Utrecht
     nameKo: 블라우

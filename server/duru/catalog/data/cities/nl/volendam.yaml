@@ -56,3 +56,11 @@ places:
     lng: 5.13889
     visitMinutes: 60
     description: {en: "A white lighthouse at the end of the dyke", ko: "둑길 끝의 하얀 등대"}
+  - id: de-speeltoren
+    name: De Speeltoren
+    nameKo: 모니켄담 종탑
+    kind: landmark
+    lat: 52.4594
+    lng: 5.03573
+    visitMinutes: 20
+    description: {en: "An old carillon in neighbouring Monnickendam", ko: "이웃 마을의 오래된 카리용"}

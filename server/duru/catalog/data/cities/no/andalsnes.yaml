@@ -66,6 +66,7 @@ places:
     lat: 62.45694
     lng: 7.67333
     visitMinutes: 180
+    isExcursion: true
     description: {en: "Eleven hairpins; check that the road is open", ko: "열한 굽이 고갯길, 개통 확인 필수"}
   - id: rampestreken
     name: Rampestreken

@@ -78,6 +78,7 @@ places:
     lat: 67.23083
     lng: 14.61139
     visitMinutes: 120
+    isExcursion: true
     description: {en: "Check the tide table for the whirlpools", ko: "물때를 맞춰 가는 소용돌이"}
   - id: aviation-museum
     name: Aviation Museum

@@ -68,6 +68,7 @@ places:
     lng: 6.93139
     visitMinutes: 180
     bookAhead: true
+    isExcursion: true
     description: {en: "A cruise through the narrowest arm", ko: "가장 좁은 피오르를 지나는 배"}
   - id: stegastein
     name: Stegastein
@@ -101,3 +102,11 @@ places:
     lng: 7.117
     visitMinutes: 60
     description: {en: "Beer round a fire in a Viking-style hall", ko: "바이킹풍 건물의 양조장 펍"}
+  - id: mall-of-norway
+    name: Mall of Norway
+    nameKo: 몰 오브 노르웨이
+    kind: store
+    lat: 60.8629
+    lng: 7.1152
+    visitMinutes: 30
+    description: {en: "Knitwear and souvenirs by the station", ko: "역 앞의 니트와 기념품 매장"}

@@ -64,3 +64,11 @@ places:
     lng: 7.2069
     visitMinutes: 15
     description: {en: "A white octagon above the village", ko: "마을 위의 하얀 팔각 교회"}
+  - id: geiranger-sjokolade
+    name: Geiranger Sjokolade
+    nameKo: 게이랑에르 초콜릿
+    kind: dessert
+    lat: 62.1009
+    lng: 7.2052
+    visitMinutes: 20
+    description: {en: "Brown cheese chocolates from a boathouse", ko: "보트 창고의 브라운 치즈 초콜릿"}

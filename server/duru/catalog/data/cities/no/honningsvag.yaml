@@ -45,6 +45,7 @@ places:
     lat: 71.1725
     lng: 25.78444
     visitMinutes: 180
+    isExcursion: true
     description: {en: "The globe on a 307 m cliff", ko: "307m 절벽 위의 지구본"}
   - id: kirkeporten
     name: Kirkeporten
@@ -53,6 +54,7 @@ places:
     lat: 71.11465
     lng: 25.80426
     visitMinutes: 60
+    isExcursion: true
     description: {en: "A rock arch that frames the cape's horn", ko: "노르카프가 보이는 바위 문"}
   - id: honningsvag-church
     name: Honningsvåg Church

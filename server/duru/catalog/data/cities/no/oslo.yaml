@@ -185,6 +185,22 @@ places:
     lng: 10.7493
     visitMinutes: 20
     description: {en: "A cobbled lane of small wooden houses", ko: "작은 목조 집이 남은 자갈 골목"}
+  - id: sognsvann
+    name: Sognsvann
+    nameKo: 송스반 호수
+    kind: nature
+    lat: 59.97528
+    lng: 10.7275
+    visitMinutes: 90
+    description: {en: "A forest lake at the end of the metro", ko: "지하철 종점의 숲속 호수"}
+  - id: storting
+    name: Storting
+    nameKo: 노르웨이 국회의사당
+    kind: landmark
+    lat: 59.91306
+    lng: 10.74
+    visitMinutes: 15
+    description: {en: "Yellow brick and two lions on the main street", ko: "중심가의 노란 벽돌 의사당"}
   - id: mathallen
     name: Mathallen
     nameKo: 마트할렌

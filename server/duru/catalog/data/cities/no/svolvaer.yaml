@@ -51,6 +51,7 @@ places:
     lat: 68.1518
     lng: 14.1991
     visitMinutes: 150
+    isExcursion: true
     description: {en: "A fishing village with a pitch on the rocks", ko: "바위섬 축구장으로 유명한 어촌"}
   - id: svolvaergeita
     name: Svolværgeita

@@ -86,6 +86,14 @@ places:
     lng: 10.38349
     visitMinutes: 120
     description: {en: "Monastery, prison, now a summer beach", ko: "감옥을 거쳐 해수욕장이 된 섬"}
+  - id: stiftsgarden
+    name: Stiftsgården
+    nameKo: 스티프츠고르덴
+    kind: palace
+    lat: 63.43169
+    lng: 10.39489
+    visitMinutes: 45
+    description: {en: "The king's wooden residence, open in summer", ko: "여름에 여는 목조 왕궁"}
   - id: baklandet-skydsstation
     name: Baklandet Skydsstation
     nameKo: 바클란데 쉬스스타숀

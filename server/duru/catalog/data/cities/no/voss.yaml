@@ -87,6 +87,7 @@ places:
     lat: 60.5879
     lng: 6.6363
     visitMinutes: 45
+    isExcursion: true
     description: {en: "Twin falls with steps down into the spray", ko: "물보라 속으로 내려가는 쌍폭포"}
   - id: vangsgata
     name: Vangsgata

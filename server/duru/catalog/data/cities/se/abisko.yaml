@@ -63,3 +63,20 @@ places:
     lng: 18.828
     visitMinutes: 60
     description: {en: "A dark shore with an open northern sky", ko: "북쪽 하늘이 트인 오로라 명소"}
+  - id: lapporten
+    name: Lapporten
+    nameKo: 라포르텐
+    kind: viewpoint
+    lat: 68.26824
+    lng: 18.97682
+    visitMinutes: 60
+    isExcursion: true
+    description: {en: "The U-shaped gap on the skyline, seen from afar", ko: "멀리서 바라보는 U자 골짜기"}
+  - id: silverfallet
+    name: Silverfallet
+    nameKo: 실베르 폭포
+    kind: nature
+    lat: 68.40194
+    lng: 18.69528
+    visitMinutes: 75
+    description: {en: "Cascades into the lake at Björkliden", ko: "호수로 떨어지는 은빛 폭포"}

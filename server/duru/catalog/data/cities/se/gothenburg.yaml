@@ -82,6 +82,32 @@ places:
     lng: 11.95039
     visitMinutes: 90
     description: {en: "A rock garden with a waterfall", ko: "폭포가 있는 바위 정원"}
+  - id: skansen-kronan
+    name: Skansen Kronan
+    nameKo: 스칸센 크로난
+    kind: viewpoint
+    lat: 57.69602
+    lng: 11.95532
+    visitMinutes: 30
+    description: {en: "A crowned redoubt above Haga", ko: "하가 위 언덕의 왕관 요새"}
+  - id: rohsska-museum
+    name: Röhsska Museum
+    nameKo: 뢰스카 디자인 박물관
+    kind: museum
+    lat: 57.7
+    lng: 11.97333
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Swedish design and craft", ko: "스웨덴 디자인과 공예"}
+  - id: museum-of-gothenburg
+    name: Museum of Gothenburg
+    nameKo: 예테보리 시립 박물관
+    kind: museum
+    lat: 57.70639
+    lng: 11.96333
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "A Viking ship in the East India house", ko: "동인도 회사 건물의 바이킹 배"}
   - id: feskekorka
     name: Feskekôrka
     nameKo: 페스케셰르카

@@ -45,6 +45,7 @@ places:
     lat: 67.8507
     lng: 20.5957
     visitMinutes: 120
+    isExcursion: true
     description: {en: "Sculpted suites, open to day visitors", ko: "낮에는 구경할 수 있는 얼음 객실"}
   - id: kiruna-mine
     name: Kiruna Mine

@@ -78,3 +78,11 @@ places:
     lng: 13.19371
     visitMinutes: 45
     description: {en: "A student café by the cathedral", ko: "대성당 옆의 학생 카페"}
+  - id: saluhallen
+    name: Saluhallen
+    nameKo: 룬드 실내 시장
+    kind: market
+    lat: 55.7017
+    lng: 13.1947
+    visitMinutes: 30
+    closedOn: [sun]

@@ -187,6 +187,40 @@ places:
     lng: 18.09944
     visitMinutes: 75
     description: {en: "A World Heritage cemetery among pines", ko: "세계유산이 된 소나무 숲 묘지"}
+  - id: royal-armoury
+    name: Royal Armoury
+    nameKo: 왕실 무기고
+    kind: museum
+    lat: 59.32667
+    lng: 18.07306
+    visitMinutes: 45
+    description: {en: "Coronation coaches in the palace cellars", ko: "왕궁 지하의 황금 마차"}
+  - id: swedish-history-museum
+    name: Swedish History Museum
+    nameKo: 스웨덴 역사 박물관
+    kind: museum
+    lat: 59.33472
+    lng: 18.09028
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "A vault of gold and Viking finds", ko: "황금의 방과 바이킹 유물"}
+  - id: millesgarden
+    name: Millesgården
+    nameKo: 밀레스 조각 공원
+    kind: gallery
+    lat: 59.35861
+    lng: 18.12139
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Bronzes flying on columns above the water", ko: "기둥 위를 나는 청동 조각"}
+  - id: grona-lund
+    name: Gröna Lund
+    nameKo: 그뢰나 룬드
+    kind: amusement
+    lat: 59.32306
+    lng: 18.09611
+    visitMinutes: 180
+    description: {en: "Waterside coasters and summer concerts", ko: "물가의 놀이공원과 여름 공연"}
   - id: ostermalms-saluhall
     name: Östermalms Saluhall
     nameKo: 외스테르말름 시장
@@ -200,8 +234,8 @@ places:
     name: Vete-Katten
     nameKo: 베테카텐
     kind: cafe
-    lat: 59.33075
-    lng: 18.05761
+    lat: 59.334
+    lng: 18.0585
     visitMinutes: 45
     description: {en: "Princess cake and buns since 1928", ko: "1928년부터 이어온 피카 명소"}
   - id: pelikan

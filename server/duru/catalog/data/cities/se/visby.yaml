@@ -79,6 +79,14 @@ places:
     lng: 18.29083
     visitMinutes: 20
     description: {en: "A pond where the Hanseatic harbour was", ko: "옛 항구 자리의 연못 공원"}
+  - id: bakfickan
+    name: Bakfickan
+    nameKo: 박피칸
+    kind: restaurant
+    lat: 57.6403
+    lng: 18.2956
+    visitMinutes: 75
+    description: {en: "Fish soup beside the church ruin", ko: "교회 유적 옆의 생선 수프"}
   - id: adelsgatan
     name: Adelsgatan
     nameKo: 아델스가탄

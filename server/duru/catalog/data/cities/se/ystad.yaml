@@ -40,6 +40,7 @@ places:
     lat: 55.3827
     lng: 14.0544
     visitMinutes: 90
+    isExcursion: true
     description: {en: "59 boulders form a ship above the sea", ko: "바다 위 언덕의 배 모양 선돌"}
   - id: greyfriars-abbey
     name: Greyfriars Abbey
