@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import { getDefaultStore } from "jotai";
 import { AppState } from "react-native";
+import { startAccountSync } from "./accountSync";
 import type { Adapters } from "./adapters";
 import { httpClient } from "./api/client";
 import { restoreSession } from "./api/session";
@@ -22,6 +23,7 @@ export async function startApp(adapters: Adapters): Promise<void> {
   await Promise.all([loadFonts(fontSources), restorePersistedAtoms()]);
   installSessionInterceptors(adapters.tokenStore);
   await restoreSession(adapters.tokenStore);
+  await startAccountSync(adapters.apiUrl);
   applyLanguagePreference();
   getDefaultStore().sub(languagePreferenceAtom, applyLanguagePreference);
 }

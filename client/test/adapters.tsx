@@ -30,6 +30,7 @@ export function createTestAdapters() {
     fileSharer: { shareFile: jest.fn() },
     MapView: TestMapView,
     network: { subscribe: () => () => {}, refresh: jest.fn() },
+    shareText: jest.fn(),
     tokenStore: { read: jest.fn(async () => null), write: jest.fn(), clear: jest.fn() },
   };
 }

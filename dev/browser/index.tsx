@@ -17,6 +17,7 @@ const adapters: Adapters = {
   fileSharer: browserFileSharer,
   MapView: PreviewMapView,
   network: browserNetwork,
+  shareText: async (text) => localStorage.setItem("preview.sharedText", text),
   tokenStore: browserTokenStore,
 };
 

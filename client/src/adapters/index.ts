@@ -12,6 +12,8 @@ export type Adapters = {
   fileSharer: FileSharer;
   MapView: ComponentType<MapViewProps>;
   network: Network;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<void>;
   tokenStore: TokenStore;
 };
 

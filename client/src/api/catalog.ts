@@ -1,5 +1,5 @@
 import { sendRequest } from "./client";
-import { createOfflineQuery } from "./queryClient";
+import { createOfflineQuery, queryClient } from "./queryClient";
 import type { Schemas } from "./types";
 
 export type City = Schemas["CitySummary"];
@@ -29,3 +29,7 @@ export const defaultPartiesQuery = createOfflineQuery(["catalog", "defaultPartie
 export const photoCreditsQuery = createOfflineQuery(["catalog", "photos"], () =>
   sendRequest("get", "/photos", {}),
 );
+
+export async function getDefaultParty(companions: Companions): Promise<Schemas["Party"]> {
+  return (await queryClient.ensureQueryData(defaultPartiesQuery))[companions];
+}

@@ -11,7 +11,7 @@ export function copyTrip(tripId: string, copy: Schemas["CopyTripRequest"]): Prom
   return sendRequest("post", "/trips/{tripId}/copies", {
     path: { tripId },
     body: copy,
-    headers: { "Idempotency-Key": copy.id },
+    headers: { "Idempotency-Key": `${copy.id}/${copy.startDate}` },
   });
 }
 

@@ -15,9 +15,14 @@ export type SyncedQuery<Data> = {
 // The data lives in the sync cache. These queries only track a refresh that a screen waits for.
 const REFRESH_OPTIONS = { staleTime: 0, refetchOnWindowFocus: false } as const;
 
+/** The account whose trips are shown; empty for a guest. */
+function useSyncedUserId(): string {
+  return useAtomValue(accountDataAtom).userId;
+}
+
 /** The trip with its pending edits, live and offline. Its error is `trip_not_found` if it is gone. */
 export function useTrip(tripId: string): SyncedQuery<Trip> {
-  const { userId } = useAtomValue(accountDataAtom);
+  const userId = useSyncedUserId();
   const trip = useAtomValue(tripsByIdAtom)[tripId];
   const { error, isFetching, refetch } = useQuery({
     ...REFRESH_OPTIONS,
@@ -34,7 +39,7 @@ export function useTrip(tripId: string): SyncedQuery<Trip> {
 
 /** The account's trips by start date; none for a guest. */
 export function useTrips(): SyncedQuery<Trip[]> {
-  const { userId } = useAtomValue(accountDataAtom);
+  const userId = useSyncedUserId();
   const trips = useAtomValue(tripsAtom);
   const { data, error, isFetching, refetch } = useQuery({
     ...REFRESH_OPTIONS,

@@ -8,6 +8,7 @@ import { useUserSync } from "../hooks/useSession";
 import { colors } from "../ui";
 import { navigationRef } from "./navigationRef";
 import { RootStack } from "./RootStack";
+import { resumeInvitation } from "./resumeInvitation";
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -31,7 +32,10 @@ export function AppNavigation() {
         prefixes: [createURL("/"), apiUrl],
         config: { initialRouteName: "Main" },
       }}
-      onReady={SplashScreen.hide}
+      onReady={() => {
+        resumeInvitation();
+        SplashScreen.hide();
+      }}
     />
   );
 }

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import House from "lucide-react-native/icons/house";
+import Luggage from "lucide-react-native/icons/luggage";
 import UserRound from "lucide-react-native/icons/user-round";
 import { AccountScreen } from "../screens/account/AccountScreen";
 import { StartScreen } from "../screens/start/StartScreen";
 import { colors } from "../ui";
+import { TripsStack } from "./TripsStack";
 import { createTabOptions } from "./tabOptions";
 
 export const MainTabs = createBottomTabNavigator({
@@ -14,6 +16,7 @@ export const MainTabs = createBottomTabNavigator({
   },
   screens: {
     Start: { screen: StartScreen, options: createTabOptions("start", House), linking: "" },
+    Trips: { screen: TripsStack, options: createTabOptions("trips", Luggage) },
     Account: {
       screen: AccountScreen,
       options: createTabOptions("account", UserRound),

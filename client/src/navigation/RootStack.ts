@@ -6,10 +6,14 @@ import { NotificationSettingsScreen } from "../screens/account/NotificationSetti
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
 import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
+import { JoinTripScreen } from "../screens/share/JoinTripScreen";
+import { ShareScreen } from "../screens/share/ShareScreen";
 import { SignInScreen } from "../screens/signIn/SignInScreen";
+import { NotSyncedScreen } from "../screens/sync/NotSyncedScreen";
 import { TasteQuizScreen } from "../screens/tasteQuiz/TasteQuizScreen";
 import { TemplateDetailScreen } from "../screens/templates/TemplateDetailScreen";
 import { TemplatesScreen } from "../screens/templates/TemplatesScreen";
+import { TripSettingsScreen } from "../screens/tripSettings/TripSettingsScreen";
 import { TripSetupScreen } from "../screens/tripSetup/TripSetupScreen";
 import { MainTabs } from "./MainTabs";
 import { promptOptions, stackOptions } from "./stackOptions";
@@ -25,6 +29,10 @@ export const RootStack = createStackNavigator({
     RouteResult: RouteResultScreen,
     Templates: TemplatesScreen,
     TemplateDetail: { screen: TemplateDetailScreen, linking: "templates/:templateId" },
+    TripSettings: TripSettingsScreen,
+    Share: ShareScreen,
+    JoinTrip: { screen: JoinTripScreen, linking: "share/:token" },
+    NotSynced: NotSyncedScreen,
     SignIn: { screen: SignInScreen, options: promptOptions, linking: "sign-in" },
     Paywall: { screen: PaywallScreen, options: promptOptions },
     NotificationSettings: NotificationSettingsScreen,

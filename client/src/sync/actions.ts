@@ -1,7 +1,7 @@
 import { getDefaultStore } from "jotai";
 import type { Schemas } from "../api/types";
 import { tripsByIdAtom } from "./atoms";
-import { type EditKindName, type EditPayload, getEditKind } from "./edit";
+import { type Edit, type EditKindName, type EditPayload, getEditKind } from "./edit";
 import { runInBackground } from "./SyncEngine";
 import { getSyncEngine } from "./session";
 import {
@@ -90,12 +90,12 @@ export function deleteDayItem(tripId: string, snapshot: DayItem): Promise<void> 
   });
 }
 
-/** Queues a refused edit again, with the same snapshot and a new key. */
-export async function redoEdit(editId: string): Promise<void> {
+/** Queues a refused edit again, with the same snapshot and a new key. `payload` corrects it. */
+export async function redoEdit(editId: string, payload?: Edit["payload"]): Promise<void> {
   const engine = await getSyncEngine();
   const edit = engine.store.data.edits.find(({ id, refusalCode }) => id === editId && refusalCode);
   if (!edit) return;
-  await engine.store.appendEdit(edit, edit.id);
+  await engine.store.appendEdit({ ...edit, payload: payload ?? edit.payload }, edit.id);
   runInBackground(engine.sync());
 }
 

@@ -24,6 +24,13 @@ export function getEditKind<Name extends EditKindName>(name: Name): EditKind<Edi
   return editKinds[name];
 }
 
+export function isEditOfKind<Name extends EditKindName>(
+  edit: Edit,
+  kind: Name,
+): edit is Edit<Name> {
+  return edit.kind === kind;
+}
+
 export const editSchema: z.ZodType<Edit> = z
   .object({
     id: z.string(),

@@ -1,6 +1,12 @@
 export { deleteAccountStorage } from "./accountStorage";
 export * from "./actions";
 export { refusedEditsAtom, tripsAtom, tripsByIdAtom } from "./atoms";
-export { type Edit, getEditKind } from "./edit";
+export { type Edit, getEditKind, isEditOfKind } from "./edit";
 export { getNextOrder, scheduleDayItems, scheduleStops } from "./schedule";
-export type { DayItem, DayItemContent, Trip, TripContent } from "./trip";
+export {
+  canEditTrip,
+  type DayItem,
+  type DayItemContent,
+  type Trip,
+  type TripContent,
+} from "./trip";

@@ -66,3 +66,7 @@ export const cachedTripSchema: z.ZodType<TripDetail> = z.object({
   flights: z.custom<Schemas["RouteFlights"]>(),
   dayItems: z.array(z.custom<Schemas["DayItem"]>()),
 });
+
+export function canEditTrip({ role }: Trip): boolean {
+  return role === "owner" || role === "editor";
+}

@@ -3,6 +3,7 @@
 export const MAX_DAYS = 60;
 export const MAX_PICKED_COUNT = 40;
 export const MAX_TRAVELLER_COUNT = 12;
+export const MAX_TITLE_LENGTH = 100;
 export const MAX_AGE = 120;
 /** From this length up, the last night is spent on the flight home. */
 const MIN_DAYS_WITH_NIGHT_FLIGHT = 4;

@@ -3,6 +3,7 @@ import { storeBilling } from "./billing";
 import { nativeFileSharer } from "./fileSharer";
 import { GoogleMapView } from "./GoogleMapView";
 import { createNativeNetwork } from "./network";
+import { shareText } from "./shareText";
 import { secureTokenStore } from "./tokenStore";
 
 export function createNativeAdapters(apiUrl: string): Adapters {
@@ -12,6 +13,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     fileSharer: nativeFileSharer,
     MapView: GoogleMapView,
     network: createNativeNetwork(apiUrl),
+    shareText,
     tokenStore: secureTokenStore,
   };
 }

@@ -26,14 +26,14 @@ import { travelModeIcons } from "./travelModeIcons";
 const POSTER = { width: 60, height: 76 };
 const NEARBY_AREA_COUNT = 2;
 
-export type TimelineStop = { cityId: string; nights: number } & Partial<
+export type TimelineStop = { cityId: string; nights: number; summary?: string } & Partial<
   Pick<Schemas["RecommendedStop"], "activities" | "nearby" | "enRoute" | "departureDate">
 >;
 
 type Props = {
   stops: TimelineStop[];
   /** `legs[i]` leaves `stops[i]`. */
-  legs?: Leg[];
+  legs?: (Leg | null)[];
   flights?: Schemas["RouteFlights"] | null;
   isLastNightOnPlane?: boolean;
 };
@@ -59,7 +59,9 @@ export function RouteTimeline({ stops, legs = [], flights, isLastNightOnPlane = 
       {stops.map((stop, index) => (
         <Fragment key={index}>
           <StopRow stop={stop} number={index + 1} />
-          {index < stops.length - 1 && <LegRow leg={legs[index]} enRoute={stop.enRoute} />}
+          {index < stops.length - 1 && (
+            <LegRow leg={legs[index] ?? undefined} enRoute={stop.enRoute} />
+          )}
         </Fragment>
       ))}
       {departureLeg && (
@@ -86,7 +88,9 @@ function StopRow({ stop, number }: { stop: TimelineStop; number: number }) {
   const { getCity, getCityName, getCountryName } = useCities();
   const city = getCity(stop.cityId);
   const summary =
-    stop.activities?.map(format.text).join(", ") ?? getCountryName(city?.country ?? "");
+    stop.summary ??
+    stop.activities?.map(format.text).join(", ") ??
+    getCountryName(city?.country ?? "");
   return (
     <Row role="listitem" gap={12} align="stretch">
       <View>

@@ -6,5 +6,8 @@ export { legal } from "./legal";
 export { packs } from "./packs";
 export { plan } from "./plan";
 export { route } from "./route";
+export { share } from "./share";
 export { signIn } from "./signIn";
+export { sync } from "./sync";
 export { tripForm } from "./tripForm";
+export { trips } from "./trips";

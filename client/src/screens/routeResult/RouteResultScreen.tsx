@@ -32,6 +32,7 @@ import {
 import { getNightsLimit } from "../../utils/tripLimits";
 import { OmittedCities, SuggestedCities } from "./RouteAdjustments";
 import { RouteSummary } from "./RouteSummary";
+import { SaveRouteFooter } from "./SaveRouteFooter";
 
 const COLLAPSED_SHEET_HEIGHT = 96;
 const MAP_SHARE_OF_SCREEN = 0.34;
@@ -84,6 +85,7 @@ export function RouteResultScreen() {
           </BottomSheetScrollView>
         </MapSheet>
       </View>
+      <SaveRouteFooter route={query.isPlaceholderData ? undefined : query.data} />
     </Screen>
   );
 }

@@ -29,6 +29,7 @@ import {
   Text,
 } from "../../ui";
 import { getDaysForNights } from "../../utils/tripLimits";
+import { UseTemplateButton } from "./UseTemplateButton";
 
 const MAP_SIZE = { width: 358, height: 200 };
 
@@ -114,6 +115,7 @@ function TemplateDetail({ template }: { template: Template }) {
           onPress={changeCities}
           flex
         />
+        <UseTemplateButton template={template} days={days} legs={route?.legs} />
       </Footer>
     </Screen>
   );

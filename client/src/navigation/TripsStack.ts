@@ -1,0 +1,13 @@
+import { createStackNavigator } from "@react-navigation/stack";
+import { MyTripsScreen } from "../screens/trips/MyTripsScreen";
+import { TripDetailScreen } from "../screens/trips/TripDetailScreen";
+import { stackOptions } from "./stackOptions";
+
+export const TripsStack = createStackNavigator({
+  initialRouteName: "MyTrips",
+  screenOptions: stackOptions,
+  screens: {
+    MyTrips: { screen: MyTripsScreen, linking: "trips" },
+    TripDetail: { screen: TripDetailScreen, linking: "trips/:tripId" },
+  },
+});

@@ -1,0 +1,71 @@
+import { type StaticScreenProps, useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SyncBanner } from "../../components/SyncBanner";
+import { SyncStatusTag } from "../../components/SyncStatusTag";
+import { NightsBar } from "../../components/trip/NightsBar";
+import { TripCover } from "../../components/trip/TripCover";
+import { TripHeading } from "../../components/trip/TripHeading";
+import { TripView } from "../../components/trip/TripView";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { refreshTrip, type Trip } from "../../sync";
+import { BackButton, Card, Column, FloatingHeader, IconButton, Screen, shadows } from "../../ui";
+import { TripHub } from "./hub/TripHub";
+import { TripMenu } from "./TripMenu";
+import { TripRoute } from "./TripRoute";
+
+const COVER_HEIGHT_BELOW_STATUS_BAR = 238;
+
+export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }>) {
+  const { t } = useTranslation();
+  return (
+    <TripView tripId={route.params.tripId} title={t("trips.detail.title")}>
+      {(trip) => <TripDetail key={trip.id} trip={trip} />}
+    </TripView>
+  );
+}
+
+function TripDetail({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const pullToRefresh = usePullToRefresh(() => refreshTrip(trip.id));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <Screen isFullBleed>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={top} />}>
+        <TripCover stops={trip.stops} height={top + COVER_HEIGHT_BELOW_STATUS_BAR} />
+        <Column gap={12} padding={16} style={styles.content}>
+          <Card gap={12} style={shadows.floating}>
+            <TripHeading
+              trip={trip}
+              titleVariant="title1"
+              syncStatus={<SyncStatusTag tripId={trip.id} />}
+            />
+            <NightsBar stops={trip.stops} legs={trip.legs} days={trip.days} />
+          </Card>
+          <SyncBanner tripId={trip.id} />
+          <TripHub trip={trip} />
+          <TripRoute trip={trip} />
+        </Column>
+      </ScrollView>
+      <FloatingHeader scrim="coverScrim">
+        <BackButton variant="floating" />
+        <IconButton
+          icon={Ellipsis}
+          variant="floating"
+          accessibilityLabel={t("trips.detail.menu")}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </FloatingHeader>
+      {isMenuOpen && <TripMenu trip={trip} onClose={() => setIsMenuOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { marginTop: -98 } });
