@@ -46,6 +46,9 @@ class Settings(BaseSettings):
     google_play: GooglePlaySettings | None = None
     sandbox_tester_emails: list[str] = []
 
+    # The path or address of an ECB reference rates file, loaded daily.
+    exchange_rates_source: str | None = None
+
     trusted_proxy_count: int = Field(default=0, ge=0)
     guest_rate_limit: str = "120/minute"
     sign_in_rate_limit: str = "20/minute;200/hour"

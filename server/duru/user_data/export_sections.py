@@ -6,6 +6,7 @@ from sqlalchemy import Select, select
 
 from duru.billing.models import UsageCounterRow
 from duru.itinerary.models import DayItemRow
+from duru.quotes.models import QuoteRow
 from duru.trips.models import MemberRow, StopRow, TripRow
 
 
@@ -41,6 +42,17 @@ def build_export_queries(user_id: UUID) -> dict[str, Select]:
         )
         .where(DayItemRow.trip_id.in_(trip_ids))
         .order_by(DayItemRow.trip_id, DayItemRow.stop_id, DayItemRow.day_offset, DayItemRow.order),
+        "quotes": select(
+            QuoteRow.trip_id,
+            QuoteRow.created_at,
+            QuoteRow.status,
+            QuoteRow.route,
+            QuoteRow.content,
+            QuoteRow.selection,
+            QuoteRow.total_krw,
+        )
+        .where(QuoteRow.trip_id.in_(trip_ids))
+        .order_by(QuoteRow.trip_id, QuoteRow.created_at),
         "usage": select(UsageCounterRow.date, UsageCounterRow.quotes, UsageCounterRow.ai_calls)
         .where(UsageCounterRow.user_id == user_id)
         .order_by(UsageCounterRow.date),

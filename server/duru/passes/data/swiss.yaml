@@ -1,0 +1,48 @@
+# 2nd class, in Swiss francs.
+validFrom: 2026-01-01
+url: https://www.sbb.ch/en
+# A child pays half, or nothing with the Swiss Family Card that comes with a parent's pass.
+minAges: {child: 6, youth: 16, adult: 25}
+childFareShare: 0.5
+halfFareCard: {price: 150, validity: {months: 1}, fareShare: 0.5}
+
+travelPasses:
+  - {validity: {days: 3}, adult: 254, youth: 179}
+  - {validity: {days: 4}, adult: 309, youth: 218}
+  - {validity: {days: 6}, adult: 399, youth: 282}
+  - {validity: {days: 8}, adult: 439, youth: 311}
+  - {validity: {days: 15}, adult: 499, youth: 356}
+  - {validity: {months: 1, travelDays: 3}, adult: 289, youth: 204}
+  - {validity: {months: 1, travelDays: 4}, adult: 349, youth: 246}
+  - {validity: {months: 1, travelDays: 6}, adult: 424, youth: 300}
+  - {validity: {months: 1, travelDays: 8}, adult: 459, youth: 325}
+  - {validity: {months: 1, travelDays: 15}, adult: 519, youth: 370}
+
+# Return fares from the valley station, 2025 and 2026. `cityId` is the nearest catalog city.
+excursions:
+  - {id: jungfraujoch, name: {en: Jungfraujoch, ko: 융프라우요흐}, cityId: grindelwald, fare: 201.20, travelPassFare: 148.60}
+  - {id: first, name: {en: Grindelwald-First, ko: 피르스트}, cityId: grindelwald, fare: 72, travelPassFare: 36}
+  - {id: harder-kulm, name: {en: Harder Kulm, ko: 하더 쿨름}, cityId: interlaken, fare: 38, travelPassFare: 19}
+  - {id: gornergrat, name: {en: Gornergrat, ko: 고르너그라트}, cityId: zermatt, fare: 132, travelPassFare: 66}
+  - {id: rigi, name: {en: Rigi, ko: 리기산}, cityId: lucerne, fare: 78, travelPassFare: 0}
+  - {id: pilatus, name: {en: Pilatus, ko: 필라투스}, cityId: lucerne, fare: 80, travelPassFare: 40}
+  - {id: titlis, name: {en: Titlis, ko: 티틀리스}, cityId: engelberg, fare: 102, travelPassFare: 51}
+  - {id: stanserhorn, name: {en: Stanserhorn, ko: 슈탄저호른}, cityId: lucerne, fare: 82, travelPassFare: 0}
+
+# Estimates.
+car:
+  minDriverAge: 21
+  vehicles:
+    - {kind: compact, seats: 4, dailyRent: 65, litresPer100Km: 6.5}
+    - {kind: van, seats: 7, dailyRent: 100, litresPer100Km: 9}
+  monthFactors: [0.85, 0.85, 0.9, 0.95, 1, 1.15, 1.25, 1.25, 1.1, 0.95, 0.85, 0.95]
+  fuelPerLitre: 1.95
+  # Road distance over straight distance.
+  detourFactor: 1.5
+  nightlyParking: 25
+  excursionParking: 16
+  # The adult return fare between the village and its car park.
+  carFreeVillages:
+    zermatt: {carPark: {en: Täsch, ko: 테슈}, fare: 17.20}
+    wengen: {carPark: {en: Lauterbrunnen, ko: 라우터브루넨}, fare: 14.40}
+    murren: {carPark: {en: Lauterbrunnen, ko: 라우터브루넨}, fare: 23.20}

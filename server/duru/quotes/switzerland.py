@@ -1,0 +1,72 @@
+"""Extracts the Swiss part of a route for the pass comparison."""
+
+from datetime import date
+
+from duru.core.geo import get_distance_km
+from duru.passes.swiss_prices import ReachableExcursion, SwissRide, SwissRoute
+from duru.passes.tables import Excursion, get_swiss_table
+from duru.quotes.context import PricingContext
+from duru.quotes.stays import list_nights
+from duru.quotes.transport import is_swiss_ride, list_route_rides
+from duru.routing.graph import get_graph
+from duru.routing.legs import find_leg
+from duru.routing.schemas import Leg, StopDates
+from duru.trips.content import Stop
+
+MAX_EXCURSION_ACCESS_MINUTES = 75
+
+DatedStop = tuple[Stop, StopDates]
+
+
+def find_swiss_route(context: PricingContext) -> SwissRoute | None:
+    """None unless the route has a stop in Switzerland. Rides across the border are left out."""
+    cities = context.catalog.cities
+    stops = [(s, dates) for s, dates in context.dated_stops if cities[s.city_id].country == "CH"]
+    if not stops:
+        return None
+    rides = [
+        SwissRide(
+            dated.travel_date,
+            dated.ride.fare_eur,
+            get_distance_km(cities[dated.ride.from_city_id], cities[dated.ride.to_city_id]),
+        )
+        for dated in list_route_rides(context)
+        if is_swiss_ride(context.catalog, dated.ride)
+    ]
+    excursions = (_find_access(context, item, stops) for item in get_swiss_table().excursions)
+    return SwissRoute(
+        ages=context.route.party.ages,
+        dates=sorted({day for _, dates in stops for day in _list_days(dates)}),
+        night_count=sum(stop.nights for stop, _ in stops),
+        city_ids=[stop.city_id for stop, _ in stops],
+        rides=rides,
+        excursions=[excursion for excursion in excursions if excursion],
+    )
+
+
+def _list_days(dates: StopDates) -> list[date]:
+    """Full days first, then the days of departure and arrival."""
+    arrival_day, *later_days = [*list_nights(dates), dates.departure_date]
+    return [*later_days, arrival_day]
+
+
+def _find_access(
+    context: PricingContext, excursion: Excursion, stops: list[DatedStop]
+) -> ReachableExcursion | None:
+    def find_access_leg(dated_stop: DatedStop) -> Leg:
+        stop, dates = dated_stop
+        graph = get_graph(context.catalog, dates.arrival_date.month)
+        return find_leg(graph, stop.city_id, excursion.city_id)
+
+    stop, dates = min(stops, key=lambda dated_stop: find_access_leg(dated_stop).scheduled_minutes)
+    leg = find_access_leg((stop, dates))
+    if leg.scheduled_minutes > MAX_EXCURSION_ACCESS_MINUTES:
+        return None
+    cities = context.catalog.cities
+    return ReachableExcursion(
+        excursion=excursion,
+        from_city_id=stop.city_id,
+        dates=_list_days(dates),
+        access_fare_eur=2 * leg.fare_eur,
+        access_straight_km=2 * get_distance_km(cities[stop.city_id], cities[excursion.city_id]),
+    )
