@@ -35,3 +35,43 @@ connections:
     calls: {berat: 0, sarande: 250}
     fareEur: 16
     isApproximate: true
+places:
+  - id: berat-castle
+    name: Berat Castle
+    nameKo: 베라트성
+    kind: castle
+    lat: 40.708
+    lng: 19.945
+    visitMinutes: 120
+    description: {en: "A living quarter inside the walls", ko: "지금도 사람이 사는 성채"}
+  - id: onufri-museum
+    name: Onufri Museum
+    nameKo: 오누프리 성화 박물관
+    kind: museum
+    lat: 40.709
+    lng: 19.945
+    visitMinutes: 45
+    description: {en: "Icons in a famous shade of red", ko: "특유의 붉은색 성화"}
+  - id: gorica-bridge
+    name: Gorica Bridge
+    nameKo: 고리차 다리
+    kind: viewpoint
+    lat: 40.70296
+    lng: 19.94477
+    visitMinutes: 30
+    description: {en: "Look back at the thousand windows", ko: "천 개의 창문이 보이는 다리"}
+  - id: halveti-tekke
+    name: Halveti Tekke
+    nameKo: 할베티 테케
+    kind: church
+    lat: 40.706
+    lng: 19.9525
+    visitMinutes: 20
+    description: {en: "A painted, gilded dervish ceiling", ko: "채색 천장이 화려한 수도원"}
+  - id: mangalemi
+    name: Mangalemi
+    nameKo: 망갈레미
+    kind: restaurant
+    lat: 40.70469
+    lng: 19.9484
+    visitMinutes: 75

@@ -32,3 +32,44 @@ connections:
     fareEur: 42
     isPassCovered: true
     isApproximate: true
+places:
+  - id: gastein-waterfall
+    name: Gastein Waterfall
+    nameKo: 가슈타인 폭포
+    kind: nature
+    lat: 47.1143
+    lng: 13.1364
+    visitMinutes: 40
+    description: {en: "It drops 341 m through the town", ko: "마을 한복판을 가르는 폭포"}
+  - id: felsentherme
+    name: Felsentherme
+    nameKo: 펠젠 온천
+    kind: spa
+    lat: 47.1113
+    lng: 13.1335
+    visitMinutes: 180
+    description: {en: "Rock and rooftop pools by the station", ko: "역 앞의 바위 온천과 옥상 풀"}
+  - id: stubnerkogel
+    name: Stubnerkogel
+    nameKo: 슈투브너코겔
+    kind: ride
+    lat: 47.1133
+    lng: 13.0989
+    visitMinutes: 150
+    description: {en: "A 140 m suspension bridge at 2,300 m", ko: "해발 2,300m의 구름다리"}
+  - id: gastein-museum
+    name: Gastein Museum
+    nameKo: 가슈타인 박물관
+    kind: museum
+    lat: 47.11517
+    lng: 13.13422
+    visitMinutes: 40
+    description: {en: "Gold mining and imperial spa guests", ko: "금광과 황실 온천의 역사"}
+  - id: bellevue-alm
+    name: Bellevue Alm
+    nameKo: 벨뷔 알름
+    kind: restaurant
+    lat: 47.11518
+    lng: 13.12723
+    visitMinutes: 75
+    description: {en: "An old timber hut with an open fire", ko: "벽난로가 있는 오래된 산장"}

@@ -46,3 +46,45 @@ connections:
     calls: {bad-ischl: 0, st-wolfgang: 35}
     fareEur: 5
     isApproximate: true
+places:
+  - id: kaiservilla
+    name: Kaiservilla
+    nameKo: 카이저빌라
+    kind: palace
+    lat: 47.715
+    lng: 13.62083
+    visitMinutes: 90
+    description: {en: "Franz Joseph's summer house for 60 years", ko: "황제가 60번의 여름을 보낸 별장"}
+  - id: lehar-villa
+    name: Lehár Villa
+    nameKo: 레하르 빌라
+    kind: museum
+    lat: 47.7096
+    lng: 13.622
+    visitMinutes: 45
+    description: {en: "Home of The Merry Widow's composer", ko: "유쾌한 미망인 작곡가의 집"}
+  - id: katrin
+    name: Katrin
+    nameKo: 카트린산
+    kind: ride
+    lat: 47.6867
+    lng: 13.58
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A vintage gondola to a seven-lake view", ko: "옛 곤돌라로 오르는 호수 전망대"}
+  - id: nussensee
+    name: Nussensee
+    nameKo: 누센 호수
+    kind: nature
+    lat: 47.70417
+    lng: 13.57167
+    visitMinutes: 90
+    description: {en: "A small forest lake with a shore path", ko: "한 바퀴 걷기 좋은 숲속 호수"}
+  - id: konditorei-zauner
+    name: Konditorei Zauner
+    nameKo: 차우너
+    kind: cafe
+    lat: 47.7114
+    lng: 13.622
+    visitMinutes: 45
+    description: {en: "Pastry cooks to the emperor, since 1832", ko: "1832년부터 이어 온 황실 제과점"}

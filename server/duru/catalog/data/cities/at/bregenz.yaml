@@ -47,3 +47,39 @@ connections:
     fareEur: 40
     isPassCovered: true
     isApproximate: true
+places:
+  - id: lake-stage
+    name: Lake Stage
+    nameKo: 호수 위 무대
+    kind: theatre
+    lat: 47.50486
+    lng: 9.73778
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "Opera on the water in July and August", ko: "7~8월에 열리는 호상 오페라"}
+  - id: pfander
+    name: Pfänder
+    nameKo: 펜더산
+    kind: viewpoint
+    lat: 47.5078
+    lng: 9.78
+    visitMinutes: 120
+    description: {en: "Six minutes by cable car to the lake view", ko: "케이블카 6분이면 호수가 한눈에"}
+  - id: kunsthaus-bregenz
+    name: Kunsthaus Bregenz
+    nameKo: 쿤스트하우스 브레겐츠
+    kind: gallery
+    lat: 47.505
+    lng: 9.74729
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Zumthor's box of etched glass", ko: "춤토르가 지은 반투명 유리 상자"}
+  - id: vorarlberg-museum
+    name: Vorarlberg Museum
+    nameKo: 포어아를베르크 박물관
+    kind: museum
+    lat: 47.5044
+    lng: 9.74667
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Concrete flowers cast from plastic bottles", ko: "페트병으로 찍어 낸 꽃무늬 외벽"}

@@ -65,3 +65,37 @@ connections:
     isPassCovered: true
     changeAt: [Attnang-Puchheim]
     isApproximate: true
+places:
+  - id: schloss-ort
+    name: Schloss Ort
+    nameKo: 오르트성
+    kind: castle
+    lat: 47.91153
+    lng: 13.79233
+    visitMinutes: 45
+    description: {en: "An island castle at the end of a bridge", ko: "나무다리 끝의 호수 위 성"}
+  - id: traunsee
+    name: Traunsee
+    nameKo: 트라운 호수
+    kind: nature
+    lat: 47.86667
+    lng: 13.8
+    visitMinutes: 120
+    description: {en: "Cruises on Austria's deepest lake", ko: "오스트리아에서 가장 깊은 호수"}
+  - id: laudachsee
+    name: Laudachsee
+    nameKo: 라우다흐 호수
+    kind: nature
+    lat: 47.87889
+    lng: 13.85278
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Walk there from the Grünberg cable car", ko: "케이블카에서 걸어가는 산정 호수"}
+  - id: gmundnerberg
+    name: Gmundnerberg
+    nameKo: 그문트너베르크
+    kind: viewpoint
+    lat: 47.90571
+    lng: 13.73436
+    visitMinutes: 45
+    description: {en: "The lake and the Traunstein together", ko: "호수와 바위산이 함께 보이는 언덕"}

@@ -56,3 +56,45 @@ connections:
     isPassCovered: true
     changeAt: [Wörgl Hbf]
     isApproximate: true
+places:
+  - id: hahnenkamm
+    name: Hahnenkamm
+    nameKo: 하넨캄
+    kind: ride
+    lat: 47.42417
+    lng: 12.36528
+    visitMinutes: 180
+    description: {en: "Stand in the Streif's starting hut", ko: "전설의 활강 코스 출발대"}
+  - id: kitzbuheler-horn
+    name: Kitzbüheler Horn
+    nameKo: 키츠뷔엘러 호른
+    kind: ride
+    lat: 47.47667
+    lng: 12.43083
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "An Alpine flower garden near the top", ko: "정상의 고산 식물원"}
+  - id: schwarzsee
+    name: Schwarzsee
+    nameKo: 슈바르츠 호수
+    kind: nature
+    lat: 47.4572
+    lng: 12.3689
+    visitMinutes: 90
+    description: {en: "A warm moor lake facing the Wilder Kaiser", ko: "바위산이 비치는 따뜻한 호수"}
+  - id: kupferplatte-mine
+    name: Kupferplatte Mine
+    nameKo: 쿠퍼플라테 광산
+    kind: museum
+    lat: 47.38985
+    lng: 12.42578
+    visitMinutes: 90
+    description: {en: "Ride a train into an old copper mine", ko: "열차로 들어가는 옛 구리 광산"}
+  - id: vorderstadt
+    name: Vorderstadt
+    nameKo: 포르더슈타트
+    kind: shoppingStreet
+    lat: 47.4465
+    lng: 12.3915
+    visitMinutes: 40
+    description: {en: "Ski fashion in pastel gabled houses", ko: "파스텔 건물의 스키 패션 거리"}

@@ -42,3 +42,54 @@ connections:
     isPassCovered: true
     reservationEur: 10
     isApproximate: true
+places:
+  - id: lindwurm-fountain
+    name: Lindwurm Fountain
+    nameKo: 린트부름 분수
+    kind: landmark
+    lat: 46.62389
+    lng: 14.30778
+    visitMinutes: 15
+    description: {en: "The dragon of the founding legend", ko: "도시 전설 속 용의 석상"}
+  - id: worthersee
+    name: Wörthersee
+    nameKo: 뵈르터 호수
+    kind: beach
+    lat: 46.625
+    lng: 14.15
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Lidos and boats on turquoise water", ko: "청록빛 호수의 수영장과 유람선"}
+  - id: minimundus
+    name: Minimundus
+    nameKo: 미니문두스
+    kind: amusement
+    lat: 46.6197
+    lng: 14.2647
+    visitMinutes: 120
+    description: {en: "World landmarks at 1:25", ko: "25분의 1로 줄인 세계 명소"}
+  - id: pyramidenkogel
+    name: Pyramidenkogel
+    nameKo: 피라미덴코겔
+    kind: viewpoint
+    lat: 46.60889
+    lng: 14.14528
+    visitMinutes: 120
+    description: {en: "A 100 m timber tower with a slide", ko: "미끄럼틀이 있는 100m 목조 탑"}
+  - id: klagenfurt-cathedral
+    name: Klagenfurt Cathedral
+    nameKo: 클라겐푸르트 대성당
+    kind: church
+    lat: 46.6221
+    lng: 14.3097
+    visitMinutes: 20
+    description: {en: "Built by Protestants, gilded by Jesuits", ko: "금빛 장식이 가득한 성당"}
+  - id: benediktinermarkt
+    name: Benediktinermarkt
+    nameKo: 베네딕티너 시장
+    kind: market
+    lat: 46.6228
+    lng: 14.3053
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Carinthian cheese dumplings and farm stalls", ko: "치즈 만두와 농산물을 파는 시장"}

@@ -53,3 +53,46 @@ connections:
     fareEur: 35
     months: [4, 5, 6, 7, 8, 9, 10]
     isApproximate: true
+places:
+  - id: gottweig-abbey
+    name: Göttweig Abbey
+    nameKo: 괴트바이크 수도원
+    kind: church
+    lat: 48.36659
+    lng: 15.61233
+    visitMinutes: 120
+    description: {en: "An imperial staircase and a valley terrace", ko: "황제의 계단과 계곡 전망"}
+  - id: steiner-tor
+    name: Steiner Tor
+    nameKo: 슈타이너 문
+    kind: landmark
+    lat: 48.40985
+    lng: 15.5965
+    visitMinutes: 15
+    description: {en: "The turreted gate to the old town", ko: "뾰족탑이 달린 구시가 성문"}
+  - id: caricature-museum
+    name: Caricature Museum
+    nameKo: 캐리커처 박물관
+    kind: museum
+    lat: 48.40452
+    lng: 15.58854
+    visitMinutes: 60
+    description: {en: "Austria's sharpest cartoonists", ko: "오스트리아 풍자만화 전문관"}
+  - id: kunsthalle-krems
+    name: Kunsthalle Krems
+    nameKo: 쿤스트할레 크렘스
+    kind: gallery
+    lat: 48.40406
+    lng: 15.5876
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Contemporary art in a tobacco factory", ko: "옛 담배 공장의 현대 미술"}
+  - id: landstrasse
+    name: Landstraße
+    nameKo: 란트 거리
+    kind: shoppingStreet
+    lat: 48.4103
+    lng: 15.5985
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Wine and apricot shops inside the gate", ko: "성문 안쪽의 와인·살구 가게"}

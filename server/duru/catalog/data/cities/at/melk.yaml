@@ -40,3 +40,52 @@ connections:
     isPassCovered: true
     changeAt: [St. Pölten Hbf]
     isApproximate: true
+places:
+  - id: melk-abbey
+    name: Melk Abbey
+    nameKo: 멜크 수도원
+    kind: church
+    lat: 48.22843
+    lng: 15.33123
+    visitMinutes: 150
+    description: {en: "A gilded church and a frescoed library", ko: "황금빛 성당과 천장화 도서관"}
+  - id: aggstein-castle
+    name: Aggstein Castle
+    nameKo: 아크슈타인 성터
+    kind: ruins
+    lat: 48.31389
+    lng: 15.42167
+    visitMinutes: 120
+    description: {en: "Robber barons' walls 300 m over the river", ko: "강 위 300m 절벽의 성터"}
+  - id: schallaburg
+    name: Schallaburg
+    nameKo: 샬라부르크성
+    kind: castle
+    lat: 48.189
+    lng: 15.35594
+    visitMinutes: 120
+    description: {en: "A terracotta Renaissance courtyard", ko: "테라코타로 꾸민 르네상스 안뜰"}
+  - id: schonbuhel-castle
+    name: Schönbühel Castle
+    nameKo: 쇤뷔헬성
+    kind: viewpoint
+    lat: 48.2582
+    lng: 15.3736
+    visitMinutes: 20
+    description: {en: "Private; best seen from the boat", ko: "유람선에서 보기 좋은 강가의 성"}
+  - id: zur-post
+    name: Zur Post
+    nameKo: 추어 포스트
+    kind: restaurant
+    lat: 48.22687
+    lng: 15.32897
+    visitMinutes: 75
+    description: {en: "Wachau dishes and apricot dumplings", ko: "바하우 요리와 살구 경단"}
+  - id: wein-und-wachau
+    name: Wein und Wachau
+    nameKo: 바인 운트 바하우
+    kind: store
+    lat: 48.22692
+    lng: 15.3307
+    visitMinutes: 20
+    description: {en: "The valley's wines, by glass or bottle", ko: "바하우 와인을 맛보고 사는 곳"}

@@ -39,3 +39,37 @@ connections:
     calls: {mondsee: 0, st-gilgen: 20}
     fareEur: 4
     isApproximate: true
+places:
+  - id: st-michaels-basilica
+    name: St Michael's Basilica
+    nameKo: 성 미하엘 성당
+    kind: church
+    lat: 47.8565
+    lng: 13.3505
+    visitMinutes: 40
+    description: {en: "Walk the aisle of Maria's wedding", ko: "마리아가 결혼식을 올린 성당"}
+  - id: lake-mondsee
+    name: Lake Mondsee
+    nameKo: 몬트 호수
+    kind: nature
+    lat: 47.81944
+    lng: 13.38333
+    visitMinutes: 120
+    description: {en: "Warm water for swimming and sailing", ko: "수영과 요트를 즐기는 따뜻한 호수"}
+  - id: drachenwand
+    name: Drachenwand
+    nameKo: 드라헨반트
+    kind: nature
+    lat: 47.81386
+    lng: 13.34731
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A cliff with a via ferrata, for the equipped", ko: "장비를 갖추고 오르는 용의 암벽"}
+  - id: wartenfels-castle
+    name: Wartenfels Castle
+    nameKo: 바르텐펠스 성터
+    kind: ruins
+    lat: 47.8153
+    lng: 13.3058
+    visitMinutes: 75
+    description: {en: "A small ruin with a view of the lakes", ko: "호수가 내려다보이는 작은 성터"}

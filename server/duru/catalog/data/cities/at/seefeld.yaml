@@ -30,3 +30,44 @@ passInfo:
   reservations:
     en: Regional trains serve the station and need no reservation.
     ko: 지역 열차가 다니는 역이라 예약 없이 타요.
+places:
+  - id: seekirchl
+    name: Seekirchl
+    nameKo: 제키르흘
+    kind: church
+    lat: 47.327
+    lng: 11.1806
+    visitMinutes: 15
+    description: {en: "An onion-domed chapel in the meadow", ko: "초원 위의 양파 돔 예배당"}
+  - id: wildsee
+    name: Wildsee
+    nameKo: 빌트 호수
+    kind: nature
+    lat: 47.3222
+    lng: 11.1908
+    visitMinutes: 60
+    description: {en: "A boardwalk through lakeside moor", ko: "습지 나무 길이 있는 호수"}
+  - id: gschwandtkopf
+    name: Gschwandtkopf
+    nameKo: 그슈반트코프
+    kind: viewpoint
+    lat: 47.31389
+    lng: 11.17889
+    visitMinutes: 120
+    description: {en: "Gentle slopes for beginners and walkers", ko: "초보 스키와 산책에 좋은 언덕"}
+  - id: leutasch-gorge
+    name: Leutasch Gorge
+    nameKo: 로이타슈 협곡
+    kind: nature
+    lat: 47.4282
+    lng: 11.2464
+    visitMinutes: 150
+    description: {en: "Walkways along the German border", ko: "독일 국경의 협곡 산책로"}
+  - id: sudtiroler-stube
+    name: Südtiroler Stube
+    nameKo: 쥐트티롤러 슈투베
+    kind: restaurant
+    lat: 47.32747
+    lng: 11.18867
+    visitMinutes: 75
+    description: {en: "Dumplings and game in a panelled room", ko: "티롤식 경단과 사냥 요리"}

@@ -32,3 +32,36 @@ connections:
     fareEur: 12
     months: [5, 6, 7, 8, 9, 10]
     isApproximate: true
+places:
+  - id: zwolferhorn
+    name: Zwölferhorn
+    nameKo: 츠뵐퍼호른
+    kind: ride
+    lat: 47.7425
+    lng: 13.3517
+    visitMinutes: 150
+    description: {en: "A cable car above the lake district", ko: "호수들이 내려다보이는 케이블카"}
+  - id: wolfgangsee
+    name: Wolfgangsee
+    nameKo: 볼프강 호수
+    kind: nature
+    lat: 47.764
+    lng: 13.378
+    visitMinutes: 90
+    description: {en: "Take the boat across to St. Wolfgang", ko: "장크트볼프강까지 가는 유람선"}
+  - id: mozarthaus
+    name: Mozarthaus
+    nameKo: 모차르트 하우스
+    kind: museum
+    lat: 47.7675
+    lng: 13.3675
+    visitMinutes: 30
+    description: {en: "Birthplace of his mother, home of his sister", ko: "어머니가 태어나고 누나가 산 집"}
+  - id: fuschlsee
+    name: Fuschlsee
+    nameKo: 푸슐 호수
+    kind: nature
+    lat: 47.80278
+    lng: 13.27222
+    visitMinutes: 120
+    description: {en: "An emerald lake with a castle hotel", ko: "고성 호텔이 있는 에메랄드빛 호수"}

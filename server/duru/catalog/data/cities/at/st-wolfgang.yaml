@@ -24,3 +24,55 @@ activities:
 nearby:
   - {name: St. Gilgen, nameKo: 장크트길겐, lat: 47.7667, lng: 13.3644, travelMinutes: 45}
   - {name: Bad Ischl, nameKo: 바트이슐, lat: 47.7117, lng: 13.6231, travelMinutes: 35}
+places:
+  - id: schafberg
+    name: Schafberg
+    nameKo: 샤프베르크
+    kind: ride
+    lat: 47.7764
+    lng: 13.4336
+    visitMinutes: 210
+    bookAhead: true
+    isExcursion: true
+    description: {en: "The cog railway from The Sound of Music", ko: "사운드 오브 뮤직의 산악열차"}
+  - id: pilgrimage-church
+    name: Pilgrimage Church
+    nameKo: 장크트볼프강 순례 성당
+    kind: church
+    lat: 47.7378
+    lng: 13.4481
+    visitMinutes: 30
+    description: {en: "Michael Pacher's winged altar of 1481", ko: "1481년에 만든 황금 날개 제단"}
+  - id: wolfgangsee
+    name: Wolfgangsee
+    nameKo: 볼프강 호수
+    kind: nature
+    lat: 47.75278
+    lng: 13.39722
+    visitMinutes: 90
+    description: {en: "Clear water for boats and summer swims", ko: "유람선과 수영을 즐기는 맑은 호수"}
+  - id: burggrabenklamm
+    name: Burggrabenklamm
+    nameKo: 부르크그라벤 협곡
+    kind: nature
+    lat: 47.7867
+    lng: 13.4931
+    visitMinutes: 120
+    isExcursion: true
+    description: {en: "A short gorge walk on the Attersee side", ko: "아터 호수 쪽의 짧은 협곡 길"}
+  - id: white-horse-inn
+    name: White Horse Inn
+    nameKo: 바이세스 뢰슬
+    kind: restaurant
+    lat: 47.73753
+    lng: 13.44771
+    visitMinutes: 90
+    description: {en: "The lakeside inn of the operetta", ko: "오페레타의 무대가 된 호숫가 여관"}
+  - id: cafe-wallner
+    name: Café Wallner
+    nameKo: 카페 발너
+    kind: cafe
+    lat: 47.73799
+    lng: 13.44811
+    visitMinutes: 45
+    description: {en: "Gingerbread from an old family bakery", ko: "대대로 구워 온 진저브레드"}

@@ -64,3 +64,54 @@ connections:
     calls: {chur: 0, bellinzona: 135}
     fareEur: 58
     isApproximate: true
+places:
+  - id: castelgrande
+    name: Castelgrande
+    nameKo: 카스텔그란데
+    kind: castle
+    lat: 46.19304
+    lng: 9.0225
+    visitMinutes: 75
+    description: {en: "A lift rises through the rock to the lawns", ko: "바위 속 엘리베이터로 오르는 성"}
+  - id: montebello-castle
+    name: Montebello Castle
+    nameKo: 몬테벨로성
+    kind: castle
+    lat: 46.19123
+    lng: 9.02676
+    visitMinutes: 60
+    description: {en: "Drawbridges among the vines", ko: "포도밭 속 도개교가 있는 성"}
+  - id: sasso-corbaro-castle
+    name: Sasso Corbaro Castle
+    nameKo: 사소 코르바로성
+    kind: castle
+    lat: 46.18816
+    lng: 9.03002
+    visitMinutes: 60
+    description: {en: "The highest, with a view to Lake Maggiore", ko: "가장 높은 곳의 네모난 성"}
+  - id: collegiate-church
+    name: Collegiate Church
+    nameKo: 콜레자타 성당
+    kind: church
+    lat: 46.1914
+    lng: 9.0236
+    visitMinutes: 20
+    description: {en: "A Renaissance front on the market square", ko: "장이 서는 광장의 르네상스 성당"}
+  - id: locanda-orico
+    name: Locanda Orico
+    nameKo: 로칸다 오리코
+    kind: restaurant
+    lat: 46.19205
+    lng: 9.01897
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "French-Italian fine dining below the castle", ko: "성 아래의 파인 다이닝"}
+  - id: saturday-market
+    name: Saturday Market
+    nameKo: 토요 시장
+    kind: market
+    lat: 46.192
+    lng: 9.0225
+    visitMinutes: 45
+    closedOn: [mon, tue, wed, thu, fri, sun]
+    description: {en: "Ticino cheese and salami in the old lanes", ko: "티치노 치즈와 살라미 장터"}

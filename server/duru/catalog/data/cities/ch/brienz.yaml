@@ -34,3 +34,38 @@ passInfo:
   benefits:
     en: Both passes cover the boats on Lake Thun and Lake Brienz.
     ko: 두 패스 모두 툰 호수와 브리엔츠 호수 유람선을 탈 수 있어요.
+places:
+  - id: brienzer-rothorn
+    name: Brienzer Rothorn
+    nameKo: 브리엔처 로트호른
+    kind: ride
+    lat: 46.78694
+    lng: 8.04694
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Steam cog railway, June to October", ko: "6~10월에 다니는 증기 산악열차"}
+  - id: giessbach-falls
+    name: Giessbach Falls
+    nameKo: 기스바흐 폭포
+    kind: nature
+    lat: 46.73528
+    lng: 8.02056
+    visitMinutes: 150
+    description: {en: "Walk behind the falls, by a grand hotel", ko: "폭포 뒤로 걸어 들어가는 길"}
+  - id: ballenberg
+    name: Ballenberg
+    nameKo: 발렌베르크 민속촌
+    kind: museum
+    lat: 46.74955
+    lng: 8.08645
+    visitMinutes: 240
+    description: {en: "A hundred farmhouses; closed in winter", ko: "스위스 옛 농가 100여 채, 겨울 휴관"}
+  - id: aare-gorge
+    name: Aare Gorge
+    nameKo: 아레 협곡
+    kind: nature
+    lat: 46.71778
+    lng: 8.21361
+    visitMinutes: 120
+    isExcursion: true
+    description: {en: "A walkway where the walls almost touch", ko: "절벽이 맞닿을 듯한 협곡 길"}

@@ -61,3 +61,64 @@ connections:
     fareEur: 19
     changeAt: [Sargans]
     isApproximate: true
+places:
+  - id: chur-cathedral
+    name: Chur Cathedral
+    nameKo: 쿠어 대성당
+    kind: church
+    lat: 46.84767
+    lng: 9.53558
+    visitMinutes: 30
+    description: {en: "A gilded late Gothic altar", ko: "금빛 후기 고딕 제단"}
+  - id: bundner-kunstmuseum
+    name: Bündner Kunstmuseum
+    nameKo: 그라우뷘덴 미술관
+    kind: gallery
+    lat: 46.85133
+    lng: 9.53236
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Works by the Giacometti family", ko: "자코메티 가문의 작품"}
+  - id: heidi-village
+    name: Heidi Village
+    nameKo: 하이디 마을
+    kind: museum
+    lat: 47.0131
+    lng: 9.5439
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The story's setting, above Maienfeld", ko: "동화 하이디의 무대가 된 마을"}
+  - id: rhine-gorge
+    name: Rhine Gorge
+    nameKo: 라인 협곡
+    kind: nature
+    lat: 46.8081
+    lng: 9.31495
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "White cliffs seen from the train", ko: "기차에서 보는 하얀 협곡"}
+  - id: haldenstein-castle
+    name: Haldenstein Castle
+    nameKo: 할덴슈타인성
+    kind: park
+    lat: 46.87833
+    lng: 9.52694
+    visitMinutes: 60
+    description: {en: "A Renaissance house with old roses", ko: "옛 장미 정원이 있는 저택"}
+  - id: hofkellerei
+    name: Hofkellerei
+    nameKo: 호프켈러라이
+    kind: restaurant
+    lat: 46.84792
+    lng: 9.53437
+    visitMinutes: 75
+    description: {en: "Grisons dishes in a Gothic gate tower", ko: "고딕 성문 탑의 향토 요리"}
+  - id: poststrasse
+    name: Poststrasse
+    nameKo: 포스트 거리
+    kind: shoppingStreet
+    lat: 46.8497
+    lng: 9.5325
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Shops leading into the old town", ko: "구시가로 이어지는 상점가"}

@@ -41,3 +41,45 @@ connections:
     fareEur: 20
     isPassCovered: true
     isApproximate: true
+places:
+  - id: titlis
+    name: Titlis
+    nameKo: 티틀리스
+    kind: ride
+    lat: 46.77194
+    lng: 8.43778
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Glacier cave and cliff walk at 3,020 m", ko: "빙하 동굴과 절벽 구름다리"}
+  - id: trubsee
+    name: Trübsee
+    nameKo: 트륍 호수
+    kind: nature
+    lat: 46.79389
+    lng: 8.39083
+    visitMinutes: 90
+    description: {en: "Rowing boats at the middle station", ko: "중간 역에 있는 산정 호수"}
+  - id: engelberg-abbey
+    name: Engelberg Abbey
+    nameKo: 엥겔베르크 수도원
+    kind: church
+    lat: 46.82056
+    lng: 8.40972
+    visitMinutes: 45
+    description: {en: "Benedictines since 1120, and a huge organ", ko: "1120년에 세운 베네딕도회 수도원"}
+  - id: valley-museum
+    name: Valley Museum
+    nameKo: 계곡 박물관
+    kind: museum
+    lat: 46.82144
+    lng: 8.40754
+    visitMinutes: 40
+    description: {en: "Farm life in a 1786 house", ko: "1786년 농가에서 보는 산골 생활"}
+  - id: fluhmatt
+    name: Flühmatt
+    nameKo: 플뤼마트
+    kind: restaurant
+    lat: 46.82631
+    lng: 8.40598
+    visitMinutes: 75
+    description: {en: "Alpine macaroni at a mountain farm", ko: "산장에서 먹는 알프스 마카로니"}

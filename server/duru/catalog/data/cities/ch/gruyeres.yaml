@@ -39,3 +39,46 @@ connections:
     isPassCovered: true
     changeAt: [Montbovon]
     isApproximate: true
+places:
+  - id: gruyeres-castle
+    name: Gruyères Castle
+    nameKo: 그뤼에르성
+    kind: castle
+    lat: 46.58466
+    lng: 7.08399
+    visitMinutes: 75
+    description: {en: "Eight centuries of rooms and a formal garden", ko: "초원이 내려다보이는 백작의 성"}
+  - id: la-maison-du-gruyere
+    name: La Maison du Gruyère
+    nameKo: 그뤼에르 치즈 공방
+    kind: museum
+    lat: 46.58233
+    lng: 7.07311
+    visitMinutes: 60
+    description: {en: "Watch the morning's cheese being made", ko: "치즈 만드는 과정을 보고 맛봐요"}
+  - id: maison-cailler
+    name: Maison Cailler
+    nameKo: 메종 카이에
+    kind: museum
+    lat: 46.60655
+    lng: 7.10843
+    visitMinutes: 90
+    bookAhead: true
+    description: {en: "A chocolate tour that ends in tasting", ko: "시식으로 끝나는 초콜릿 공장 견학"}
+  - id: moleson
+    name: Moléson
+    nameKo: 몰레종
+    kind: ride
+    lat: 46.54878
+    lng: 7.01714
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Funicular and cable car to 2,002 m", ko: "레만호까지 보이는 2,002m 산"}
+  - id: la-fleur-de-lys
+    name: La Fleur de Lys
+    nameKo: 플뢰르 드 리스
+    kind: restaurant
+    lat: 46.58327
+    lng: 7.08108
+    visitMinutes: 75
+    description: {en: "Fondue, then meringue with double cream", ko: "퐁뒤와 더블 크림 머랭"}

@@ -47,3 +47,39 @@ connections:
     isPassCovered: true
     changeAt: [Brig]
     isApproximate: true
+places:
+  - id: lake-oeschinen
+    name: Lake Oeschinen
+    nameKo: 외시넨 호수
+    kind: nature
+    lat: 46.49833
+    lng: 7.72694
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "Rowing boats and a mountain toboggan", ko: "나룻배와 산악 터보건"}
+  - id: blausee
+    name: Blausee
+    nameKo: 블라우제
+    kind: nature
+    lat: 46.5325
+    lng: 7.66472
+    visitMinutes: 90
+    description: {en: "A tiny blue lake full of trout", ko: "송어가 훤히 보이는 푸른 호수"}
+  - id: gemmi-pass
+    name: Gemmi Pass
+    nameKo: 겜미 고개
+    kind: nature
+    lat: 46.39778
+    lng: 7.61361
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "An easy high walk from the Sunnbüel lift", ko: "케이블카로 올라 걷는 옛 고갯길"}
+  - id: engstligen-falls
+    name: Engstligen Falls
+    nameKo: 엥스틀리겐 폭포
+    kind: nature
+    lat: 46.44889
+    lng: 7.56194
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "Two great leaps above Adelboden", ko: "아델보덴의 거대한 2단 폭포"}

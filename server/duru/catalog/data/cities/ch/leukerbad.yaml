@@ -48,3 +48,36 @@ connections:
     fareEur: 58
     changeAt: [Visp, Leuk]
     isApproximate: true
+places:
+  - id: leukerbad-therme
+    name: Leukerbad Therme
+    nameKo: 로이커바트 테름
+    kind: spa
+    lat: 46.3785
+    lng: 7.6245
+    visitMinutes: 180
+    description: {en: "Ten pools and slides under the cliffs", ko: "암벽 아래 열 개의 온천 풀"}
+  - id: gemmi-pass
+    name: Gemmi Pass
+    nameKo: 겜미 고개
+    kind: viewpoint
+    lat: 46.39778
+    lng: 7.61361
+    visitMinutes: 150
+    description: {en: "A cable car up a sheer wall", ko: "수직 암벽을 오르는 케이블카"}
+  - id: daubensee
+    name: Daubensee
+    nameKo: 다우벤 호수
+    kind: nature
+    lat: 46.41389
+    lng: 7.62056
+    visitMinutes: 120
+    description: {en: "A level circuit at 2,200 m", ko: "해발 2,200m의 평탄한 호수 길"}
+  - id: leuk-castle
+    name: Leuk Castle
+    nameKo: 로이크성
+    kind: castle
+    lat: 46.31623
+    lng: 7.63445
+    visitMinutes: 45
+    description: {en: "A bishop's tower with a Botta glass dome", ko: "유리 돔을 얹은 주교의 성"}

@@ -40,3 +40,44 @@ connections:
     fareEur: 28
     isPassCovered: true
     isApproximate: true
+places:
+  - id: madonna-del-sasso
+    name: Madonna del Sasso
+    nameKo: 마돈나 델 사소
+    kind: church
+    lat: 46.17519
+    lng: 8.79384
+    visitMinutes: 75
+    description: {en: "A yellow sanctuary on a crag", ko: "바위 위의 노란 순례 성당"}
+  - id: piazza-grande
+    name: Piazza Grande
+    nameKo: 그란데 광장
+    kind: square
+    lat: 46.1696
+    lng: 8.7957
+    visitMinutes: 30
+    description: {en: "The film festival's open-air cinema", ko: "영화제의 야외 극장이 되는 광장"}
+  - id: verzasca-dam
+    name: Verzasca Dam
+    nameKo: 베르차스카 댐
+    kind: viewpoint
+    lat: 46.1966
+    lng: 8.84824
+    visitMinutes: 45
+    description: {en: "James Bond's 220 m bungee jump", ko: "007이 뛰어내린 220m 댐"}
+  - id: visconti-castle
+    name: Visconti Castle
+    nameKo: 비스콘티성
+    kind: castle
+    lat: 46.168
+    lng: 8.79338
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Roman glass in a Milanese fort", ko: "로마 유리 공예가 있는 옛 성"}
+  - id: al-torchio
+    name: Al Torchio
+    nameKo: 알 토르키오
+    kind: restaurant
+    lat: 46.17183
+    lng: 8.80289
+    visitMinutes: 75

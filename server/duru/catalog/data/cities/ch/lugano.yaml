@@ -33,3 +33,62 @@ passInfo:
   benefits:
     en: The Swiss Travel Pass also covers city transport and many museums.
     ko: 스위스 트래블 패스로 시내 교통과 여러 박물관도 이용해요.
+places:
+  - id: monte-san-salvatore
+    name: Monte San Salvatore
+    nameKo: 산 살바토레산
+    kind: viewpoint
+    lat: 45.97667
+    lng: 8.94806
+    visitMinutes: 120
+    description: {en: "A funicular to a full circle of lake", ko: "호수가 사방으로 보이는 봉우리"}
+  - id: monte-bre
+    name: Monte Brè
+    nameKo: 브레산
+    kind: viewpoint
+    lat: 46.00861
+    lng: 8.98639
+    visitMinutes: 150
+    description: {en: "A sunny summit with an artists' village", ko: "예술 마을이 있는 햇살 좋은 산"}
+  - id: parco-ciani
+    name: Parco Ciani
+    nameKo: 치아니 공원
+    kind: park
+    lat: 46.00434
+    lng: 8.95862
+    visitMinutes: 45
+    description: {en: "The iron gate that opens onto the lake", ko: "호수로 열린 철문이 있는 공원"}
+  - id: santa-maria-degli-angioli
+    name: Santa Maria degli Angioli
+    nameKo: 산타 마리아 델리 안졸리
+    kind: church
+    lat: 46.00001
+    lng: 8.94904
+    visitMinutes: 20
+    description: {en: "Luini's wall-sized Crucifixion", ko: "벽 하나를 채운 르네상스 벽화"}
+  - id: lugano-cathedral
+    name: Lugano Cathedral
+    nameKo: 산 로렌초 대성당
+    kind: church
+    lat: 46.00461
+    lng: 8.94856
+    visitMinutes: 20
+    description: {en: "A carved front and a terrace view", ko: "조각 정면과 전망 테라스"}
+  - id: grand-cafe-al-porto
+    name: Grand Café Al Porto
+    nameKo: 그랜드 카페 알 포르토
+    kind: cafe
+    lat: 46.00388
+    lng: 8.95029
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Pastries and amaretti since 1803", ko: "1803년에 문을 연 제과 카페"}
+  - id: via-nassa
+    name: Via Nassa
+    nameKo: 나사 거리
+    kind: shoppingStreet
+    lat: 46.0015
+    lng: 8.9495
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Arcades of watches and fashion", ko: "시계와 패션의 아케이드 거리"}

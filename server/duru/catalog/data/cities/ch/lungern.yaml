@@ -39,3 +39,37 @@ connections:
     fareEur: 37
     isPassCovered: true
     isApproximate: true
+places:
+  - id: lake-lungern
+    name: Lake Lungern
+    nameKo: 룽게른 호수
+    kind: nature
+    lat: 46.8025
+    lng: 8.16333
+    visitMinutes: 150
+    description: {en: "The picnic meadow of Crash Landing on You", ko: "사랑의 불시착 마지막 장면의 호수"}
+  - id: brunig-pass
+    name: Brünig Pass
+    nameKo: 브뤼니히 고개
+    kind: viewpoint
+    lat: 46.75778
+    lng: 8.13778
+    visitMinutes: 45
+    description: {en: "The cog railway's high point", ko: "톱니 열차가 넘는 고갯마루"}
+  - id: reichenbach-falls
+    name: Reichenbach Falls
+    nameKo: 라이헨바흐 폭포
+    kind: nature
+    lat: 46.71361
+    lng: 8.18306
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "Where Sherlock Holmes fell", ko: "셜록 홈스가 떨어진 폭포"}
+  - id: lake-sarnen
+    name: Lake Sarnen
+    nameKo: 자르넨 호수
+    kind: nature
+    lat: 46.8625
+    lng: 8.20861
+    visitMinutes: 90
+    description: {en: "Quiet swimming, two stops down the line", ko: "기차로 금방 닿는 한적한 호수"}

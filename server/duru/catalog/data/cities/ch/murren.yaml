@@ -39,3 +39,45 @@ connections:
     fareEur: 21
     changeAt: [Lauterbrunnen, Grütschalp]
     isApproximate: true
+places:
+  - id: schilthorn
+    name: Schilthorn
+    nameKo: 쉴트호른
+    kind: ride
+    lat: 46.55722
+    lng: 7.83528
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A revolving restaurant at 2,970 m", ko: "해발 2,970m의 회전 레스토랑"}
+  - id: allmendhubel
+    name: Allmendhubel
+    nameKo: 알멘트후벨
+    kind: viewpoint
+    lat: 46.5642
+    lng: 7.88778
+    visitMinutes: 120
+    description: {en: "A funicular to the flower trail", ko: "푸니쿨라로 오르는 야생화 언덕"}
+  - id: murren-village
+    name: Mürren Village
+    nameKo: 뮈렌 마을
+    kind: district
+    lat: 46.55944
+    lng: 7.89222
+    visitMinutes: 75
+    description: {en: "Find the tree stump where everyone poses", ko: "통나무 포토존이 있는 산마을"}
+  - id: gimmelwald
+    name: Gimmelwald
+    nameKo: 김멜발트
+    kind: district
+    lat: 46.5467
+    lng: 7.8925
+    visitMinutes: 90
+    description: {en: "Walk down to a hamlet of dairy farms", ko: "걸어 내려가는 작은 목장 마을"}
+  - id: trummelbach-falls
+    name: Trümmelbach Falls
+    nameKo: 트뤼멜바흐 폭포
+    kind: nature
+    lat: 46.56907
+    lng: 7.91498
+    visitMinutes: 90
+    description: {en: "Glacier water roars inside the mountain", ko: "산속에서 울리는 빙하 폭포"}

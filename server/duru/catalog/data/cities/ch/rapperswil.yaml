@@ -46,3 +46,36 @@ connections:
     fareEur: 54
     isPassCovered: true
     isApproximate: true
+places:
+  - id: rapperswil-castle
+    name: Rapperswil Castle
+    nameKo: 라퍼스빌성
+    kind: castle
+    lat: 47.22667
+    lng: 8.81833
+    visitMinutes: 60
+    description: {en: "A deer park and lake views", ko: "사슴 공원이 있는 호숫가 성"}
+  - id: wooden-bridge
+    name: Wooden Bridge
+    nameKo: 라퍼스빌 나무다리
+    kind: landmark
+    lat: 47.222
+    lng: 8.81488
+    visitMinutes: 45
+    description: {en: "841 m of pilgrim path over the water", ko: "호수 위 841m의 순례길"}
+  - id: capuchin-friary
+    name: Capuchin Friary
+    nameKo: 카푸친 수도원
+    kind: park
+    lat: 47.22695
+    lng: 8.81257
+    visitMinutes: 30
+    description: {en: "Rose gardens at the tip of the town", ko: "장미 정원에 둘러싸인 수도원"}
+  - id: knies-childrens-zoo
+    name: Knie's Children's Zoo
+    nameKo: 크니 어린이 동물원
+    kind: amusement
+    lat: 47.22365
+    lng: 8.82199
+    visitMinutes: 150
+    description: {en: "Run by the national circus family", ko: "서커스 가문이 운영하는 동물원"}

@@ -34,7 +34,7 @@ passInfo:
     en: The Swiss Travel Pass also covers city transport and many museums.
     ko: 스위스 트래블 패스로 시내 교통과 여러 박물관도 이용해요.
 connections:
-  - id: stuttgart-zurich-train-via-schaffhausen
+  - id: stuttgart-zurich-train
     mode: train
     operatorId: db
     service: IC
@@ -42,3 +42,45 @@ connections:
     fareEur: 45
     isPassCovered: true
     isApproximate: true
+places:
+  - id: rhine-falls
+    name: Rhine Falls
+    nameKo: 라인 폭포
+    kind: nature
+    lat: 47.67722
+    lng: 8.61583
+    visitMinutes: 120
+    description: {en: "150 m wide, with boats to the middle rock", ko: "배로 다가가는 폭 150m 폭포"}
+  - id: laufen-castle
+    name: Laufen Castle
+    nameKo: 라우펜성
+    kind: viewpoint
+    lat: 47.6767
+    lng: 8.615
+    visitMinutes: 45
+    description: {en: "Platforms within reach of the spray", ko: "물보라가 닿는 폭포 전망대"}
+  - id: munot
+    name: Munot
+    nameKo: 무노트 요새
+    kind: castle
+    lat: 47.69694
+    lng: 8.63972
+    visitMinutes: 45
+    description: {en: "A round fort above a vineyard", ko: "포도밭 위의 원형 요새"}
+  - id: worth-castle
+    name: Wörth Castle
+    nameKo: 뵈르트성
+    kind: viewpoint
+    lat: 47.67798
+    lng: 8.61191
+    visitMinutes: 20
+    description: {en: "The boat pier, facing the falls head-on", ko: "폭포를 정면으로 보는 선착장"}
+  - id: vordergasse
+    name: Vordergasse
+    nameKo: 포르더 거리
+    kind: shoppingStreet
+    lat: 47.6963
+    lng: 8.636
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Shops under carved bay windows", ko: "돌출 창 아래의 상점가"}

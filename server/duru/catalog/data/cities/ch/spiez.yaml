@@ -35,7 +35,7 @@ passInfo:
     en: Both passes cover the boats on Lake Thun and Lake Brienz.
     ko: 두 패스 모두 툰 호수와 브리엔츠 호수 유람선을 탈 수 있어요.
 connections:
-  - id: montreux-interlaken-train-via-spiez
+  - id: montreux-interlaken-train
     mode: train
     operatorId: mob
     service: GoldenPass Express
@@ -43,3 +43,54 @@ connections:
     fareEur: 61
     isPassCovered: true
     isApproximate: true
+places:
+  - id: spiez-castle
+    name: Spiez Castle
+    nameKo: 슈피츠성
+    kind: castle
+    lat: 46.68942
+    lng: 7.68742
+    visitMinutes: 75
+    description: {en: "A tower above the bay and vineyards", ko: "만과 포도밭이 보이는 성탑"}
+  - id: niesen
+    name: Niesen
+    nameKo: 니젠
+    kind: ride
+    lat: 46.64611
+    lng: 7.6525
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A funicular up the Swiss pyramid", ko: "피라미드 모양 산을 오르는 푸니쿨라"}
+  - id: lake-thun
+    name: Lake Thun
+    nameKo: 툰 호수
+    kind: nature
+    lat: 46.68333
+    lng: 7.71667
+    visitMinutes: 120
+    description: {en: "Boats leave from below the castle", ko: "성 아래에서 타는 유람선"}
+  - id: sigriswil-bridge
+    name: Sigriswil Bridge
+    nameKo: 지그리스빌 다리
+    kind: viewpoint
+    lat: 46.7178
+    lng: 7.708
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "The suspension bridge in Crash Landing on You", ko: "사랑의 불시착에 나온 구름다리"}
+  - id: oberhofen-castle
+    name: Oberhofen Castle
+    nameKo: 오버호펜성
+    kind: castle
+    lat: 46.72972
+    lng: 7.66861
+    visitMinutes: 90
+    description: {en: "Cross by boat to the lakeside turret", ko: "배로 건너가는 호수 위의 성"}
+  - id: seegarten-marina
+    name: Seegarten Marina
+    nameKo: 제가르텐 마리나
+    kind: restaurant
+    lat: 46.68871
+    lng: 7.68701
+    visitMinutes: 75
+    description: {en: "Perch and pizza at the harbour", ko: "항구에서 먹는 호수 생선과 피자"}

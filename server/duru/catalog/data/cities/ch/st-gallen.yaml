@@ -51,3 +51,51 @@ connections:
     fareEur: 39
     isPassCovered: true
     isApproximate: true
+places:
+  - id: abbey-library
+    name: Abbey Library
+    nameKo: 수도원 도서관
+    kind: museum
+    lat: 47.4228
+    lng: 9.3764
+    visitMinutes: 60
+    description: {en: "Manuscripts in a rococo hall", ko: "천 년 필사본이 있는 로코코 서가"}
+  - id: st-gallen-cathedral
+    name: St Gallen Cathedral
+    nameKo: 장크트갈렌 대성당
+    kind: church
+    lat: 47.42306
+    lng: 9.37722
+    visitMinutes: 30
+    description: {en: "Mint-green stucco and dark frescoes", ko: "민트색 장식이 화려한 바로크 성당"}
+  - id: textile-museum
+    name: Textile Museum
+    nameKo: 섬유 박물관
+    kind: museum
+    lat: 47.4234
+    lng: 9.37358
+    visitMinutes: 60
+    description: {en: "The embroidery that made the city rich", ko: "도시를 키운 자수와 레이스"}
+  - id: drei-weieren
+    name: Drei Weieren
+    nameKo: 드라이 바이에른
+    kind: park
+    lat: 47.42142
+    lng: 9.38721
+    visitMinutes: 60
+    description: {en: "Bathing ponds on the hill above town", ko: "언덕 위의 수영 연못"}
+  - id: zum-goldenen-schafli
+    name: Zum Goldenen Schäfli
+    nameKo: 춤 골데넨 셰플리
+    kind: restaurant
+    lat: 47.42661
+    lng: 9.37557
+    visitMinutes: 75
+    description: {en: "A guild room with a sloping floor", ko: "바닥이 기운 옛 길드 식당"}
+  - id: farmers-market
+    name: Farmers' Market
+    nameKo: 농부 시장
+    kind: market
+    lat: 47.42604
+    lng: 9.37554
+    visitMinutes: 30

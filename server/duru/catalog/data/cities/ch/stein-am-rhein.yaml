@@ -57,3 +57,37 @@ connections:
     isPassCovered: true
     changeAt: [Winterthur]
     isApproximate: true
+places:
+  - id: rathausplatz
+    name: Rathausplatz
+    nameKo: 시청 광장
+    kind: square
+    lat: 47.65988
+    lng: 8.85898
+    visitMinutes: 45
+    description: {en: "Stories painted on every facade", ko: "집마다 이야기가 그려진 광장"}
+  - id: hohenklingen-castle
+    name: Hohenklingen Castle
+    nameKo: 호엔클링엔성
+    kind: castle
+    lat: 47.66667
+    lng: 8.85833
+    visitMinutes: 90
+    description: {en: "A climb through vines to the river view", ko: "포도밭 위에서 강을 굽어보는 성"}
+  - id: st-georges-abbey
+    name: St George's Abbey
+    nameKo: 성 게오르크 수도원
+    kind: museum
+    lat: 47.66
+    lng: 8.86
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Renaissance murals in the abbot's hall", ko: "르네상스 벽화가 남은 수도원"}
+  - id: werd-island
+    name: Werd Island
+    nameKo: 베르트섬
+    kind: church
+    lat: 47.6556
+    lng: 8.86667
+    visitMinutes: 30
+    description: {en: "A footbridge to a Franciscan chapel", ko: "나무다리로 건너는 수도사의 섬"}

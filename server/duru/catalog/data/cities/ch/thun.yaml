@@ -68,3 +68,53 @@ connections:
     isPassCovered: true
     reservationEur: 13
     isApproximate: true
+places:
+  - id: thun-castle
+    name: Thun Castle
+    nameKo: 툰성
+    kind: castle
+    lat: 46.76
+    lng: 7.63
+    visitMinutes: 75
+    description: {en: "Four turrets with lake and Alpine views", ko: "호수와 알프스가 보이는 네 개의 탑"}
+  - id: schadau-castle
+    name: Schadau Castle
+    nameKo: 샤다우성
+    kind: park
+    lat: 46.74611
+    lng: 7.63722
+    visitMinutes: 60
+    description: {en: "A lakeside park facing the Jungfrau", ko: "융프라우가 보이는 호숫가 정원"}
+  - id: oberhofen-castle
+    name: Oberhofen Castle
+    nameKo: 오버호펜성
+    kind: castle
+    lat: 46.72972
+    lng: 7.66861
+    visitMinutes: 90
+    description: {en: "A turret stands in the lake itself", ko: "탑이 호수에 잠긴 그림 같은 성"}
+  - id: thun-panorama
+    name: Thun Panorama
+    nameKo: 툰 파노라마
+    kind: gallery
+    lat: 46.74576
+    lng: 7.63591
+    visitMinutes: 30
+    closedOn: [mon]
+    description: {en: "The town in 1814, painted in the round", ko: "1814년 마을을 그린 원형 그림"}
+  - id: muhleplatz
+    name: Mühleplatz
+    nameKo: 뮐레 광장
+    kind: foodStreet
+    lat: 46.7585
+    lng: 7.6287
+    visitMinutes: 60
+    description: {en: "Café terraces beside the rushing Aare", ko: "아레강 물가의 노천카페 광장"}
+  - id: thun-weekly-market
+    name: Thun Weekly Market
+    nameKo: 툰 주간 시장
+    kind: market
+    lat: 46.75795
+    lng: 7.6281
+    visitMinutes: 30
+    description: {en: "Stalls on the Bälliz river island", ko: "강 가운데 섬 거리의 장터"}

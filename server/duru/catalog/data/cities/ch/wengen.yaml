@@ -47,3 +47,38 @@ connections:
     fareEur: 16
     changeAt: [Lauterbrunnen]
     isApproximate: true
+places:
+  - id: mannlichen
+    name: Männlichen
+    nameKo: 멘리헨
+    kind: viewpoint
+    lat: 46.61806
+    lng: 7.93806
+    visitMinutes: 150
+    description: {en: "Ride on the cable car's roof", ko: "케이블카 지붕에 올라타는 전망대"}
+  - id: kleine-scheidegg
+    name: Kleine Scheidegg
+    nameKo: 클라이네 샤이덱
+    kind: viewpoint
+    lat: 46.58472
+    lng: 7.96139
+    visitMinutes: 90
+    description: {en: "End of the gentle Panorama Trail", ko: "완만한 파노라마 길의 도착점"}
+  - id: jungfraujoch
+    name: Jungfraujoch
+    nameKo: 융프라우요흐
+    kind: ride
+    lat: 46.54778
+    lng: 7.98306
+    visitMinutes: 330
+    bookAhead: true
+    isExcursion: true
+    description: {en: "The Aletsch Glacier and an ice palace", ko: "알레치 빙하와 얼음 궁전"}
+  - id: lauberhorn
+    name: Lauberhorn
+    nameKo: 라우버호른
+    kind: nature
+    lat: 46.59247
+    lng: 7.94794
+    visitMinutes: 150
+    description: {en: "Start of the longest World Cup downhill", ko: "가장 긴 월드컵 활강 코스의 출발점"}

@@ -31,7 +31,7 @@ passInfo:
     en: Reservations are optional on most České dráhy trains; RegioJet requires one.
     ko: 체코 철도는 대부분 예약이 선택이고 레지오젯은 예약이 필요해요.
 connections:
-  - id: prague-vienna-train-via-brno
+  - id: prague-vienna-train
     mode: train
     operatorId: cd
     service: Railjet
@@ -47,3 +47,71 @@ connections:
     fareEur: 30
     isPassCovered: true
     isApproximate: true
+places:
+  - id: villa-tugendhat
+    name: Villa Tugendhat
+    nameKo: 투겐트하트 저택
+    kind: museum
+    lat: 49.20722
+    lng: 16.61583
+    visitMinutes: 90
+    closedOn: [mon]
+    bookAhead: true
+    description: {en: "Mies's onyx wall and sinking windows", ko: "미스 반 데어 로에의 걸작 주택"}
+  - id: spilberk-castle
+    name: Špilberk Castle
+    nameKo: 슈필베르크성
+    kind: castle
+    lat: 49.19444
+    lng: 16.59889
+    visitMinutes: 90
+    description: {en: "The Habsburgs' feared prison", ko: "합스부르크의 감옥이던 언덕 요새"}
+  - id: cathedral-of-st-peter-and-paul
+    name: Cathedral of St Peter and Paul
+    nameKo: 성 베드로와 바오로 대성당
+    kind: church
+    lat: 49.19097
+    lng: 16.60736
+    visitMinutes: 30
+    description: {en: "Its noon bell rings at eleven", ko: "정오의 종을 11시에 치는 성당"}
+  - id: st-james-ossuary
+    name: St James Ossuary
+    nameKo: 성 야고보 납골당
+    kind: landmark
+    lat: 49.19643
+    lng: 16.60816
+    visitMinutes: 30
+    description: {en: "Remains of 50,000 under the square", ko: "광장 아래 5만 명의 유골"}
+  - id: old-town-hall
+    name: Old Town Hall
+    nameKo: 구시청사
+    kind: viewpoint
+    lat: 49.19306
+    lng: 16.60833
+    visitMinutes: 30
+    description: {en: "A bent pinnacle and a stuffed 'dragon'", ko: "휘어진 첨탑과 악어 박제"}
+  - id: pegas
+    name: Pegas
+    nameKo: 페가스
+    kind: restaurant
+    lat: 49.1962
+    lng: 16.6071
+    visitMinutes: 75
+    description: {en: "A brewpub with wheat beer", ko: "밀맥주를 빚는 양조장 식당"}
+  - id: stopkova-plzenska-pivnice
+    name: Stopkova Plzeňská Pivnice
+    nameKo: 스톱코바 맥줏집
+    kind: restaurant
+    lat: 49.19557
+    lng: 16.60651
+    visitMinutes: 75
+    description: {en: "Pilsner and pork behind a painted front", ko: "벽화 건물의 필스너와 돼지 요리"}
+  - id: cabbage-market
+    name: Cabbage Market
+    nameKo: 양배추 시장
+    kind: market
+    lat: 49.19261
+    lng: 16.60881
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Produce sold here since the 1200s", ko: "13세기부터 이어 온 채소 시장"}

@@ -40,7 +40,7 @@ connections:
     fareEur: 25
     isPassCovered: true
     isApproximate: true
-  - id: prague-cesky-krumlov-bus-via-ceske-budejovice
+  - id: prague-cesky-krumlov-bus
     mode: bus
     operatorId: regiojet
     calls: {prague: 0, ceske-budejovice: 135, cesky-krumlov: 170}
@@ -60,3 +60,45 @@ connections:
     isPassCovered: true
     changeAt: [Kostelec u Jihlavy]
     isApproximate: true
+places:
+  - id: premysl-otakar-ii-square
+    name: Přemysl Otakar II Square
+    nameKo: 프르제미슬 오타카르 2세 광장
+    kind: square
+    lat: 48.9744
+    lng: 14.4742
+    visitMinutes: 30
+    description: {en: "A hectare of arcades round Samson", ko: "삼손 분수가 있는 정사각형 광장"}
+  - id: black-tower
+    name: Black Tower
+    nameKo: 검은 탑
+    kind: viewpoint
+    lat: 48.97553
+    lng: 14.47569
+    visitMinutes: 30
+    description: {en: "225 steps above the square", ko: "광장이 내려다보이는 225계단"}
+  - id: hluboka-castle
+    name: Hluboká Castle
+    nameKo: 흘루보카성
+    kind: castle
+    lat: 49.05083
+    lng: 14.44194
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A white castle modelled on Windsor", ko: "윈저성을 본뜬 하얀 성"}
+  - id: dominican-monastery
+    name: Dominican Monastery
+    nameKo: 도미니코 수도원
+    kind: church
+    lat: 48.97538
+    lng: 14.47156
+    visitMinutes: 30
+    description: {en: "The oldest building, with a Gothic cloister", ko: "도시에서 가장 오래된 고딕 회랑"}
+  - id: masne-kramy
+    name: Masné Krámy
+    nameKo: 마스네 크라미
+    kind: restaurant
+    lat: 48.9763
+    lng: 14.4733
+    visitMinutes: 75
+    description: {en: "Budvar in the old butchers' market", ko: "옛 정육 시장에서 마시는 부드바르"}

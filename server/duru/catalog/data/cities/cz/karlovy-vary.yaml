@@ -46,3 +46,68 @@ connections:
     fareEur: 14
     isPassCovered: true
     isApproximate: true
+places:
+  - id: mill-colonnade
+    name: Mill Colonnade
+    nameKo: 믈린스카 콜로나다
+    kind: landmark
+    lat: 50.22528
+    lng: 12.88194
+    visitMinutes: 30
+    description: {en: "Five springs under 124 columns", ko: "기둥 124개 아래 다섯 개의 샘"}
+  - id: hot-spring-colonnade
+    name: Hot Spring Colonnade
+    nameKo: 브르지델니 콜로나다
+    kind: landmark
+    lat: 50.22312
+    lng: 12.88333
+    visitMinutes: 20
+    description: {en: "A 72°C geyser shoots 12 m high", ko: "12m 솟구치는 72도 간헐천"}
+  - id: market-colonnade
+    name: Market Colonnade
+    nameKo: 트르주니 콜로나다
+    kind: landmark
+    lat: 50.22357
+    lng: 12.88326
+    visitMinutes: 15
+    description: {en: "White timber carved like lace", ko: "레이스 같은 하얀 목조 회랑"}
+  - id: diana-tower
+    name: Diana Tower
+    nameKo: 디아나 전망대
+    kind: viewpoint
+    lat: 50.219
+    lng: 12.8724
+    visitMinutes: 75
+    description: {en: "A funicular from behind the Pupp", ko: "푸니쿨라로 오르는 숲속 전망탑"}
+  - id: saints-peter-and-paul-cathedral
+    name: Saints Peter and Paul Cathedral
+    nameKo: 성 베드로와 바오로 정교회
+    kind: church
+    lat: 50.22464
+    lng: 12.8749
+    visitMinutes: 20
+    description: {en: "Gold domes built for Russian guests", ko: "러시아 손님을 위해 지은 황금 돔"}
+  - id: cafe-pupp
+    name: Café Pupp
+    nameKo: 카페 푸프
+    kind: cafe
+    lat: 50.21971
+    lng: 12.87902
+    visitMinutes: 45
+    description: {en: "Cake in the Casino Royale hotel", ko: "007 카지노 로얄 호텔의 카페"}
+  - id: u-svejka
+    name: U Švejka
+    nameKo: 우 슈베이카
+    kind: restaurant
+    lat: 50.2223
+    lng: 12.88177
+    visitMinutes: 75
+    description: {en: "Czech pub food near the springs", ko: "온천 거리의 체코 선술집"}
+  - id: stara-louka
+    name: Stará Louka
+    nameKo: 스타라 로우카 거리
+    kind: shoppingStreet
+    lat: 50.2212
+    lng: 12.8815
+    visitMinutes: 40
+    description: {en: "Spa cups, wafers and Moser glass", ko: "온천 컵과 와플, 크리스털 가게"}

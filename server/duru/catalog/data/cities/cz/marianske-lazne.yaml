@@ -39,3 +39,36 @@ connections:
     calls: {marianske-lazne: 0, karlovy-vary: 80}
     fareEur: 4
     isApproximate: true
+places:
+  - id: main-colonnade
+    name: Main Colonnade
+    nameKo: 콜로나다
+    kind: landmark
+    lat: 49.97723
+    lng: 12.7065
+    visitMinutes: 40
+    description: {en: "Cast-iron arches from 1889", ko: "1889년에 세운 주철 회랑"}
+  - id: singing-fountain
+    name: Singing Fountain
+    nameKo: 노래하는 분수
+    kind: landmark
+    lat: 49.97659
+    lng: 12.70617
+    visitMinutes: 20
+    description: {en: "Plays on odd hours, May to October", ko: "5~10월 홀수 시각마다 연주해요"}
+  - id: boheminium
+    name: Boheminium
+    nameKo: 보헤미니움
+    kind: amusement
+    lat: 49.9711
+    lng: 12.7207
+    visitMinutes: 120
+    description: {en: "Czech landmarks in miniature", ko: "체코 명소를 줄여 놓은 공원"}
+  - id: kladska
+    name: Kladská
+    nameKo: 클라드스카
+    kind: nature
+    lat: 50.02611
+    lng: 12.68444
+    visitMinutes: 120
+    description: {en: "A boardwalk round a peat-bog lake", ko: "습지 호수를 도는 나무 길"}

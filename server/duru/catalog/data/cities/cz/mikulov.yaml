@@ -39,3 +39,38 @@ connections:
     isPassCovered: true
     changeAt: [Břeclav]
     isApproximate: true
+places:
+  - id: mikulov-castle
+    name: Mikulov Castle
+    nameKo: 미쿨로프성
+    kind: castle
+    lat: 48.80682
+    lng: 16.6367
+    visitMinutes: 90
+    description: {en: "Terraced gardens and a giant barrel", ko: "계단 정원과 거대한 와인 통"}
+  - id: holy-hill
+    name: Holy Hill
+    nameKo: 성스러운 언덕
+    kind: viewpoint
+    lat: 48.807
+    lng: 16.64819
+    visitMinutes: 75
+    description: {en: "White chapels above the vineyards", ko: "포도밭 위 하얀 예배당의 언덕"}
+  - id: lednice-chateau
+    name: Lednice Chateau
+    nameKo: 레드니체성
+    kind: palace
+    lat: 48.80139
+    lng: 16.80556
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A neo-Gothic palace with a minaret", ko: "미너렛이 있는 정원 궁전"}
+  - id: valtice-chateau
+    name: Valtice Chateau
+    nameKo: 발티체성
+    kind: palace
+    lat: 48.73951
+    lng: 16.7557
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "Taste the nation's top wines in its cellar", ko: "체코 대표 와인을 맛보는 궁전"}

@@ -55,3 +55,36 @@ connections:
     isPassCovered: true
     changeAt: [Břeclav]
     isApproximate: true
+places:
+  - id: holy-trinity-column
+    name: Holy Trinity Column
+    nameKo: 성 삼위일체 석주
+    kind: landmark
+    lat: 49.59402
+    lng: 17.25049
+    visitMinutes: 20
+    description: {en: "35 m of baroque, with a chapel inside", ko: "예배당을 품은 35m 바로크 기둥"}
+  - id: astronomical-clock
+    name: Astronomical Clock
+    nameKo: 천문 시계
+    kind: landmark
+    lat: 49.5946
+    lng: 17.25117
+    visitMinutes: 15
+    description: {en: "Workers parade instead of saints", ko: "성인 대신 노동자가 나오는 시계"}
+  - id: st-wenceslas-cathedral
+    name: St Wenceslas Cathedral
+    nameKo: 성 바츨라프 대성당
+    kind: church
+    lat: 49.59778
+    lng: 17.2625
+    visitMinutes: 30
+    description: {en: "A spire 100 m high", ko: "100m 첨탑이 솟은 성당"}
+  - id: st-maurice-church
+    name: St Maurice Church
+    nameKo: 성 모리츠 성당
+    kind: church
+    lat: 49.59509
+    lng: 17.25136
+    visitMinutes: 30
+    description: {en: "A mighty organ and a tower view", ko: "대형 오르간과 전망탑"}

@@ -32,7 +32,7 @@ passInfo:
     en: Reservations are optional on České dráhy trains to Prague.
     ko: 프라하행 체코 철도 열차는 좌석 예약이 선택이에요.
 connections:
-  - id: prague-munich-train-via-plzen
+  - id: prague-munich-train
     mode: train
     operatorId: cd
     service: EC
@@ -40,3 +40,46 @@ connections:
     fareEur: 35
     isPassCovered: true
     isApproximate: true
+places:
+  - id: pilsner-urquell-brewery
+    name: Pilsner Urquell Brewery
+    nameKo: 필스너 우르켈 양조장
+    kind: museum
+    lat: 49.74676
+    lng: 13.38724
+    visitMinutes: 120
+    bookAhead: true
+    description: {en: "Taste it unfiltered in the cellars", ko: "지하에서 맛보는 비여과 맥주"}
+  - id: st-bartholomews-cathedral
+    name: St Bartholomew's Cathedral
+    nameKo: 성 바르톨로메오 대성당
+    kind: church
+    lat: 49.74757
+    lng: 13.37761
+    visitMinutes: 45
+    description: {en: "The country's tallest church spire", ko: "체코에서 가장 높은 첨탑"}
+  - id: great-synagogue
+    name: Great Synagogue
+    nameKo: 대 시나고그
+    kind: church
+    lat: 49.74667
+    lng: 13.37278
+    visitMinutes: 30
+    closedOn: [sat]
+    description: {en: "Red onion domes, among Europe's largest", ko: "붉은 양파 돔의 거대한 회당"}
+  - id: historical-underground
+    name: Historical Underground
+    nameKo: 플젠 지하 도시
+    kind: landmark
+    lat: 49.7488
+    lng: 13.38064
+    visitMinutes: 60
+    description: {en: "Medieval cellars and wells, by tour", ko: "중세 저장고와 우물 탐험"}
+  - id: na-spilce
+    name: Na Spilce
+    nameKo: 나 스필체
+    kind: restaurant
+    lat: 49.747
+    lng: 13.3875
+    visitMinutes: 75
+    description: {en: "A huge pub in the old fermenting cellar", ko: "옛 발효실을 고친 양조장 식당"}

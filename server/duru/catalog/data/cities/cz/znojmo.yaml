@@ -39,3 +39,36 @@ connections:
     fareEur: 21
     isPassCovered: true
     isApproximate: true
+places:
+  - id: znojmo-underground
+    name: Znojmo Underground
+    nameKo: 즈노이모 지하 미로
+    kind: landmark
+    lat: 48.8558
+    lng: 16.04929
+    visitMinutes: 75
+    description: {en: "Kilometres of linked medieval cellars", ko: "수 km 이어진 중세 지하 저장고"}
+  - id: st-catherines-rotunda
+    name: St Catherine's Rotunda
+    nameKo: 성 카타리나 로툰다
+    kind: church
+    lat: 48.85543
+    lng: 16.04354
+    visitMinutes: 30
+    description: {en: "Frescoes of Czech rulers from 1134", ko: "체코 군주를 그린 12세기 벽화"}
+  - id: st-nicholas-church
+    name: St Nicholas Church
+    nameKo: 성 미쿨라셰 성당
+    kind: church
+    lat: 48.8547
+    lng: 16.0461
+    visitMinutes: 30
+    description: {en: "A globe-shaped pulpit and a river view", ko: "지구본 모양 설교단이 있는 성당"}
+  - id: znojmo-castle
+    name: Znojmo Castle
+    nameKo: 즈노이모성
+    kind: castle
+    lat: 48.85564
+    lng: 16.04254
+    visitMinutes: 60
+    description: {en: "A terrace above the Dyje gorge", ko: "협곡이 내려다보이는 성"}

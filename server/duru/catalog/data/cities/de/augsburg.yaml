@@ -48,3 +48,45 @@ connections:
     fareEur: 27
     isPassCovered: true
     isApproximate: true
+places:
+  - id: fuggerei
+    name: Fuggerei
+    nameKo: 푸거라이
+    kind: district
+    lat: 48.36973
+    lng: 10.90385
+    visitMinutes: 75
+    description: {en: "Social housing in use since 1521", ko: "500년째 사람이 사는 복지 주택"}
+  - id: town-hall
+    name: Town Hall
+    nameKo: 아우크스부르크 시청
+    kind: landmark
+    lat: 48.3687
+    lng: 10.8987
+    visitMinutes: 20
+    description: {en: "A Renaissance landmark with onion domes", ko: "양파 돔을 인 르네상스 청사"}
+  - id: augsburg-cathedral
+    name: Augsburg Cathedral
+    nameKo: 아우크스부르크 대성당
+    kind: church
+    lat: 48.37274
+    lng: 10.89657
+    visitMinutes: 30
+    description: {en: "Prophet windows some 900 years old", ko: "900년 된 예언자 색유리 창"}
+  - id: st-ulrich-and-st-afra
+    name: St Ulrich and St Afra
+    nameKo: 성 울리히와 아프라 성당
+    kind: church
+    lat: 48.3615
+    lng: 10.9003
+    visitMinutes: 30
+    description: {en: "Catholic and Lutheran churches, wall to wall", ko: "가톨릭과 루터 교회가 맞붙은 곳"}
+  - id: stadtmarkt
+    name: Stadtmarkt
+    nameKo: 슈타트마르크트
+    kind: market
+    lat: 48.3683
+    lng: 10.895
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Lanes of produce and a lunch hall", ko: "먹거리 홀이 있는 상설 시장"}

@@ -40,3 +40,44 @@ connections:
     fareEur: 45
     isPassCovered: true
     isApproximate: true
+places:
+  - id: bastei-bridge
+    name: Bastei Bridge
+    nameKo: 바스타이 다리
+    kind: viewpoint
+    lat: 50.96667
+    lng: 14.06667
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Stone arches between rock towers", ko: "바위기둥 사이에 놓인 돌다리"}
+  - id: konigstein-fortress
+    name: Königstein Fortress
+    nameKo: 쾨니히슈타인 요새
+    kind: castle
+    lat: 50.91906
+    lng: 14.05813
+    visitMinutes: 180
+    description: {en: "A whole table mountain, walled", ko: "산 하나를 통째로 두른 요새"}
+  - id: schrammsteine
+    name: Schrammsteine
+    nameKo: 슈람슈타이네
+    kind: nature
+    lat: 50.91417
+    lng: 14.20333
+    visitMinutes: 210
+    description: {en: "Ladders lead up to a jagged ridge", ko: "사다리로 오르는 바위 능선"}
+  - id: lilienstein
+    name: Lilienstein
+    nameKo: 릴리엔슈타인
+    kind: nature
+    lat: 50.93111
+    lng: 14.08472
+    visitMinutes: 150
+    description: {en: "A flat summit inside a bend of the Elbe", ko: "엘베강이 휘감는 탁자 모양 산"}
+  - id: gambrinus
+    name: Gambrinus
+    nameKo: 감브리누스
+    kind: restaurant
+    lat: 50.91776
+    lng: 14.15216
+    visitMinutes: 75

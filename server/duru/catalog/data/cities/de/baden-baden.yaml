@@ -74,3 +74,62 @@ connections:
     isPassCovered: true
     changeAt: [Appenweier]
     isApproximate: true
+places:
+  - id: friedrichsbad
+    name: Friedrichsbad
+    nameKo: 프리드리히 온천
+    kind: spa
+    lat: 48.7631
+    lng: 8.24219
+    visitMinutes: 180
+    description: {en: "A 17-step bathing ritual under a dome", ko: "돔 아래에서 하는 17단계 목욕"}
+  - id: caracalla-spa
+    name: Caracalla Spa
+    nameKo: 카라칼라 온천
+    kind: spa
+    lat: 48.7637
+    lng: 8.2445
+    visitMinutes: 150
+    description: {en: "Indoor and outdoor thermal pools", ko: "수영복 입고 즐기는 노천 온천"}
+  - id: kurhaus
+    name: Kurhaus
+    nameKo: 쿠어하우스
+    kind: landmark
+    lat: 48.7603
+    lng: 8.23639
+    visitMinutes: 45
+    description: {en: "The gilded casino that Dostoevsky knew", ko: "도스토옙스키가 드나든 카지노"}
+  - id: museum-frieder-burda
+    name: Museum Frieder Burda
+    nameKo: 프리더 부르다 미술관
+    kind: gallery
+    lat: 48.7579
+    lng: 8.23803
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Modern art on the Lichtentaler Allee", ko: "가로수 길 옆 하얀 현대 미술관"}
+  - id: hohenbaden-castle
+    name: Hohenbaden Castle
+    nameKo: 호엔바덴 고성
+    kind: ruins
+    lat: 48.77667
+    lng: 8.24444
+    visitMinutes: 60
+    description: {en: "Ruined walls above the Rhine plain", ko: "라인 평야가 보이는 성터"}
+  - id: rizzi
+    name: Rizzi
+    nameKo: 리치
+    kind: restaurant
+    lat: 48.75912
+    lng: 8.24013
+    visitMinutes: 75
+    description: {en: "A terrace on the park", ko: "공원을 마주한 테라스 식당"}
+  - id: sophienstrasse
+    name: Sophienstraße
+    nameKo: 조피엔 거리
+    kind: shoppingStreet
+    lat: 48.7613
+    lng: 8.2425
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Boutiques under chestnut trees", ko: "밤나무 아래의 부티크 거리"}

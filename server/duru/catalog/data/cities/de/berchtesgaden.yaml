@@ -48,3 +48,63 @@ connections:
     calls: {salzburg: 0, berchtesgaden: 49}
     fareEur: 7
     isApproximate: true
+places:
+  - id: konigssee
+    name: Königssee
+    nameKo: 쾨니히 호수
+    kind: nature
+    lat: 47.5921
+    lng: 12.9877
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Silent boats between sheer cliffs", ko: "절벽 사이를 가는 전기 보트"}
+  - id: st-bartholomews-church
+    name: St Bartholomew's Church
+    nameKo: 성 바르톨로메 성당
+    kind: church
+    lat: 47.5445
+    lng: 12.9726
+    visitMinutes: 60
+    description: {en: "Red onion domes, reached only by boat", ko: "배로만 닿는 붉은 양파 돔"}
+  - id: eagles-nest
+    name: Eagle's Nest
+    nameKo: 켈슈타인하우스
+    kind: viewpoint
+    lat: 47.61111
+    lng: 13.04167
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A Nazi-era eyrie, open May to October", ko: "5~10월에 오르는 독수리 둥지"}
+  - id: salt-mine
+    name: Salt Mine
+    nameKo: 베르히테스가덴 소금 광산
+    kind: museum
+    lat: 47.63812
+    lng: 13.01775
+    visitMinutes: 120
+    description: {en: "Slides and a raft on an underground lake", ko: "미끄럼틀과 지하 호수 뗏목"}
+  - id: royal-palace
+    name: Royal Palace
+    nameKo: 베르히테스가덴 왕궁
+    kind: palace
+    lat: 47.6333
+    lng: 13.0031
+    visitMinutes: 60
+    description: {en: "A priory turned royal summer home", ko: "왕가의 여름 별궁이 된 수도원"}
+  - id: braustuberl
+    name: Bräustüberl
+    nameKo: 브로이슈튀베를
+    kind: restaurant
+    lat: 47.63413
+    lng: 13.00675
+    visitMinutes: 75
+    description: {en: "The local brewery's tavern", ko: "동네 양조장의 직영 주점"}
+  - id: berchtesgadener-handwerkskunst
+    name: Berchtesgadener Handwerkskunst
+    nameKo: 베르히테스가덴 공예관
+    kind: store
+    lat: 47.63332
+    lng: 13.0023
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Painted wooden boxes and toys", ko: "채색 나무 상자와 장난감"}

@@ -41,3 +41,45 @@ connections:
     fareEur: 45
     isPassCovered: true
     isApproximate: true
+places:
+  - id: konigsstuhl
+    name: Königsstuhl
+    nameKo: 쾨니히스슈툴
+    kind: nature
+    lat: 54.57306
+    lng: 13.6625
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "A skywalk over 118 m chalk cliffs", ko: "118m 백악 절벽 위 스카이워크"}
+  - id: granitz-hunting-lodge
+    name: Granitz Hunting Lodge
+    nameKo: 그라니츠 사냥 별궁
+    kind: castle
+    lat: 54.38056
+    lng: 13.62722
+    visitMinutes: 90
+    description: {en: "A see-through iron stair up the tower", ko: "아찔한 철제 나선 계단의 탑"}
+  - id: prora
+    name: Prora
+    nameKo: 프로라
+    kind: museum
+    lat: 54.4396
+    lng: 13.5667
+    visitMinutes: 90
+    description: {en: "A Nazi resort block, kilometres long", ko: "수 km 이어지는 나치 시대 휴양소"}
+  - id: schmachter-see
+    name: Schmachter See
+    nameKo: 슈마흐터 호수
+    kind: park
+    lat: 54.39667
+    lng: 13.59694
+    visitMinutes: 40
+    description: {en: "The sunset side of town", ko: "노을이 지는 마을 뒤 호수"}
+  - id: hauptstrasse
+    name: Hauptstraße
+    nameKo: 하우프트 거리
+    kind: shoppingStreet
+    lat: 54.4003
+    lng: 13.6125
+    visitMinutes: 30
+    description: {en: "Amber and sea-buckthorn shops by the pier", ko: "부두로 가는 길의 호박·기념품 가게"}

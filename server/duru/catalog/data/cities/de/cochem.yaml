@@ -31,3 +31,38 @@ passInfo:
   reservations:
     en: Regional trains serve the station and need no reservation.
     ko: 지역 열차가 다니는 역이라 예약 없이 타요.
+places:
+  - id: reichsburg-cochem
+    name: Reichsburg Cochem
+    nameKo: 라이히스부르크성
+    kind: castle
+    lat: 50.1422
+    lng: 7.16694
+    visitMinutes: 90
+    description: {en: "Tours and river views from the vine hill", ko: "포도밭 언덕 위의 뾰족탑 성"}
+  - id: eltz-castle
+    name: Eltz Castle
+    nameKo: 엘츠성
+    kind: castle
+    lat: 50.205
+    lng: 7.33667
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "One family's home for 850 years; not in winter", ko: "숲속에 숨은 850년 된 성, 겨울 휴관"}
+  - id: bundesbank-bunker
+    name: Bundesbank Bunker
+    nameKo: 연방은행 벙커
+    kind: museum
+    lat: 50.1523
+    lng: 7.17514
+    visitMinutes: 60
+    description: {en: "It hid a secret Cold War currency", ko: "비상 화폐를 숨겼던 냉전 벙커"}
+  - id: calmont
+    name: Calmont
+    nameKo: 칼몬트 포도밭
+    kind: nature
+    lat: 50.1092
+    lng: 7.12611
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Very steep vines above a river loop", ko: "강굽이를 굽어보는 가파른 포도밭"}

@@ -39,7 +39,7 @@ connections:
     fareEur: 85
     isPassCovered: true
     isApproximate: true
-  - id: dresden-frankfurt-train-via-erfurt
+  - id: dresden-frankfurt-train
     mode: train
     operatorId: db
     service: ICE
@@ -63,3 +63,54 @@ connections:
     fareEur: 7
     isPassCovered: true
     isApproximate: true
+places:
+  - id: merchants-bridge
+    name: Merchants' Bridge
+    nameKo: 크레머 다리
+    kind: landmark
+    lat: 50.9787
+    lng: 11.0308
+    visitMinutes: 45
+    description: {en: "32 houses stand on the bridge", ko: "집 32채가 올라앉은 다리"}
+  - id: erfurt-cathedral
+    name: Erfurt Cathedral
+    nameKo: 에르푸르트 대성당
+    kind: church
+    lat: 50.97587
+    lng: 11.02341
+    visitMinutes: 45
+    description: {en: "Seventy steps up to Luther's ordination church", ko: "루터가 사제가 된 계단 위 성당"}
+  - id: old-synagogue
+    name: Old Synagogue
+    nameKo: 구 시나고그
+    kind: museum
+    lat: 50.9786
+    lng: 11.0293
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A medieval treasure hoard in the cellar", ko: "중세 보물이 전시된 옛 회당"}
+  - id: petersberg-citadel
+    name: Petersberg Citadel
+    nameKo: 페터스베르크 요새
+    kind: viewpoint
+    lat: 50.9786
+    lng: 11.0183
+    visitMinutes: 45
+    description: {en: "Baroque ramparts facing the cathedral", ko: "대성당을 마주 보는 성벽"}
+  - id: gasthaus-feuerkugel
+    name: Gasthaus Feuerkugel
+    nameKo: 포이어쿠겔
+    kind: restaurant
+    lat: 50.97877
+    lng: 11.02932
+    visitMinutes: 75
+    description: {en: "Thuringian roasts and dumplings", ko: "튀링겐식 구이와 경단"}
+  - id: born-mustard-shop
+    name: Born Mustard Shop
+    nameKo: 보른 겨자 가게
+    kind: store
+    lat: 50.97863
+    lng: 11.0325
+    visitMinutes: 15
+    closedOn: [sun]
+    description: {en: "Local mustard, with a small museum", ko: "작은 박물관이 딸린 겨자 가게"}

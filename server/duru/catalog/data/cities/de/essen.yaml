@@ -65,3 +65,54 @@ connections:
     fareEur: 90
     isPassCovered: true
     isApproximate: true
+places:
+  - id: zollverein
+    name: Zollverein
+    nameKo: 촐페라인 탄광
+    kind: museum
+    lat: 51.4865
+    lng: 7.04408
+    visitMinutes: 180
+    description: {en: "A Bauhaus-style colliery and Red Dot museum", ko: "레드닷 박물관이 있는 옛 탄광"}
+  - id: museum-folkwang
+    name: Museum Folkwang
+    nameKo: 폴크방 미술관
+    kind: gallery
+    lat: 51.4417
+    lng: 7.00417
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "Van Gogh and Gauguin, free of charge", ko: "무료로 보는 고흐와 고갱"}
+  - id: villa-hugel
+    name: Villa Hügel
+    nameKo: 빌라 휘겔
+    kind: palace
+    lat: 51.4069
+    lng: 7.0083
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "The Krupp family's 269-room home", ko: "철강왕 크루프 가문의 저택"}
+  - id: essen-minster
+    name: Essen Minster
+    nameKo: 에센 대성당
+    kind: church
+    lat: 51.456
+    lng: 7.014
+    visitMinutes: 30
+    description: {en: "The Golden Madonna, from about 980", ko: "천 년 된 황금 성모상"}
+  - id: der-lowe
+    name: Der Löwe
+    nameKo: 데어 뢰베
+    kind: restaurant
+    lat: 51.45854
+    lng: 7.01098
+    visitMinutes: 75
+  - id: kettwiger-strasse
+    name: Kettwiger Straße
+    nameKo: 케트비거 거리
+    kind: shoppingStreet
+    lat: 51.4545
+    lng: 7.0125
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "One of Germany's first pedestrian streets", ko: "독일에서 손꼽히게 오래된 보행 상가"}

@@ -41,3 +41,62 @@ connections:
     isPassCovered: true
     changeAt: [Offenburg]
     isApproximate: true
+places:
+  - id: freiburg-minster
+    name: Freiburg Minster
+    nameKo: 프라이부르크 대성당
+    kind: church
+    lat: 47.99556
+    lng: 7.85222
+    visitMinutes: 45
+    description: {en: "An openwork spire finished around 1330", ko: "속이 비치는 고딕 첨탑"}
+  - id: schlossberg
+    name: Schlossberg
+    nameKo: 슐로스베르크
+    kind: viewpoint
+    lat: 47.99417
+    lng: 7.85944
+    visitMinutes: 75
+    description: {en: "Sunset over the roofs and vineyards", ko: "구시가 너머로 노을 지는 언덕"}
+  - id: augustiner-museum
+    name: Augustiner Museum
+    nameKo: 아우구스티너 박물관
+    kind: museum
+    lat: 47.99389
+    lng: 7.8525
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "The minster's original gargoyles", ko: "대성당 조각 원본을 모은 곳"}
+  - id: martinstor
+    name: Martinstor
+    nameKo: 마르틴 문
+    kind: landmark
+    lat: 47.99361
+    lng: 7.84889
+    visitMinutes: 10
+    description: {en: "Trams pass under the medieval gate", ko: "트램이 지나는 중세 성문"}
+  - id: historical-merchants-hall
+    name: Historical Merchants' Hall
+    nameKo: 옛 상인 회관
+    kind: landmark
+    lat: 47.995
+    lng: 7.85267
+    visitMinutes: 10
+    description: {en: "Oxblood red, with tiled turrets", ko: "광장의 새빨간 16세기 건물"}
+  - id: hausbrauerei-feierling
+    name: Hausbrauerei Feierling
+    nameKo: 파이얼링 양조장
+    kind: bar
+    lat: 47.9933
+    lng: 7.8525
+    visitMinutes: 60
+    description: {en: "Cloudy beer under chestnut trees", ko: "밤나무 아래에서 마시는 수제 맥주"}
+  - id: munstermarkt
+    name: Münstermarkt
+    nameKo: 대성당 시장
+    kind: market
+    lat: 47.9959
+    lng: 7.8525
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Morning stalls and long red sausages", ko: "긴 소시지가 명물인 아침 시장"}

@@ -38,3 +38,39 @@ connections:
     fareEur: 12
     isPassCovered: true
     isApproximate: true
+places:
+  - id: imperial-palace
+    name: Imperial Palace
+    nameKo: 황제 궁전
+    kind: palace
+    lat: 51.9028
+    lng: 10.4258
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "An 11th-century hall with huge murals", ko: "벽화로 덮인 11세기 궁전"}
+  - id: rammelsberg-mine
+    name: Rammelsberg Mine
+    nameKo: 람멜스베르크 광산
+    kind: museum
+    lat: 51.89009
+    lng: 10.41926
+    visitMinutes: 180
+    description: {en: "Underground water wheels and a mine train", ko: "지하 물레방아와 광부 열차"}
+  - id: tin-figure-museum
+    name: Tin Figure Museum
+    nameKo: 주석 인형 박물관
+    kind: museum
+    lat: 51.90447
+    lng: 10.42897
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "History in miniature, in an old mill", ko: "옛 방앗간의 미니어처 역사"}
+  - id: goslar-museum
+    name: Goslar Museum
+    nameKo: 고슬라어 박물관
+    kind: museum
+    lat: 51.90448
+    lng: 10.42971
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "The bronze Krodo Altar", ko: "청동 크로도 제단이 있는 곳"}

@@ -55,7 +55,7 @@ connections:
     calls: {hamburg: 0, hanover: 76, frankfurt: 216}
     fareEur: 70
     isPassCovered: true
-  - id: hamburg-munich-train-via-hanover
+  - id: hamburg-munich-train
     mode: train
     operatorId: db
     service: ICE
@@ -78,3 +78,55 @@ connections:
     fareEur: 22
     isPassCovered: true
     isApproximate: true
+places:
+  - id: herrenhausen-gardens
+    name: Herrenhausen Gardens
+    nameKo: 헤렌하우젠 정원
+    kind: park
+    lat: 52.38768
+    lng: 9.69653
+    visitMinutes: 150
+    description: {en: "Baroque parterres and a mosaic grotto", ko: "바로크 정원과 모자이크 동굴"}
+  - id: new-town-hall
+    name: New Town Hall
+    nameKo: 신시청사
+    kind: viewpoint
+    lat: 52.36725
+    lng: 9.73736
+    visitMinutes: 60
+    description: {en: "A curved lift climbs the dome", ko: "기울어진 엘리베이터로 오르는 돔"}
+  - id: sprengel-museum
+    name: Sprengel Museum
+    nameKo: 슈프렝겔 미술관
+    kind: gallery
+    lat: 52.36281
+    lng: 9.74015
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Schwitters and Niki de Saint Phalle", ko: "니키 드 생팔의 작품이 많은 곳"}
+  - id: market-church
+    name: Market Church
+    nameKo: 마르크트 교회
+    kind: church
+    lat: 52.37179
+    lng: 9.73533
+    visitMinutes: 20
+    description: {en: "Brick Gothic in the small old town", ko: "구시가의 벽돌 고딕 교회"}
+  - id: market-hall
+    name: Market Hall
+    nameKo: 마르크트할레
+    kind: foodMarket
+    lat: 52.37023
+    lng: 9.73605
+    visitMinutes: 60
+    closedOn: [sun]
+    description: {en: "Stand-up lunches in the 'belly of Hanover'", ko: "하노버의 부엌이라 불리는 시장"}
+  - id: georgstrasse
+    name: Georgstraße
+    nameKo: 게오르크 거리
+    kind: shoppingStreet
+    lat: 52.374
+    lng: 9.739
+    visitMinutes: 45
+    closedOn: [sun]
+    description: {en: "Shopping past the opera house", ko: "오페라 극장 앞 쇼핑 거리"}

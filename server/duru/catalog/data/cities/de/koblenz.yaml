@@ -47,3 +47,61 @@ connections:
     fareEur: 30
     isPassCovered: true
     isApproximate: true
+places:
+  - id: deutsches-eck
+    name: Deutsches Eck
+    nameKo: 도이체스 에크
+    kind: landmark
+    lat: 50.36417
+    lng: 7.60564
+    visitMinutes: 40
+    description: {en: "The point where two rivers meet", ko: "라인강과 모젤강이 만나는 곳"}
+  - id: ehrenbreitstein-fortress
+    name: Ehrenbreitstein Fortress
+    nameKo: 에렌브라이트슈타인 요새
+    kind: castle
+    lat: 50.365
+    lng: 7.61528
+    visitMinutes: 120
+    description: {en: "Cross the Rhine by cable car", ko: "케이블카로 강을 건너 오르는 요새"}
+  - id: basilica-of-st-castor
+    name: Basilica of St Castor
+    nameKo: 성 카스토르 성당
+    kind: church
+    lat: 50.36221
+    lng: 7.60439
+    visitMinutes: 20
+    description: {en: "Consecrated in 836", ko: "836년에 세운 강변 성당"}
+  - id: stolzenfels-castle
+    name: Stolzenfels Castle
+    nameKo: 슈톨첸펠스성
+    kind: castle
+    lat: 50.3032
+    lng: 7.59242
+    visitMinutes: 90
+    description: {en: "A Prussian king's ochre summer castle", ko: "프로이센 왕의 노란 여름 성"}
+  - id: marksburg
+    name: Marksburg
+    nameKo: 마르크스부르크성
+    kind: castle
+    lat: 50.27192
+    lng: 7.64944
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The Rhine hill castle never destroyed", ko: "한 번도 무너지지 않은 라인강의 성"}
+  - id: wirtshaus-alt-coblenz
+    name: Wirtshaus Alt Coblenz
+    nameKo: 알트 코블렌츠
+    kind: restaurant
+    lat: 50.36029
+    lng: 7.5958
+    visitMinutes: 75
+  - id: lohrstrasse
+    name: Löhrstraße
+    nameKo: 뢰어 거리
+    kind: shoppingStreet
+    lat: 50.3588
+    lng: 7.5938
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "The pedestrian way to the old town", ko: "구시가로 이어지는 쇼핑 거리"}

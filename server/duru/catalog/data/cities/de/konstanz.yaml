@@ -57,3 +57,46 @@ connections:
     fareEur: 36
     isPassCovered: true
     isApproximate: true
+places:
+  - id: mainau
+    name: Mainau
+    nameKo: 마이나우섬
+    kind: park
+    lat: 47.705
+    lng: 9.19528
+    visitMinutes: 210
+    description: {en: "Tulips, dahlias and a butterfly house", ko: "사계절 꽃이 피는 호수의 섬"}
+  - id: konstanz-minster
+    name: Konstanz Minster
+    nameKo: 콘스탄츠 대성당
+    kind: church
+    lat: 47.66333
+    lng: 9.17639
+    visitMinutes: 45
+    description: {en: "Jan Hus was condemned here", ko: "얀 후스가 재판받은 성당"}
+  - id: imperia
+    name: Imperia
+    nameKo: 임페리아상
+    kind: landmark
+    lat: 47.66075
+    lng: 9.18111
+    visitMinutes: 15
+    description: {en: "A revolving courtesan holds pope and emperor", ko: "교황과 황제를 손에 든 회전 동상"}
+  - id: reichenau-island
+    name: Reichenau Island
+    nameKo: 라이헤나우섬
+    kind: church
+    lat: 47.69306
+    lng: 9.06306
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Three early churches among vegetable fields", ko: "천 년 된 세 교회가 있는 섬"}
+  - id: lago
+    name: Lago
+    nameKo: 라고 쇼핑센터
+    kind: departmentStore
+    lat: 47.65765
+    lng: 9.17632
+    visitMinutes: 60
+    closedOn: [sun]
+    description: {en: "The mall where the Swiss come to shop", ko: "스위스 사람들이 장 보러 오는 몰"}

@@ -40,3 +40,67 @@ connections:
     fareEur: 17
     isPassCovered: true
     isApproximate: true
+places:
+  - id: holsten-gate
+    name: Holsten Gate
+    nameKo: 홀슈텐 문
+    kind: landmark
+    lat: 53.8662
+    lng: 10.6797
+    visitMinutes: 30
+    description: {en: "Two fat towers, leaning together", ko: "서로 기운 두 탑의 성문"}
+  - id: st-marys-church
+    name: St Mary's Church
+    nameKo: 성 마리엔 교회
+    kind: church
+    lat: 53.8677
+    lng: 10.685
+    visitMinutes: 30
+    description: {en: "Bells lie where they fell in 1942", ko: "폭격에 떨어진 종이 그대로 있어요"}
+  - id: european-hansemuseum
+    name: European Hansemuseum
+    nameKo: 유럽 한자 박물관
+    kind: museum
+    lat: 53.87411
+    lng: 10.68961
+    visitMinutes: 120
+    description: {en: "Walk through the League's trading posts", ko: "한자 동맹의 교역소를 재현했어요"}
+  - id: st-peters-church
+    name: St Peter's Church
+    nameKo: 성 페트리 교회
+    kind: viewpoint
+    lat: 53.8658
+    lng: 10.6833
+    visitMinutes: 30
+    description: {en: "A lift to the view of the spires", ko: "엘리베이터로 오르는 전망탑"}
+  - id: lubeck-town-hall
+    name: Lübeck Town Hall
+    nameKo: 뤼베크 시청
+    kind: landmark
+    lat: 53.867
+    lng: 10.6855
+    visitMinutes: 20
+    description: {en: "Black glazed brick with wind holes", ko: "바람구멍이 뚫린 검은 벽돌 청사"}
+  - id: schiffergesellschaft
+    name: Schiffergesellschaft
+    nameKo: 시퍼게젤샤프트
+    kind: restaurant
+    lat: 53.8711
+    lng: 10.6882
+    visitMinutes: 75
+    description: {en: "Fish in the skippers' 1535 guildhall", ko: "선장 조합 회관의 생선 요리"}
+  - id: ratskeller-zu-lubeck
+    name: Ratskeller zu Lübeck
+    nameKo: 라츠켈러
+    kind: restaurant
+    lat: 53.86696
+    lng: 10.6854
+    visitMinutes: 75
+  - id: niederegger
+    name: Niederegger
+    nameKo: 니더레거
+    kind: store
+    lat: 53.8665
+    lng: 10.686
+    visitMinutes: 30
+    description: {en: "Marzipan shop, café and small museum", ko: "마지팬 명가의 본점"}

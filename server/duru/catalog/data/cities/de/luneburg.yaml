@@ -55,3 +55,53 @@ connections:
     fareEur: 20
     isPassCovered: true
     isApproximate: true
+places:
+  - id: st-johns-church
+    name: St John's Church
+    nameKo: 성 요하니스 교회
+    kind: church
+    lat: 53.24783
+    lng: 10.41277
+    visitMinutes: 30
+    description: {en: "A crooked spire and an organ Bach heard", ko: "소년 바흐가 듣던 오르간"}
+  - id: water-tower
+    name: Water Tower
+    nameKo: 급수탑
+    kind: viewpoint
+    lat: 53.2467
+    lng: 10.413
+    visitMinutes: 40
+    description: {en: "A lift to the view of the gables", ko: "박공지붕이 내려다보이는 탑"}
+  - id: german-salt-museum
+    name: German Salt Museum
+    nameKo: 독일 소금 박물관
+    kind: museum
+    lat: 53.2433
+    lng: 10.4017
+    visitMinutes: 75
+    description: {en: "A thousand years of white gold", ko: "천 년 소금 산업의 역사"}
+  - id: lune-abbey
+    name: Lüne Abbey
+    nameKo: 뤼네 수도원
+    kind: church
+    lat: 53.2603
+    lng: 10.4222
+    visitMinutes: 60
+    description: {en: "Medieval embroidery in a living convent", ko: "중세 자수가 남은 수녀원"}
+  - id: stintmarkt
+    name: Stintmarkt
+    nameKo: 슈틴트마르크트
+    kind: foodStreet
+    lat: 53.2507
+    lng: 10.4133
+    visitMinutes: 60
+    description: {en: "Pub terraces facing the old crane", ko: "옛 기중기를 마주한 주점 거리"}
+  - id: am-sande
+    name: Am Sande
+    nameKo: 암 잔데
+    kind: shoppingStreet
+    lat: 53.2478
+    lng: 10.4105
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Shops behind stepped brick gables", ko: "계단식 벽돌 박공의 상점 광장"}

@@ -37,3 +37,46 @@ connections:
     fareEur: 20
     isPassCovered: true
     isApproximate: true
+places:
+  - id: landgraves-castle
+    name: Landgrave's Castle
+    nameKo: 방백의 성
+    kind: castle
+    lat: 50.81019
+    lng: 8.767
+    visitMinutes: 90
+    description: {en: "Luther and Zwingli argued here in 1529", ko: "루터와 츠빙글리가 논쟁한 성"}
+  - id: st-elizabeths-church
+    name: St Elizabeth's Church
+    nameKo: 엘리자베트 교회
+    kind: church
+    lat: 50.815
+    lng: 8.76972
+    visitMinutes: 40
+    description: {en: "Early Gothic, with a golden shrine", ko: "황금 성유물함이 있는 고딕 교회"}
+  - id: st-marys-church
+    name: St Mary's Church
+    nameKo: 성 마리엔 교회
+    kind: viewpoint
+    lat: 50.80897
+    lng: 8.76776
+    visitMinutes: 20
+    description: {en: "A twisted spire and a terrace view", ko: "비틀린 첨탑과 전망 테라스"}
+  - id: house-of-romanticism
+    name: House of Romanticism
+    nameKo: 낭만주의의 집
+    kind: museum
+    lat: 50.80938
+    lng: 8.77015
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "The Grimms' circle of friends", ko: "그림 형제와 친구들의 이야기"}
+  - id: barfusserstrasse
+    name: Barfüßerstraße
+    nameKo: 바르퓌서 거리
+    kind: shoppingStreet
+    lat: 50.8083
+    lng: 8.7685
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Bookshops in the upper town", ko: "언덕 마을의 서점 골목"}

@@ -38,3 +38,37 @@ connections:
     fareEur: 11
     isPassCovered: true
     isApproximate: true
+places:
+  - id: meissen-porcelain-manufactory
+    name: Meissen Porcelain Manufactory
+    nameKo: 마이센 도자기 공방
+    kind: museum
+    lat: 51.15682
+    lng: 13.46526
+    visitMinutes: 120
+    description: {en: "Watch each piece shaped and painted", ko: "빚고 그리는 과정을 보는 공방"}
+  - id: albrechtsburg
+    name: Albrechtsburg
+    nameKo: 알브레히트성
+    kind: castle
+    lat: 51.1666
+    lng: 13.47138
+    visitMinutes: 90
+    description: {en: "The castle where the recipe was guarded", ko: "자기 제조법을 숨겨 지키던 성"}
+  - id: meissen-cathedral
+    name: Meissen Cathedral
+    nameKo: 마이센 대성당
+    kind: church
+    lat: 51.1662
+    lng: 13.4715
+    visitMinutes: 30
+    description: {en: "Pure Gothic on the castle rock", ko: "성 옆에 솟은 고딕 성당"}
+  - id: meissen-city-museum
+    name: Meissen City Museum
+    nameKo: 마이센 시립 박물관
+    kind: museum
+    lat: 51.1632
+    lng: 13.4727
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Town history in a friary church", ko: "옛 수도원 교회의 향토 전시"}

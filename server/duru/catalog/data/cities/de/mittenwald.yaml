@@ -30,7 +30,7 @@ passInfo:
     en: Regional trains serve the station and need no reservation.
     ko: 지역 열차가 다니는 역이라 예약 없이 타요.
 connections:
-  - id: munich-innsbruck-train-via-mittenwald
+  - id: munich-innsbruck-train
     mode: train
     operatorId: db
     service: RB 6
@@ -38,3 +38,44 @@ connections:
     fareEur: 28
     isPassCovered: true
     isApproximate: true
+places:
+  - id: leutasch-gorge
+    name: Leutasch Gorge
+    nameKo: 로이타슈 협곡
+    kind: nature
+    lat: 47.4282
+    lng: 11.2464
+    visitMinutes: 120
+    description: {en: "Steel walkways hung above blue water", ko: "푸른 물 위에 매달린 철제 길"}
+  - id: karwendel
+    name: Karwendel
+    nameKo: 카르벤델
+    kind: ride
+    lat: 47.43
+    lng: 11.29889
+    visitMinutes: 180
+    description: {en: "A cable car to a giant telescope", ko: "거대한 망원경 전망대로 가는 케이블카"}
+  - id: lautersee
+    name: Lautersee
+    nameKo: 라우터 호수
+    kind: nature
+    lat: 47.43861
+    lng: 11.23528
+    visitMinutes: 120
+    description: {en: "An easy walk to a chapel and a swim", ko: "작은 예배당이 있는 산속 호수"}
+  - id: hoher-kranzberg
+    name: Hoher Kranzberg
+    nameKo: 크란츠베르크
+    kind: viewpoint
+    lat: 47.45278
+    lng: 11.22889
+    visitMinutes: 150
+    description: {en: "Meadows with a barefoot trail", ko: "맨발 산책로가 있는 초원 언덕"}
+  - id: obermarkt
+    name: Obermarkt
+    nameKo: 오버마르크트
+    kind: shoppingStreet
+    lat: 47.4412
+    lng: 11.2612
+    visitMinutes: 30
+    description: {en: "Violin makers and frescoed shopfronts", ko: "바이올린 공방과 벽화 상점"}

@@ -41,3 +41,46 @@ connections:
     calls: {garmisch-partenkirchen: 0, oberammergau: 42, fussen: 130}
     fareEur: 14
     isApproximate: true
+places:
+  - id: linderhof-palace
+    name: Linderhof Palace
+    nameKo: 린더호프 궁전
+    kind: palace
+    lat: 47.57162
+    lng: 10.96075
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The one palace that Ludwig II finished", ko: "루트비히 2세가 완성한 유일한 궁전"}
+  - id: ettal-abbey
+    name: Ettal Abbey
+    nameKo: 에탈 수도원
+    kind: church
+    lat: 47.56958
+    lng: 11.09466
+    visitMinutes: 60
+    description: {en: "A baroque dome and monks' liqueurs", ko: "바로크 돔과 수도사의 리큐어"}
+  - id: oberammergau-museum
+    name: Oberammergau Museum
+    nameKo: 오버아머가우 박물관
+    kind: museum
+    lat: 47.59849
+    lng: 11.06335
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Five centuries of woodcarving", ko: "500년 목공예의 역사"}
+  - id: kofel
+    name: Kofel
+    nameKo: 코펠산
+    kind: nature
+    lat: 47.58696
+    lng: 11.05926
+    visitMinutes: 180
+    description: {en: "A steep hike up the village's crag", ko: "마을을 굽어보는 바위산 등산"}
+  - id: dorfstrasse
+    name: Dorfstraße
+    nameKo: 도르프 거리
+    kind: shoppingStreet
+    lat: 47.5975
+    lng: 11.0655
+    visitMinutes: 30
+    description: {en: "Woodcarvers' shops, one after another", ko: "목공예 가게가 이어지는 거리"}

@@ -41,3 +41,64 @@ connections:
     fareEur: 5
     isPassCovered: true
     isApproximate: true
+places:
+  - id: sanssouci-palace
+    name: Sanssouci Palace
+    nameKo: 상수시 궁전
+    kind: palace
+    lat: 52.40326
+    lng: 13.03863
+    visitMinutes: 150
+    closedOn: [mon]
+    bookAhead: true
+    description: {en: "Frederick the Great's vineyard retreat", ko: "프리드리히 대왕의 포도밭 궁전"}
+  - id: new-palace
+    name: New Palace
+    nameKo: 신궁전
+    kind: palace
+    lat: 52.4013
+    lng: 13.01603
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "A grotto hall of shells and gems", ko: "조개와 보석으로 꾸민 홀"}
+  - id: cecilienhof
+    name: Cecilienhof
+    nameKo: 체칠리엔호프 궁전
+    kind: palace
+    lat: 52.41917
+    lng: 13.07083
+    visitMinutes: 45
+    description: {en: "Site of the 1945 Potsdam Conference", ko: "1945년 포츠담 회담이 열린 곳"}
+  - id: museum-barberini
+    name: Museum Barberini
+    nameKo: 바르베리니 미술관
+    kind: gallery
+    lat: 52.39517
+    lng: 13.06228
+    visitMinutes: 90
+    closedOn: [tue]
+    description: {en: "Dozens of Monets", ko: "모네 작품 수십 점"}
+  - id: glienicke-bridge
+    name: Glienicke Bridge
+    nameKo: 글리니케 다리
+    kind: landmark
+    lat: 52.41333
+    lng: 13.09028
+    visitMinutes: 20
+    description: {en: "Where Cold War spies were swapped", ko: "냉전 때 스파이를 교환하던 다리"}
+  - id: la-leander
+    name: La Leander
+    nameKo: 라 레안더
+    kind: cafe
+    lat: 52.4037
+    lng: 13.06013
+    visitMinutes: 45
+    description: {en: "A small café in the Dutch Quarter", ko: "네덜란드 지구의 작은 카페"}
+  - id: dutch-quarter
+    name: Dutch Quarter
+    nameKo: 네덜란드 지구
+    kind: shoppingStreet
+    lat: 52.4028
+    lng: 13.0611
+    visitMinutes: 45
+    description: {en: "Craft shops in red-brick gabled houses", ko: "붉은 벽돌집의 공예품 가게"}

@@ -31,3 +31,52 @@ passInfo:
   reservations:
     en: Regional trains serve the station and need no reservation.
     ko: 지역 열차가 다니는 역이라 예약 없이 타요.
+places:
+  - id: niederwald-monument
+    name: Niederwald Monument
+    nameKo: 니더발트 기념비
+    kind: viewpoint
+    lat: 49.98103
+    lng: 7.89983
+    visitMinutes: 90
+    description: {en: "Ride the cable car over the vines", ko: "포도밭 케이블카로 오르는 전망대"}
+  - id: abbey-of-st-hildegard
+    name: Abbey of St Hildegard
+    nameKo: 성 힐데가르트 수도원
+    kind: church
+    lat: 49.9925
+    lng: 7.92806
+    visitMinutes: 60
+    description: {en: "Nuns make wine on the hill", ko: "수녀들이 와인을 빚는 수도원"}
+  - id: rheinstein-castle
+    name: Rheinstein Castle
+    nameKo: 라인슈타인성
+    kind: castle
+    lat: 49.9937
+    lng: 7.85843
+    visitMinutes: 90
+    description: {en: "A Romantic castle on the far bank's cliff", ko: "강 건너 절벽 위의 고성"}
+  - id: ehrenfels-castle
+    name: Ehrenfels Castle
+    nameKo: 에렌펠스 성터
+    kind: ruins
+    lat: 49.97522
+    lng: 7.87991
+    visitMinutes: 60
+    description: {en: "A toll castle among the vineyards", ko: "포도밭 속 옛 통행세 성"}
+  - id: mouse-tower
+    name: Mouse Tower
+    nameKo: 쥐의 탑
+    kind: landmark
+    lat: 49.9719
+    lng: 7.88083
+    visitMinutes: 15
+    description: {en: "A toll tower on an islet, seen from the boat", ko: "유람선에서 보이는 강 위의 탑"}
+  - id: drosselgasse
+    name: Drosselgasse
+    nameKo: 드로셀 골목
+    kind: foodStreet
+    lat: 49.9785
+    lng: 7.9218
+    visitMinutes: 60
+    description: {en: "144 m of wine taverns and live music", ko: "와인 주점이 이어지는 좁은 골목"}

@@ -55,3 +55,46 @@ connections:
     isPassCovered: true
     changeAt: [Bad Kleinen]
     isApproximate: true
+places:
+  - id: schwerin-castle
+    name: Schwerin Castle
+    nameKo: 슈베린성
+    kind: castle
+    lat: 53.62417
+    lng: 11.41889
+    visitMinutes: 120
+    closedOn: [mon]
+    description: {en: "A gilded throne room on an island", ko: "섬 위 성의 황금 알현실"}
+  - id: schwerin-cathedral
+    name: Schwerin Cathedral
+    nameKo: 슈베린 대성당
+    kind: church
+    lat: 53.62944
+    lng: 11.41444
+    visitMinutes: 45
+    description: {en: "Brick Gothic with a view of the lakes", ko: "호수들이 보이는 벽돌 첨탑"}
+  - id: state-museum
+    name: State Museum
+    nameKo: 슈베린 주립 미술관
+    kind: gallery
+    lat: 53.6264
+    lng: 11.4183
+    visitMinutes: 90
+    closedOn: [mon]
+    description: {en: "Dutch masters and Duchamp", ko: "네덜란드 회화와 뒤샹"}
+  - id: schwerin-zoo
+    name: Schwerin Zoo
+    nameKo: 슈베린 동물원
+    kind: amusement
+    lat: 53.62606
+    lng: 11.41704
+    visitMinutes: 150
+    description: {en: "Wooded enclosures by the lake", ko: "호숫가 숲속의 동물원"}
+  - id: schlosspark-center
+    name: Schlosspark-Center
+    nameKo: 슐로스파크 센터
+    kind: departmentStore
+    lat: 53.6284
+    lng: 11.4102
+    visitMinutes: 60
+    closedOn: [sun]

@@ -40,3 +40,45 @@ connections:
     fareEur: 23
     isPassCovered: true
     isApproximate: true
+places:
+  - id: speyer-cathedral
+    name: Speyer Cathedral
+    nameKo: 슈파이어 대성당
+    kind: church
+    lat: 49.31722
+    lng: 8.4425
+    visitMinutes: 60
+    description: {en: "Eight rulers lie by the striped crypt", ko: "황제와 왕 여덟 명이 잠든 성당"}
+  - id: technik-museum
+    name: Technik Museum
+    nameKo: 슈파이어 기술 박물관
+    kind: museum
+    lat: 49.3125
+    lng: 8.44639
+    visitMinutes: 210
+    description: {en: "Walk on a 747's wing and see a Buran", ko: "점보기 날개와 소련 우주 왕복선"}
+  - id: old-gate
+    name: Old Gate
+    nameKo: 알트푀르텔
+    kind: viewpoint
+    lat: 49.3175
+    lng: 8.43227
+    visitMinutes: 30
+    description: {en: "A 55 m gate tower facing the cathedral", ko: "대성당을 마주 보는 55m 성문"}
+  - id: memorial-church
+    name: Memorial Church
+    nameKo: 프로테스탄트 기념 교회
+    kind: church
+    lat: 49.31484
+    lng: 8.43004
+    visitMinutes: 20
+    description: {en: "Marks the 1529 protest that named a faith", ko: "개신교 이름이 생긴 사건을 기려요"}
+  - id: maximilianstrasse
+    name: Maximilianstraße
+    nameKo: 막시밀리안 거리
+    kind: shoppingStreet
+    lat: 49.3174
+    lng: 8.436
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "The broad street from gate to cathedral", ko: "성문과 대성당을 잇는 상점가"}

@@ -39,3 +39,45 @@ connections:
     fareEur: 7
     isPassCovered: true
     isApproximate: true
+places:
+  - id: lake-titisee
+    name: Lake Titisee
+    nameKo: 티티 호수
+    kind: nature
+    lat: 47.89333
+    lng: 8.14611
+    visitMinutes: 120
+    description: {en: "Boat trips and a 6 km shore path", ko: "유람선과 6km 호숫가 길"}
+  - id: ravenna-gorge
+    name: Ravenna Gorge
+    nameKo: 라벤나 협곡
+    kind: nature
+    lat: 47.91972
+    lng: 8.085
+    visitMinutes: 120
+    description: {en: "Waterfalls under a railway viaduct", ko: "철교 아래의 폭포 길"}
+  - id: feldberg
+    name: Feldberg
+    nameKo: 펠트베르크
+    kind: viewpoint
+    lat: 47.87389
+    lng: 8.00391
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "The Black Forest's highest point", ko: "검은 숲에서 가장 높은 산"}
+  - id: hochfirst-tower
+    name: Hochfirst Tower
+    nameKo: 호흐피르스트 전망탑
+    kind: viewpoint
+    lat: 47.90111
+    lng: 8.18417
+    visitMinutes: 120
+    description: {en: "A forest climb to the lake view", ko: "숲길 끝의 호수 전망탑"}
+  - id: seestrasse
+    name: Seestraße
+    nameKo: 호수 거리
+    kind: shoppingStreet
+    lat: 47.9005
+    lng: 8.1545
+    visitMinutes: 40
+    description: {en: "Cuckoo clocks and smoked ham", ko: "뻐꾸기시계와 훈제 햄 가게"}

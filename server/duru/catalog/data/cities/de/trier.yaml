@@ -39,3 +39,61 @@ connections:
     fareEur: 6
     isPassCovered: true
     isApproximate: true
+places:
+  - id: porta-nigra
+    name: Porta Nigra
+    nameKo: 포르타 니그라
+    kind: ruins
+    lat: 49.75972
+    lng: 6.64389
+    visitMinutes: 45
+    description: {en: "A Roman gate built without mortar", ko: "모르타르 없이 쌓은 검은 성문"}
+  - id: trier-cathedral
+    name: Trier Cathedral
+    nameKo: 트리어 대성당
+    kind: church
+    lat: 49.75611
+    lng: 6.64306
+    visitMinutes: 45
+    description: {en: "Germany's oldest, with Roman walls", ko: "독일에서 가장 오래된 주교좌성당"}
+  - id: imperial-baths
+    name: Imperial Baths
+    nameKo: 황제 목욕장
+    kind: ruins
+    lat: 49.7497
+    lng: 6.64222
+    visitMinutes: 60
+    description: {en: "Explore the service tunnels", ko: "지하 통로를 걷는 로마 목욕장"}
+  - id: basilica-of-constantine
+    name: Basilica of Constantine
+    nameKo: 콘스탄티누스 바실리카
+    kind: landmark
+    lat: 49.75333
+    lng: 6.64333
+    visitMinutes: 20
+    description: {en: "An emperor's throne hall, 33 m high", ko: "기둥 없는 거대한 알현실"}
+  - id: karl-marx-house
+    name: Karl Marx House
+    nameKo: 카를 마르크스 생가
+    kind: museum
+    lat: 49.75389
+    lng: 6.63556
+    visitMinutes: 60
+    description: {en: "His birthplace and his ideas' afterlife", ko: "마르크스의 삶과 사상을 다뤄요"}
+  - id: kartoffel-kiste
+    name: Kartoffel Kiste
+    nameKo: 카르토펠 키스테
+    kind: restaurant
+    lat: 49.7535
+    lng: 6.6389
+    visitMinutes: 75
+    description: {en: "Potatoes in every form", ko: "온갖 감자 요리를 내는 집"}
+  - id: simeonstrasse
+    name: Simeonstraße
+    nameKo: 지메온 거리
+    kind: shoppingStreet
+    lat: 49.75856
+    lng: 6.64295
+    visitMinutes: 40
+    closedOn: [sun]
+    description: {en: "Shops from the gate to the market square", ko: "성문에서 광장까지의 상점가"}

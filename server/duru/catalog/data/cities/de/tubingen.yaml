@@ -40,3 +40,62 @@ connections:
     fareEur: 14
     isPassCovered: true
     isApproximate: true
+places:
+  - id: holderlin-tower
+    name: Hölderlin Tower
+    nameKo: 횔덜린 탑
+    kind: landmark
+    lat: 48.51934
+    lng: 9.05573
+    visitMinutes: 30
+    description: {en: "The yellow tower on the Neckar front", ko: "네카어강 변의 노란 시인의 탑"}
+  - id: hohentubingen-castle
+    name: Hohentübingen Castle
+    nameKo: 호엔튀빙겐성
+    kind: castle
+    lat: 48.5194
+    lng: 9.05056
+    visitMinutes: 90
+    description: {en: "Ice Age ivory figures and a town view", ko: "빙하기 조각상이 있는 언덕 성"}
+  - id: collegiate-church
+    name: Collegiate Church
+    nameKo: 슈티프츠 교회
+    kind: church
+    lat: 48.52
+    lng: 9.05611
+    visitMinutes: 30
+    description: {en: "Ducal tombs and a tower to climb", ko: "공작들의 묘와 전망탑"}
+  - id: hohenzollern-castle
+    name: Hohenzollern Castle
+    nameKo: 호엔촐레른성
+    kind: castle
+    lat: 48.32356
+    lng: 8.9674
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "The Prussian dynasty's mountaintop seat", ko: "산꼭대기에 솟은 프로이센 왕가의 성"}
+  - id: bebenhausen-abbey
+    name: Bebenhausen Abbey
+    nameKo: 베벤하우젠 수도원
+    kind: church
+    lat: 48.56137
+    lng: 9.06072
+    visitMinutes: 90
+    description: {en: "A Cistercian village in the forest", ko: "숲속의 시토회 수도원"}
+  - id: neckarmuller
+    name: Neckarmüller
+    nameKo: 네카어뮐러
+    kind: restaurant
+    lat: 48.5196
+    lng: 9.0587
+    visitMinutes: 75
+    description: {en: "House beer in a riverside garden", ko: "강변 정원의 수제 맥주"}
+  - id: marktplatz
+    name: Marktplatz
+    nameKo: 마르크트 광장 시장
+    kind: market
+    lat: 48.5203
+    lng: 9.0535
+    visitMinutes: 30
+    closedOn: [tue, thu, sat, sun]
+    description: {en: "Stalls before the painted town hall", ko: "벽화 시청 앞에 서는 장"}

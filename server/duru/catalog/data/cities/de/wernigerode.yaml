@@ -42,3 +42,46 @@ connections:
     isPassCovered: true
     changeAt: [Halle (Saale) Hbf]
     isApproximate: true
+places:
+  - id: wernigerode-castle
+    name: Wernigerode Castle
+    nameKo: 베르니게로데성
+    kind: castle
+    lat: 51.8303
+    lng: 10.795
+    visitMinutes: 90
+    description: {en: "Turrets and furnished rooms over the town", ko: "마을을 굽어보는 뾰족탑 성"}
+  - id: town-hall
+    name: Town Hall
+    nameKo: 베르니게로데 시청
+    kind: landmark
+    lat: 51.83314
+    lng: 10.78438
+    visitMinutes: 20
+    description: {en: "Twin spires and carved jesters", ko: "광대 조각이 달린 쌍탑 청사"}
+  - id: brocken
+    name: Brocken
+    nameKo: 브로켄산
+    kind: ride
+    lat: 51.79913
+    lng: 10.61564
+    visitMinutes: 300
+    isExcursion: true
+    description: {en: "By steam train to the witches' summit", ko: "증기 열차로 오르는 마녀의 산"}
+  - id: crooked-house
+    name: Crooked House
+    nameKo: 기울어진 집
+    kind: museum
+    lat: 51.83259
+    lng: 10.78439
+    visitMinutes: 30
+    description: {en: "An old mill that leans seven degrees", ko: "7도 기울어진 옛 방앗간"}
+  - id: breite-strasse
+    name: Breite Straße
+    nameKo: 브라이테 거리
+    kind: shoppingStreet
+    lat: 51.8342
+    lng: 10.7885
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "Shops in carved half-timbered houses", ko: "조각 장식 목조 가옥의 상점가"}

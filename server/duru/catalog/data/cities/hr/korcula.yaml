@@ -33,7 +33,7 @@ connections:
     calls: {split: 0, hvar: 60, korcula: 155}
     fareEur: 25
     isApproximate: true
-  - id: split-dubrovnik-ferry-via-korcula
+  - id: split-dubrovnik-ferry
     mode: ferry
     operatorId: krilo
     service: Catamaran
@@ -47,3 +47,37 @@ connections:
     calls: {korcula: 0, dubrovnik: 190}
     fareEur: 20
     isApproximate: true
+places:
+  - id: st-marks-cathedral
+    name: St Mark's Cathedral
+    nameKo: 성 마르코 대성당
+    kind: church
+    lat: 42.96161
+    lng: 17.1362
+    visitMinutes: 40
+    description: {en: "A Tintoretto and a bell tower view", ko: "틴토레토 제단화와 종탑"}
+  - id: marco-polo-house
+    name: Marco Polo House
+    nameKo: 마르코 폴로의 집
+    kind: museum
+    lat: 42.96183
+    lng: 17.13659
+    visitMinutes: 30
+    description: {en: "His birthplace, by local tradition", ko: "마르코 폴로 생가로 전해지는 집"}
+  - id: st-anthonys-hill
+    name: St Anthony's Hill
+    nameKo: 성 안툰 언덕
+    kind: viewpoint
+    lat: 42.94545
+    lng: 17.14288
+    visitMinutes: 45
+    description: {en: "102 steps between old cypresses", ko: "사이프러스 사이 102계단"}
+  - id: vrnik
+    name: Vrnik
+    nameKo: 브르니크섬
+    kind: beach
+    lat: 42.93778
+    lng: 17.16722
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A stonecutters' islet for a quiet swim", ko: "한적하게 수영하는 석공의 섬"}

@@ -56,3 +56,44 @@ connections:
     calls: {zagreb: 0, porec: 245}
     fareEur: 28
     isApproximate: true
+places:
+  - id: euphrasian-basilica
+    name: Euphrasian Basilica
+    nameKo: 에우프라시우스 성당
+    kind: church
+    lat: 45.22861
+    lng: 13.59361
+    visitMinutes: 60
+    description: {en: "Gold mosaics to rival Ravenna's", ko: "라벤나에 견줄 황금 모자이크"}
+  - id: round-tower
+    name: Round Tower
+    nameKo: 원형 탑
+    kind: viewpoint
+    lat: 45.22706
+    lng: 13.5942
+    visitMinutes: 20
+    description: {en: "A Venetian tower with a roof terrace", ko: "옥상 테라스가 있는 옛 망루"}
+  - id: romanesque-house
+    name: Romanesque House
+    nameKo: 로마네스크 가옥
+    kind: landmark
+    lat: 45.22812
+    lng: 13.59134
+    visitMinutes: 10
+    description: {en: "A 13th-century home with a timber balcony", ko: "나무 발코니의 13세기 집"}
+  - id: baredine-cave
+    name: Baredine Cave
+    nameKo: 바레디네 동굴
+    kind: nature
+    lat: 45.2703
+    lng: 13.66169
+    visitMinutes: 90
+    description: {en: "Five chambers and a blind salamander", ko: "눈먼 도롱뇽이 사는 종유굴"}
+  - id: decumanus-street
+    name: Decumanus Street
+    nameKo: 데쿠마누스 거리
+    kind: shoppingStreet
+    lat: 45.2279
+    lng: 13.59268
+    visitMinutes: 30
+    description: {en: "Shops along the Roman main street", ko: "로마 시대 큰길의 상점가"}

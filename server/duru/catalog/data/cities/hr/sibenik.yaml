@@ -38,3 +38,37 @@ connections:
     calls: {zagreb: 0, sibenik: 270}
     fareEur: 22
     isApproximate: true
+places:
+  - id: st-james-cathedral
+    name: St James Cathedral
+    nameKo: 성 야고보 대성당
+    kind: church
+    lat: 43.73556
+    lng: 15.88917
+    visitMinutes: 45
+    description: {en: "All stone, ringed by 71 carved faces", ko: "얼굴 조각 71개를 두른 석조 성당"}
+  - id: krka-national-park
+    name: Krka National Park
+    nameKo: 크르카 국립공원
+    kind: nature
+    lat: 43.80573
+    lng: 15.96318
+    visitMinutes: 270
+    isExcursion: true
+    description: {en: "Boardwalks round Skradinski Buk falls", ko: "계단 폭포를 도는 나무 길"}
+  - id: st-michaels-fortress
+    name: St Michael's Fortress
+    nameKo: 성 미카엘 요새
+    kind: castle
+    lat: 43.7375
+    lng: 15.88972
+    visitMinutes: 60
+    description: {en: "An open-air stage above the sea", ko: "바다가 보이는 야외 공연장 요새"}
+  - id: st-nicholas-fortress
+    name: St Nicholas Fortress
+    nameKo: 성 니콜라 요새
+    kind: castle
+    lat: 43.72161
+    lng: 15.85453
+    visitMinutes: 120
+    description: {en: "A sea fort, visited by boat", ko: "배로 찾아가는 바다 요새"}

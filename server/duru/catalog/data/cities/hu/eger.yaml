@@ -38,3 +38,52 @@ connections:
     fareEur: 7
     isPassCovered: true
     isApproximate: true
+places:
+  - id: eger-castle
+    name: Eger Castle
+    nameKo: 에게르성
+    kind: castle
+    lat: 47.9039
+    lng: 20.3794
+    visitMinutes: 90
+    description: {en: "2,000 defenders held it in 1552", ko: "1552년 오스만군을 막아 낸 성"}
+  - id: eger-basilica
+    name: Eger Basilica
+    nameKo: 에게르 대성당
+    kind: church
+    lat: 47.8994
+    lng: 20.37326
+    visitMinutes: 30
+    description: {en: "A neoclassical giant with organ recitals", ko: "오르간 연주가 열리는 큰 성당"}
+  - id: minaret
+    name: Minaret
+    nameKo: 미너렛
+    kind: viewpoint
+    lat: 47.90467
+    lng: 20.37636
+    visitMinutes: 20
+    description: {en: "97 very tight steps", ko: "97개의 비좁은 계단"}
+  - id: serbian-church
+    name: Serbian Church
+    nameKo: 세르비아 정교회
+    kind: church
+    lat: 47.90808
+    lng: 20.37042
+    visitMinutes: 30
+    description: {en: "A towering gilded iconostasis", ko: "높다란 금빛 성화 벽"}
+  - id: valley-of-the-beautiful-women
+    name: Valley of the Beautiful Women
+    nameKo: 미녀의 계곡
+    kind: foodStreet
+    lat: 47.8905
+    lng: 20.3595
+    visitMinutes: 120
+    description: {en: "Dozens of cellars pour by the glass", ko: "잔술을 파는 동굴 와인 셀러"}
+  - id: szechenyi-street
+    name: Széchenyi Street
+    nameKo: 세체니 거리
+    kind: shoppingStreet
+    lat: 47.9025
+    lng: 20.3735
+    visitMinutes: 30
+    description: {en: "Wine shops on a baroque pedestrian street", ko: "와인 가게가 많은 보행자 거리"}

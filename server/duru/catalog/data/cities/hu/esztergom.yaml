@@ -38,3 +38,38 @@ connections:
     calls: {szentendre: 0, esztergom: 85}
     fareEur: 3
     isApproximate: true
+places:
+  - id: esztergom-basilica
+    name: Esztergom Basilica
+    nameKo: 에스테르곰 대성당
+    kind: church
+    lat: 47.79889
+    lng: 18.73639
+    visitMinutes: 90
+    description: {en: "Climb the dome for two countries", ko: "돔에 오르면 두 나라가 보여요"}
+  - id: esztergom-castle
+    name: Esztergom Castle
+    nameKo: 에스테르곰성
+    kind: castle
+    lat: 47.79783
+    lng: 18.7367
+    visitMinutes: 75
+    closedOn: [mon]
+    description: {en: "Birthplace of Hungary's first king", ko: "헝가리 첫 국왕이 태어난 성"}
+  - id: maria-valeria-bridge
+    name: Mária Valéria Bridge
+    nameKo: 마리아 발레리아 다리
+    kind: viewpoint
+    lat: 47.79528
+    lng: 18.73028
+    visitMinutes: 40
+    description: {en: "The best basilica view is from Slovakia", ko: "슬로바키아로 걸어가는 다리"}
+  - id: visegrad-citadel
+    name: Visegrád Citadel
+    nameKo: 비셰그라드 요새
+    kind: castle
+    lat: 47.79361
+    lng: 18.98056
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "Royal ruins above the river's bend", ko: "강굽이 위의 옛 왕성"}

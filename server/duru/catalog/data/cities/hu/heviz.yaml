@@ -37,3 +37,52 @@ connections:
     fareEur: 6
     changeAt: [Balatonfüred]
     isApproximate: true
+places:
+  - id: lake-heviz
+    name: Lake Hévíz
+    nameKo: 헤비즈 온천 호수
+    kind: spa
+    lat: 46.78722
+    lng: 17.19306
+    visitMinutes: 210
+    description: {en: "Rent a ring; the water is deep", ko: "수심이 깊어 튜브를 끼고 즐겨요"}
+  - id: festetics-palace
+    name: Festetics Palace
+    nameKo: 페슈테티치 궁전
+    kind: palace
+    lat: 46.7706
+    lng: 17.2417
+    visitMinutes: 120
+    description: {en: "An oak library in nearby Keszthely", ko: "참나무 서재가 아름다운 궁전"}
+  - id: egregy-church
+    name: Egregy Church
+    nameKo: 에그레지 성당
+    kind: church
+    lat: 46.80806
+    lng: 17.19111
+    visitMinutes: 30
+    description: {en: "A 13th-century chapel among wine cellars", ko: "와인 언덕의 13세기 예배당"}
+  - id: church-of-the-holy-spirit
+    name: Church of the Holy Spirit
+    nameKo: 성령 성당
+    kind: church
+    lat: 46.79104
+    lng: 17.18507
+    visitMinutes: 15
+    description: {en: "Seven blue towers, built in the 1990s", ko: "파란 탑 일곱 개의 현대 성당"}
+  - id: oreg-harang
+    name: Öreg Harang
+    nameKo: 외레그 허렁
+    kind: restaurant
+    lat: 46.80742
+    lng: 17.1925
+    visitMinutes: 75
+    description: {en: "A wine tavern on Egregy hill", ko: "언덕 위의 와인 주점"}
+  - id: farmers-market
+    name: Farmers' Market
+    nameKo: 농부 시장
+    kind: market
+    lat: 46.79097
+    lng: 17.19238
+    visitMinutes: 45
+    description: {en: "Honey, paprika and lángos", ko: "꿀과 파프리카, 랑고시"}

@@ -32,3 +32,36 @@ connections:
     isPassCovered: true
     changeAt: [Balatonfüred]
     isApproximate: true
+places:
+  - id: tihany-abbey
+    name: Tihany Abbey
+    nameKo: 티하니 수도원
+    kind: church
+    lat: 46.91389
+    lng: 17.88944
+    visitMinutes: 60
+    description: {en: "Twin towers and the best lake view", ko: "호수가 가장 잘 보이는 쌍탑 수도원"}
+  - id: inner-lake
+    name: Inner Lake
+    nameKo: 벨쇠 호수
+    kind: nature
+    lat: 46.9081
+    lng: 17.8813
+    visitMinutes: 60
+    description: {en: "A crater lake with grey cattle", ko: "회색 소가 노니는 분화구 호수"}
+  - id: hermits-caves
+    name: Hermits' Caves
+    nameKo: 은수자 동굴
+    kind: ruins
+    lat: 46.9227
+    lng: 17.8788
+    visitMinutes: 60
+    description: {en: "Cells dug into basalt 1,000 years ago", ko: "천 년 전 수도사가 판 바위 방"}
+  - id: balatonfured
+    name: Balatonfüred
+    nameKo: 벌러톤퓌레드
+    kind: district
+    lat: 46.95
+    lng: 17.88333
+    visitMinutes: 120
+    description: {en: "A spa promenade with yachts and swans", ko: "요트와 백조가 있는 호반 산책로"}

@@ -46,3 +46,53 @@ connections:
     reservationEur: 5
     changeAt: [Mockava]
     isApproximate: true
+places:
+  - id: kaunas-castle
+    name: Kaunas Castle
+    nameKo: 카우나스성
+    kind: castle
+    lat: 54.89889
+    lng: 23.885
+    visitMinutes: 40
+    description: {en: "A round brick tower between two rivers", ko: "두 강 사이의 둥근 벽돌 탑"}
+  - id: devils-museum
+    name: Devils' Museum
+    nameKo: 악마 박물관
+    kind: museum
+    lat: 54.90083
+    lng: 23.91056
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Some 3,000 devils from around the world", ko: "세계의 악마 3천여 점"}
+  - id: kaunas-town-hall
+    name: Kaunas Town Hall
+    nameKo: 카우나스 시청
+    kind: landmark
+    lat: 54.89695
+    lng: 23.88696
+    visitMinutes: 20
+    description: {en: "Known as the White Swan", ko: "백조라 불리는 하얀 청사"}
+  - id: pazaislis-monastery
+    name: Pažaislis Monastery
+    nameKo: 파자이슬리스 수도원
+    kind: church
+    lat: 54.876
+    lng: 24.022
+    visitMinutes: 90
+    description: {en: "Italian baroque by a reservoir", ko: "호숫가의 이탈리아풍 바로크"}
+  - id: avilys
+    name: Avilys
+    nameKo: 아빌리스
+    kind: restaurant
+    lat: 54.8963
+    lng: 23.8929
+    visitMinutes: 75
+    description: {en: "Honey beer brewed in the cellar", ko: "지하에서 빚는 꿀맥주"}
+  - id: laisves-aleja
+    name: Laisvės Alėja
+    nameKo: 라이스베스 거리
+    kind: shoppingStreet
+    lat: 54.89722
+    lng: 23.91361
+    visitMinutes: 45
+    description: {en: "A linden-lined mile of shops", ko: "보리수가 늘어선 긴 상점가"}

@@ -30,3 +30,36 @@ connections:
     fareEur: 3
     isPassCovered: true
     isApproximate: true
+places:
+  - id: trakai-island-castle
+    name: Trakai Island Castle
+    nameKo: 트라카이성
+    kind: castle
+    lat: 54.6525
+    lng: 24.93306
+    visitMinutes: 90
+    description: {en: "The grand dukes' castle on the lake", ko: "호수 위에 뜬 대공의 성"}
+  - id: lake-galve
+    name: Lake Galvė
+    nameKo: 갈베 호수
+    kind: nature
+    lat: 54.66111
+    lng: 24.93333
+    visitMinutes: 60
+    description: {en: "Pedal or sail round the castle", ko: "보트로 성을 한 바퀴 돌아요"}
+  - id: karaim-kenesa
+    name: Karaim Kenesa
+    nameKo: 카라임 예배당
+    kind: church
+    lat: 54.64778
+    lng: 24.93278
+    visitMinutes: 15
+    description: {en: "A rare wooden prayer house", ko: "보기 드문 카라임 목조 예배당"}
+  - id: peninsula-castle
+    name: Peninsula Castle
+    nameKo: 반도 성터
+    kind: ruins
+    lat: 54.646
+    lng: 24.937
+    visitMinutes: 30
+    description: {en: "Older walls on the town side", ko: "마을 쪽에 남은 더 오래된 성벽"}

@@ -29,3 +29,36 @@ connections:
     calls: {kotor: 0, perast: 20}
     fareEur: 2
     isApproximate: true
+places:
+  - id: our-lady-of-the-rocks
+    name: Our Lady of the Rocks
+    nameKo: 바위의 성모 섬
+    kind: church
+    lat: 42.48667
+    lng: 18.68889
+    visitMinutes: 75
+    description: {en: "Five minutes by boat to the sailors' church", ko: "배로 5분, 뱃사람들이 만든 섬"}
+  - id: st-nicholas-church
+    name: St Nicholas Church
+    nameKo: 성 니콜라 성당
+    kind: viewpoint
+    lat: 42.48615
+    lng: 18.69872
+    visitMinutes: 30
+    description: {en: "A 55 m bell tower over the bay", ko: "만이 내려다보이는 55m 종탑"}
+  - id: perast-museum
+    name: Perast Museum
+    nameKo: 페라스트 박물관
+    kind: museum
+    lat: 42.48794
+    lng: 18.69566
+    visitMinutes: 40
+    description: {en: "Captains' portraits in a waterfront palace", ko: "선장의 저택에 꾸민 박물관"}
+  - id: st-george-island
+    name: St George Island
+    nameKo: 성 조르제섬
+    kind: viewpoint
+    lat: 42.48556
+    lng: 18.6907
+    visitMinutes: 10
+    description: {en: "A cypress islet, seen only from the boat", ko: "배에서만 보는 사이프러스 섬"}

@@ -49,3 +49,61 @@ connections:
     calls: {istanbul: 0, skopje: 90}
     fareEur: 120
     isApproximate: true
+places:
+  - id: stone-bridge
+    name: Stone Bridge
+    nameKo: 돌다리
+    kind: landmark
+    lat: 41.99699
+    lng: 21.43307
+    visitMinutes: 15
+    description: {en: "The Ottoman link between two centres", ko: "두 도심을 잇는 오스만 다리"}
+  - id: macedonia-square
+    name: Macedonia Square
+    nameKo: 마케도니아 광장
+    kind: square
+    lat: 41.99612
+    lng: 21.4317
+    visitMinutes: 30
+    description: {en: "A giant warrior on a horse", ko: "거대한 기마상이 선 광장"}
+  - id: skopje-fortress
+    name: Skopje Fortress
+    nameKo: 칼레 요새
+    kind: castle
+    lat: 42.0
+    lng: 21.43444
+    visitMinutes: 45
+    description: {en: "Walls with a view of the Vardar", ko: "강과 도심이 보이는 성벽"}
+  - id: matka-canyon
+    name: Matka Canyon
+    nameKo: 마트카 협곡
+    kind: nature
+    lat: 41.94
+    lng: 21.3
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "Boats and kayaks to a cave", ko: "보트로 동굴까지 가는 협곡"}
+  - id: mother-teresa-memorial-house
+    name: Mother Teresa Memorial House
+    nameKo: 테레사 수녀 기념관
+    kind: museum
+    lat: 41.99381
+    lng: 21.43092
+    visitMinutes: 30
+    description: {en: "On the site of her baptism", ko: "세례받은 자리에 세운 기념관"}
+  - id: old-house
+    name: Old House
+    nameKo: 스타라 쿠차
+    kind: restaurant
+    lat: 41.99686
+    lng: 21.43795
+    visitMinutes: 75
+    description: {en: "Baked beans and grills in an 1836 house", ko: "옛 가옥에서 먹는 콩 요리와 구이"}
+  - id: old-bazaar
+    name: Old Bazaar
+    nameKo: 올드 바자르
+    kind: market
+    lat: 42.00076
+    lng: 21.43696
+    visitMinutes: 75
+    description: {en: "Filigree, tea houses and old inns", ko: "은세공과 찻집이 모인 옛 시장"}

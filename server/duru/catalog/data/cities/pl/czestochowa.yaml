@@ -42,3 +42,37 @@ connections:
     isPassCovered: true
     reservationEur: 1
     isApproximate: true
+places:
+  - id: jasna-gora-monastery
+    name: Jasna Góra Monastery
+    nameKo: 야스나 구라 수도원
+    kind: church
+    lat: 50.8125
+    lng: 19.09722
+    visitMinutes: 150
+    description: {en: "The chapel of the Black Madonna", ko: "검은 성모를 모신 순례지"}
+  - id: holy-family-cathedral
+    name: Holy Family Cathedral
+    nameKo: 성가정 대성당
+    kind: church
+    lat: 50.8089
+    lng: 19.1272
+    visitMinutes: 20
+    description: {en: "A neo-Gothic nave 100 m long", ko: "길이 100m의 네오고딕 성당"}
+  - id: town-hall
+    name: Town Hall
+    nameKo: 쳉스토호바 시청
+    kind: museum
+    lat: 50.81124
+    lng: 19.11319
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "The city museum, on the pilgrims' avenue", ko: "순례 대로 옆의 시립 박물관"}
+  - id: olsztyn-castle
+    name: Olsztyn Castle
+    nameKo: 올슈틴 성터
+    kind: ruins
+    lat: 50.7497
+    lng: 19.2741
+    visitMinutes: 120
+    description: {en: "Towers on white limestone crags", ko: "하얀 바위 위의 성터"}

@@ -45,3 +45,36 @@ connections:
     fareEur: 5
     isPassCovered: true
     isApproximate: true
+places:
+  - id: malbork-castle
+    name: Malbork Castle
+    nameKo: 말보르크성
+    kind: castle
+    lat: 54.03972
+    lng: 19.02778
+    visitMinutes: 210
+    description: {en: "Allow half a day with the audio guide", ko: "오디오 가이드로 반나절 걸려요"}
+  - id: old-town-hall
+    name: Old Town Hall
+    nameKo: 구시청사
+    kind: landmark
+    lat: 54.03703
+    lng: 19.02617
+    visitMinutes: 10
+    description: {en: "A Gothic survivor of 1945", ko: "전쟁을 견딘 고딕 청사"}
+  - id: st-johns-church
+    name: St John's Church
+    nameKo: 성 요한 성당
+    kind: church
+    lat: 54.03857
+    lng: 19.0267
+    visitMinutes: 15
+    description: {en: "Brick Gothic beside the castle walls", ko: "성벽 옆의 벽돌 성당"}
+  - id: st-marys-gate
+    name: St Mary's Gate
+    nameKo: 마리아 문
+    kind: landmark
+    lat: 54.0357
+    lng: 19.0251
+    visitMinutes: 10
+    description: {en: "A 14th-century gate of the town wall", ko: "14세기 도시 성문"}

@@ -33,3 +33,44 @@ connections:
     isPassCovered: true
     reservationEur: 1
     isApproximate: true
+places:
+  - id: sopot-pier
+    name: Sopot Pier
+    nameKo: 소포트 부두
+    kind: landmark
+    lat: 54.44738
+    lng: 18.57526
+    visitMinutes: 60
+    description: {en: "511 m of white timber over the sea", ko: "바다로 511m 뻗은 나무 부두"}
+  - id: crooked-house
+    name: Crooked House
+    nameKo: 크시비 도메크
+    kind: landmark
+    lat: 54.44434
+    lng: 18.56661
+    visitMinutes: 10
+    description: {en: "A facade that seems to be melting", ko: "녹아내리는 듯 휘어진 건물"}
+  - id: sopot-lighthouse
+    name: Sopot Lighthouse
+    nameKo: 소포트 등대
+    kind: viewpoint
+    lat: 54.44531
+    lng: 18.57039
+    visitMinutes: 20
+    description: {en: "A spa chimney with a bay view", ko: "만이 내려다보이는 등대"}
+  - id: oliwa-cathedral
+    name: Oliwa Cathedral
+    nameKo: 올리바 대성당
+    kind: church
+    lat: 54.41111
+    lng: 18.55778
+    visitMinutes: 60
+    description: {en: "Angels move when the organ plays", ko: "천사 조각이 움직이는 오르간"}
+  - id: monte-cassino-street
+    name: Monte Cassino Street
+    nameKo: 몬테 카시노 거리
+    kind: shoppingStreet
+    lat: 54.4437
+    lng: 18.5635
+    visitMinutes: 40
+    description: {en: "The promenade from station to pier", ko: "역에서 부두까지의 번화가"}

@@ -39,3 +39,62 @@ connections:
     isPassCovered: true
     reservationEur: 1
     isApproximate: true
+places:
+  - id: old-town-hall
+    name: Old Town Hall
+    nameKo: 구시청사
+    kind: museum
+    lat: 53.0105
+    lng: 18.6044
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A Gothic tower over the Copernicus statue", ko: "코페르니쿠스 동상 옆 전망탑"}
+  - id: copernicus-house
+    name: Copernicus House
+    nameKo: 코페르니쿠스 생가
+    kind: museum
+    lat: 53.0093
+    lng: 18.6039
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "His family's merchant house", ko: "천문학자가 태어난 상인의 집"}
+  - id: torun-cathedral
+    name: Toruń Cathedral
+    nameKo: 토룬 대성당
+    kind: church
+    lat: 53.00926
+    lng: 18.60613
+    visitMinutes: 30
+    description: {en: "The font where he was baptised", ko: "코페르니쿠스가 세례받은 성당"}
+  - id: leaning-tower
+    name: Leaning Tower
+    nameKo: 기울어진 탑
+    kind: landmark
+    lat: 53.00834
+    lng: 18.6022
+    visitMinutes: 10
+    description: {en: "Try standing with your back against it", ko: "등을 대고 서 보는 사탑"}
+  - id: teutonic-castle
+    name: Teutonic Castle
+    nameKo: 튜턴 기사단 성터
+    kind: ruins
+    lat: 53.00937
+    lng: 18.61094
+    visitMinutes: 45
+    description: {en: "Torn down by townspeople in 1454", ko: "시민들이 무너뜨린 기사단의 성"}
+  - id: manekin
+    name: Manekin
+    nameKo: 마네킨
+    kind: restaurant
+    lat: 53.01073
+    lng: 18.60323
+    visitMinutes: 50
+    description: {en: "The pancake chain's home town branch", ko: "토룬에서 시작한 크레프 전문점"}
+  - id: szeroka-street
+    name: Szeroka Street
+    nameKo: 셰로카 거리
+    kind: shoppingStreet
+    lat: 53.01057
+    lng: 18.60715
+    visitMinutes: 30
+    description: {en: "Gingerbread shops on the main street", ko: "진저브레드 가게가 많은 중심가"}

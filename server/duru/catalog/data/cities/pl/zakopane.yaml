@@ -45,3 +45,56 @@ connections:
     calls: {krakow: 0, zakopane: 125}
     fareEur: 7
     isApproximate: true
+places:
+  - id: morskie-oko
+    name: Morskie Oko
+    nameKo: 모르스키에 오코
+    kind: nature
+    lat: 49.19722
+    lng: 20.07083
+    visitMinutes: 330
+    isExcursion: true
+    description: {en: "A 9 km walk to the 'Eye of the Sea'", ko: "9km를 걸어 만나는 바다의 눈"}
+  - id: kasprowy-wierch
+    name: Kasprowy Wierch
+    nameKo: 카스프로비 비에르흐
+    kind: ride
+    lat: 49.23167
+    lng: 19.98167
+    visitMinutes: 180
+    bookAhead: true
+    isExcursion: true
+    description: {en: "A cable car to the Slovak border ridge", ko: "국경 능선까지 오르는 케이블카"}
+  - id: gubalowka
+    name: Gubałówka
+    nameKo: 구바우프카
+    kind: viewpoint
+    lat: 49.3075
+    lng: 19.93583
+    visitMinutes: 90
+    description: {en: "A funicular to the full Tatra skyline", ko: "타트라산맥이 펼쳐지는 언덕"}
+  - id: villa-koliba
+    name: Villa Koliba
+    nameKo: 빌라 콜리바
+    kind: museum
+    lat: 49.2943
+    lng: 19.9429
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "The first house in Zakopane Style", ko: "자코파네 양식의 첫 목조 저택"}
+  - id: gazdowo-kuznia
+    name: Gazdowo Kuźnia
+    nameKo: 가즈도보 쿠지니아
+    kind: restaurant
+    lat: 49.29679
+    lng: 19.94872
+    visitMinutes: 75
+    description: {en: "Highland lamb and sauerkraut soup", ko: "산골식 양고기와 양배추 수프"}
+  - id: krupowki
+    name: Krupówki
+    nameKo: 크루푸프키 거리
+    kind: shoppingStreet
+    lat: 49.2945
+    lng: 19.953
+    visitMinutes: 60
+    description: {en: "Smoked cheese and sheepskin stalls", ko: "훈제 치즈와 양털 제품 거리"}

@@ -39,3 +39,37 @@ connections:
     reservationEur: 14
     isOvernight: true
     isApproximate: true
+places:
+  - id: clock-tower
+    name: Clock Tower
+    nameKo: 시계탑
+    kind: viewpoint
+    lat: 46.21929
+    lng: 24.79332
+    visitMinutes: 45
+    description: {en: "Figures for each weekday, and a balcony", ko: "요일 인형이 있는 성채의 탑"}
+  - id: church-on-the-hill
+    name: Church on the Hill
+    nameKo: 언덕 위 교회
+    kind: church
+    lat: 46.21764
+    lng: 24.7906
+    visitMinutes: 45
+    description: {en: "Reached by a covered wooden stairway", ko: "지붕 덮인 계단 끝의 교회"}
+  - id: vlad-dracul-house
+    name: Vlad Dracul House
+    nameKo: 드라큘라 생가
+    kind: landmark
+    lat: 46.21953
+    lng: 24.79294
+    visitMinutes: 20
+    description: {en: "The ochre house of the Impaler's father", ko: "블라드 3세가 태어났다는 노란 집"}
+  - id: biertan-fortified-church
+    name: Biertan Fortified Church
+    nameKo: 비에르탄 요새 교회
+    kind: church
+    lat: 46.1352
+    lng: 24.5213
+    visitMinutes: 150
+    isExcursion: true
+    description: {en: "Three rings of walls round a village church", ko: "세 겹 성벽에 싸인 교회"}

@@ -39,3 +39,40 @@ connections:
     isPassCovered: true
     reservationEur: 1
     isApproximate: true
+places:
+  - id: peles-castle
+    name: Peleș Castle
+    nameKo: 펠레슈성
+    kind: castle
+    lat: 45.35972
+    lng: 25.54278
+    visitMinutes: 120
+    closedOn: [mon]
+    bookAhead: true
+    description: {en: "Carved walnut halls and a glass roof", ko: "호두나무 조각으로 채운 여름 궁전"}
+  - id: pelisor-castle
+    name: Pelișor Castle
+    nameKo: 펠리쇼르성
+    kind: castle
+    lat: 45.36057
+    lng: 25.53915
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "Queen Marie's Art Nouveau gold room", ko: "마리 왕비의 황금 방"}
+  - id: sinaia-monastery
+    name: Sinaia Monastery
+    nameKo: 시나이아 수도원
+    kind: church
+    lat: 45.35533
+    lng: 25.54962
+    visitMinutes: 40
+    description: {en: "Named after Mount Sinai in 1695", ko: "시나이산에서 이름을 딴 수도원"}
+  - id: enescu-memorial-house
+    name: Enescu Memorial House
+    nameKo: 에네스쿠 기념관
+    kind: museum
+    lat: 45.366
+    lng: 25.548
+    visitMinutes: 40
+    closedOn: [mon]
+    description: {en: "The composer's mountain villa", ko: "작곡가 에네스쿠의 산장"}

@@ -38,3 +38,44 @@ connections:
     isPassCovered: true
     reservationEur: 3
     isApproximate: true
+places:
+  - id: union-square
+    name: Union Square
+    nameKo: 통일 광장
+    kind: square
+    lat: 45.75795
+    lng: 21.22901
+    visitMinutes: 30
+    description: {en: "Pastel baroque between two cathedrals", ko: "두 성당 사이의 파스텔 광장"}
+  - id: orthodox-cathedral
+    name: Orthodox Cathedral
+    nameKo: 정교회 대성당
+    kind: church
+    lat: 45.75063
+    lng: 21.22423
+    visitMinutes: 30
+    description: {en: "Eleven towers with patterned tiles", ko: "무늬 타일을 인 열한 개의 탑"}
+  - id: victory-square
+    name: Victory Square
+    nameKo: 승리 광장
+    kind: square
+    lat: 45.75326
+    lng: 21.22554
+    visitMinutes: 30
+    description: {en: "The heart of the 1989 revolution", ko: "1989년 혁명의 중심지"}
+  - id: st-georges-cathedral
+    name: St George's Cathedral
+    nameKo: 성 게오르게 대성당
+    kind: church
+    lat: 45.75813
+    lng: 21.23031
+    visitMinutes: 20
+    description: {en: "Viennese baroque in yellow", ko: "노란 빈풍 바로크 성당"}
+  - id: casa-bunicii
+    name: Casa Bunicii
+    nameKo: 카사 부니치
+    kind: restaurant
+    lat: 45.74389
+    lng: 21.22485
+    visitMinutes: 75
+    description: {en: "Banat home cooking in a garden", ko: "정원에서 먹는 바나트 가정식"}

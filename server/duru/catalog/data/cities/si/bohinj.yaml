@@ -31,3 +31,36 @@ connections:
     calls: {ljubljana: 0, bled: 75, bohinj: 115}
     fareEur: 9
     isApproximate: true
+places:
+  - id: lake-bohinj
+    name: Lake Bohinj
+    nameKo: 보힌 호수
+    kind: nature
+    lat: 46.28338
+    lng: 13.85888
+    visitMinutes: 150
+    description: {en: "Swim, paddle or take the electric boat", ko: "수영과 카약을 즐기는 빙하 호수"}
+  - id: vogel
+    name: Vogel
+    nameKo: 보겔
+    kind: ride
+    lat: 46.23833
+    lng: 13.8125
+    visitMinutes: 150
+    description: {en: "A cable car facing Mount Triglav", ko: "트리글라브산을 마주 보는 케이블카"}
+  - id: savica-waterfall
+    name: Savica Waterfall
+    nameKo: 사비차 폭포
+    kind: nature
+    lat: 46.29278
+    lng: 13.79642
+    visitMinutes: 90
+    description: {en: "Some 550 steps to an A-shaped fall", ko: "550계단 끝의 두 갈래 폭포"}
+  - id: church-of-st-john-the-baptist
+    name: Church of St John the Baptist
+    nameKo: 세례자 요한 성당
+    kind: church
+    lat: 46.2785
+    lng: 13.8868
+    visitMinutes: 20
+    description: {en: "Medieval frescoes by the stone bridge", ko: "돌다리 옆 중세 벽화 성당"}

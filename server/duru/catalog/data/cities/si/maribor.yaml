@@ -38,7 +38,7 @@ connections:
     fareEur: 30
     isPassCovered: true
     isApproximate: true
-  - id: vienna-zagreb-train-via-maribor
+  - id: vienna-zagreb-train
     mode: train
     operatorId: oebb
     service: EC
@@ -46,3 +46,46 @@ connections:
     fareEur: 45
     isPassCovered: true
     isApproximate: true
+places:
+  - id: old-vine-house
+    name: Old Vine House
+    nameKo: 최고령 포도나무
+    kind: museum
+    lat: 46.55674
+    lng: 15.64423
+    visitMinutes: 40
+    description: {en: "Tastings behind the 400-year-old vine", ko: "400년 넘은 포도나무와 시음"}
+  - id: maribor-castle
+    name: Maribor Castle
+    nameKo: 마리보르성
+    kind: museum
+    lat: 46.56077
+    lng: 15.64865
+    visitMinutes: 60
+    closedOn: [mon]
+    description: {en: "A rococo staircase and regional museum", ko: "로코코 계단이 있는 박물관"}
+  - id: maribor-cathedral
+    name: Maribor Cathedral
+    nameKo: 마리보르 대성당
+    kind: church
+    lat: 46.55908
+    lng: 15.64493
+    visitMinutes: 30
+    description: {en: "Climb to the fire watchman's room", ko: "화재 감시인의 방이 있는 종탑"}
+  - id: water-tower
+    name: Water Tower
+    nameKo: 물의 탑
+    kind: landmark
+    lat: 46.55636
+    lng: 15.64838
+    visitMinutes: 15
+    description: {en: "A five-sided bastion on the Drava", ko: "드라바강 변의 오각형 탑"}
+  - id: gosposka-street
+    name: Gosposka Street
+    nameKo: 고스포스카 거리
+    kind: shoppingStreet
+    lat: 46.559
+    lng: 15.6458
+    visitMinutes: 30
+    closedOn: [sun]
+    description: {en: "The old town's shopping lane", ko: "구시가의 쇼핑 골목"}

@@ -32,3 +32,61 @@ connections:
     calls: {piran: 0, trieste: 75}
     fareEur: 9
     isApproximate: true
+places:
+  - id: tartini-square
+    name: Tartini Square
+    nameKo: 타르티니 광장
+    kind: square
+    lat: 45.52852
+    lng: 13.56829
+    visitMinutes: 30
+    description: {en: "A marble oval on the filled-in harbour", ko: "옛 항구를 메운 타원형 광장"}
+  - id: town-walls
+    name: Town Walls
+    nameKo: 피란 성벽
+    kind: viewpoint
+    lat: 45.5289
+    lng: 13.5718
+    visitMinutes: 45
+    description: {en: "The red peninsula against the sunset", ko: "노을 속 붉은 반도가 한눈에"}
+  - id: st-georges-church
+    name: St George's Church
+    nameKo: 성 유리 성당
+    kind: church
+    lat: 45.52971
+    lng: 13.56824
+    visitMinutes: 40
+    description: {en: "A bell tower copied from Venice", ko: "베네치아를 본뜬 종탑"}
+  - id: maritime-museum
+    name: Maritime Museum
+    nameKo: 해양 박물관
+    kind: museum
+    lat: 45.52757
+    lng: 13.56812
+    visitMinutes: 45
+    closedOn: [mon]
+    description: {en: "Ship models in a harbour palace", ko: "항구 저택의 배 모형"}
+  - id: secovlje-salt-pans
+    name: Sečovlje Salt Pans
+    nameKo: 세초블리에 염전
+    kind: nature
+    lat: 45.48142
+    lng: 13.60292
+    visitMinutes: 120
+    description: {en: "Salt still raked by hand", ko: "손으로 소금을 걷는 염전"}
+  - id: fritolin-pri-cantini
+    name: Fritolin pri Cantini
+    nameKo: 프리톨린
+    kind: restaurant
+    lat: 45.5286
+    lng: 13.56662
+    visitMinutes: 75
+    description: {en: "Fried fish, ordered at a hatch", ko: "창구에서 주문하는 생선튀김"}
+  - id: neptun
+    name: Neptun
+    nameKo: 넵툰
+    kind: restaurant
+    lat: 45.52727
+    lng: 13.56893
+    visitMinutes: 75
+    description: {en: "A small family fish restaurant", ko: "가족이 하는 작은 생선 식당"}

@@ -44,3 +44,38 @@ connections:
     calls: {ljubljana: 0, postojna: 55, piran: 150}
     fareEur: 12
     isApproximate: true
+places:
+  - id: postojna-cave
+    name: Postojna Cave
+    nameKo: 포스토이나 동굴
+    kind: nature
+    lat: 45.78276
+    lng: 14.20366
+    visitMinutes: 150
+    bookAhead: true
+    description: {en: "A train ride at 10°C; bring a jacket", ko: "열차로 들어가는 동굴, 겉옷 필수"}
+  - id: predjama-castle
+    name: Predjama Castle
+    nameKo: 프레드야마성
+    kind: castle
+    lat: 45.8152
+    lng: 14.12759
+    visitMinutes: 90
+    description: {en: "Built into a 123 m cliff", ko: "123m 절벽 동굴에 지은 성"}
+  - id: skocjan-caves
+    name: Škocjan Caves
+    nameKo: 슈코찬 동굴
+    kind: nature
+    lat: 45.665
+    lng: 13.99472
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A bridge over an underground canyon", ko: "지하 협곡을 건너는 다리"}
+  - id: rakov-skocjan
+    name: Rakov Škocjan
+    nameKo: 라코우 슈코찬
+    kind: nature
+    lat: 45.78587
+    lng: 14.29905
+    visitMinutes: 120
+    description: {en: "Natural arches in the forest", ko: "숲속의 천연 돌다리"}

@@ -32,3 +32,43 @@ connections:
     isPassCovered: true
     changeAt: [Hronská Dúbrava]
     isApproximate: true
+places:
+  - id: calvary
+    name: Calvary
+    nameKo: 칼바리아
+    kind: viewpoint
+    lat: 48.45806
+    lng: 18.89639
+    visitMinutes: 90
+    description: {en: "Red chapels up a volcanic cone", ko: "화산 언덕을 오르는 붉은 예배당"}
+  - id: old-castle
+    name: Old Castle
+    nameKo: 구성
+    kind: castle
+    lat: 48.45943
+    lng: 18.89082
+    visitMinutes: 60
+    description: {en: "A church turned into a fortress", ko: "요새로 바뀐 옛 성당"}
+  - id: new-castle
+    name: New Castle
+    nameKo: 신성
+    kind: castle
+    lat: 48.45577
+    lng: 18.89616
+    visitMinutes: 45
+    description: {en: "A white watchtower against the Turks", ko: "오스만군을 감시하던 하얀 망루"}
+  - id: knocking-tower
+    name: Knocking Tower
+    nameKo: 클로파치카
+    kind: landmark
+    lat: 48.45778
+    lng: 18.89226
+    visitMinutes: 20
+    description: {en: "It woke the miners for their shift", ko: "광부들을 깨우던 나무 종탑"}
+  - id: monarchia
+    name: Monarchia
+    nameKo: 모나르히아
+    kind: restaurant
+    lat: 48.45815
+    lng: 18.89185
+    visitMinutes: 75

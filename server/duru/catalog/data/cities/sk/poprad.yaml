@@ -54,3 +54,49 @@ connections:
     isPassCovered: true
     reservationEur: 2
     isApproximate: true
+places:
+  - id: strbske-pleso
+    name: Štrbské Pleso
+    nameKo: 슈트르프스케 호수
+    kind: nature
+    lat: 49.12
+    lng: 20.06194
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A lake at the end of the electric railway", ko: "산악 전차 종점의 호수"}
+  - id: lomnicky-peak
+    name: Lomnický Peak
+    nameKo: 롬니츠키봉
+    kind: ride
+    lat: 49.2
+    lng: 20.21278
+    visitMinutes: 240
+    bookAhead: true
+    isExcursion: true
+    description: {en: "A small red cabin to 2,634 m", ko: "빨간 케이블카로 오르는 2,634m"}
+  - id: hrebienok
+    name: Hrebienok
+    nameKo: 흐레비에노크
+    kind: nature
+    lat: 49.1583
+    lng: 20.2247
+    visitMinutes: 180
+    isExcursion: true
+    description: {en: "A funicular to waterfall trails", ko: "푸니쿨라로 가는 폭포 산책로"}
+  - id: spisska-sobota
+    name: Spišská Sobota
+    nameKo: 스피슈스카 소보타
+    kind: district
+    lat: 49.06556
+    lng: 20.31694
+    visitMinutes: 60
+    description: {en: "A burghers' square left in the 1600s", ko: "17세기에 멈춘 듯한 옛 광장"}
+  - id: spis-castle
+    name: Spiš Castle
+    nameKo: 스피시성
+    kind: castle
+    lat: 49.00056
+    lng: 20.76833
+    visitMinutes: 240
+    isExcursion: true
+    description: {en: "One of Central Europe's largest ruins", ko: "중부 유럽 최대급의 성터"}

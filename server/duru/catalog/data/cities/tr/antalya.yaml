@@ -45,3 +45,69 @@ connections:
     calls: {istanbul: 0, antalya: 80}
     fareEur: 85
     isApproximate: true
+places:
+  - id: kaleici
+    name: Kaleiçi
+    nameKo: 칼레이치
+    kind: district
+    lat: 36.88102
+    lng: 30.70367
+    visitMinutes: 120
+    description: {en: "Ottoman lanes above the old harbour", ko: "옛 항구 위의 오스만 골목"}
+  - id: hadrians-gate
+    name: Hadrian's Gate
+    nameKo: 하드리아누스의 문
+    kind: landmark
+    lat: 36.88531
+    lng: 30.70835
+    visitMinutes: 15
+    description: {en: "Three marble arches from AD 130", ko: "서기 130년의 대리석 아치"}
+  - id: lower-duden-falls
+    name: Lower Düden Falls
+    nameKo: 뒤덴 폭포
+    kind: nature
+    lat: 36.85097
+    lng: 30.78343
+    visitMinutes: 45
+    description: {en: "A river drops 40 m into the sea", ko: "바다로 곧장 떨어지는 40m 폭포"}
+  - id: konyaalti-beach
+    name: Konyaaltı Beach
+    nameKo: 콘얄트 해변
+    kind: beach
+    lat: 36.865
+    lng: 30.64444
+    visitMinutes: 120
+    description: {en: "Long pebbles under the mountains", ko: "산맥을 배경으로 한 자갈 해변"}
+  - id: aspendos
+    name: Aspendos
+    nameKo: 아스펜도스
+    kind: ruins
+    lat: 36.93889
+    lng: 31.17222
+    visitMinutes: 210
+    isExcursion: true
+    description: {en: "A Roman theatre still used for opera", ko: "지금도 공연하는 로마 극장"}
+  - id: yivli-minaret
+    name: Yivli Minaret
+    nameKo: 이블리 미나레
+    kind: church
+    lat: 36.88639
+    lng: 30.70444
+    visitMinutes: 20
+    description: {en: "The fluted brick emblem of the city", ko: "도시의 상징인 홈 파인 첨탑"}
+  - id: piyazci-sami
+    name: Piyazcı Sami
+    nameKo: 피야즈즈 사미
+    kind: restaurant
+    lat: 36.88759
+    lng: 30.70196
+    visitMinutes: 40
+    description: {en: "Tahini bean salad with meatballs", ko: "참깨 소스 콩 샐러드와 쾨프테"}
+  - id: yenigun
+    name: Yenigün
+    nameKo: 예니귄
+    kind: store
+    lat: 36.88861
+    lng: 30.70836
+    visitMinutes: 15
+    description: {en: "Bergamot and bitter-orange jams", ko: "베르가모트와 오렌지 잼 가게"}

@@ -47,3 +47,62 @@ connections:
     calls: {istanbul: 0, izmir: 70}
     fareEur: 85
     isApproximate: true
+places:
+  - id: clock-tower
+    name: Clock Tower
+    nameKo: 이즈미르 시계탑
+    kind: landmark
+    lat: 38.41886
+    lng: 27.12867
+    visitMinutes: 20
+    description: {en: "An ornate 1901 tower on Konak Square", ko: "코나크 광장의 1901년 시계탑"}
+  - id: agora-of-smyrna
+    name: Agora of Smyrna
+    nameKo: 서머나 아고라
+    kind: ruins
+    lat: 38.41889
+    lng: 27.13778
+    visitMinutes: 60
+    description: {en: "Vaulted Roman basements with running water", ko: "물이 흐르는 로마 시장 유적"}
+  - id: asansor
+    name: Asansör
+    nameKo: 아산쇠르
+    kind: viewpoint
+    lat: 38.40879
+    lng: 27.11748
+    visitMinutes: 45
+    description: {en: "A 1907 lift to a bay view", ko: "만이 보이는 1907년 엘리베이터"}
+  - id: kadifekale
+    name: Kadifekale
+    nameKo: 카디페칼레
+    kind: castle
+    lat: 38.41389
+    lng: 27.14583
+    visitMinutes: 45
+    description: {en: "A hilltop citadel over the whole gulf", ko: "만 전체가 보이는 언덕 성채"}
+  - id: pergamon
+    name: Pergamon
+    nameKo: 페르가몬
+    kind: ruins
+    lat: 39.11667
+    lng: 27.18333
+    visitMinutes: 330
+    isExcursion: true
+    description: {en: "An acropolis with a dizzying theatre", ko: "가파른 극장이 있는 고대 도시"}
+  - id: kordon
+    name: Kordon
+    nameKo: 코르돈
+    kind: foodStreet
+    lat: 38.43649
+    lng: 27.14096
+    visitMinutes: 90
+    description: {en: "Fish restaurants along the seafront lawn", ko: "바닷가 잔디밭을 따라 선 생선 식당"}
+  - id: kemeralti-bazaar
+    name: Kemeraltı Bazaar
+    nameKo: 케메랄트 시장
+    kind: market
+    lat: 38.41833
+    lng: 27.13222
+    visitMinutes: 90
+    closedOn: [sun]
+    description: {en: "A maze of stalls and sand-brewed coffee", ko: "모래 커피를 파는 미로 같은 시장"}

@@ -53,3 +53,44 @@ connections:
     calls: {istanbul: 0, pamukkale: 70}
     fareEur: 85
     isApproximate: true
+places:
+  - id: travertine-terraces
+    name: Travertine Terraces
+    nameKo: 파묵칼레 석회층
+    kind: nature
+    lat: 37.9245
+    lng: 29.12237
+    visitMinutes: 120
+    description: {en: "Shoes off; stay for the sunset", ko: "맨발로 걷는 하얀 온천 계단"}
+  - id: hierapolis
+    name: Hierapolis
+    nameKo: 히에라폴리스
+    kind: ruins
+    lat: 37.925
+    lng: 29.12583
+    visitMinutes: 120
+    description: {en: "A Roman theatre and a vast necropolis", ko: "로마 극장과 거대한 묘지 유적"}
+  - id: archaeology-museum
+    name: Archaeology Museum
+    nameKo: 히에라폴리스 박물관
+    kind: museum
+    lat: 37.9251
+    lng: 29.1244
+    visitMinutes: 45
+    description: {en: "Sarcophagi in the Roman baths", ko: "로마 목욕장에 전시한 석관"}
+  - id: laodicea
+    name: Laodicea
+    nameKo: 라오디게아
+    kind: ruins
+    lat: 37.83686
+    lng: 29.10797
+    visitMinutes: 120
+    description: {en: "One of the seven churches of Revelation", ko: "요한계시록 일곱 교회 중 하나"}
+  - id: kayas
+    name: Kayaş
+    nameKo: 카야쉬
+    kind: restaurant
+    lat: 37.91758
+    lng: 29.12013
+    visitMinutes: 75
+    description: {en: "Grills and meze in the village centre", ko: "마을 중심의 구이와 메제"}

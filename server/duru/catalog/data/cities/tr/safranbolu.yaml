@@ -30,3 +30,52 @@ connections:
     calls: {istanbul: 0, safranbolu: 400}
     fareEur: 19
     isApproximate: true
+places:
+  - id: kaymakamlar-house
+    name: Kaymakamlar House
+    nameKo: 카이마캄라르 가옥
+    kind: museum
+    lat: 41.24413
+    lng: 32.69423
+    visitMinutes: 40
+    description: {en: "Inside an Ottoman family home", ko: "오스만 가정집의 내부"}
+  - id: koprulu-mehmet-pasha-mosque
+    name: Köprülü Mehmet Pasha Mosque
+    nameKo: 쾨프륄뤼 모스크
+    kind: church
+    lat: 41.24472
+    lng: 32.69269
+    visitMinutes: 15
+    description: {en: "A sundial stands in its courtyard", ko: "안뜰에 해시계가 있는 사원"}
+  - id: izzet-mehmet-pasha-mosque
+    name: Izzet Mehmet Pasha Mosque
+    nameKo: 이제트 파샤 모스크
+    kind: church
+    lat: 41.24833
+    lng: 32.68594
+    visitMinutes: 15
+    description: {en: "Built over the coppersmiths' ravine", ko: "대장간 골목 위의 사원"}
+  - id: old-mosque
+    name: Old Mosque
+    nameKo: 옛 모스크
+    kind: church
+    lat: 41.24333
+    lng: 32.69125
+    visitMinutes: 15
+    description: {en: "A church turned mosque in the 1300s", ko: "14세기에 사원이 된 옛 교회"}
+  - id: kadioglu-sehzade-sofrasi
+    name: Kadıoğlu Şehzade Sofrası
+    nameKo: 카드오을루
+    kind: restaurant
+    lat: 41.24516
+    lng: 32.69241
+    visitMinutes: 75
+    description: {en: "Pit-roasted lamb and pide", ko: "화덕 양고기와 피데"}
+  - id: old-bazaar
+    name: Old Bazaar
+    nameKo: 옛 시장
+    kind: market
+    lat: 41.24486
+    lng: 32.69238
+    visitMinutes: 45
+    description: {en: "Saffron, lokum and copperware", ko: "사프란과 로쿰, 구리 그릇"}
