@@ -6,7 +6,6 @@ from itertools import zip_longest
 
 from duru.catalog.city import City, NearbyArea
 from duru.catalog.snapshot import Catalog
-from duru.core.geo import get_distance_km
 from duru.core.party import DEFAULT_PARTIES
 from duru.popularity.figures import Popularity
 from duru.recommendations.additions import suggest_additions
@@ -23,8 +22,8 @@ from duru.routing.schemas import Leg, RouteStopInput, StopDates
 MAX_TOO_SHORT_DAYS = 2
 MAX_CHILD_AGE = 12
 EN_ROUTE_CITY_COUNT = 2
-# A nearby area this close to another stop is that stop.
-SAME_LOCATION_KM = 3
+# A nearby area this close to another stop, about 4 km, is that stop.
+SAME_LOCATION_DEGREES = 0.05
 
 
 def build_recommendation(
@@ -89,7 +88,10 @@ def _build_stop(
 
 
 def _is_among(area: NearbyArea, cities: Collection[City]) -> bool:
-    return any(get_distance_km(area, city) < SAME_LOCATION_KM for city in cities)
+    return any(
+        abs(area.lat - city.lat) + abs(area.lng - city.lng) < SAME_LOCATION_DEGREES
+        for city in cities
+    )
 
 
 def _select_en_route_ids(catalog: Catalog, leg: Leg, route_city_ids: Collection[str]) -> list[str]:

@@ -32,7 +32,7 @@ class TravelGraph:
     """The preferred journey between every two cities in `month`.
 
     `minutes` (door to door) and `costs` (with penalties) are symmetric matrices, indexed by
-    `city_indexes`. The catalog's checks guarantee that the graph is connected.
+    `city_indexes`.
     """
 
     def __init__(self, catalog: Catalog, month: int) -> None:
@@ -41,9 +41,15 @@ class TravelGraph:
         self.city_ids = list(catalog.cities)
         self.city_indexes = {city_id: index for index, city_id in enumerate(self.city_ids)}
         self._edges_by_pair = _group_edges(catalog)
-        self.overnight_edges = [
+        self._overnight_edges = [
             edge for edges in self._edges_by_pair.values() for edge in edges if edge.is_overnight
         ]
+        self._overnight_origins = np.array(
+            self.get_indexes(edge.from_city_id for edge in self._overnight_edges), int
+        )
+        self._overnight_destinations = np.array(
+            self.get_indexes(edge.to_city_id for edge in self._overnight_edges), int
+        )
 
         weights = np.zeros((len(self.city_ids), len(self.city_ids)))
         for (from_id, to_id), edges in self._edges_by_pair.items():
@@ -51,6 +57,7 @@ class TravelGraph:
             weights[position] = min(map(self.get_weight, edges))
         distances, self._predecessors = dijkstra(weights, return_predecessors=True)
 
+        distances[np.isinf(distances)] = COST_SCALE**2 - 1
         costs, minutes = np.divmod(distances.astype(np.int64), COST_SCALE)
         self.costs, self.minutes = costs.astype(np.int32), minutes.astype(np.int32)
         self.minutes[self.minutes > 0] += LOCAL_ACCESS_MINUTES
@@ -81,8 +88,22 @@ class TravelGraph:
         """The rides between the two cities, the preferred one first."""
         return sorted(self._edges_by_pair.get((from_city_id, to_city_id), []), key=self.get_weight)
 
+    def list_nearby_overnight_edges(
+        self, from_city_id: str, to_city_id: str, max_feeder_minutes: int
+    ) -> list[RideEdge]:
+        """The overnight rides that need some travel, up to the limit, before or after them."""
+        source, target = self.get_indexes([from_city_id, to_city_id])
+        feeder_minutes = (
+            self.minutes[source, self._overnight_origins]
+            + self.minutes[target, self._overnight_destinations]
+        )
+        is_nearby = (feeder_minutes > 0) & (feeder_minutes <= max_feeder_minutes)
+        return [self._overnight_edges[index] for index in np.flatnonzero(is_nearby)]
+
     def find_path(self, from_city_id: str, to_city_id: str) -> list[RideEdge]:
         source, target = self.get_indexes([from_city_id, to_city_id])
+        if source != target and self._predecessors[source, target] < 0:
+            raise ValueError(f"no connection from {from_city_id} to {to_city_id}")
         indexes = [target]
         while indexes[-1] != source:
             indexes.append(self._predecessors[source, indexes[-1]])

@@ -60,11 +60,7 @@ def _list_selectable_legs(
 def _find_overnight_paths(
     graph: TravelGraph, from_city_id: str, to_city_id: str
 ) -> Iterator[list[RideEdge]]:
-    for edge in graph.overnight_edges:
-        feeder_minutes = graph.get_minutes(from_city_id, edge.from_city_id)
-        feeder_minutes += graph.get_minutes(edge.to_city_id, to_city_id)
-        if not 0 < feeder_minutes <= MAX_FEEDER_MINUTES:
-            continue
+    for edge in graph.list_nearby_overnight_edges(from_city_id, to_city_id, MAX_FEEDER_MINUTES):
         direct_km = _get_length_km(graph, from_city_id, to_city_id)
         path_km = _get_length_km(
             graph, from_city_id, edge.from_city_id, edge.to_city_id, to_city_id

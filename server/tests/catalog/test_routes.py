@@ -3,8 +3,17 @@ import gzip
 import pytest
 
 CONTRACT_CITY_FIELDS = {
-    "id", "name", "nameKo", "country", "lat", "lng", "timezone", "hasGuide", "hasTransit", "passInfo",
-}  # fmt: skip
+    "id",
+    "name",
+    "nameKo",
+    "country",
+    "lat",
+    "lng",
+    "timezone",
+    "hasGuide",
+    "hasTransit",
+    "passInfo",
+}
 CACHED_PATHS = ["/cities", "/cities/paris", "/cities/paris/places", "/templates", "/photos"]
 
 
