@@ -9,6 +9,8 @@ from scipy.cluster.hierarchy import DisjointSet
 from duru.catalog.city import City
 from duru.catalog.connection import Airport, Connection, Operator, TravelMode
 from duru.catalog.curated import ClassicRoute, Photo, Region, Template
+from duru.catalog.transit import CityTransit
+from duru.catalog.transit_checks import check_transit
 from duru.catalog.yaml_files import FieldPath, Source, Sourced
 from duru.core.geo import get_distance_km
 
@@ -35,6 +37,7 @@ class CatalogSources:
     classic_routes: list[Sourced[ClassicRoute]]
     templates: list[Sourced[Template]]
     photos: list[Sourced[Photo]]
+    transit: list[Sourced[CityTransit]]
 
     def list_connections(self) -> list[Sourced[Connection]]:
         """The trunk network and the connections in city files."""
@@ -83,6 +86,12 @@ def check_sources(sources: CatalogSources) -> Iterator[str]:
     for item in [*sources.cities, *sources.templates]:
         if item.record.photo:
             yield from _check_references(item.source, ["photo"], [item.record.photo], photo_ids)
+
+    yield from _check_unique_ids((item.record.city_id, item.source) for item in sources.transit)
+    for item in sources.transit:
+        yield from _check_references(item.source, ["cityId"], [item.record.city_id], cities)
+        if city := cities.get(item.record.city_id):
+            yield from check_transit(item.record, item.source, city)
     yield from _check_reachability(sources, connections)
 
 

@@ -8,6 +8,7 @@ from duru.catalog.city import City
 from duru.catalog.connection import Airport, Connection, Operator
 from duru.catalog.curated import ClassicRoute, Photo, Region, Template
 from duru.catalog.snapshot import Catalog
+from duru.catalog.transit import CityTransit
 from duru.catalog.yaml_files import CatalogError, RecordReader
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -36,6 +37,7 @@ def read_catalog(directory: Path = DATA_DIRECTORY) -> Catalog:
         classic_routes=reader.read_records("classic_routes.yaml", ClassicRoute),
         templates=reader.read_records("templates.yaml", Template),
         photos=reader.read_records("photos.yaml", Photo),
+        transit=reader.read_records("transit/*.yaml", CityTransit),
     )
     # References are checked only between valid records, so that one typo gives one problem.
     if problems := reader.problems or list(check_sources(sources)):
@@ -52,4 +54,5 @@ def read_catalog(directory: Path = DATA_DIRECTORY) -> Catalog:
         classic_routes={item.record.id: item.record for item in sources.classic_routes},
         templates={item.record.id: item.record for item in sources.templates},
         photos={item.record.id: item.record for item in sources.photos},
+        transit={item.record.city_id: item.record for item in sources.transit},
     )

@@ -31,7 +31,7 @@ def get_image_path(city: City) -> str:
 def build_city_list(catalog: Catalog) -> CityList:
     countries = sorted({city.country for city in catalog.cities.values()})
     return CityList(
-        cities=[_build_city_summary(city) for city in catalog.cities.values()],
+        cities=[_build_city_summary(catalog, city) for city in catalog.cities.values()],
         regions=[
             RegionSummary.model_validate(
                 dict(region) | {"image_path": get_image_path(catalog.cities[region.poster_city_id])}
@@ -53,12 +53,12 @@ def build_template_summary(catalog: Catalog, template: Template) -> TemplateSumm
     return TemplateSummary.model_validate(dict(template) | {"image_path": image_path})
 
 
-def _build_city_summary(city: City) -> CitySummary:
+def _build_city_summary(catalog: Catalog, city: City) -> CitySummary:
     derived_fields = {
         "image_path": get_image_path(city),
         "place_count": len(city.places),
         "has_guide": bool(city.places),
-        "has_transit": False,
+        "has_transit": city.id in catalog.transit,
         "pass_info": city.pass_info is not None,
     }
     return CitySummary.model_validate(dict(city) | derived_fields)

@@ -8,6 +8,7 @@ from duru.catalog.connection import Airport, Connection, Operator
 from duru.catalog.curated import ClassicRoute, Photo, Region, Template
 from duru.catalog.place import Place
 from duru.catalog.record import Record
+from duru.catalog.transit import CityTransit
 
 
 class Catalog(Record):
@@ -23,6 +24,8 @@ class Catalog(Record):
     classic_routes: dict[str, ClassicRoute]
     templates: dict[str, Template]
     photos: dict[str, Photo]
+    # Keyed by city id.
+    transit: dict[str, CityTransit]
 
     def __hash__(self) -> int:
         return hash(self.digest)

@@ -1,0 +1,1 @@
+"""Routes between two points of a city, on foot or by public transport."""

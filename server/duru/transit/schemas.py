@@ -1,0 +1,70 @@
+from typing import Annotated, Literal
+
+from pydantic import ConfigDict, StringConstraints
+
+from duru.catalog.transit import MainStation, TransitMode, TransitTicket
+from duru.core.schemas import ApiModel
+
+PlaceId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]+\.[a-z0-9-]+$", max_length=161)]
+
+
+class TransitQuery(ApiModel):
+    from_place_id: PlaceId
+    to_place_id: PlaceId
+
+
+class TransitStep(ApiModel):
+    """A walk or a ride. A walk has no `line`, and no station at an end that is a place."""
+
+    model_config = ConfigDict(frozen=True)
+
+    mode: Literal["walk", TransitMode]
+    # A ride's duration includes `wait_minutes`.
+    duration_minutes: int
+    from_station: str | None = None
+    to_station: str | None = None
+    walk_meters: int = 0
+    line: str | None = None
+    colour: str | None = None
+    # The destination that the vehicle shows; on a ring, its next stop.
+    direction: str | None = None
+    # None where the line's data may omit minor stops.
+    stop_count: int | None = None
+    # Reaching the platform, waiting and leaving the station.
+    wait_minutes: int = 0
+    has_separate_fare: bool = False
+
+
+class TransitLeg(ApiModel):
+    """`noData` means too far to walk, with no known line: it has no duration and no steps."""
+
+    model_config = ConfigDict(frozen=True)
+
+    kind: Literal["walk", "transit", "noData"]
+    # The sum over `steps`.
+    duration_minutes: int | None
+    walk_meters: int
+    # The straight line between the two ends.
+    distance_meters: int
+    steps: tuple[TransitStep, ...]
+
+
+class TransitLineSummary(ApiModel):
+    name: str
+    mode: TransitMode
+    colour: str
+    headway_minutes: int
+    has_separate_fare: bool
+
+
+class AirportLink(ApiModel):
+    name: str
+    # From the airport to the main station.
+    leg: TransitLeg
+
+
+class TransitNetwork(ApiModel):
+    lines: list[TransitLineSummary]
+    ticket: TransitTicket
+    main_station: MainStation
+    airports: list[AirportLink]
