@@ -12,7 +12,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  globalSetup: "./e2e/support/warmUpPreview.ts",
+  globalSetup: "./e2e/support/previewBundle.ts",
   use: {
     baseURL: PREVIEW_URL,
     actionTimeout: 20_000,

@@ -3,6 +3,7 @@ import { createInstance, type TFunction } from "i18next";
 import { createFormatters, type Formatters } from "../../client/src/i18n/formatters";
 import { type Language, resources } from "../../client/src/i18n/resources";
 import { API_URL } from "./addresses";
+import { BUNDLE_FILE } from "./previewBundle";
 
 const PHONE_INSETS = { top: 50, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 24, bottom: 0 };
@@ -36,6 +37,7 @@ function areImagesLoaded(): boolean {
 async function preparePhone(page: Page, pageErrors: Error[]): Promise<Page> {
   page.on("pageerror", (error) => pageErrors.push(error));
   await setPreviewSetting(page.context(), "apiUrl", API_URL);
+  await page.route("**/index.tsx.bundle?*", (route) => route.fulfill({ path: BUNDLE_FILE }));
   const isSmall = (page.viewportSize()?.height ?? 0) < 700;
   const session = await page.context().newCDPSession(page);
   await session.send("Emulation.setSafeAreaInsetsOverride", {

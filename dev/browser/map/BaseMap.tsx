@@ -18,9 +18,15 @@ const tracePath = geoPath(
     ]),
 ).digits(0);
 
-const [countries, lakes, rivers] = ["countries", "lakes", "rivers"].map(
-  (layer) => tracePath(feature(world, world.objects[layer])) ?? "",
-);
+let layerPaths: string[] | undefined;
+
+/** Projected on first use, so that a page without a map does not pay for it. */
+function getLayerPaths(): string[] {
+  layerPaths ??= ["countries", "lakes", "rivers"].map(
+    (layer) => tracePath(feature(world, world.objects[layer])) ?? "",
+  );
+  return layerPaths;
+}
 
 /** `origin` is where the world's top left corner falls on the screen. */
 export function BaseMap({
@@ -49,6 +55,7 @@ export function BaseMap({
       </>
     );
   }
+  const [countries, lakes, rivers] = getLayerPaths();
   const stroke = { vectorEffect: "non-scaling-stroke", strokeLinejoin: "round" } as const;
   return (
     <g transform={`translate(${origin.x} ${origin.y}) scale(${worldSize / PATH_WORLD_SIZE})`}>
