@@ -9,6 +9,7 @@ import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
 import { JoinTripScreen } from "../screens/share/JoinTripScreen";
 import { ShareScreen } from "../screens/share/ShareScreen";
 import { SignInScreen } from "../screens/signIn/SignInScreen";
+import { StudioScreen } from "../screens/studio/StudioScreen";
 import { NotSyncedScreen } from "../screens/sync/NotSyncedScreen";
 import { TasteQuizScreen } from "../screens/tasteQuiz/TasteQuizScreen";
 import { TemplateDetailScreen } from "../screens/templates/TemplateDetailScreen";
@@ -29,6 +30,7 @@ export const RootStack = createStackNavigator({
     RouteResult: RouteResultScreen,
     Templates: TemplatesScreen,
     TemplateDetail: { screen: TemplateDetailScreen, linking: "templates/:templateId" },
+    Studio: { screen: StudioScreen, linking: "trips/:tripId/studio" },
     TripSettings: TripSettingsScreen,
     Share: ShareScreen,
     JoinTrip: { screen: JoinTripScreen, linking: "share/:token" },

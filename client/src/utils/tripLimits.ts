@@ -1,6 +1,7 @@
 // The server enforces these limits. The app repeats them to bound its controls, also offline.
 
 export const MAX_DAYS = 60;
+export const MAX_STOP_COUNT = 60;
 export const MAX_PICKED_COUNT = 40;
 export const MAX_TRAVELLER_COUNT = 12;
 export const MAX_TITLE_LENGTH = 100;

@@ -8,6 +8,7 @@ export { plan } from "./plan";
 export { route } from "./route";
 export { share } from "./share";
 export { signIn } from "./signIn";
+export { studio } from "./studio";
 export { sync } from "./sync";
 export { tripForm } from "./tripForm";
 export { trips } from "./trips";

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import type { Recommendation } from "../../api/routes";
@@ -8,6 +9,7 @@ import { Button, Footer } from "../../ui";
 /** `route` is undefined while the draft's route loads. */
 export function SaveRouteFooter({ route }: { route: Recommendation | undefined }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [draft, setDraft] = useAtom(draftAtom);
   const { saveTrip, isSaving } = useSaveNewTrip();
 
@@ -23,6 +25,13 @@ export function SaveRouteFooter({ route }: { route: Recommendation | undefined }
 
   return (
     <Footer>
+      <Button
+        label={t("studio.edit")}
+        variant="secondary"
+        isDisabled={!route || isSaving}
+        onPress={() => saveDraft((tripId) => navigation.navigate("Studio", { tripId }))}
+        flex
+      />
       <Button
         label={t("trips.save")}
         isDisabled={!route}

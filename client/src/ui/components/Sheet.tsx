@@ -105,6 +105,8 @@ type MapSheetProps = {
   /** Heights, ascending. */
   snapPoints: (number | string)[];
   initialIndex?: number;
+  /** If false, only the handle moves the sheet, and its child can be any view. */
+  enableContentPanningGesture?: boolean;
   onChange?: (index: number) => void;
   background?: "page" | "surface";
   children: ReactNode;

@@ -1,0 +1,106 @@
+import Users from "lucide-react-native/icons/users";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { CitySearchSheet } from "../../components/CitySearchSheet";
+import { OfflineBanner } from "../../components/OfflineBanner";
+import { refreshTrip, type Trip } from "../../sync";
+import { Banner, Column, MapSheet, type MapSheetHandle } from "../../ui";
+import { NightsWarning } from "./NightsWarning";
+import { OptimizationSheet } from "./OptimizationSheet";
+import { PopularitySheet } from "./PopularitySheet";
+import { RouteTotals } from "./RouteTotals";
+import { StopList } from "./StopList";
+import { StudioHeader } from "./StudioHeader";
+import { StudioMap } from "./StudioMap";
+import { useRouteDraft } from "./useRouteDraft";
+import { useRoutePlan } from "./useRoutePlan";
+import { useSaveRoute } from "./useSaveRoute";
+import { useStopActions } from "./useStopActions";
+import { SNAP_INDEX, useStudioLayout } from "./useStudioLayout";
+
+export function RouteEditor({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
+  const draft = useRouteDraft(trip.stops);
+  const plan = useRoutePlan(trip, draft.changes);
+  const actions = useStopActions(trip, draft, plan);
+  const { saveRoute, isSaving } = useSaveRoute(trip, draft, plan);
+  const layout = useStudioLayout();
+  const routeSheet = useRef<MapSheetHandle>(null);
+  const [openSheet, setOpenSheet] = useState<"search" | "optimization">();
+  const isListExpanded = layout.snapIndex === SNAP_INDEX.list;
+
+  const banners = (
+    <>
+      <OfflineBanner message={t("studio.offline")} />
+      {draft.hasRemoteChange && !isSaving && (
+        <Banner
+          icon={Users}
+          tone="amber"
+          title={t("studio.remoteChangeTitle")}
+          message={t("studio.remoteChangeMessage")}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.screen} onLayout={layout.onLayout}>
+      <StudioMap plan={plan} actions={actions} insets={layout.mapInsets} />
+      <StudioHeader
+        canSave={plan.excessNights === 0 && !isSaving}
+        canUndo={draft.canUndo}
+        isListExpanded={isListExpanded}
+        onSave={saveRoute}
+        onUndo={draft.undoEdit}
+        onSearch={() => setOpenSheet("search")}
+        onToggleList={() =>
+          routeSheet.current?.snapToIndex(isListExpanded ? SNAP_INDEX.split : SNAP_INDEX.list)
+        }
+      />
+      {/* Only its handle moves this sheet, so that a swipe over the list always scrolls. */}
+      <MapSheet
+        ref={routeSheet}
+        background="page"
+        enableContentPanningGesture={false}
+        initialIndex={SNAP_INDEX.split}
+        snapPoints={layout.snapPoints}
+        onChange={layout.setSnapIndex}
+      >
+        <Column gap={10} style={{ height: layout.routeContentHeight }}>
+          <RouteTotals plan={plan} onOptimize={() => setOpenSheet("optimization")} />
+          <StopList
+            plan={plan}
+            actions={actions}
+            header={banners}
+            onAddCity={() => setOpenSheet("search")}
+            onRefresh={() => refreshTrip(trip.id)}
+          />
+        </Column>
+      </MapSheet>
+      {plan.excessNights > 0 && (
+        <NightsWarning plan={plan} bottom={layout.warningBottom} onExtend={draft.setDays} />
+      )}
+      <PopularitySheet plan={plan} actions={actions} collapsedHeight={layout.popularityHeight} />
+      {openSheet === "search" && (
+        <CitySearchSheet
+          title={t("studio.addCity")}
+          onClose={() => setOpenSheet(undefined)}
+          onSelect={(city) => {
+            setOpenSheet(undefined);
+            actions.addCity(city);
+          }}
+        />
+      )}
+      {openSheet === "optimization" && (
+        <OptimizationSheet
+          plan={plan}
+          onApply={(stops) => draft.editStops(() => stops)}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: "hidden" } });

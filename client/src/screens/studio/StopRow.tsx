@@ -1,0 +1,113 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import GripVertical from "lucide-react-native/icons/grip-vertical";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Sortable from "react-native-sortables";
+import { RemoteImage } from "../../components/RemoteImage";
+import { useCities } from "../../hooks/useCatalog";
+import { useFormat } from "../../hooks/useFormat";
+import type { Trip } from "../../sync";
+import { Column, colors, Icon, Row, radii, Stepper, Text, Touchable } from "../../ui";
+import { getNightsLimit, MAX_DAYS } from "../../utils/tripLimits";
+import type { RoutePlan } from "./useRoutePlan";
+import type { StopActions } from "./useStopActions";
+
+export const STOP_ROW_HEIGHT = 60;
+
+type Props = {
+  stop: Trip["stops"][number];
+  index: number;
+  plan: RoutePlan;
+  actions: StopActions;
+  onOpenOptions: () => void;
+};
+
+/** A tap selects the stop; a tap on the selected stop opens its options. */
+export function StopRow({ stop, index, plan, actions, onOpenOptions }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { getCity, getCityName } = useCities();
+  const city = getCityName(stop.cityId);
+  const isSelected = index === actions.selectedIndex;
+  const isFirst = index === 0;
+  const isLast = index === plan.stops.length - 1;
+  const airport = isFirst ? plan.arrivalAirportId : undefined;
+  const details = [
+    format.dateRange(stop.arrivalDate, stop.departureDate),
+    stop.nights === 0 && t("route.dayVisit"),
+    airport && t("studio.stop.landAt", { airport }),
+    isLast && t("studio.stop.flyHome"),
+  ];
+  const detail = details.filter(Boolean).join(" · ");
+
+  const accessibilityActions = [
+    { name: "moveUp", isAvailable: !isFirst, run: () => actions.moveStop(stop, index - 1) },
+    { name: "moveDown", isAvailable: !isLast, run: () => actions.moveStop(stop, index + 1) },
+    { name: "remove", isAvailable: plan.stops.length > 1, run: () => actions.removeStop(stop) },
+  ] as const;
+
+  return (
+    <Row role="listitem" style={[styles.card, isSelected && styles.selectedCard]}>
+      <Sortable.Handle style={styles.handleArea}>
+        <Column flex align="center" justify="center" testID="drag-handle">
+          <Icon icon={GripVertical} color="muted" />
+        </Column>
+      </Sortable.Handle>
+      <Touchable
+        accessibilityLabel={`${t("studio.stop.label", { number: index + 1, city })}, ${detail}`}
+        accessibilityHint={isSelected ? t("studio.stop.optionsHint") : undefined}
+        accessibilityActions={accessibilityActions
+          .filter((action) => action.isAvailable)
+          .map(({ name }) => ({ name, label: t(`studio.stop.${name}`) }))}
+        aria-selected={isSelected}
+        onAccessibilityAction={({ nativeEvent }) =>
+          accessibilityActions.find(({ name }) => name === nativeEvent.actionName)?.run()
+        }
+        onPress={isSelected ? onOpenOptions : () => actions.selectStop(stop)}
+        style={styles.body}
+      >
+        <RemoteImage path={getCity(stop.cityId)?.imagePath} style={styles.thumbnail} />
+        <Column flex>
+          <Row gap={6}>
+            <Text variant="headline" numberOfLines={1}>
+              {city}
+            </Text>
+            {isSelected && <Icon icon={Ellipsis} size={18} color="accent" />}
+          </Row>
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        </Column>
+      </Touchable>
+      <Stepper
+        label={t("studio.stop.nights", { city })}
+        value={stop.nights}
+        min={0}
+        max={getNightsLimit(MAX_DAYS)}
+        onChange={(nights) => actions.changeStop(stop, { nights })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: STOP_ROW_HEIGHT,
+    paddingRight: 10,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  selectedCard: { borderColor: colors.accent },
+  handleArea: { width: 36, alignSelf: "stretch" },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 6,
+    paddingRight: 4,
+  },
+  thumbnail: { width: 40, height: 40, borderRadius: radii.thumbnail },
+});

@@ -1,0 +1,92 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { useAdapters } from "../../adapters";
+import type { Coordinate, MapBounds, MapPin, MapViewProps } from "../../adapters/map";
+import { useCatalog, useCities } from "../../hooks/useCatalog";
+import { COUNTRY_ZOOM, useFittedCamera } from "../../hooks/useFittedCamera";
+import { useFormat } from "../../hooks/useFormat";
+import { MAX_FONT_SCALE } from "../../ui";
+import { layOutPins, type Viewport } from "./pinLayout";
+import type { RoutePlan } from "./useRoutePlan";
+import type { StopActions } from "./useStopActions";
+
+type Props = { plan: RoutePlan; actions: StopActions; insets: MapViewProps["insets"] };
+
+export function StudioMap({ plan: { stops, legs }, actions, insets }: Props) {
+  const { t } = useTranslation();
+  const { MapView } = useAdapters();
+  const format = useFormat();
+  const { getCity, getCities } = useCities();
+  const catalog = useCatalog().data;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [viewport, setViewport] = useState<Viewport>();
+  const cityIds = stops.map((stop) => stop.cityId);
+  const camera = useFittedCamera(useFramedCities(cityIds, viewport), insets, COUNTRY_ZOOM);
+
+  const candidates = useMemo(
+    () =>
+      [...(catalog?.cities ?? [])]
+        .sort((first, second) => first.rank - second.rank)
+        .map((city) => ({
+          id: city.id,
+          coordinate: city,
+          appearance: { kind: "candidate" } as const,
+          label: format.name(city),
+          accessibilityLabel: t("studio.add", { city: format.name(city) }),
+        })),
+    [catalog, format, t],
+  );
+  const candidatePins = candidates
+    .filter(({ id }) => !cityIds.includes(id))
+    .map((pin) => ({ ...pin, onPress: () => actions.addCity(pin.coordinate) }));
+
+  // A city that is visited twice has one pin: that of its selected visit, or else of its first.
+  const stopPins = stops.flatMap((stop, index): MapPin[] => {
+    const city = getCity(stop.cityId);
+    const isCitySelected = cityIds[actions.selectedIndex] === stop.cityId;
+    const pinnedIndex = isCitySelected ? actions.selectedIndex : cityIds.indexOf(stop.cityId);
+    if (!city || index !== pinnedIndex) return [];
+    const number = index + 1;
+    return [
+      {
+        id: stop.id,
+        coordinate: city,
+        appearance: { kind: "number", number },
+        label: format.name(city),
+        accessibilityLabel: t("studio.stop.pin", { number, city: format.name(city) }),
+        onPress: () => actions.removeStop(stop),
+      },
+    ];
+  });
+
+  const path = cityIds.flatMap((cityId, index) => [cityId, ...(legs[index]?.enRouteCityIds ?? [])]);
+  return (
+    <MapView
+      camera={camera}
+      insets={insets}
+      lines={[{ id: "route", coordinates: getCities(path) }]}
+      pins={viewport ? layOutPins(stopPins, candidatePins, viewport, fontScale) : stopPins}
+      onViewportChange={setViewport}
+    />
+  );
+}
+
+/** The cities that the camera fits. They change only when a new stop lies outside the viewport. */
+function useFramedCities(cityIds: string[], viewport: Viewport | undefined): Coordinate[] {
+  const { getCities } = useCities();
+  const [framedIds, setFramedIds] = useState(cityIds);
+  const [previousIds, setPreviousIds] = useState(cityIds);
+  if (previousIds.join() !== cityIds.join()) {
+    setPreviousIds(cityIds);
+    const addedCities = getCities(cityIds.filter((cityId) => !previousIds.includes(cityId)));
+    if (viewport && addedCities.some((city) => !isInBounds(city, viewport.bounds))) {
+      setFramedIds(cityIds);
+    }
+  }
+  return getCities(framedIds);
+}
+
+function isInBounds({ lat, lng }: Coordinate, { north, south, east, west }: MapBounds): boolean {
+  return lat < north && lat > south && lng < east && lng > west;
+}
