@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./textInputState";
 import { App } from "@duru/client/src/App";
 import type { Adapters } from "@duru/client/src/adapters";
 import { createFakeBilling } from "@duru/dev-fakes/billing";

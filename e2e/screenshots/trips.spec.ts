@@ -96,7 +96,7 @@ test("sync states", async ({ page, t, capture, language }) => {
   const account = await signInPhone(page);
   const trip = await createTrip(account);
   await openTripDetail(page, trip);
-  await capture("trip-detail-solo");
+  await page.waitForLoadState("networkidle");
   await page.context().setOffline(true);
   await renameTrip(page, t, TITLES[language].concat("!"));
   await capture("trip-detail-offline");

@@ -1,4 +1,6 @@
-from flask import Response
+from pathlib import Path
+
+from flask import Response, send_from_directory
 
 from duru.accounts.authentication import get_current_user
 from duru.core.http import (
@@ -12,6 +14,7 @@ from duru.core.rate_limits import limit_guest_calls
 from duru.sharing import service
 from duru.sharing.page import render_share_page
 from duru.sharing.schemas import (
+    FontPath,
     MemberPath,
     ShareLink,
     SharePageQuery,
@@ -24,11 +27,15 @@ from duru.trips.schemas import TripPath
 
 blueprint = create_blueprint("sharing", __name__)
 
+FONTS_DIRECTORY = Path(__file__).parent / "fonts"
+FONT_MAX_AGE_SECONDS = 30 * 24 * 60 * 60
 HTML_RESPONSE = {"content": {"text/html": {}}}
 # The page's address holds the token, so it is neither indexed, stored nor sent as a referrer.
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
-    "Content-Security-Policy": "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'",
+    "Content-Security-Policy": (
+        "default-src 'none'; img-src 'self'; font-src 'self'; style-src 'unsafe-inline'"
+    ),
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex",
 }
@@ -58,6 +65,17 @@ def get_share_page(path: ShareTokenPath, query: SharePageQuery) -> Response:
     trip = service.find_shared_trip(path.token)
     page = render_share_page(trip, path.token, query.lang or get_request_language())
     return Response(page, 200 if trip else 404, PAGE_HEADERS, mimetype="text/html")
+
+
+@blueprint.get("/fonts/<fontId>.woff2", responses={200: {"content": {"font/woff2": {}}}})
+@allow_guests
+def get_font(path: FontPath) -> Response:
+    return send_from_directory(
+        FONTS_DIRECTORY,
+        f"{path.font_id}.woff2",
+        mimetype="font/woff2",
+        max_age=FONT_MAX_AGE_SECONDS,
+    )
 
 
 @blueprint.post("/share/<token>", responses={200: TripDetail})

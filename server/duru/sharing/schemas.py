@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from duru.core.schemas import ApiModel, Language
+from duru.core.schemas import ApiModel, Language, Slug
 from duru.trips.permissions import ShareRole
 from duru.trips.schemas import TripPath
 
@@ -12,6 +12,10 @@ class ShareTokenPath(ApiModel):
 class SharePageQuery(ApiModel):
     # Overrides Accept-Language.
     lang: Language | None = None
+
+
+class FontPath(ApiModel):
+    font_id: Slug
 
 
 class MemberPath(TripPath):

@@ -1,3 +1,14 @@
+@font-face {
+  font-family: Pretendard;
+  font-display: swap;
+  src: url(/fonts/pretendard-regular.woff2);
+}
+@font-face {
+  font-family: Pretendard;
+  font-weight: 600 700;
+  font-display: swap;
+  src: url(/fonts/pretendard-semibold.woff2);
+}
 * {
   box-sizing: border-box;
   margin: 0;
@@ -8,7 +19,7 @@ body {
   padding-bottom: 32px;
   background: #ededed;
   color: #1f1f1f;
-  font: 15px / 1.45 Pretendard, -apple-system, "Apple SD Gothic Neo", "Malgun Gothic", Roboto, sans-serif;
+  font: 15px / 1.45 Pretendard, system-ui, sans-serif;
   word-break: keep-all;
   overflow-wrap: anywhere;
 }
@@ -50,7 +61,7 @@ li {
   margin-top: 10px;
 }
 .wordmark {
-  font: bold 28px / 32px Montserrat, Arial, sans-serif;
+  font: bold 28px / 32px Pretendard, sans-serif;
   letter-spacing: -1.2px;
 }
 .wordmark span {

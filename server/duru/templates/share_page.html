@@ -91,7 +91,11 @@
           {{ t(leg.mode) }}
           <span class="muted">
             {{ format_date("MMMEd", dates.departure_date) }}
-            · {{ t("about") if leg.is_approximate }} {{ format_duration(leg.scheduled_minutes) }}
+            · {% if leg.is_approximate %}
+              {{ t("about") }} {{ format_duration((leg.scheduled_minutes / 5) | round | int * 5) }}
+            {% else %}
+              {{ format_duration(leg.scheduled_minutes) }}
+            {% endif %}
           </span>
         {% endif %}
       </p>

@@ -2,16 +2,25 @@ import Moon from "lucide-react-native/icons/moon";
 import Plane from "lucide-react-native/icons/plane";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useCities } from "../../hooks/useCatalog";
-import { Column, colors, foregrounds, Icon, type LucideIcon, Row, radii, Text } from "../../ui";
+import {
+  Column,
+  colors,
+  foregrounds,
+  Icon,
+  type LucideIcon,
+  Row,
+  radii,
+  SCREEN_MARGIN,
+  Text,
+} from "../../ui";
 import { getNightsLimit, getRecommendedNights } from "../../utils/tripLimits";
 
 /** Past this many nights, one segment a night would be thinner than the gaps. */
 const MAX_SEGMENTED_NIGHTS = 24;
-/** The width that a name needs. A narrower group shows only its count, and a sliver nothing. */
-const MIN_NAME_WIDTH = 56;
-const MIN_COUNT_WIDTH = 16;
+/** With a narrower group, the labels share one caption instead of standing under their groups. */
+const MIN_LABEL_WIDTH = 56;
 
 type Props = {
   stops: readonly { id: string; cityId: string; nights: number }[];
@@ -26,7 +35,8 @@ type Group = { key: string; nights: number; color: string; label?: string; icon?
 export function NightsBar({ stops, legs, days }: Props) {
   const { t } = useTranslation();
   const { getCityName } = useCities();
-  const [width, setWidth] = useState(0);
+  // The width inside a card, until it is measured.
+  const [width, setWidth] = useState(useWindowDimensions().width - 4 * SCREEN_MARGIN);
 
   const routeGroups = stops.flatMap(({ id, cityId, nights }, index): Group[] => [
     {
@@ -59,53 +69,58 @@ export function NightsBar({ stops, legs, days }: Props) {
   const isSegmented = totalNights <= MAX_SEGMENTED_NIGHTS;
   const gap = isSegmented ? 6 : 2;
   const nightWidth = (width - gap * (groups.length - 1)) / totalNights;
+  const labels = groups.flatMap((group) => group.label ?? []).join(" · ");
+  const hasOwnLabels = groups.every(
+    ({ label, nights }) => !label || nights * nightWidth >= MIN_LABEL_WIDTH,
+  );
 
   return (
-    <Row
+    <Column
       accessible
       role="img"
-      accessibilityLabel={groups.flatMap((group) => group.label ?? []).join(", ")}
-      align="flex-start"
-      gap={gap}
+      accessibilityLabel={labels}
+      gap={6}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {groups.map(({ key, ...group }) => (
-        <NightsGroup
-          key={key}
-          {...group}
-          width={group.nights * nightWidth}
-          isSegmented={isSegmented}
-        />
+      <Row align="flex-start" gap={gap}>
+        {groups.map(({ key, nights, color, label, icon }) => (
+          <Column key={key} gap={6} style={{ flex: nights }}>
+            <Segments count={isSegmented ? nights : 1} color={color} />
+            {hasOwnLabels && <GroupCaption label={label} icon={icon} />}
+          </Column>
+        ))}
+      </Row>
+      {!hasOwnLabels && (
+        <Text variant="captionStrong" numberOfLines={2}>
+          {labels}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function Segments({ count, color }: { count: number; color: string }) {
+  const keys = Array.from({ length: count }, (_, index) => `night-${index}`);
+  return (
+    <Row gap={2} style={styles.track}>
+      {keys.map((key) => (
+        <View key={key} style={[styles.segment, { backgroundColor: color }]} />
       ))}
     </Row>
   );
 }
 
-type GroupProps = Omit<Group, "key"> & { width: number; isSegmented: boolean };
-
-function NightsGroup({ nights, color, label, icon, width, isSegmented }: GroupProps) {
-  const segmentKeys = Array.from(
-    { length: isSegmented ? nights : 1 },
-    (_, index) => `night-${index}`,
-  );
-  const caption = icon ? (
-    <Icon icon={icon} size={14} color="muted" />
-  ) : (
-    <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
-      {width >= MIN_NAME_WIDTH ? label : nights}
-    </Text>
-  );
+function GroupCaption({ label, icon }: Pick<Group, "label" | "icon">) {
   return (
-    <Column gap={6} style={{ flex: nights }}>
-      <Row gap={2} style={styles.track}>
-        {segmentKeys.map((key) => (
-          <View key={key} style={[styles.segment, { backgroundColor: color }]} />
-        ))}
-      </Row>
-      <Row justify="center" style={styles.caption}>
-        {width >= MIN_COUNT_WIDTH && caption}
-      </Row>
-    </Column>
+    <Row justify="center" style={styles.caption}>
+      {icon ? (
+        <Icon icon={icon} size={14} color="muted" />
+      ) : (
+        <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+          {label}
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useIsFocused, useNavigation } from "@react-navi
 import { useMutation } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
 import Unlink from "lucide-react-native/icons/unlink";
-import { useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../api/errors";
 import { joinTrip } from "../../api/trips";
@@ -13,7 +13,15 @@ import { useOpenTrip } from "../../hooks/useOpenTrip";
 import { useIsSignedIn } from "../../hooks/useSession";
 import { pendingShareTokenAtom } from "../../state/invitation";
 import { refreshTrip } from "../../sync";
-import { Button, IconTile, ScrollBody, showToast } from "../../ui";
+import {
+  Button,
+  type ButtonProps,
+  Column,
+  Footer,
+  IconTile,
+  ScrollBody,
+  showToast,
+} from "../../ui";
 
 const POSTER_CITY_IDS = ["venice", "paris", "interlaken"];
 const FINAL_ERROR_CODES = ["share_link_not_found", "too_many_members"];
@@ -56,38 +64,54 @@ export function JoinTripScreen({ route }: StaticScreenProps<{ token: string }>) 
   }, [token, setPendingToken]);
 
   const isRefused = FINAL_ERROR_CODES.some((code) => hasErrorCode(error, code));
-  const hasFailed = error !== null && isSignedIn && !isRefused;
+  if (isRefused) {
+    return (
+      <InvitationFrame action={{ label: t("trips.detail.backToTrips"), onPress: openTrip }}>
+        <PostcardHeading
+          illustration={<IconTile icon={Unlink} tone="amber" size={64} isRound />}
+          title={t("share.join.failedTitle")}
+          message={getErrorMessage(error)}
+        />
+      </InvitationFrame>
+    );
+  }
+  if (error && isSignedIn) {
+    return (
+      <InvitationFrame>
+        <ErrorState error={error} onRetry={() => startJoining(token)} />
+      </InvitationFrame>
+    );
+  }
+  return (
+    <InvitationFrame
+      action={{
+        label: t(isSignedIn ? "share.join.joining" : "share.join.signIn"),
+        isLoading: isSignedIn,
+        onPress: () => navigation.navigate("SignIn", { message: t("share.join.signInReason") }),
+      }}
+    >
+      <PostcardHeading
+        illustration={<PosterFan cityIds={POSTER_CITY_IDS} width={128} />}
+        title={t("share.join.heading")}
+        message={t("share.join.message")}
+      />
+    </InvitationFrame>
+  );
+}
+
+function InvitationFrame({ action, children }: { action?: ButtonProps; children: ReactNode }) {
   return (
     <PostcardScreen>
-      <ScrollBody gap={24}>
-        {hasFailed && <ErrorState error={error} onRetry={() => startJoining(token)} />}
-        {isRefused && (
-          <>
-            <PostcardHeading
-              illustration={<IconTile icon={Unlink} tone="amber" size={64} isRound isOnTint />}
-              title={t("share.join.failedTitle")}
-              message={getErrorMessage(error)}
-            />
-            <Button label={t("trips.detail.backToTrips")} onPress={openTrip} />
-          </>
-        )}
-        {!hasFailed && !isRefused && (
-          <>
-            <PostcardHeading
-              illustration={<PosterFan cityIds={POSTER_CITY_IDS} />}
-              title={t("share.join.heading")}
-              message={t("share.join.message")}
-            />
-            <Button
-              label={t(isSignedIn ? "share.join.joining" : "share.join.signIn")}
-              isLoading={isSignedIn}
-              onPress={() =>
-                navigation.navigate("SignIn", { message: t("share.join.signInReason") })
-              }
-            />
-          </>
-        )}
+      <ScrollBody>
+        <Column flex justify="center">
+          {children}
+        </Column>
       </ScrollBody>
+      {action && (
+        <Footer>
+          <Button {...action} flex />
+        </Footer>
+      )}
     </PostcardScreen>
   );
 }

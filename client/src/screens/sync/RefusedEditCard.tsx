@@ -2,22 +2,13 @@ import { setStringAsync } from "expo-clipboard";
 import { useAtomValue } from "jotai";
 import Copy from "lucide-react-native/icons/copy";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ApiError } from "../../api/errors";
-import { StartDateSheet } from "../../components/trip/StartDateSheet";
 import { useAction } from "../../hooks/useAction";
 import { useCities } from "../../hooks/useCatalog";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormat } from "../../hooks/useFormat";
-import {
-  discardEdit,
-  type Edit,
-  getEditKind,
-  isEditOfKind,
-  redoEdit,
-  tripsByIdAtom,
-} from "../../sync";
+import { discardEdit, type Edit, getEditKind, isEditOfKind, tripsByIdAtom } from "../../sync";
 import {
   Button,
   Card,
@@ -32,6 +23,7 @@ import {
   Text,
 } from "../../ui";
 import { getEndDate } from "../../utils/tripProgress";
+import { RedoButton } from "./RedoButton";
 
 export function RefusedEditCard({ edit }: { edit: Edit }) {
   const { t } = useTranslation();
@@ -95,37 +87,6 @@ export function RefusedEditCard({ edit }: { edit: Edit }) {
         <RedoButton edit={edit} />
       </Row>
     </Card>
-  );
-}
-
-/** A new trip whose date passed while it waited can only be saved with another date. */
-function RedoButton({ edit }: { edit: Edit }) {
-  const { t } = useTranslation();
-  const [isPickingDate, setIsPickingDate] = useState(false);
-  const redo = useAction((payload: Edit["payload"]) => redoEdit(edit.id, payload));
-  if (!isEditOfKind(edit, "createTrip") || edit.refusalCode !== "start_date_in_past") {
-    return (
-      <Button label={t("sync.redo")} size="medium" onPress={() => redo.mutate(edit.payload)} flex />
-    );
-  }
-  const { content, legs } = edit.payload;
-  return (
-    <>
-      <Button
-        label={t("sync.changeDate")}
-        size="medium"
-        onPress={() => setIsPickingDate(true)}
-        flex
-      />
-      {isPickingDate && (
-        <StartDateSheet
-          days={content.days}
-          submitLabel={t("trips.save")}
-          onSubmit={(startDate) => redo.mutate({ content: { ...content, startDate }, legs })}
-          onClose={() => setIsPickingDate(false)}
-        />
-      )}
-    </>
   );
 }
 

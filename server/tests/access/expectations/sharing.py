@@ -15,6 +15,9 @@ EXPECTATIONS = {
     "PUT /trips/{tripId}/share": Expectation(allow_owner(), lambda _: {"json": {"role": "viewer"}}),
     "DELETE /trips/{tripId}/share": Expectation(allow_owner(204)),
     "GET /share/{token}": Expectation(allow_everyone(), build_link_request),
+    "GET /fonts/{fontId}.woff2": Expectation(
+        allow_everyone(), lambda _: {"path": {"fontId": "pretendard-regular"}}
+    ),
     "POST /share/{token}": Expectation(allow_users(), build_link_request),
     "DELETE /trips/{tripId}/members/{userId}": Expectation(allow_owner(204), build_removal_request),
 }
