@@ -26,6 +26,7 @@ LOGINS = [
     Login("ai@example.com", "Haeun", "duru.ai_self.month"),
     Login("planner@example.com", "Jiwoo", is_planner=True),
 ]
+EARLIER_NAME_BY_EMAIL = {"earlier@example.com": "Doyun", "earlier.ko@example.com": "도윤"}
 
 
 def seed_logins() -> None:
@@ -35,6 +36,7 @@ def seed_logins() -> None:
         if login.product_id and not has_pack(user.id, PRODUCT_BY_ID[login.product_id].pack):
             purchase_id = create_purchase_id("approved", get_now())
             record_purchase(user.id, "appStore", login.product_id, purchase_id)
-    db.session.merge(
-        EarlierAccountRow(auth_id="sample-1", email="earlier@example.com", display_name="Doyun")
-    )
+    for email, name in EARLIER_NAME_BY_EMAIL.items():
+        db.session.merge(
+            EarlierAccountRow(auth_id=f"sample-{name}", email=email, display_name=name)
+        )

@@ -22,15 +22,21 @@ def normalize_code(code: object) -> object:
     return "".join(unicodedata.normalize("NFKC", code).split()) if isinstance(code, str) else code
 
 
+def normalize_name(name: object) -> object:
+    """Collapse line breaks, tabs and runs of spaces."""
+    if not isinstance(name, str):
+        return name
+    name = " ".join(name.split())
+    if any(unicodedata.category(character) == "Cc" for character in name):
+        raise ValueError("the name contains a control character")
+    return name
+
+
 Email = Annotated[str, StringConstraints(max_length=320), AfterValidator(normalize_email)]
 DisplayName = Annotated[
     str,
-    StringConstraints(
-        strip_whitespace=True,
-        min_length=1,
-        max_length=MAX_DISPLAY_NAME_LENGTH,
-        pattern=r"^[^\x00-\x1f]*$",
-    ),
+    StringConstraints(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH),
+    BeforeValidator(normalize_name),
 ]
 
 

@@ -23,8 +23,14 @@ def test_patch_cannot_change_privileged_fields(create_user):
     assert (body["freeQuoteUsed"], body["isPlanner"]) == (True, False)
 
 
-@pytest.mark.parametrize("name", ["  ", "가" * 41, "two\nlines"])
+@pytest.mark.parametrize("name", ["  ", "가" * 41, "nul\x00"])
 def test_invalid_display_name_is_refused(user, name):
     assert user.client.patch("/me", json={"displayName": name}).json["fields"].keys() == {
         "displayName"
     }
+
+
+def test_display_name_is_kept_on_one_line(user):
+    body = user.client.patch("/me", json={"displayName": "Mina\n\u00a0Kim"}).json
+
+    assert body["displayName"] == "Mina Kim"
