@@ -14,9 +14,10 @@ import {
   Screen,
   Text,
 } from "../ui";
-import { PostcardFan } from "./MiniPostcard";
+import { MiniPostcard } from "./MiniPostcard";
 
 const SHORT_SCREEN_HEIGHT = 700;
+const SHORT_SCREEN_POSTER_WIDTH = 56;
 
 type Props = {
   action?: ReactNode;
@@ -62,10 +63,22 @@ export function PostcardHeading({ illustration, title, message }: HeadingProps) 
   );
 }
 
-export function PosterFan({ cityIds, width = 114 }: { cityIds: string[]; width?: number }) {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const cards = cityIds.map((cityId) => ({ imagePath: `/posters/${cityId}.svg` }));
-  return <PostcardFan cards={cards} width={isShortScreen ? 64 : width} />;
+type FanProps = { cityIds: [string, string, string]; width?: number };
+
+/** Three posters, the outer two tucked low so that they clear the header's buttons. */
+export function PosterFan({ cityIds, width: fullWidth = 120 }: FanProps) {
+  const width =
+    useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_POSTER_WIDTH : fullWidth;
+  const [left, middle, right] = cityIds.map((cityId) => `/posters/${cityId}.svg`);
+  const sideWidth = width * 0.82;
+  const middleStyle = { zIndex: 1, marginHorizontal: -0.22 * width, marginBottom: 0.03 * width };
+  return (
+    <Row align="flex-end">
+      <MiniPostcard imagePath={left} width={sideWidth} rotation={-9} />
+      <MiniPostcard imagePath={middle} width={width} style={middleStyle} />
+      <MiniPostcard imagePath={right} width={sideWidth} rotation={9} />
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

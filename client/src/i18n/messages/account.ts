@@ -79,7 +79,7 @@ export const account = defineMessages({
     notifications: {
       title: "알림 설정",
       prepAlerts: "여행 준비 알림",
-      prepAlertsDetail: "항공권, 기차, 숙소, 입장권을 예약할 때 알려 드려요",
+      prepAlertsDetail: "항공권, 기차, 숙소를 예약할 때",
       needsPack: "예약 알림은 셀프팩에 들어 있어요",
       hint: "휴대폰 알림이 꺼져 있으면 내 여행 화면에서 알려 드려요. 항목별 알림은 예약 화면에서 끌 수 있어요.",
     },

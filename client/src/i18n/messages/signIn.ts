@@ -5,7 +5,7 @@ export const signIn = defineMessages({
     action: "Sign in",
     continue: "Continue",
     title: "Sign in to Duru",
-    message: "Keep your trips, plan with companions and get your first quote free.",
+    message: "Save your trips and get your first quote free.",
     sessionEnded: "Please sign in again. Your trips and edits are safe on this phone.",
     offline: "Signing in needs a connection.",
     email: {
@@ -48,7 +48,7 @@ export const signIn = defineMessages({
     action: "로그인",
     continue: "계속하기",
     title: "두루에 로그인",
-    message: "여행을 저장하고, 동행과 함께 짜고, 첫 견적은 무료로 받아 보세요.",
+    message: "여행을 저장하고, 첫 견적은 무료로 받아 보세요.",
     sessionEnded: "다시 로그인해 주세요. 여행과 수정한 내용은 이 휴대폰에 그대로 있어요.",
     offline: "로그인하려면 인터넷 연결이 필요해요.",
     email: {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { openURL } from "expo-linking";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Sparkles from "lucide-react-native/icons/sparkles";
+import Store from "lucide-react-native/icons/store";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 import { match } from "ts-pattern";
@@ -36,6 +37,7 @@ export function ManageSubscriptionRow({ store }: Pick<Entitlement, "store">) {
   const { t } = useTranslation();
   return (
     <ListRow
+      leading={<IconTile icon={Store} tone="neutral" />}
       title={t("packs.manage")}
       subtitle={t(`packs.howToCancel.${store}`)}
       trailing={<Icon icon={ExternalLink} size={18} color="muted" />}

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Store from "lucide-react-native/icons/store";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { PRODUCT_IDS } from "../../adapters/billing";
@@ -12,7 +12,7 @@ import { useSignInGate } from "../../hooks/useSignInGate";
 import type { PaywallParams } from "../../navigation/prompts";
 import { findRenewingEntitlement } from "../../state/packs";
 import type { Pack, Plan } from "../../state/session";
-import { Banner, Button, LinkButton, SCREEN_MARGIN, SegmentedControl } from "../../ui";
+import { Banner, Button, SCREEN_MARGIN, SegmentedControl } from "../../ui";
 import { BenefitList } from "./BenefitList";
 import { PlanOptions, PlanOptionsSkeleton } from "./PlanOptions";
 import { PurchaseFooter } from "./PurchaseFooter";
@@ -28,6 +28,7 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
   const restore = useRestore();
   // A monthly plan replaces another one in the store; a pass does not.
   const keepsRenewing = findRenewingEntitlement(useUser()) && plan === "year";
+  const scrollView = useRef<ScrollView>(null);
   useCloseOnUnlock(requiredPack);
 
   const planProducts = {
@@ -35,18 +36,20 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
     month: products.data?.find(({ id }) => id === PRODUCT_IDS[pack].month),
   };
   const restoreButton = (
-    <LinkButton
-      label={t(restore.isPending ? "packs.restoring" : "packs.restore")}
-      color="text"
-      onPress={() => restore.isPending || runSignedIn(() => restore.mutate())}
+    <Button
+      label={t("packs.restore")}
+      variant="surface"
+      size="small"
+      isLoading={restore.isPending}
+      onPress={() => runSignedIn(() => restore.mutate())}
     />
   );
 
   return (
     <PostcardScreen action={restoreButton} isHeaderFloating>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
         <PostcardHeading
-          illustration={<PosterFan cityIds={["prague", "santorini", "venice"]} width={120} />}
+          illustration={<PosterFan cityIds={["prague", "santorini", "venice"]} />}
           title={t(`packs.headlines.${feature ?? requiredPack}`)}
           message={t("packs.includedIn", { name: t(`packs.names.${requiredPack}`) })}
         />
@@ -82,11 +85,16 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
           <Banner icon={RefreshCw} tone="amber" title={t("packs.monthlyKeepsRenewing")} />
         )}
       </ScrollView>
-      <PurchaseFooter pack={pack} plan={plan} price={planProducts[plan]?.displayPrice} />
+      <PurchaseFooter
+        pack={pack}
+        plan={plan}
+        price={planProducts[plan]?.displayPrice}
+        onNoticeLayout={() => scrollView.current?.scrollToEnd()}
+      />
     </PostcardScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16, paddingTop: 16, paddingBottom: 8, paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: 16, paddingTop: 14, paddingBottom: 8, paddingHorizontal: SCREEN_MARGIN },
 });

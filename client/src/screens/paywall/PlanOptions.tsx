@@ -58,11 +58,22 @@ export function PlanOptions({ products, selectedPlan, onSelect }: Props) {
                 {terms}
               </Text>
             </Column>
-            <Text variant="numeralSmall">{price}</Text>
+            <StorePrice price={price} />
           </Touchable>
         );
       })}
     </Column>
+  );
+}
+
+/** Sets a leading currency sign smaller than the digits. */
+function StorePrice({ price }: { price: string }) {
+  const sign = price.match(/^\D*/)?.[0] ?? "";
+  return (
+    <Row gap={2} align="baseline">
+      <Text variant="labelSmall">{sign}</Text>
+      <Text variant="numeralSmall">{price.slice(sign.length)}</Text>
+    </Row>
   );
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
+import { match, P } from "ts-pattern";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -11,9 +12,15 @@ import type { Pack, Plan } from "../../state/session";
 import { Banner, Button, Column, LinkButton, Row, Text, useBottomPadding } from "../../ui";
 import { useBuyPack } from "./usePaywall";
 
-type Props = { pack: Pack; plan: Plan; price: string | undefined };
+type Props = {
+  pack: Pack;
+  plan: Plan;
+  price: string | undefined;
+  /** A notice takes room from the plans above, which then need scrolling into view. */
+  onNoticeLayout: () => void;
+};
 
-export function PurchaseFooter({ pack, plan, price }: Props) {
+export function PurchaseFooter({ pack, plan, price, onNoticeLayout }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -26,16 +33,19 @@ export function PurchaseFooter({ pack, plan, price }: Props) {
   const buyLabel = price
     ? t(`packs.buy.${plan}`, { name, price })
     : t("packs.buy.unpriced", { name });
+  const notice = match({ isOnline, error: purchase.error, outcome: purchase.data })
+    .with({ isOnline: false }, () => <OfflineBanner message={t("packs.offline")} />)
+    .with({ error: P.nonNullable }, ({ error }) => (
+      <Banner icon={TriangleAlert} tone="danger" title={getErrorMessage(error)} />
+    ))
+    .with({ outcome: "pending" }, () => (
+      <Banner icon={Hourglass} tone="amber" title={t("packs.errors.purchase_pending")} />
+    ))
+    .otherwise(() => null);
 
   return (
     <Column gap={10} paddingX={16} style={{ paddingTop: 8, paddingBottom }}>
-      <OfflineBanner message={t("packs.offline")} />
-      {isOnline && purchase.error && (
-        <Banner icon={TriangleAlert} tone="danger" title={getErrorMessage(purchase.error)} />
-      )}
-      {isOnline && purchase.data === "pending" && (
-        <Banner icon={Hourglass} tone="amber" title={t("packs.errors.purchase_pending")} />
-      )}
+      {notice && <Column onLayout={onNoticeLayout}>{notice}</Column>}
       <Button
         label={isHeld ? t("packs.held") : buyLabel}
         isDisabled={isHeld || !price || !isOnline}
