@@ -5,6 +5,7 @@ The path becomes a tour through two more nodes, a start and an end, whose shared
 
 import heapq
 import math
+import threading
 import time
 from itertools import count
 
@@ -17,6 +18,18 @@ from duru.routing.solver.subtours import TOLERANCE, Edge, find_subtours, list_ne
 
 # Edge index to the value, 0 or 1, that a branch fixes it at.
 FixedEdges = dict[int, int]
+
+
+class ThreadState(threading.local):
+    """Creating a solver takes a third as long as a small solve, so each thread keeps one."""
+
+    def __init__(self) -> None:
+        self.highs = Highs()
+        self.highs.setOptionValue("output_flag", False)
+        self.highs.setOptionValue("presolve", "off")
+
+
+_thread_state = ThreadState()
 
 
 def solve_branch_and_cut(problem: PathProblem, timeout_seconds: float) -> list[int]:
@@ -56,9 +69,8 @@ class TourRelaxation:
         self.first_nodes, self.second_nodes = np.triu_indices(self.node_count, 1)
         self.edge_costs = costs[self.first_nodes, self.second_nodes].astype(float)
         self._fixed_edges: FixedEdges = {}
-        self._highs = Highs()
-        self._highs.setOptionValue("output_flag", False)
-        self._highs.setOptionValue("presolve", "off")
+        self._highs = _thread_state.highs
+        self._highs.clearModel()
 
         # Every node has degree 2.
         degrees = np.full(self.node_count, 2.0)
