@@ -31,6 +31,14 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
   },
   plugins: [
     "expo-iap",
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Duru attaches the photos that you pick to bookings and chats.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["en", "ko"] }],
     [

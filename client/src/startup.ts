@@ -5,7 +5,8 @@ import { AppState } from "react-native";
 import { startAccountSync } from "./accountSync";
 import type { Adapters } from "./adapters";
 import { httpClient } from "./api/client";
-import { restoreSession } from "./api/session";
+import { getAccountPath } from "./api/files";
+import { addSignOutListener, restoreSession } from "./api/session";
 import { i18next, resolveLanguage } from "./i18n";
 import { installSessionInterceptors } from "./navigation/interceptors";
 import { languagePreferenceAtom } from "./state/language";
@@ -23,6 +24,7 @@ export async function startApp(adapters: Adapters): Promise<void> {
   await Promise.all([loadFonts(fontSources), restorePersistedAtoms()]);
   installSessionInterceptors(adapters.tokenStore);
   await restoreSession(adapters.tokenStore);
+  addSignOutListener((userId) => adapters.fileStore.deleteDirectory(getAccountPath(userId)));
   await startAccountSync(adapters.apiUrl);
   applyLanguagePreference();
   getDefaultStore().sub(languagePreferenceAtom, applyLanguagePreference);

@@ -23,11 +23,31 @@ export function createTestBilling() {
   };
 }
 
+export function createTestFileStore() {
+  const uris = new Map();
+  const listKeys = (path) => [...uris.keys()].filter((key) => key.startsWith(`${path.join("/")}/`));
+  return {
+    pickPhoto: jest.fn(async () => null),
+    pickDocument: jest.fn(async () => null),
+    openFile: jest.fn(),
+    findFile: async (path) => uris.get(path.join("/")) ?? null,
+    async saveFile(path) {
+      uris.set(path.join("/"), `file:///${path.join("/")}`);
+      return uris.get(path.join("/"));
+    },
+    listDirectory: async (path) => listKeys(path).map((key) => key.split("/")[path.length]),
+    async deleteDirectory(path) {
+      for (const key of listKeys(path)) uris.delete(key);
+    },
+  };
+}
+
 export function createTestAdapters() {
   return {
     apiUrl: "https://api.example.com",
     billing: createTestBilling(),
     fileSharer: { shareFile: jest.fn() },
+    fileStore: createTestFileStore(),
     MapView: TestMapView,
     network: { subscribe: () => () => {}, refresh: jest.fn() },
     shareText: jest.fn(),

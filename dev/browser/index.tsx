@@ -5,6 +5,7 @@ import type { Adapters } from "@duru/client/src/adapters";
 import { createFakeBilling } from "@duru/dev-fakes/billing";
 import { registerRootComponent } from "expo";
 import { browserFileSharer } from "./fileSharer";
+import { browserFileStore } from "./fileStore";
 import { PreviewMapView } from "./map/PreviewMapView";
 import { browserNetwork } from "./network";
 import { getPreviewSetting } from "./previewSettings";
@@ -16,6 +17,7 @@ const adapters: Adapters = {
   apiUrl,
   billing: createFakeBilling(() => getPreviewSetting("store")),
   fileSharer: browserFileSharer,
+  fileStore: browserFileStore,
   MapView: PreviewMapView,
   network: browserNetwork,
   shareText: async (text) => localStorage.setItem("preview.sharedText", text),

@@ -19,6 +19,7 @@ from duru.core.request_logging import init_request_logging
 from duru.core.schemas import ErrorResponse
 from duru.core.settings import Settings
 from duru.core.sockets import init_sockets
+from duru.core.uploads import init_uploads
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 
@@ -50,6 +51,7 @@ def create_app(settings: Settings, socket_async_mode: str = "threading") -> Open
     init_jobs(app, settings.redis_url)
     init_mail(app, settings)
     _register_domains(app)
+    init_uploads(app)
     init_sockets(app, settings.redis_url, socket_async_mode)
     return app
 

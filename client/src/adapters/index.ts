@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, useContext } from "react";
 import type { Billing } from "./billing";
 import type { FileSharer } from "./fileSharer";
+import type { FileStore } from "./fileStore";
 import type { MapViewProps } from "./map";
 import type { Network } from "./network";
 import type { TokenStore } from "./tokenStore";
@@ -10,6 +11,7 @@ export type Adapters = {
   apiUrl: string;
   billing: Billing;
   fileSharer: FileSharer;
+  fileStore: FileStore;
   MapView: ComponentType<MapViewProps>;
   network: Network;
   /** Opens the system's share sheet. */

@@ -4,12 +4,18 @@ import type { Schemas } from "../api/types";
 
 export type DayItem = Schemas["DayItem"] & { isPending?: boolean };
 
+export type Segment = Schemas["Segment"] & { isPending?: boolean };
+
+export type ChecklistItem = Schemas["ChecklistItem"];
+
 /** The server's copy of a trip with the pending edits applied. */
-export type Trip = Omit<TripDetail, "legs" | "flights" | "dayItems"> & {
+export type Trip = Omit<TripDetail, "legs" | "flights" | "dayItems" | "segments"> & {
   /** `legs[i]` leaves `stops[i]`. A leg and the flights are unknown until a new route syncs. */
   legs: (Schemas["Leg"] | null)[];
   flights: Schemas["RouteFlights"] | null;
   dayItems: DayItem[];
+  /** Those that follow from the route change only once a new route syncs. */
+  segments: Segment[];
 };
 
 const stopSchema = z.object({
@@ -65,6 +71,8 @@ export const cachedTripSchema: z.ZodType<TripDetail> = z.object({
   legs: z.array(z.custom<Schemas["Leg"]>()),
   flights: z.custom<Schemas["RouteFlights"]>(),
   dayItems: z.array(z.custom<Schemas["DayItem"]>()),
+  segments: z.array(z.custom<Schemas["Segment"]>()).default([]),
+  checklist: z.array(z.custom<ChecklistItem>()).default([]),
 });
 
 export function canEditTrip({ role }: Trip): boolean {

@@ -1,5 +1,6 @@
 """Configuration, read from environment variables."""
 
+from datetime import date
 from pathlib import Path
 
 from flask import current_app
@@ -48,6 +49,9 @@ class Settings(BaseSettings):
 
     # The path or address of an ECB reference rates file, loaded daily.
     exchange_rates_source: str | None = None
+
+    # While it is unset, the checklist tells travellers to check whether ETIAS has started.
+    etias_start_date: date | None = None
 
     trusted_proxy_count: int = Field(default=0, ge=0)
     guest_rate_limit: str = "120/minute"

@@ -20,6 +20,8 @@ from duru.quotes.models import QuoteRow
 from duru.quotes.pricing import price_route
 from duru.quotes.providers import get_price_provider
 from duru.quotes.selection import build_default_selection, compute_totals
+from duru.trips.access import publish_change
+from duru.trips.repository import find_trip, lock_trip
 
 QUOTE_CHANGED_EVENT = "quoteChanged"
 # Leaves time for the broker to redeliver the job of a killed worker.
@@ -33,7 +35,7 @@ def complete_quote(quote_id: UUID) -> None:
     row = repository.find_quote(quote_id)
     if row is None or row.status != "pending":
         return
-    route = QuoteRoute.model_validate(row.route)
+    trip_id, route = row.trip_id, QuoteRoute.model_validate(row.route)
     try:
         context = PricingContext(get_catalog(), route, get_rates(), get_today())
         content = price_route(context, get_price_provider())
@@ -42,9 +44,13 @@ def complete_quote(quote_id: UUID) -> None:
         db.session.rollback()
         content = None
     # Pricing holds no lock, so the quote may have timed out or been deleted meanwhile.
+    lock_trip(trip_id)
     row = repository.lock_quote(quote_id)
     if row and row.status == "pending":
         _finish_quote(row, content)
+        # The trip's segments show the chosen offers.
+        if content and (trip := find_trip(trip_id)):
+            publish_change(trip)
 
 
 def fail_overdue_quotes(trip_id: UUID | None = None) -> None:

@@ -15,7 +15,7 @@ from duru.quotes.presenters import build_quote, build_summary
 from duru.quotes.schemas import Quote, QuoteList, QuoteSelectionChange, QuoteTotals
 from duru.quotes.selection import apply_change, compute_totals
 from duru.quotes.tasks import prepare_quote
-from duru.trips.access import get_trip
+from duru.trips.access import get_trip, publish_change
 from duru.trips.content import Trip
 from duru.trips.repository import lock_trip
 from duru.trips.rules import check_start_date
@@ -65,6 +65,7 @@ def list_quotes(trip_id: UUID, user_id: UUID, cursor: UUID | None) -> QuoteList:
 def change_selection(
     trip_id: UUID, quote_id: UUID, user_id: UUID, change: QuoteSelectionChange
 ) -> Quote:
+    lock_trip(trip_id)
     trip = get_trip(trip_id, user_id, "edit")
     row = _require_quote(repository.lock_quote(quote_id), trip)
     if row.status != "ready":
@@ -72,6 +73,7 @@ def change_selection(
     content = QuoteContent.model_validate(row.content)
     selection = apply_change(content, QuoteSelection.model_validate(row.selection), change)
     store_selection(row, content, selection)
+    publish_change(trip)
     return build_quote(row, trip)
 
 

@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from duru.bookings.schemas import ChecklistItem, Segment
 from duru.core.party import Party
 from duru.core.schemas import ApiModel, Companions
 from duru.core.trip_limits import StartDate
@@ -43,6 +44,9 @@ class TripDetail(ApiModel):
     legs: list[Leg]
     flights: RouteFlights
     day_items: list[DayItem]
+    # In departure order.
+    segments: list[Segment]
+    checklist: list[ChecklistItem]
 
 
 class SavedTrip(TripDetail):

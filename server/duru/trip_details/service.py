@@ -2,6 +2,8 @@
 
 from uuid import UUID, uuid5
 
+from duru.bookings.reading import get_bookings
+from duru.bookings.resolution import is_fully_booked
 from duru.catalog.service import get_catalog
 from duru.core.clock import get_now
 from duru.itinerary.repository import save_items
@@ -25,8 +27,9 @@ def build_trip_detail(trip: Trip, user_id: UUID) -> TripDetail:
     schedule = get_schedule(trip.stops, trip.start_date)
     return_date = schedule.stop_dates[-1].departure_date
     today = get_trip_today(trip, schedule, get_catalog().cities, get_now())
+    segments, checklist = get_bookings(trip, schedule)
     derived_fields = {
-        "status": get_status(trip, schedule, today),
+        "status": get_status(trip, schedule, today, is_fully_booked(segments)),
         "role": trip.find_role(user_id),
         "stops": [
             vars(stop) | vars(dates)
@@ -37,6 +40,8 @@ def build_trip_detail(trip: Trip, user_id: UUID) -> TripDetail:
             trip.stops[0].city_id, trip.stops[-1].city_id, trip.start_date, return_date
         ),
         "day_items": list_day_items(trip, schedule),
+        "segments": segments,
+        "checklist": checklist,
     }
     return TripDetail.model_validate(vars(trip) | derived_fields)
 

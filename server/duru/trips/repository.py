@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert as upsert
 
 from duru.accounts.models import UserRow
 from duru.core.database import db
+from duru.core.storage import delete_dependent_files
 from duru.trips.content import Stop, Trip, TripContent
 from duru.trips.models import EditOutcomeRow, MemberRow, StopRow, TripRow
 from duru.trips.permissions import Role
@@ -75,6 +76,7 @@ def update_trip(trip_id: UUID, **columns: object) -> None:
 
 
 def delete_trip(trip_id: UUID) -> None:
+    delete_dependent_files(TripRow, TripRow.id == trip_id)
     db.session.execute(delete(TripRow).where(TripRow.id == trip_id))
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 
 from duru.billing.models import UsageCounterRow
+from duru.bookings.models import ChecklistItemRow, SegmentRow, TicketFileRow
 from duru.itinerary.models import DayItemRow
 from duru.quotes.models import QuoteRow
 from duru.trips.models import MemberRow, StopRow, TripRow
@@ -42,6 +43,17 @@ def build_export_queries(user_id: UUID) -> dict[str, Select]:
         )
         .where(DayItemRow.trip_id.in_(trip_ids))
         .order_by(DayItemRow.trip_id, DayItemRow.stop_id, DayItemRow.day_offset, DayItemRow.order),
+        "segments": select(SegmentRow.trip_id, SegmentRow.id, SegmentRow.content)
+        .where(SegmentRow.trip_id.in_(trip_ids))
+        .order_by(SegmentRow.trip_id, SegmentRow.id),
+        "ticketFiles": select(TicketFileRow.trip_id, TicketFileRow.segment_id, TicketFileRow.name)
+        .where(TicketFileRow.trip_id.in_(trip_ids))
+        .order_by(TicketFileRow.created_at),
+        "checklistItems": select(
+            ChecklistItemRow.trip_id, ChecklistItemRow.text, ChecklistItemRow.is_done
+        )
+        .where(ChecklistItemRow.trip_id.in_(trip_ids), ChecklistItemRow.text != "")
+        .order_by(ChecklistItemRow.created_at),
         "quotes": select(
             QuoteRow.trip_id,
             QuoteRow.created_at,

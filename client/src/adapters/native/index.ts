@@ -1,6 +1,7 @@
 import type { Adapters } from "..";
 import { storeBilling } from "./billing";
 import { nativeFileSharer } from "./fileSharer";
+import { nativeFileStore } from "./fileStore";
 import { GoogleMapView } from "./GoogleMapView";
 import { createNativeNetwork } from "./network";
 import { shareText } from "./shareText";
@@ -11,6 +12,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     apiUrl,
     billing: storeBilling,
     fileSharer: nativeFileSharer,
+    fileStore: nativeFileStore,
     MapView: GoogleMapView,
     network: createNativeNetwork(apiUrl),
     shareText,

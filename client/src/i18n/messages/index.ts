@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { common } from "./common";
 export { credits } from "./credits";
+export { files } from "./files";
 export { format } from "./format";
 export { legal } from "./legal";
 export { packs } from "./packs";

@@ -38,6 +38,10 @@ export const sync = defineMessages({
       deleteTrip: "Trip deleted",
       saveDayItem: "Plan saved",
       deleteDayItem: "Plan deleted",
+      saveSegment: "Booking saved",
+      deleteSegment: "Booking deleted",
+      saveChecklistItem: "Checklist changed",
+      deleteChecklistItem: "Checklist item deleted",
     },
     errors: {
       merge_conflict: "A companion changed the trip first, and both changes don’t fit.",
@@ -80,6 +84,10 @@ export const sync = defineMessages({
       deleteTrip: "여행 삭제",
       saveDayItem: "일정 저장",
       deleteDayItem: "일정 삭제",
+      saveSegment: "예약 저장",
+      deleteSegment: "예약 삭제",
+      saveChecklistItem: "체크리스트 수정",
+      deleteChecklistItem: "체크리스트 항목 삭제",
     },
     errors: {
       merge_conflict: "동행이 먼저 수정해서 두 수정을 함께 반영할 수 없어요.",

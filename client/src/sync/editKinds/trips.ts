@@ -31,6 +31,8 @@ export const createTrip = defineEditKind({
       updatedAt: new Date().toISOString(),
       flights: null,
       dayItems: [],
+      segments: [],
+      checklist: [],
     },
   getText: ({ content }) => content.title,
 });
