@@ -44,7 +44,12 @@ export const dayItemContentSchema = z.object({
   note: z.string().default(""),
   placeId: z.string().nullable().default(null),
   ownPlace: z
-    .object({ name: z.string(), lat: z.number(), lng: z.number() })
+    .object({
+      name: z.string(),
+      lat: z.number(),
+      lng: z.number(),
+      dayTripMinutes: z.number().nullable().default(null),
+    })
     .nullable()
     .default(null),
   startTime: z.string().nullable().default(null),
@@ -73,6 +78,7 @@ export const cachedTripSchema: z.ZodType<TripDetail> = z.object({
   dayItems: z.array(z.custom<Schemas["DayItem"]>()),
   segments: z.array(z.custom<Schemas["Segment"]>()).default([]),
   checklist: z.array(z.custom<ChecklistItem>()).default([]),
+  itineraryDays: z.array(z.custom<Schemas["ItineraryDay"]>()).default([]),
 });
 
 export function canEditTrip({ role }: Trip): boolean {

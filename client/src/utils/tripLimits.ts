@@ -25,3 +25,5 @@ export function getRecommendedNights(days: number): number {
 export function getDaysForNights(nights: number): number {
   return nights + 2;
 }
+
+export const MAX_DAY_ITEM_COUNT = 50;

@@ -2,7 +2,7 @@
 
 from duru.itinerary.days import Day
 from duru.itinerary.errors import NoteChangedError
-from duru.itinerary.schemas import MAX_NOTE_LENGTH, DayItemContent
+from duru.itinerary.schemas import MAX_NOTE_LENGTH, DayItem, DayItemContent, StopDay
 from duru.trips.errors import MergeConflictError
 from duru.trips.merging import Merged, is_line_deletion, merge_lines, merge_value
 
@@ -45,5 +45,5 @@ def check_note_unchanged(base: str, current: str) -> None:
         raise NoteChangedError("The note changed since baseSnapshot.")
 
 
-def get_day(item: DayItemContent) -> Day:
+def get_day(item: DayItemContent | DayItem | StopDay) -> Day:
     return item.stop_id, item.day_offset

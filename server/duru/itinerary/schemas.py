@@ -1,5 +1,5 @@
 import datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, StringConstraints, model_validator
@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints, model_validator
 from duru.catalog.place import Place
 from duru.core.schemas import ApiModel, UserText
 from duru.core.trip_limits import Nights
+from duru.transit.schemas import TransitLeg
 from duru.trips.content import Title
 from duru.trips.schemas import EmptySnapshot, TripPath
 
@@ -28,6 +29,11 @@ class OwnPlace(ApiModel):
     lng: float = Field(ge=-180, le=180)
 
 
+class OwnDayPlace(OwnPlace):
+    # Marks a day trip to a nearby area: the minutes from the stop's city, one way.
+    day_trip_minutes: int | None = Field(default=None, gt=0, le=24 * 60)
+
+
 class DayItemContent(ApiModel):
     """What an editor can change."""
 
@@ -35,7 +41,7 @@ class DayItemContent(ApiModel):
     day_offset: Nights
     note: Annotated[UserText, StringConstraints(max_length=MAX_NOTE_LENGTH)] = ""
     place_id: Annotated[UserText, StringConstraints(min_length=1, max_length=200)] | None = None
-    own_place: OwnPlace | None = None
+    own_place: OwnDayPlace | None = None
     # Fractional, so that a move rewrites one item. Omit it to add the item at the end of its day.
     order: float | None = None
     start_time: LocalTime | None = None
@@ -69,11 +75,80 @@ class DayItem(ApiModel):
     order: float
     place_id: str | None
     place: Place | None
-    own_place: OwnPlace | None
+    own_place: OwnDayPlace | None
     start_time: str | None
     note: str
+
+    @property
+    def location(self) -> Place | OwnDayPlace | None:
+        return self.place or self.own_place
 
 
 class SavedDayItem(DayItem):
     version: int
     has_conflict: bool
+
+
+class Waypoint(ApiModel):
+    kind: Literal["stay", "station"]
+    name: str
+    lat: float
+    lng: float
+
+
+class LocalLeg(ApiModel):
+    """An item id of None stands for the `origin` or the `destination` of the leg's StopDay."""
+
+    from_item_id: UUID | None
+    to_item_id: UUID | None
+    transit: TransitLeg
+
+
+class StopDay(ApiModel):
+    """The part of a date that is spent at one stop."""
+
+    stop_id: UUID
+    day_offset: int
+    city_id: str
+    origin: Waypoint | None
+    destination: Waypoint | None
+    local_legs: list[LocalLeg]
+
+
+class ClosedWeekdayWarning(ApiModel):
+    kind: Literal["closedWeekday"] = "closedWeekday"
+    item_id: UUID
+
+
+class PublicHolidayWarning(ApiModel):
+    kind: Literal["publicHoliday"] = "publicHoliday"
+    country: str
+    # In English.
+    name: str
+
+
+class FullDayWarning(ApiModel):
+    kind: Literal["fullDay"] = "fullDay"
+    planned_minutes: int
+    available_minutes: int
+
+
+DayWarning = ClosedWeekdayWarning | PublicHolidayWarning | FullDayWarning
+
+
+class ItineraryDay(ApiModel):
+    date: datetime.date
+    # In travel order: several on a day with a change of city.
+    stop_days: list[StopDay]
+    warnings: list[DayWarning]
+
+
+class ItineraryDayPath(TripPath):
+    date: datetime.date
+
+
+class DayOptimization(ApiModel):
+    # The day's items in the proposed order. Each stays at its stop.
+    item_ids: list[UUID]
+    # Of local travel. Negative if the order takes longer in order to keep a timed item's time.
+    minutes_saved: int

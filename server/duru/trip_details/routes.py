@@ -2,6 +2,8 @@ from flask import Response
 
 from duru.accounts.authentication import get_current_user
 from duru.core.http import create_blueprint, make_empty_response, make_json_response
+from duru.itinerary.schemas import DayOptimization, ItineraryDayPath
+from duru.trip_details.itinerary import optimize_trip_day
 from duru.trip_details.schemas import CopyTripRequest, SavedTrip, TripDetail
 from duru.trip_details.service import copy_trip, get_trip_detail
 from duru.trips import service as trip_service
@@ -34,3 +36,10 @@ def duplicate_trip(path: TripPath, header: EditHeader, body: CopyTripRequest) ->
     edit = header.get_edit()
     copy_trip(edit, path.trip_id, body)
     return make_json_response(get_trip_detail(body.id, edit.user_id), 201)
+
+
+@blueprint.get("/trips/<tripId>/days/<date>/optimization", responses={200: DayOptimization})
+def get_day_optimization(path: ItineraryDayPath) -> Response:
+    """A proposal. The app applies it as edits of the items' `order`."""
+    trip = get_trip_detail(path.trip_id, get_current_user().id)
+    return make_json_response(optimize_trip_day(trip, path.date))

@@ -5,7 +5,7 @@ from duru.bookings.schemas import ChecklistItem, Segment
 from duru.core.party import Party
 from duru.core.schemas import ApiModel, Companions
 from duru.core.trip_limits import StartDate
-from duru.itinerary.schemas import DayItem
+from duru.itinerary.schemas import DayItem, ItineraryDay
 from duru.routing.schemas import Leg, RouteFlights
 from duru.trips.content import Title, TripKind, TripMember, Visibility
 from duru.trips.permissions import Role
@@ -47,6 +47,8 @@ class TripDetail(ApiModel):
     # In departure order.
     segments: list[Segment]
     checklist: list[ChecklistItem]
+    # One for each date that has a stop.
+    itinerary_days: list[ItineraryDay]
 
 
 class SavedTrip(TripDetail):

@@ -6,9 +6,11 @@ from duru.bookings.reading import get_bookings
 from duru.bookings.resolution import is_fully_booked
 from duru.catalog.service import get_catalog
 from duru.core.clock import get_now
+from duru.itinerary.day_plans import build_itinerary_days
 from duru.itinerary.repository import save_items
 from duru.itinerary.service import get_item_contents, list_day_items
 from duru.routing.service import get_flights, get_schedule
+from duru.trip_details.itinerary import index_stays_by_night
 from duru.trip_details.schemas import CopyTripRequest, TripDetail
 from duru.trips.access import get_trip
 from duru.trips.content import Trip
@@ -28,6 +30,10 @@ def build_trip_detail(trip: Trip, user_id: UUID) -> TripDetail:
     return_date = schedule.stop_dates[-1].departure_date
     today = get_trip_today(trip, schedule, get_catalog().cities, get_now())
     segments, checklist = get_bookings(trip, schedule)
+    flights = get_flights(
+        trip.stops[0].city_id, trip.stops[-1].city_id, trip.start_date, return_date
+    )
+    day_items = list_day_items(trip, schedule)
     derived_fields = {
         "status": get_status(trip, schedule, today, is_fully_booked(segments)),
         "role": trip.find_role(user_id),
@@ -36,12 +42,13 @@ def build_trip_detail(trip: Trip, user_id: UUID) -> TripDetail:
             for stop, dates in zip(trip.stops, schedule.stop_dates, strict=True)
         ],
         "legs": schedule.legs,
-        "flights": get_flights(
-            trip.stops[0].city_id, trip.stops[-1].city_id, trip.start_date, return_date
-        ),
-        "day_items": list_day_items(trip, schedule),
         "segments": segments,
         "checklist": checklist,
+        "flights": flights,
+        "day_items": day_items,
+        "itinerary_days": build_itinerary_days(
+            trip, schedule, flights, day_items, index_stays_by_night(segments)
+        ),
     }
     return TripDetail.model_validate(vars(trip) | derived_fields)
 

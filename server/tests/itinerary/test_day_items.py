@@ -5,7 +5,7 @@ import pytest
 
 from duru.itinerary import service
 
-CAFE = {"name": "Café de Flore", "lat": 48.854, "lng": 2.3326}
+CAFE = {"name": "Café de Flore", "lat": 48.854, "lng": 2.3326, "dayTripMinutes": None}
 
 
 def get_path(trip, item):

@@ -3,6 +3,7 @@ export { common } from "./common";
 export { credits } from "./credits";
 export { files } from "./files";
 export { format } from "./format";
+export { itinerary } from "./itinerary";
 export { legal } from "./legal";
 export { packs } from "./packs";
 export { plan } from "./plan";

@@ -33,6 +33,7 @@ export const createTrip = defineEditKind({
       dayItems: [],
       segments: [],
       checklist: [],
+      itineraryDays: [],
     },
   getText: ({ content }) => content.title,
 });

@@ -1,4 +1,4 @@
-from tests.access.expectation import Expectation, allow_editors
+from tests.access.expectation import Expectation, allow_editors, allow_members
 
 
 def build_request(scenario):
@@ -9,4 +9,7 @@ def build_request(scenario):
 EXPECTATIONS = {
     "PUT /trips/{tripId}/day-items/{itemId}": Expectation(allow_editors(), build_request),
     "DELETE /trips/{tripId}/day-items/{itemId}": Expectation(allow_editors(204), build_request),
+    "GET /trips/{tripId}/days/{date}/optimization": Expectation(
+        allow_members(), lambda scenario: {"path": {"date": scenario.trip["startDate"]}}
+    ),
 }
