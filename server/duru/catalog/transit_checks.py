@@ -22,7 +22,7 @@ class HopLimits(NamedTuple):
 # Between consecutive stops, over the straight line.
 HOP_LIMITS: dict[TransitMode, HopLimits] = {
     "metro": HopLimits(12, 5, 90),
-    "train": HopLimits(50, 8, 130),
+    "train": HopLimits(50, 5, 130),
     "tram": HopLimits(8, 2, 70),
     "bus": HopLimits(40, 2, 75),
     "ferry": HopLimits(25, 1, 45),

@@ -152,4 +152,5 @@ def _build_ride_step(hops: list[Hop]) -> TransitStep:
         stop_count=None if line.is_approximate else len(hops),
         wait_minutes=wait_minutes,
         has_separate_fare=line.has_separate_fare,
+        is_approximate=line.is_approximate,
     )

@@ -13,6 +13,8 @@ from duru.transit.walking import DEFAULT_DETOUR_FACTOR, WalkModel, build_walk_st
 
 # A walk up to this length is never replaced by a ride.
 SHORT_WALK_METERS = 900
+# A ride replaces a longer walk only if it saves this much.
+MIN_SAVED_MINUTES = 2
 MAX_WALK_METERS = 3200
 MAX_STATION_WALK_METERS = 2000
 # A shorter walk to or from a station is not worth a step.
@@ -20,7 +22,6 @@ MIN_STEP_METERS = 30
 
 
 class Ride(NamedTuple):
-    cost: float
     boarding_index: int
     alighting_index: int
     access_meters: float
@@ -38,21 +39,17 @@ class WalkRouter:
         has_ride = any(step.mode != "walk" for step in steps)
         return TransitLeg(
             kind="transit" if has_ride else "walk" if steps else "noData",
-            duration_minutes=sum(step.duration_minutes for step in steps) if steps else None,
+            duration_minutes=_sum_minutes(steps) if steps else None,
             walk_meters=sum(step.walk_meters for step in steps),
             distance_meters=round(get_distance_km(origin, destination) * 1000),
             steps=tuple(steps),
         )
 
     def _find_steps(self, origin: Located, destination: Located) -> list[TransitStep]:
-        walk_meters = self._find_walk_meters(origin, destination)
-        return [] if walk_meters is None else [build_walk_step(walk_meters)]
-
-    def _find_walk_meters(self, origin: Located, destination: Located) -> float | None:
         model = self._walk_model
         meters = model.get_meters(origin, destination)
         is_same_island = model.find_island_index(origin) == model.find_island_index(destination)
-        return meters if is_same_island and meters <= MAX_WALK_METERS else None
+        return [build_walk_step(meters)] if is_same_island and meters <= MAX_WALK_METERS else []
 
 
 class TransitRouter(WalkRouter):
@@ -63,13 +60,16 @@ class TransitRouter(WalkRouter):
         self._graph = TransitGraph(transit, self._stations, self._walk_model)
 
     def _find_steps(self, origin: Located, destination: Located) -> list[TransitStep]:
-        walk_meters = self._find_walk_meters(origin, destination)
-        if walk_meters is not None and walk_meters <= SHORT_WALK_METERS:
-            return [build_walk_step(walk_meters)]
+        walk_steps = super()._find_steps(origin, destination)
+        if walk_steps and walk_steps[0].walk_meters <= SHORT_WALK_METERS:
+            return walk_steps
         ride = self._find_ride(origin, destination)
-        if ride and (walk_meters is None or ride.cost < walk_meters * WALK_COST_PER_METER):
-            return self._list_ride_steps(ride)
-        return [] if walk_meters is None else [build_walk_step(walk_meters)]
+        if ride is None:
+            return walk_steps
+        ride_steps = self._list_ride_steps(ride)
+        if walk_steps and _sum_minutes(walk_steps) < _sum_minutes(ride_steps) + MIN_SAVED_MINUTES:
+            return walk_steps
+        return ride_steps
 
     def _find_ride(self, origin: Located, destination: Located) -> Ride | None:
         """The cheapest of all pairs of a station near `origin` and one near `destination`."""
@@ -83,7 +83,6 @@ class TransitRouter(WalkRouter):
         if costs.item(row, column) == np.inf:
             return None
         return Ride(
-            cost=costs.item(row, column),
             boarding_index=access.indexes.item(row),
             alighting_index=egress.indexes.item(column),
             access_meters=access.walk_meters.item(row),
@@ -97,3 +96,7 @@ class TransitRouter(WalkRouter):
         if ride.egress_meters >= MIN_STEP_METERS:
             steps.append(build_walk_step(ride.egress_meters, from_station=steps[-1].to_station))
         return steps
+
+
+def _sum_minutes(steps: list[TransitStep]) -> int:
+    return sum(step.duration_minutes for step in steps)

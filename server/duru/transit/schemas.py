@@ -28,11 +28,12 @@ class TransitStep(ApiModel):
     colour: str | None = None
     # The destination that the vehicle shows; on a ring, its next stop.
     direction: str | None = None
-    # None where the line's data may omit minor stops.
+    # None if `is_approximate`.
     stop_count: int | None = None
     # Reaching the platform, waiting and leaving the station.
     wait_minutes: int = 0
     has_separate_fare: bool = False
+    is_approximate: bool = False
 
 
 class TransitLeg(ApiModel):

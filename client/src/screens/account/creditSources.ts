@@ -11,8 +11,9 @@ export const CREDITS_BY_SECTION = {
     { name: "Google Maps" },
   ],
   transport: [
-    { name: "Back-on-Track, Citylines.co", licence: "ODbL" },
-    { name: "Wiener Linien", licence: "CC BY 4.0" },
+    { name: "Back-on-Track, Citylines.co, Trainline EU", licence: "ODbL" },
+    { name: "Wiener Linien, DB InfraGO, Pražská integrovaná doprava", licence: "CC BY 4.0" },
+    { name: "BKK (Budapest)" },
     { name: "VBB, ACTV", licence: "CC BY 3.0" },
     { name: "Metro do Porto, Rīgas satiksme", licence: "CC0" },
     { name: "Deutsche Bahn, ÖBB, Eurail, European Commission" },

@@ -74,7 +74,7 @@ lines:
     mode: metro
     colour: "#ff82b4"
     headwayMinutes: 4
-    termini: [La Courneuve, Mairie d'Ivry or Villejuif]
+    termini: [La Courneuve, Mairie d'Ivry / Villejuif]
     stops: [
       Porte de la Villette, Corentin Cariou, Crimée, Riquet, Stalingrad, Louis Blanc,
       Château Landon, Gare de l'Est, Poissonnière, Cadet, Le Peletier,
@@ -160,8 +160,7 @@ lines:
     mode: train
     colour: "#e3051c"
     headwayMinutes: 5
-    termini: ["Saint-Germain-en-Laye, Cergy or Poissy", Marne-la-Vallée or Boissy]
-    isApproximate: true
+    termini: [Saint-Germain-en-Laye / Cergy / Poissy, Marne-la-Vallée / Boissy]
     stops: [
       La Défense, Charles de Gaulle - Étoile, Auber, Châtelet - Les Halles, Gare de Lyon, Nation,
       Vincennes,
@@ -170,7 +169,7 @@ lines:
     mode: train
     colour: "#e3051c"
     headwayMinutes: 10
-    termini: [Cergy or Poissy, Marne-la-Vallée - Chessy]
+    termini: [Cergy / Poissy, Marne-la-Vallée - Chessy]
     rideMinutes: 45
     isApproximate: true
     stops: [
@@ -182,9 +181,8 @@ lines:
     mode: train
     colour: "#5291ce"
     headwayMinutes: 8
-    termini: [Aéroport Charles de Gaulle, Saint-Rémy-lès-Chevreuse or Robinson]
+    termini: [Aéroport Charles de Gaulle, Saint-Rémy-lès-Chevreuse / Robinson]
     rideMinutes: 46
-    isApproximate: true
     stops: [
       Aéroport Charles de Gaulle 2 TGV, Aéroport Charles de Gaulle 1, Parc des Expositions,
       Villepinte, Sevran - Beaudottes, Aulnay-sous-Bois, Le Blanc-Mesnil, Drancy, Le Bourget,
@@ -195,9 +193,8 @@ lines:
     mode: train
     colour: "#ffce00"
     headwayMinutes: 7
-    termini: [Juvisy, Versailles or Pontoise]
+    termini: [Juvisy, Versailles / Pontoise]
     rideMinutes: 15
-    isApproximate: true
     stops: [
       Gare d'Austerlitz, Saint-Michel - Notre-Dame, Musée d'Orsay, Invalides, Pont de l'Alma,
       Champ de Mars - Tour Eiffel,
@@ -208,17 +205,27 @@ lines:
     headwayMinutes: 15
     termini: [Juvisy, Versailles Château Rive Gauche]
     rideMinutes: 42
-    isApproximate: true
     stops: [
       Gare d'Austerlitz, Saint-Michel - Notre-Dame, Musée d'Orsay, Invalides, Pont de l'Alma,
       Champ de Mars - Tour Eiffel, Javel, Pont du Garigliano, Issy - Val de Seine, Issy,
       Meudon - Val Fleury, Chaville - Vélizy, Viroflay Rive Gauche, Porchefontaine,
       Versailles Château Rive Gauche,
     ]
+  - name: "72"
+    mode: bus
+    colour: "#ff1400"
+    headwayMinutes: 8
+    termini: [Gare de Lyon, Parc de Saint-Cloud]
+    rideMinutes: 22
+    isApproximate: true
+    stops: [
+      Hôtel de Ville, Châtelet, Pont des Arts, Pont du Carrousel, Concorde - Cours la Reine,
+      Alma-Marceau, Pont d'Iéna,
+    ]
 stations:
   Abbesses: [48.8848, 2.3386]
-  Aéroport Charles de Gaulle 1: [49.0098, 2.5593]
-  Aéroport Charles de Gaulle 2 TGV: [49.0040, 2.5710]
+  Aéroport Charles de Gaulle 1: [49.0096, 2.5614]
+  Aéroport Charles de Gaulle 2 TGV: [49.0037, 2.5709]
   Aéroport d'Orly: [48.7284, 2.3626]
   Alexandre Dumas: [48.8563, 2.3945]
   Alma-Marceau: [48.8649, 2.3003]
@@ -226,8 +233,8 @@ stations:
   Argentine: [48.8753, 2.2901]
   Arts et Métiers: [48.8655, 2.3563]
   Assemblée Nationale: [48.8606, 2.3212]
-  Auber: [48.8723, 2.3298]
-  Aulnay-sous-Bois: [48.9322, 2.4940]
+  Auber: [48.8724, 2.3299]
+  Aulnay-sous-Bois: [48.9318, 2.4943]
   Avenue Émile Zola: [48.8470, 2.2953]
   Avron: [48.8515, 2.3982]
   Barbès - Rochechouart: [48.8838, 2.3501]
@@ -243,14 +250,14 @@ stations:
   Bonne Nouvelle: [48.8705, 2.3489]
   Bourse: [48.8687, 2.3414]
   Bréguet-Sabin: [48.8566, 2.3704]
-  Bussy-Saint-Georges: [48.8366, 2.7098]
+  Bussy-Saint-Georges: [48.8366, 2.7092]
   Cadet: [48.8760, 2.3445]
   Cambronne: [48.8475, 2.3029]
   Campo-Formio: [48.8351, 2.3582]
   Cardinal Lemoine: [48.8465, 2.3518]
   Carrefour Pleyel: [48.9191, 2.3426]
   Censier - Daubenton: [48.8406, 2.3519]
-  Champ de Mars - Tour Eiffel: [48.8560, 2.2895]
+  Champ de Mars - Tour Eiffel: [48.8551, 2.2892]
   Champs-Élysées - Clemenceau: [48.8674, 2.3138]
   Charles de Gaulle - Étoile: [48.8745, 2.2954]
   Charles Michels: [48.8465, 2.2859]
@@ -260,9 +267,9 @@ stations:
   Château Landon: [48.8789, 2.3624]
   Château Rouge: [48.8871, 2.3496]
   Châtelet: [48.8589, 2.3468]
-  Châtelet - Les Halles: [48.8617, 2.3470]
+  Châtelet - Les Halles: [48.8623, 2.3467]
   Chaussée d'Antin - La Fayette: [48.8731, 2.3338]
-  Chaville - Vélizy: [48.8053, 2.1885]
+  Chaville - Vélizy: [48.7998, 2.1845]
   Chemin Vert: [48.8574, 2.3681]
   Chevaleret: [48.8350, 2.3681]
   Chevilly-Larue: [48.7586, 2.3671]
@@ -270,6 +277,7 @@ stations:
   Cluny-La Sorbonne: [48.8511, 2.3442]
   Colonel Fabien: [48.8774, 2.3710]
   Concorde: [48.8662, 2.3232]
+  Concorde - Cours la Reine: [48.8648, 2.3185]
   Corentin Cariou: [48.8947, 2.3823]
   Corvisart: [48.8298, 2.3505]
   Courcelles: [48.8794, 2.3044]
@@ -277,7 +285,7 @@ stations:
   Cour Saint-Émilion: [48.8335, 2.3860]
   Crimée: [48.8909, 2.3774]
   Denfert-Rochereau: [48.8343, 2.3326]
-  Drancy: [48.9328, 2.4545]
+  Drancy: [48.9327, 2.4549]
   Dupleix: [48.8504, 2.2936]
   Duroc: [48.8472, 2.3162]
   École Militaire: [48.8547, 2.3061]
@@ -304,28 +312,28 @@ stations:
   Hôtel de Ville: [48.8576, 2.3518]
   Iéna: [48.8646, 2.2937]
   Invalides: [48.8601, 2.3144]
-  Issy: [48.8196, 2.2590]
-  Issy - Val de Seine: [48.8305, 2.2635]
+  Issy: [48.8198, 2.2590]
+  Issy - Val de Seine: [48.8297, 2.2633]
   Jacques Bonsergent: [48.8711, 2.3608]
   Jaurès: [48.8823, 2.3708]
-  Javel: [48.8463, 2.2768]
+  Javel: [48.8462, 2.2768]
   Javel - André Citroën: [48.8462, 2.2783]
   Jourdain: [48.8751, 2.3893]
   Jules Joffrin: [48.8925, 2.3446]
   Jussieu: [48.8460, 2.3556]
   Kléber: [48.8714, 2.2933]
   La Chapelle: [48.8844, 2.3604]
-  La Courneuve - Aubervilliers: [48.9242, 2.3848]
+  La Courneuve - Aubervilliers: [48.9242, 2.3844]
   La Défense: [48.8919, 2.2380]
   La Fourche: [48.8870, 2.3258]
   Lamarck - Caulaincourt: [48.8898, 2.3388]
   La Motte-Picquet - Grenelle: [48.8493, 2.2989]
   La Muette: [48.8580, 2.2741]
-  La Plaine - Stade de France: [48.9180, 2.3625]
+  La Plaine - Stade de France: [48.9182, 2.3624]
   La Tour Maubourg: [48.8576, 2.3103]
   Laumière: [48.8852, 2.3794]
-  Le Blanc-Mesnil: [48.9323, 2.4757]
-  Le Bourget: [48.9307, 2.4258]
+  Le Blanc-Mesnil: [48.9323, 2.4763]
+  Le Bourget: [48.9310, 2.4257]
   Le Peletier: [48.8749, 2.3402]
   Les Gobelins: [48.8356, 2.3527]
   Les Halles: [48.8624, 2.3461]
@@ -334,24 +342,24 @@ stations:
   Liège: [48.8796, 2.3270]
   Louis Blanc: [48.8811, 2.3648]
   Louvre - Rivoli: [48.8608, 2.3411]
-  Luxembourg: [48.8462, 2.3400]
+  Luxembourg: [48.8464, 2.3403]
   Mabillon: [48.8529, 2.3350]
   Madeleine: [48.8701, 2.3261]
   Mairie de Saint-Ouen: [48.9128, 2.3345]
   Maison Blanche: [48.8215, 2.3589]
   Marcadet - Poissonniers: [48.8913, 2.3501]
-  Marne-la-Vallée - Chessy: [48.8699, 2.7823]
+  Marne-la-Vallée - Chessy: [48.8698, 2.7822]
   Maubert - Mutualité: [48.8501, 2.3484]
   Ménilmontant: [48.8667, 2.3833]
-  Meudon - Val Fleury: [48.8075, 2.2410]
+  Meudon - Val Fleury: [48.8080, 2.2409]
   Miromesnil: [48.8737, 2.3147]
   Monceau: [48.8803, 2.3087]
   Montparnasse-Bienvenüe: [48.8430, 2.3224]
-  Musée d'Orsay: [48.8606, 2.3257]
+  Musée d'Orsay: [48.8608, 2.3257]
   Nation: [48.8479, 2.3958]
   Nationale: [48.8332, 2.3628]
-  Noisy - Champs: [48.8430, 2.5810]
-  Noisy-le-Grand - Mont d'Est: [48.8410, 2.5480]
+  Noisy - Champs: [48.8434, 2.5817]
+  Noisy-le-Grand - Mont d'Est: [48.8413, 2.5476]
   Notre-Dame de Lorette: [48.8760, 2.3374]
   Notre-Dame des Champs: [48.8447, 2.3288]
   Oberkampf: [48.8641, 2.3694]
@@ -360,7 +368,7 @@ stations:
   Opéra: [48.8704, 2.3323]
   Ourcq: [48.8871, 2.3867]
   Palais Royal - Musée du Louvre: [48.8626, 2.3362]
-  Parc des Expositions: [48.9735, 2.5145]
+  Parc des Expositions: [48.9734, 2.5144]
   Parmentier: [48.8654, 2.3739]
   Passy: [48.8575, 2.2858]
   Pasteur: [48.8427, 2.3129]
@@ -371,19 +379,22 @@ stations:
   Place d'Italie: [48.8311, 2.3560]
   Place Monge: [48.8429, 2.3523]
   Poissonnière: [48.8771, 2.3487]
-  Pont de l'Alma: [48.8625, 2.3010]
+  Pont de l'Alma: [48.8626, 2.3010]
   Pont de Neuilly: [48.8846, 2.2605]
-  Pont du Garigliano: [48.8388, 2.2703]
+  Pont des Arts: [48.8592, 2.3380]
+  Pont d'Iéna: [48.8605, 2.2912]
+  Pont du Carrousel: [48.8601, 2.3335]
+  Pont du Garigliano: [48.8391, 2.2705]
   Pont Marie: [48.8538, 2.3566]
   Pont Neuf: [48.8586, 2.3422]
-  Porchefontaine: [48.7965, 2.1525]
+  Porchefontaine: [48.7967, 2.1538]
   Porte de Clignancourt: [48.8974, 2.3449]
   Porte de la Villette: [48.8974, 2.3856]
   Porte de Pantin: [48.8887, 2.3927]
   Porte de Saint-Ouen: [48.8972, 2.3288]
   Porte de Vincennes: [48.8473, 2.4081]
   Porte Maillot: [48.8779, 2.2821]
-  Port-Royal: [48.8400, 2.3370]
+  Port-Royal: [48.8400, 2.3371]
   Pyramides: [48.8657, 2.3345]
   Pyrénées: [48.8739, 2.3853]
   Quai de la Gare: [48.8370, 2.3728]
@@ -414,7 +425,7 @@ stations:
   Saint-Mandé: [48.8464, 2.4187]
   Saint-Marcel: [48.8383, 2.3608]
   Saint-Michel: [48.8533, 2.3435]
-  Saint-Michel - Notre-Dame: [48.8536, 2.3460]
+  Saint-Michel - Notre-Dame: [48.8535, 2.3455]
   Saint-Paul: [48.8554, 2.3604]
   Saint-Philippe du Roule: [48.8722, 2.3101]
   Saint-Placide: [48.8471, 2.3270]
@@ -422,7 +433,7 @@ stations:
   Saint-Sulpice: [48.8511, 2.3307]
   Ségur: [48.8470, 2.3075]
   Sentier: [48.8676, 2.3463]
-  Sevran - Beaudottes: [48.9475, 2.5247]
+  Sevran - Beaudottes: [48.9476, 2.5248]
   Sèvres-Babylone: [48.8515, 2.3270]
   Sèvres-Lecourbe: [48.8456, 2.3095]
   Simplon: [48.8938, 2.3478]
@@ -433,19 +444,19 @@ stations:
   Temple: [48.8665, 2.3608]
   Ternes: [48.8783, 2.2992]
   Thiais - Orly: [48.7472, 2.3728]
-  Torcy: [48.8396, 2.6551]
+  Torcy: [48.8396, 2.6544]
   Trinité d'Estienne d'Orves: [48.8763, 2.3326]
   Trocadéro: [48.8633, 2.2872]
   Tuileries: [48.8645, 2.3297]
-  Val de Fontenay: [48.8543, 2.4892]
-  Val d'Europe: [48.8552, 2.7726]
+  Val de Fontenay: [48.8542, 2.4891]
+  Val d'Europe: [48.8556, 2.7737]
   Vaneau: [48.8491, 2.3219]
   Varenne: [48.8562, 2.3150]
   Vavin: [48.8422, 2.3290]
-  Versailles Château Rive Gauche: [48.8003, 2.1293]
+  Versailles Château Rive Gauche: [48.8002, 2.1291]
   Villejuif - Gustave Roussy: [48.7930, 2.3494]
-  Villepinte: [48.9625, 2.5125]
+  Villepinte: [48.9630, 2.5125]
   Villiers: [48.8811, 2.3151]
-  Vincennes: [48.8473, 2.4333]
-  Viroflay Rive Gauche: [48.8007, 2.1713]
+  Vincennes: [48.8473, 2.4335]
+  Viroflay Rive Gauche: [48.8007, 2.1714]
   Voltaire: [48.8582, 2.3798]
