@@ -63,7 +63,7 @@ export function PostcardHeading({ illustration, title, message }: HeadingProps) 
   );
 }
 
-type FanProps = { cityIds: [string, string, string]; width?: number };
+type FanProps = { cityIds: string[]; width?: number };
 
 /** Three posters, the outer two tucked low so that they clear the header's buttons. */
 export function PosterFan({ cityIds, width: fullWidth = 120 }: FanProps) {
