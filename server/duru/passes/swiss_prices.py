@@ -117,7 +117,7 @@ def price_swiss_route(route: SwissRoute, table: SwissTable, rates: ExchangeRates
 class _SwissPricer:
     def __init__(self, route: SwissRoute, table: SwissTable, rates: ExchangeRates) -> None:
         self.route, self.table, self.rates = route, table, rates
-        self.holder_counts: Counter[AgeGroup] = Counter(map(table.get_age_group, route.ages))
+        self.holder_counts = Counter[AgeGroup](table.get_age_group(age) for age in route.ages)
         self.paying_count = self.holder_counts["adult"] + self.holder_counts["youth"]
         self.full_fare_count = table.count_full_fares(route.ages)
         self.half_fare_count = self.paying_count * table.half_fare_card.fare_share

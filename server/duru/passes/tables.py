@@ -62,6 +62,12 @@ class Excursion(TableRecord):
     travel_pass_fare: Decimal
 
 
+class BorderStation(TableRecord):
+    name: str
+    lat: float
+    lng: float
+
+
 class Vehicle(TableRecord):
     kind: VehicleKind
     seats: int
@@ -91,6 +97,8 @@ class SwissTable(AgeGroupTable):
     half_fare_card: HalfFareCard
     travel_passes: tuple[SwissTravelPass, ...]
     excursions: tuple[Excursion, ...]
+    fare_per_straight_km: Decimal
+    border_stations: tuple[BorderStation, ...]
     car: CarTable
 
     def count_full_fares(self, ages: tuple[int, ...]) -> Decimal:

@@ -1,5 +1,6 @@
 """Links to booking sites, prefilled with the dates and party where the site's format is known."""
 
+from collections.abc import Mapping
 from datetime import date
 from urllib.parse import quote, urlencode
 
@@ -141,5 +142,5 @@ def _split_party(party: Party) -> tuple[int, list[int]]:
     return len(party.ages) - len(child_ages), child_ages
 
 
-def _add_query(url: str, query: dict[str, object], separator: str = "?") -> str:
+def _add_query(url: str, query: Mapping[str, object], separator: str = "?") -> str:
     return f"{url}{separator}{urlencode(query, doseq=True, quote_via=quote)}"

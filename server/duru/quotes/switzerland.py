@@ -1,47 +1,64 @@
 """Extracts the Swiss part of a route for the pass comparison."""
 
 from datetime import date
+from decimal import Decimal
 
 from duru.core.geo import get_distance_km
 from duru.passes.swiss_prices import ReachableExcursion, SwissRide, SwissRoute
 from duru.passes.tables import Excursion, get_swiss_table
 from duru.quotes.context import PricingContext
 from duru.quotes.stays import list_nights
-from duru.quotes.transport import is_swiss_ride, list_route_rides
+from duru.quotes.transport import DatedRide, is_swiss_ride, list_route_rides
 from duru.routing.graph import get_graph
 from duru.routing.legs import find_leg
 from duru.routing.schemas import Leg, StopDates
 from duru.trips.content import Stop
 
 MAX_EXCURSION_ACCESS_MINUTES = 75
+# A city this close to the border station is the border station.
+MIN_BORDER_DISTANCE_KM = 5
 
 DatedStop = tuple[Stop, StopDates]
 
 
 def find_swiss_route(context: PricingContext) -> SwissRoute | None:
-    """None unless the route has a stop in Switzerland. Rides across the border are left out."""
+    """None unless the route has a stop in Switzerland."""
     cities = context.catalog.cities
     stops = [(s, dates) for s, dates in context.dated_stops if cities[s.city_id].country == "CH"]
     if not stops:
         return None
-    rides = [
-        SwissRide(
-            dated.travel_date,
-            dated.ride.fare_eur,
-            get_distance_km(cities[dated.ride.from_city_id], cities[dated.ride.to_city_id]),
-        )
-        for dated in list_route_rides(context)
-        if is_swiss_ride(context.catalog, dated.ride)
-    ]
+    rides = (_find_swiss_part(context, dated) for dated in list_route_rides(context))
     excursions = (_find_access(context, item, stops) for item in get_swiss_table().excursions)
     return SwissRoute(
         ages=context.route.party.ages,
         dates=sorted({day for _, dates in stops for day in _list_days(dates)}),
         night_count=sum(stop.nights for stop, _ in stops),
         city_ids=[stop.city_id for stop, _ in stops],
-        rides=rides,
+        rides=[ride for ride in rides if ride],
         excursions=[excursion for excursion in excursions if excursion],
     )
+
+
+def _find_swiss_part(context: PricingContext, dated: DatedRide) -> SwissRide | None:
+    ride, cities = dated.ride, context.catalog.cities
+    origin, destination = cities[ride.from_city_id], cities[ride.to_city_id]
+    if is_swiss_ride(context.catalog, ride):
+        return SwissRide(dated.travel_date, ride.fare_eur, get_distance_km(origin, destination))
+    # Night trains have their own fares, which no Swiss pass shortens.
+    if ride.mode != "train" or "CH" not in (origin.country, destination.country):
+        return None
+    table, rates = get_swiss_table(), context.rates.won_per_unit
+    border = min(
+        table.border_stations,
+        key=lambda station: (
+            get_distance_km(origin, station) + get_distance_km(station, destination)
+        ),
+    )
+    straight_km = get_distance_km(origin if origin.country == "CH" else destination, border)
+    if straight_km < MIN_BORDER_DISTANCE_KM:
+        return None
+    fare_eur = Decimal(straight_km) * table.fare_per_straight_km * rates["CHF"] / rates["EUR"]
+    return SwissRide(dated.travel_date, min(fare_eur, ride.fare_eur), straight_km)
 
 
 def _list_days(dates: StopDates) -> list[date]:

@@ -29,6 +29,22 @@ excursions:
   - {id: titlis, name: {en: Titlis, ko: 티틀리스}, cityId: engelberg, fare: 102, travelPassFare: 51}
   - {id: stanserhorn, name: {en: Stanserhorn, ko: 슈탄저호른}, cityId: lucerne, fare: 82, travelPassFare: 0}
 
+# The Swiss part of a ride across the border is estimated from its straight distance to the border
+# station that makes the smallest detour.
+farePerStraightKm: 0.65
+borderStations:
+  - {name: Basel, lat: 47.547, lng: 7.590}
+  - {name: Geneva, lat: 46.210, lng: 6.142}
+  - {name: Vallorbe, lat: 46.712, lng: 6.371}
+  - {name: Le Châtelard, lat: 46.061, lng: 6.958}
+  - {name: Domodossola, lat: 46.115, lng: 8.296}
+  - {name: Chiasso, lat: 45.832, lng: 9.031}
+  - {name: Tirano, lat: 46.216, lng: 10.167}
+  - {name: Buchs, lat: 47.168, lng: 9.479}
+  - {name: St. Margrethen, lat: 47.453, lng: 9.638}
+  - {name: Konstanz, lat: 47.659, lng: 9.177}
+  - {name: Schaffhausen, lat: 47.698, lng: 8.633}
+
 # Estimates.
 car:
   minDriverAge: 21
