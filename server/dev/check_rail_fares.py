@@ -7,7 +7,6 @@ import argparse
 import csv
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
 from datetime import date
 from pathlib import Path
 
@@ -20,13 +19,6 @@ from duru.quotes.transport import estimate_fare_eur, list_leg_rides
 from duru.routing.legs import find_leg
 
 
-@dataclass(frozen=True)
-class Comparison:
-    lead_days: int
-    # The modelled fare over the observed one.
-    ratio: float
-
-
 def find_city_id(station: str, city_ids_by_name: dict[str, str]) -> str | None:
     """The city that the longest leading words of `station` name."""
     words = re.split(r"[ -]", station)
@@ -34,8 +26,8 @@ def find_city_id(station: str, city_ids_by_name: dict[str, str]) -> str | None:
     return next((city_ids_by_name[name] for name in names if name in city_ids_by_name), None)
 
 
-def compare_fares(csv_path: Path) -> Iterator[Comparison]:
-    """Yield a comparison for each row between two catalog cities that trains join."""
+def compare_fares(csv_path: Path) -> Iterator[float]:
+    """Yield modelled over observed fare for each row between catalog cities that trains join."""
     catalog = read_catalog()
     graph, city_ids_by_name = build_ground_graph(catalog), index_city_names(catalog)
     with csv_path.open(encoding="utf-8", newline="") as csv_file:
@@ -48,11 +40,11 @@ def compare_fares(csv_path: Path) -> Iterator[Comparison]:
             rides = list_leg_rides(find_leg(graph, origin, destination), day)
             if {dated.ride.mode for dated in rides} == {"train"}:
                 fare = sum(estimate_fare_eur(catalog, dated, today) for dated in rides)
-                yield Comparison((day - today).days, float(fare) / float(row["fare_eur"]))
+                yield float(fare) / float(row["fare_eur"])
 
 
-def describe_ratios(label: str, comparisons: list[Comparison]) -> str:
-    ratios = np.array([comparison.ratio for comparison in comparisons])
+def describe_ratios(label: str, values: list[float]) -> str:
+    ratios = np.array(values)
     median, p90 = np.percentile(abs(ratios - 1), [50, 90])
     limits = get_transport_table().range
     in_range = np.mean((ratios * float(limits.low) <= 1) & (ratios * float(limits.high) >= 1))
@@ -66,6 +58,6 @@ if __name__ == "__main__":
     parser = argparse.ArgumentParser(prog="python -m dev.check_rail_fares")
     parser.add_argument("reference_directory", type=Path)
     results = list(compare_fares(parser.parse_args().reference_directory / "rail_fares.csv"))
-    print(describe_ratios("All", results))
-    print(describe_ratios("Under 7 days ahead", [item for item in results if item.lead_days < 7]))
-    print(describe_ratios("7 days or more", [item for item in results if item.lead_days >= 7]))
+    # `levelFactor` in transport.yaml is fitted to the first of these halves only.
+    print(describe_ratios("Fitted", results[0::2]))
+    print(describe_ratios("Withheld", results[1::2]))

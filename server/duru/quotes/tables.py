@@ -74,6 +74,7 @@ class FlightTable(PriceTable):
 class TransportTable(PriceTable):
     fixed_fare_countries: frozenset[str]
     max_fixed_fare_minutes: int
+    level_factor: Decimal
     factors: DateFactors
     first_class_factor: Decimal
     range: RangeFactors

@@ -72,7 +72,10 @@ def estimate_fare_eur(catalog: Catalog, dated: DatedRide, today: date) -> Decima
     """One adult in 2nd class."""
     if has_fixed_fare(catalog, dated.ride):
         return dated.ride.fare_eur
-    factor = get_transport_table().factors.get_factor(dated.travel_date, today)
+    table = get_transport_table()
+    factor = table.factors.get_factor(dated.travel_date, today)
+    if dated.ride.mode == "train":
+        factor *= table.level_factor
     return (dated.ride.fare_eur * factor).quantize(FARE_PRECISION_EUR)
 
 

@@ -94,7 +94,7 @@ cities:
     midRange: {name: Hotel Anacapri}
     upscale: {name: Hotel Alhambra Palace}
   nice:
-    budget: {name: Villa Saint Exupéry Beach, kind: hostel}
+    budget: {name: Villa Saint Exupéry, kind: hostel}
     midRange: {name: Hôtel Windsor}
     upscale: {name: Hôtel La Pérouse}
   zermatt:
@@ -179,12 +179,12 @@ cities:
     upscale: {name: Hotel Schlosskrone}
   heidelberg:
     budget: {name: Steffis Hostel, kind: hostel}
-    midRange: {name: Hotel Holländer Hof}
+    midRange: {name: Hotel am Kornmarkt}
     upscale: {name: Der Europäische Hof}
   dresden:
     budget: {name: Hostel Mondpalast, kind: hostel}
-    midRange: {name: Motel One Dresden am Zwinger}
-    upscale: {name: Steigenberger Hotel de Saxe}
+    midRange: {name: Hotel Am Terrassenufer}
+    upscale: {name: Hotel Bülow Palais}
   bruges:
     budget: {name: Snuffel Hostel, kind: hostel}
     midRange: {name: Hotel Adornes}
@@ -239,7 +239,7 @@ cities:
     upscale: {name: Hotel Bristol}
   avignon:
     budget: {name: Pop' Hostel, kind: hostel}
-    midRange: {name: Hôtel de l'Horloge}
+    midRange: {name: Hôtel Boquier}
     upscale: {name: Hôtel d'Europe}
   plitvice-lakes:
     budget: {name: Hotel Bellevue}
@@ -251,7 +251,7 @@ cities:
     upscale: {name: Parador de Ronda}
   toledo:
     budget: {name: Oasis Backpackers' Hostel Toledo, kind: hostel}
-    midRange: {name: Hotel Santa Isabel}
+    midRange: {name: Hotel Alfonso VI}
     upscale: {name: Parador de Toledo}
   malaga:
     budget: {name: The Lights Hostel, kind: hostel}
@@ -268,7 +268,7 @@ cities:
   cordoba:
     budget: {name: Albergue Inturjoven Córdoba, kind: hostel}
     midRange: {name: Hotel Mezquita}
-    upscale: {name: Hospes Palacio del Bailío}
+    upscale: {name: Eurostars Conquistador}
   segovia:
     budget: {name: Hostal Don Jaime}
     midRange: {name: Hotel Infanta Isabel}
@@ -327,7 +327,7 @@ cities:
     upscale: {name: Grand Hotel Savoia}
   bolzano:
     budget: {name: Youth Hostel Bolzano, kind: hostel}
-    midRange: {name: Stadt Hotel Città}
+    midRange: {name: Hotel Kolpinghaus}
     upscale: {name: Parkhotel Laurin}
   lyon:
     budget: {name: Auberge de Jeunesse HI Lyon, kind: hostel}
@@ -399,5 +399,5 @@ cities:
     upscale: {name: Reichshof Hamburg}
   nuremberg:
     budget: {name: Jugendherberge Nürnberg, kind: hostel}
-    midRange: {name: Hotel Elch}
+    midRange: {name: Hotel Victoria}
     upscale: {name: Le Méridien Grand Hotel}

@@ -3,6 +3,8 @@ validFrom: 2027-01-01
 # These countries' domestic trains and buses, and short rides without a reservation, have fixed fares.
 fixedFareCountries: [CH, NL, BE, LU]
 maxFixedFareMinutes: 90
+# Brings demand-priced day trains to the level of observed lowest fares.
+levelFactor: 0.75
 factors:
   months: [0.95, 0.95, 0.97, 1, 1, 1.05, 1.1, 1.1, 1.02, 1, 0.95, 1.03]
   weekdays: [1, 0.95, 0.95, 1, 1.1, 1, 1.1]
