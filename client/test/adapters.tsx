@@ -1,4 +1,5 @@
 import { Pressable, View } from "react-native";
+import { serverQuoteSource } from "../src/api/quotes";
 
 function TestMapView({ pins }) {
   return (
@@ -50,6 +51,7 @@ export function createTestAdapters() {
     fileStore: createTestFileStore(),
     MapView: TestMapView,
     network: { subscribe: () => () => {}, refresh: jest.fn() },
+    quoteSource: serverQuoteSource,
     shareText: jest.fn(),
     tokenStore: { read: jest.fn(async () => null), write: jest.fn(), clear: jest.fn() },
   };

@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 import "./textInputState";
 import { App } from "@duru/client/src/App";
 import type { Adapters } from "@duru/client/src/adapters";
+import { serverQuoteSource } from "@duru/client/src/api/quotes";
 import { createFakeBilling } from "@duru/dev-fakes/billing";
 import { registerRootComponent } from "expo";
 import { browserFileSharer } from "./fileSharer";
@@ -20,6 +21,7 @@ const adapters: Adapters = {
   fileStore: browserFileStore,
   MapView: PreviewMapView,
   network: browserNetwork,
+  quoteSource: serverQuoteSource,
   shareText: async (text) => localStorage.setItem("preview.sharedText", text),
   tokenStore: browserTokenStore,
 };

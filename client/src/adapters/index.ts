@@ -4,6 +4,7 @@ import type { FileSharer } from "./fileSharer";
 import type { FileStore } from "./fileStore";
 import type { MapViewProps } from "./map";
 import type { Network } from "./network";
+import type { QuoteSource } from "./quoteSource";
 import type { TokenStore } from "./tokenStore";
 
 /** Everything that an entry point hands to the app. */
@@ -14,6 +15,7 @@ export type Adapters = {
   fileStore: FileStore;
   MapView: ComponentType<MapViewProps>;
   network: Network;
+  quoteSource: QuoteSource;
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<void>;
   tokenStore: TokenStore;

@@ -10,5 +10,9 @@ export type QuoteSource = {
   getQuote: (tripId: string, quoteId: string) => Promise<Quote>;
   /** Newest first. */
   listQuotes: (tripId: string, cursor?: string) => Promise<Schemas["QuoteList"]>;
-  changeSelection: (tripId: string, quoteId: string, change: QuoteSelectionChange) => Promise<Quote>;
+  changeSelection: (
+    tripId: string,
+    quoteId: string,
+    change: QuoteSelectionChange,
+  ) => Promise<Quote>;
 };

@@ -4,7 +4,9 @@ import type { Schemas } from "./types";
 
 type Results = "selection" | "totals" | "rates" | "totalNights";
 
-export type ReadyQuote = Quote & { status: "ready" } & { [Key in Results]: NonNullable<Quote[Key]> };
+export type ReadyQuote = Quote & { status: "ready" } & {
+  [Key in Results]: NonNullable<Quote[Key]>;
+};
 
 export function isReadyQuote(quote: Quote | null | undefined): quote is ReadyQuote {
   return quote?.status === "ready";

@@ -72,7 +72,8 @@ export function useQuote(trip: Trip, quoteId?: string): SyncedQuery<Quote | null
   useSocketEvent("tripChanged", ({ tripId }) => tripId === trip.id && refetch());
 
   const listedStatus = history.data?.find(({ id }) => id === shownId)?.status;
-  const hasJustFinished = listedStatus === "pending" && query.data?.status !== "pending" && !!query.data;
+  const hasJustFinished =
+    listedStatus === "pending" && query.data?.status !== "pending" && !!query.data;
   const refetchHistory = history.refetch;
   useEffect(() => {
     if (hasJustFinished) void refetchHistory();

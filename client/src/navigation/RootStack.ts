@@ -4,7 +4,9 @@ import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { LegalScreen } from "../screens/account/LegalScreen";
 import { NotificationSettingsScreen } from "../screens/account/NotificationSettingsScreen";
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
+import { EurailScreen } from "../screens/eurail/EurailScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
+import { QuoteScreen } from "../screens/quote/QuoteScreen";
 import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
 import { JoinTripScreen } from "../screens/share/JoinTripScreen";
 import { ShareScreen } from "../screens/share/ShareScreen";
@@ -32,6 +34,8 @@ export const RootStack = createStackNavigator({
     TemplateDetail: { screen: TemplateDetailScreen, linking: "templates/:templateId" },
     Studio: { screen: StudioScreen, linking: "trips/:tripId/studio" },
     TripSettings: TripSettingsScreen,
+    Quote: { screen: QuoteScreen, linking: "trips/:tripId/quote" },
+    Eurail: { screen: EurailScreen, linking: "trips/:tripId/eurail" },
     Share: ShareScreen,
     JoinTrip: { screen: JoinTripScreen, linking: "share/:token" },
     NotSynced: NotSyncedScreen,

@@ -10,6 +10,7 @@ import { paywallPrompt, signInPrompt } from "./prompts";
 /** Chooses the Paywall's headline. */
 const FEATURE_BY_PATH_SUFFIX: Record<string, Feature> = {
   "/quotes": "quotes",
+  "/eurail-comparison": "eurail",
   "/guidebook.pdf": "guidebook",
   "/ai/itinerary": "aiItinerary",
   "/chat": "assistant",

@@ -7,6 +7,8 @@ const FORMAT_VERSION = 1;
 export type Collection<Value> = {
   /** Skips a value that does not parse, and leaves it in storage. */
   readAll: () => Promise<Value[]>;
+  /** Null if there is no value, or it does not parse. */
+  read: (id: string | number) => Promise<Value | null>;
   write: (id: string | number, value: Value) => Promise<void>;
   remove: (id: string | number) => Promise<void>;
 };
@@ -25,6 +27,10 @@ export function createCollection<Value>(
         keys.map(async (key) => schema.parse(JSON.parse((await AsyncStorage.getItem(key)) ?? ""))),
       );
       return results.flatMap((result) => (result.status === "fulfilled" ? [result.value] : []));
+    },
+    async read(id) {
+      const json = await AsyncStorage.getItem(`${prefix}${id}`);
+      return schema.safeParse(JSON.parse(json ?? "null")).data ?? null;
     },
     write: (id, value) => AsyncStorage.setItem(`${prefix}${id}`, JSON.stringify(value)),
     remove: (id) => AsyncStorage.removeItem(`${prefix}${id}`),

@@ -4,6 +4,7 @@ import { io, type Socket } from "socket.io-client";
 export type SocketEvents = {
   connect: undefined;
   userChanged: Record<string, never>;
+  quoteChanged: { tripId: string; quoteId: string };
   tripChanged: { tripId: string; version: number };
 };
 

@@ -1,3 +1,4 @@
+import { serverQuoteSource } from "../../api/quotes";
 import type { Adapters } from "..";
 import { storeBilling } from "./billing";
 import { nativeFileSharer } from "./fileSharer";
@@ -15,6 +16,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     fileStore: nativeFileStore,
     MapView: GoogleMapView,
     network: createNativeNetwork(apiUrl),
+    quoteSource: serverQuoteSource,
     shareText,
     tokenStore: secureTokenStore,
   };

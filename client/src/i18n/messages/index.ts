@@ -1,12 +1,14 @@
 export { account } from "./account";
 export { common } from "./common";
 export { credits } from "./credits";
+export { eurail } from "./eurail";
 export { files } from "./files";
 export { format } from "./format";
 export { itinerary } from "./itinerary";
 export { legal } from "./legal";
 export { packs } from "./packs";
 export { plan } from "./plan";
+export { quote } from "./quote";
 export { route } from "./route";
 export { share } from "./share";
 export { signIn } from "./signIn";

@@ -92,7 +92,11 @@ export const quote = defineMessages({
       title: "Stays in {{city}}",
       subtitle: "{{dates}} · per night",
       bed: "1 bed",
-      areas: { budget: "Edge of the centre", midRange: "Near the centre", upscale: "In the centre" },
+      areas: {
+        budget: "Edge of the centre",
+        midRange: "Near the centre",
+        upscale: "In the centre",
+      },
       classes: {
         dorm: "Dorm bed",
         hostel: "Hostel room",

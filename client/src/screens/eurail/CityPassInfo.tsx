@@ -47,7 +47,11 @@ function PassInfoSheet({ city, onClose }: { city: City; onClose: () => void }) {
         {({ passInfo }) =>
           passInfo && (
             <ListCard inset={48}>
-              <ListRow icon={TrainFront} title={t("eurail.info.station")} subtitle={passInfo.mainStation} />
+              <ListRow
+                icon={TrainFront}
+                title={t("eurail.info.station")}
+                subtitle={passInfo.mainStation}
+              />
               <ListRow
                 icon={Ticket}
                 title={t("eurail.info.passes")}

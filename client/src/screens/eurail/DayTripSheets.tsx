@@ -27,7 +27,9 @@ export function DayTripSheets({ trip, onAdd, onClose }: Props) {
     return (
       <CitySearchSheet
         title={t("eurail.dayTrip.where", { city: getCityName(day.cityId) })}
-        suggestedCities={cities.filter((city) => city.country === country && city.id !== day.cityId)}
+        suggestedCities={cities.filter(
+          (city) => city.country === country && city.id !== day.cityId,
+        )}
         onSelect={(city) => {
           onAdd({ travelDate: day.date, cityId: city.id });
           onClose();

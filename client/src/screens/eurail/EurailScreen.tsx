@@ -47,7 +47,10 @@ export function EurailScreen({ route }: StaticScreenProps<{ tripId: string }>) {
                 illustration={<IconTile icon={Lock} tone="green" size={64} isRound />}
                 title={t("eurail.locked.title")}
                 message={t("eurail.locked.message")}
-                action={{ label: t("packs.offers.self"), onPress: () => gate.runUnlocked(() => {}) }}
+                action={{
+                  label: t("packs.offers.self"),
+                  onPress: () => gate.runUnlocked(() => {}),
+                }}
               />
             </ScrollBody>
           </Screen>

@@ -44,9 +44,12 @@ export function PassList({ passes, selected, onSelect }: Props) {
         {shownPasses.map((pass) => {
           const name = labels.validity(pass.validity);
           const price = t("eurail.passes.price", { amount: format.won(pass.passKrw) });
-          const outcome = t(pass.savingKrw > 0 ? "eurail.passes.saves" : "eurail.passes.costsMore", {
-            amount: format.won(Math.abs(pass.savingKrw)),
-          });
+          const outcome = t(
+            pass.savingKrw > 0 ? "eurail.passes.saves" : "eurail.passes.costsMore",
+            {
+              amount: format.won(Math.abs(pass.savingKrw)),
+            },
+          );
           return (
             <SelectableCard
               key={pass.id}
@@ -78,7 +81,9 @@ export function PassList({ passes, selected, onSelect }: Props) {
             <Text variant="caption" color="muted">
               {t("eurail.passes.days")}
             </Text>
-            <Text variant="label">{labels.dates(selected.passDates) || t("eurail.passes.noDays")}</Text>
+            <Text variant="label">
+              {labels.dates(selected.passDates) || t("eurail.passes.noDays")}
+            </Text>
           </Column>
         </Row>
         <Divider />

@@ -26,7 +26,9 @@ export function SegmentList({ trip, comparison, pass, choices, onChange }: Props
 
   function toggleSegment(id: string): void {
     const otherIds = excludedSegmentIds.filter((excludedId) => excludedId !== id);
-    onChange({ excludedSegmentIds: excludedSegmentIds.includes(id) ? otherIds : [...otherIds, id] });
+    onChange({
+      excludedSegmentIds: excludedSegmentIds.includes(id) ? otherIds : [...otherIds, id],
+    });
   }
 
   function correctFare(id: string, fareKrw: number | null): void {

@@ -63,7 +63,10 @@ export function SegmentRow({ segment, isSelected, isOffPass, onToggle, onEdit }:
         onPress={onEdit}
         style={styles.fare}
       >
-        <Text variant={isSelected ? "label" : "body"} color={segment.isCorrected ? "accent" : fareColor}>
+        <Text
+          variant={isSelected ? "label" : "body"}
+          color={segment.isCorrected ? "accent" : fareColor}
+        >
           {fare}
         </Text>
         <Icon icon={Pencil} size={13} color={segment.isCorrected ? "accent" : "muted"} />

@@ -73,7 +73,10 @@ export function VerdictCard({ comparison: { singlesKrw, paysOff }, pass }: Props
       <Column gap={12} paddingX={16} paddingY={12}>
         <Column gap={6}>
           <PriceLine label={t("eurail.lines.singles")} amount={singlesKrw} isStrong />
-          <SplitBar parts={[{ amount: singlesKrw, color: chartColors.tickets }]} fullAmount={fullAmount} />
+          <SplitBar
+            parts={[{ amount: singlesKrw, color: chartColors.tickets }]}
+            fullAmount={fullAmount}
+          />
         </Column>
         {pass && (
           <Column gap={6}>

@@ -2,7 +2,16 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { EstimateTag } from "../../components/prices/EstimateTag";
 import { useFormat } from "../../hooks/useFormat";
-import { Column, ListCard, Row, SectionHeader, SelectionMark, Tag, Text, Touchable } from "../../ui";
+import {
+  Column,
+  ListCard,
+  Row,
+  SectionHeader,
+  SelectionMark,
+  Tag,
+  Text,
+  Touchable,
+} from "../../ui";
 import type { SectionProps } from "./QuoteDetails";
 import { SitePanel } from "./SitePanel";
 
@@ -45,7 +54,12 @@ export function FlightSection({ quote, onChange }: SectionProps) {
   );
 }
 
-type RowProps = { flight: Flight; isSelected: boolean; hasEstimateTag: boolean; onPress: () => void };
+type RowProps = {
+  flight: Flight;
+  isSelected: boolean;
+  hasEstimateTag: boolean;
+  onPress: () => void;
+};
 
 function FlightRow({ flight, isSelected, hasEstimateTag, onPress }: RowProps) {
   const { t } = useTranslation();
@@ -54,7 +68,9 @@ function FlightRow({ flight, isSelected, hasEstimateTag, onPress }: RowProps) {
   const joinDistinct = (texts: string[]) => [...new Set(texts)].join(" / ");
   const airlines = joinDistinct(directions.map(({ airlineName }) => format.text(airlineName)));
   const stops = joinDistinct(
-    directions.map(({ via }) => (via ? t("quote.flights.via", { via }) : t("quote.flights.direct"))),
+    directions.map(({ via }) =>
+      via ? t("quote.flights.via", { via }) : t("quote.flights.direct"),
+    ),
   );
   const details = `${stops} · ${t("quote.flights.durations", {
     outbound: format.duration(flight.outbound.minutes),

@@ -15,7 +15,9 @@ export function SectionScroller({ header, sections, footer }: Props) {
   const [activeIndex, setActiveIndex] = useState(0);
 
   function followScroll(scrollOffset: number): void {
-    const index = offsets.current.findLastIndex((offset) => offset <= scrollOffset + CHIP_ROW_HEIGHT);
+    const index = offsets.current.findLastIndex(
+      (offset) => offset <= scrollOffset + CHIP_ROW_HEIGHT,
+    );
     setActiveIndex(Math.max(index, 0));
   }
 

@@ -35,7 +35,9 @@ export function SitePanel({ offer }: { offer: Offer }) {
         </Row>
       ))}
       <Text variant="caption" color="muted" style={styles.caption}>
-        {offer.range ? t("quote.rangeAndLive", { range: labels.range(offer.range) }) : t("quote.live")}
+        {offer.range
+          ? t("quote.rangeAndLive", { range: labels.range(offer.range) })
+          : t("quote.live")}
       </Text>
       <Row wrap style={styles.links}>
         {offer.searchLinks.map(({ site, url }) => (

@@ -22,7 +22,9 @@ export function StaySection({ quote, onChange }: SectionProps) {
     const stays = quote.stays.filter(({ stopId }) => stopId === selected.stopId);
     const factors = [
       format.won(selected.nightlyKrw),
-      selected.isDormBed ? t("quote.stays.bed") : t("tripForm.rooms", { count: selected.roomCount }),
+      selected.isDormBed
+        ? t("quote.stays.bed")
+        : t("tripForm.rooms", { count: selected.roomCount }),
       t("format.nights", { count: selected.nights }),
     ];
     return (
@@ -74,7 +76,12 @@ function StayCard(props: { stay: Stay; isSelected: boolean; onPress: () => void 
       <Text variant="caption" color="muted">
         {stayClass}
       </Text>
-      <Text variant="label" color={isSelected ? "accent" : "text"} adjustsFontSizeToFit numberOfLines={1}>
+      <Text
+        variant="label"
+        color={isSelected ? "accent" : "text"}
+        adjustsFontSizeToFit
+        numberOfLines={1}
+      >
         {price}
       </Text>
     </SelectableCard>

@@ -144,7 +144,10 @@ function OptionRow(props: { option: Schemas["SwissOption"]; comparison: Comparis
       </Row>
       <SplitBar
         parts={[
-          { amount: option.totalKrw, color: isCheapest ? tones.green.foreground : chartColors.tickets },
+          {
+            amount: option.totalKrw,
+            color: isCheapest ? tones.green.foreground : chartColors.tickets,
+          },
         ]}
         fullAmount={options.at(-1)?.totalKrw}
       />

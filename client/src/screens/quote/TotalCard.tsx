@@ -14,7 +14,11 @@ export function TotalCard({ quote: { totals, route, totalNights } }: { quote: Re
   const parts = [
     { label: t("quote.sections.flights"), amount: totals.flightsKrw, color: chartColors.flights },
     { label: t("quote.sections.stays"), amount: totals.staysKrw, color: chartColors.stays },
-    { label: t("quote.sections.transport"), amount: totals.transportKrw, color: chartColors.trains },
+    {
+      label: t("quote.sections.transport"),
+      amount: totals.transportKrw,
+      color: chartColors.trains,
+    },
   ];
   return (
     <Card gap={10} style={{ backgroundColor: colors.primary }}>
@@ -42,7 +46,9 @@ export function TotalCard({ quote: { totals, route, totalNights } }: { quote: Re
         {parts.map(({ label, amount, color }) => (
           <Column key={label} gap={2}>
             <Row gap={6}>
-              <View style={{ width: 8, height: 8, borderRadius: radii.full, backgroundColor: color }} />
+              <View
+                style={{ width: 8, height: 8, borderRadius: radii.full, backgroundColor: color }}
+              />
               <Text variant="caption" color="mutedOnDark">
                 {label}
               </Text>

@@ -22,7 +22,6 @@ export function TransportSection({ links }: { links: TransportLink[] }) {
       />
       <ListCard inset={64}>
         {links.map((link, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: a route can repeat a ride, and rows hold no state.
           <TransportRow key={index} link={link} />
         ))}
       </ListCard>

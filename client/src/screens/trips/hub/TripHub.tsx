@@ -1,7 +1,9 @@
 import { canEditTrip, type Trip } from "../../../sync";
 import { ListCard } from "../../../ui";
 import { DatesRow } from "./DatesRow";
+import { EurailTile } from "./EurailTile";
 import { HubTileGrid } from "./HubTile";
+import { QuoteRow } from "./QuoteRow";
 import { ShareRow } from "./ShareRow";
 import { StudioTile } from "./StudioTile";
 
@@ -9,8 +11,12 @@ import { StudioTile } from "./StudioTile";
 export function TripHub({ trip }: { trip: Trip }) {
   return (
     <>
-      <HubTileGrid>{canEditTrip(trip) && <StudioTile trip={trip} />}</HubTileGrid>
+      <HubTileGrid>
+        {canEditTrip(trip) && <StudioTile trip={trip} />}
+        <EurailTile trip={trip} />
+      </HubTileGrid>
       <ListCard inset={48}>
+        <QuoteRow trip={trip} />
         <ShareRow trip={trip} />
         {canEditTrip(trip) && <DatesRow trip={trip} />}
       </ListCard>
