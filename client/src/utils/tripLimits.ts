@@ -27,3 +27,4 @@ export function getDaysForNights(nights: number): number {
 }
 
 export const MAX_DAY_ITEM_COUNT = 50;
+export const MAX_NOTE_LENGTH = 5000;
