@@ -29,6 +29,15 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+// It needs parts of reanimated that reanimated's mock lacks. Playwright covers dragging.
+jest.mock("react-native-sortables", () => {
+  const { createElement, Fragment } = require("react");
+  const Grid = ({ data, renderItem }) =>
+    data.map((item, index) =>
+      createElement(Fragment, { key: item.id }, renderItem({ item, index })),
+    );
+  return { __esModule: true, default: { Grid, Handle: require("react-native").View } };
+});
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const screen = { x: 0, y: 0, width: 390, height: 844 };

@@ -40,7 +40,7 @@ export function LegSheet({ index, plan, actions, onClose }: StopSheetProps) {
               onPress={() => {
                 onClose();
                 if (!isSelected)
-                  actions.changeStop(stop, { outboundConnectionId: leg.connectionId });
+                  actions.changeStop(stop.id, { outboundConnectionId: leg.connectionId });
               }}
             >
               <Row gap={12} padding={12}>

@@ -4,11 +4,14 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type CityShare, getCityPopularityQuery, popularCitiesQuery } from "../../api/studio";
 import { useCities } from "../../hooks/useCatalog";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import {
   Column,
+  colors,
   IconButton,
   LinkButton,
   MapSheet,
@@ -23,6 +26,7 @@ import { POPULARITY_ROW_HEIGHT, PopularityRow } from "./PopularityRow";
 import type { RoutePlan } from "./useRoutePlan";
 import type { StopActions } from "./useStopActions";
 
+export const POPULARITY_HEADING_HEIGHT = 36;
 const EXPANDED_SNAP_POINT = "70%";
 
 type Props = { plan: RoutePlan; actions: StopActions; collapsedHeight: number };
@@ -32,6 +36,7 @@ export function PopularitySheet({ plan: { stops }, actions, collapsedHeight }: P
   const { t } = useTranslation();
   const { getCity, getCityName, getCountryName } = useCities();
   const getErrorMessage = useErrorMessage();
+  const { bottom } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const sheet = useRef<MapSheetHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -64,59 +69,62 @@ export function PopularitySheet({ plan: { stops }, actions, collapsedHeight }: P
 
   const nextTitleKey = next?.travellerCount ? "nextTitle" : "nextTitleNeutral";
   return (
-    <MapSheet
-      ref={sheet}
-      snapPoints={[collapsedHeight, EXPANDED_SNAP_POINT]}
-      onChange={(index) => setIsExpanded(index === 1)}
-    >
-      <BottomSheetScrollView
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+    <>
+      <MapSheet
+        ref={sheet}
+        snapPoints={[collapsedHeight, EXPANDED_SNAP_POINT]}
+        onChange={(index) => setIsExpanded(index === 1)}
       >
-        <Row gap={8}>
-          <Heading
-            title={t(`studio.popularity.${nextTitleKey}`, { city: getCityName(cityId) })}
-            travellerCount={next?.travellerCount}
-          />
-          <IconButton
-            icon={isExpanded ? ChevronDown : ChevronUp}
-            variant="plain"
-            size={32}
-            accessibilityLabel={t(`studio.popularity.${isExpanded ? "collapse" : "expand"}`)}
-            onPress={() => sheet.current?.snapToIndex(isExpanded ? 0 : 1)}
-          />
-        </Row>
-        <Column style={{ minHeight: 2 * POPULARITY_ROW_HEIGHT + paddingBottom }}>
-          {next && renderRows(next.nextStops, actions.selectedIndex + 1)}
-          {next?.nextStops.length === 0 && (
-            <Text color="muted">{t("studio.popularity.noNextStops")}</Text>
+        <BottomSheetScrollView
+          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+        >
+          <Row gap={8} style={{ minHeight: POPULARITY_HEADING_HEIGHT }}>
+            <Heading
+              title={t(`studio.popularity.${nextTitleKey}`, { city: getCityName(cityId) })}
+              travellerCount={next?.travellerCount}
+            />
+            <IconButton
+              icon={isExpanded ? ChevronDown : ChevronUp}
+              variant="plain"
+              size={32}
+              accessibilityLabel={t(`studio.popularity.${isExpanded ? "collapse" : "expand"}`)}
+              onPress={() => sheet.current?.snapToIndex(isExpanded ? 0 : 1)}
+            />
+          </Row>
+          <Column style={{ minHeight: 2 * POPULARITY_ROW_HEIGHT + paddingBottom }}>
+            {next && renderRows(next.nextStops, actions.selectedIndex + 1)}
+            {next?.nextStops.length === 0 && (
+              <Text color="muted">{t("studio.popularity.noNextStops")}</Text>
+            )}
+            {!next && isFetching && (
+              <SkeletonRows rowCount={2} thumbnail={{ width: 24, height: 24 }} />
+            )}
+            {!next && !isFetching && (
+              <Row gap={12} paddingY={8}>
+                <Text color="muted" flex>
+                  {getErrorMessage(error)}
+                </Text>
+                <LinkButton label={t("common.retry")} onPress={refetch} />
+              </Row>
+            )}
+          </Column>
+          {popular && isExpanded && (
+            <>
+              <Row style={{ marginTop: 20, marginBottom: 4 }}>
+                <Heading
+                  title={t(
+                    `studio.popularity.${popular.travellerCount ? "citiesTitle" : "classicCitiesTitle"}`,
+                  )}
+                  travellerCount={popular.travellerCount}
+                />
+              </Row>
+              {renderRows(popular.cities)}
+            </>
           )}
-          {!next && isFetching && (
-            <SkeletonRows rowCount={2} thumbnail={{ width: 24, height: 24 }} />
-          )}
-          {!next && !isFetching && (
-            <Row gap={12} paddingY={8}>
-              <Text color="muted" flex>
-                {getErrorMessage(error)}
-              </Text>
-              <LinkButton label={t("common.retry")} onPress={refetch} />
-            </Row>
-          )}
-        </Column>
-        {popular && (
-          <>
-            <Row style={{ marginTop: 20, marginBottom: 4 }}>
-              <Heading
-                title={t(
-                  `studio.popularity.${popular.travellerCount ? "citiesTitle" : "classicCitiesTitle"}`,
-                )}
-                travellerCount={popular.travellerCount}
-              />
-            </Row>
-            {renderRows(popular.cities)}
-          </>
-        )}
-      </BottomSheetScrollView>
-    </MapSheet>
+        </BottomSheetScrollView>
+      </MapSheet>
+      <View style={[styles.bottomInset, { height: bottom }]} />
+    </>
   );
 }
 
@@ -135,3 +143,14 @@ function Heading({ title, travellerCount }: { title: string; travellerCount?: nu
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Hides the rows that would show under the home indicator.
+  bottomInset: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.surface,
+  },
+});

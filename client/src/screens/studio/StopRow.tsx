@@ -1,5 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Sortable from "react-native-sortables";
@@ -79,16 +80,41 @@ export function StopRow({ stop, index, plan, actions, onOpenOptions }: Props) {
           </Text>
         </Column>
       </Touchable>
-      <Stepper
-        label={t("studio.stop.nights", { city })}
-        value={stop.nights}
-        min={0}
-        max={getNightsLimit(MAX_DAYS)}
-        onChange={(nights) => actions.changeStop(stop, { nights })}
+      <NightsStepper
+        stopId={stop.id}
+        city={city}
+        nights={stop.nights}
+        onChange={actions.changeStop}
       />
     </Row>
   );
 }
+
+type NightsStepperProps = {
+  stopId: string;
+  city: string;
+  nights: number;
+  onChange: StopActions["changeStop"];
+};
+
+// Memoised, because one more night changes the dates of every later row.
+const NightsStepper = memo(function NightsStepper({
+  stopId,
+  city,
+  nights,
+  onChange,
+}: NightsStepperProps) {
+  const { t } = useTranslation();
+  return (
+    <Stepper
+      label={t("studio.stop.nights", { city })}
+      value={nights}
+      min={0}
+      max={getNightsLimit(MAX_DAYS)}
+      onChange={(value) => onChange(stopId, { nights: value })}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -40,7 +40,7 @@ export function StopSheet({ index, plan: { stops }, actions, onClose }: StopShee
       name: "makeDayVisit",
       icon: Sun,
       isAvailable: stop.nights > 0,
-      run: () => actions.changeStop(stop, { nights: 0 }),
+      run: () => actions.changeStop(stop.id, { nights: 0 }),
     },
     {
       name: "visitAgain",

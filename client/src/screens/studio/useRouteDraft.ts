@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { areStopsEqual, type Stop } from "./stopEdits";
 
 /** `days` is set only once the user has extended the trip. */
@@ -29,15 +29,11 @@ export function useRouteDraft(savedStops: Stop[]): RouteDraft {
   const hasRemoteChange = !areStopsEqual(draft.baseStops, savedStops);
   if (!isDirty && hasRemoteChange) setDraft({ baseStops: savedStops, history: [] });
 
-  function appendChanges(edit: (current: RouteChanges) => Partial<RouteChanges>): void {
-    setDraft((current) => {
-      const previous = getChanges(current);
-      return {
-        ...current,
-        history: [...current.history, { ...previous, ...edit(previous) }],
-      };
-    });
-  }
+  const editStops = useCallback<RouteDraft["editStops"]>(
+    (edit) =>
+      setDraft((current) => appendChanges(current, { stops: edit(getChanges(current).stops) })),
+    [],
+  );
 
   return {
     baseStops: draft.baseStops,
@@ -45,18 +41,22 @@ export function useRouteDraft(savedStops: Stop[]): RouteDraft {
     isDirty,
     hasRemoteChange,
     canUndo: draft.history.length > 0,
-    editStops: (edit) => appendChanges(({ stops }) => ({ stops: edit(stops) })),
+    editStops,
     amendStops: (expected, stops) =>
       setDraft((current) => {
         const last = current.history.at(-1);
         if (!last || !areStopsEqual(last.stops, expected)) return current;
         return { ...current, history: [...current.history.slice(0, -1), { ...last, stops }] };
       }),
-    setDays: (days) => appendChanges(() => ({ days })),
+    setDays: (days) => setDraft((current) => appendChanges(current, { days })),
     undoEdit: () => setDraft((current) => ({ ...current, history: current.history.slice(0, -1) })),
   };
 }
 
 function getChanges({ baseStops, history }: Draft): RouteChanges {
   return history.at(-1) ?? { stops: baseStops };
+}
+
+function appendChanges(draft: Draft, changes: Partial<RouteChanges>): Draft {
+  return { ...draft, history: [...draft.history, { ...getChanges(draft), ...changes }] };
 }

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { City } from "../../api/catalog";
 import { fetchInsertion } from "../../api/studio";
@@ -21,7 +21,8 @@ export type StopActions = {
   addCity: (city: City, index?: number) => void;
   removeStop: (stop: Stop) => void;
   moveStop: (stop: Stop, index: number) => void;
-  changeStop: (stop: Stop, changes: Partial<Stop>) => void;
+  /** Keeps its identity between renders. */
+  changeStop: (stopId: string, changes: Partial<Stop>) => void;
 };
 
 export function useStopActions(trip: Trip, draft: RouteDraft, plan: RoutePlan): StopActions {
@@ -85,6 +86,11 @@ export function useStopActions(trip: Trip, draft: RouteDraft, plan: RoutePlan): 
     );
   }
 
+  const changeStopById = useCallback<StopActions["changeStop"]>(
+    (stopId, changes) => draft.editStops((current) => changeStop(current, stopId, changes)),
+    [draft.editStops],
+  );
+
   const selectedIndex = stops.findIndex(({ id }) => id === selectedStopId);
   return {
     selectedIndex: selectedIndex < 0 ? stops.length - 1 : selectedIndex,
@@ -92,7 +98,6 @@ export function useStopActions(trip: Trip, draft: RouteDraft, plan: RoutePlan): 
     addCity,
     removeStop: removeStopWithUndo,
     moveStop: (stop, index) => draft.editStops((current) => insertStop(current, stop, index)),
-    changeStop: (stop, changes) =>
-      draft.editStops((current) => changeStop(current, stop.id, changes)),
+    changeStop: changeStopById,
   };
 }
