@@ -1,4 +1,6 @@
 import { getDefaultStore } from "jotai";
+import { citiesQuery } from "./api/catalog";
+import { queryClient } from "./api/queryClient";
 import { addSignOutListener } from "./api/session";
 import { i18next } from "./i18n";
 import { navigationRef } from "./navigation/navigationRef";
@@ -13,6 +15,8 @@ const store = getDefaultStore();
 
 /** Makes sync follow the account and the socket follow the token. Resolves with the cache shown. */
 export async function startAccountSync(apiUrl: string): Promise<void> {
+  // A cached trip holds city ids, so it needs the cached cities to read well offline.
+  void queryClient.prefetchQuery(citiesQuery);
   addSignOutListener(deleteAccountStorage);
   store.sub(userIdAtom, followAccount);
   store.sub(tokenAtom, () => {

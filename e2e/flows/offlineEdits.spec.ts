@@ -1,7 +1,13 @@
 import { signInPhone } from "../support/accounts";
 import { API_URL } from "../support/addresses";
 import { expect, pressButton, test } from "../support/test";
-import { createTrip, expectTripDetail, openTripDetail, renameTrip } from "../support/trips";
+import {
+  addCompanion,
+  createTrip,
+  expectTripDetail,
+  openTripDetail,
+  renameTrip,
+} from "../support/trips";
 
 test("edits queued offline survive a launch without a server, then sync", async ({ page, t }) => {
   const account = await signInPhone(page);
@@ -40,4 +46,23 @@ test("an edit of a trip that was deleted meanwhile is listed with its text", asy
   await pressButton(page, t("sync.review"));
 
   await expect(page.getByText("Typed in a tunnel")).toBeVisible();
+});
+
+test("an offline edit that overwrites a companion's shows the conflict toast", async ({
+  page,
+  t,
+}) => {
+  const account = await signInPhone(page);
+  const trip = await createTrip(account);
+  const companion = await addCompanion(account, trip);
+  await openTripDetail(page, trip);
+  await page.context().setOffline(true);
+  await renameTrip(page, t, "Mine");
+
+  await companion.callApi("PUT", `/trips/${trip.id}`, { ...trip, title: "Theirs", days: 11 });
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(t("sync.conflict"))).toBeVisible();
+  await expectTripDetail(page, "Mine");
+  await expect(page.getByText(/^9–19 May/).last()).toBeVisible();
 });

@@ -96,7 +96,7 @@ test("sync states", async ({ page, t, capture, language }) => {
   const account = await signInPhone(page);
   const trip = await createTrip(account);
   await openTripDetail(page, trip);
-  await page.waitForLoadState("networkidle");
+  await expect(page.locator("img[src$='rome.svg']").last()).toHaveJSProperty("complete", true);
   await page.context().setOffline(true);
   await renameTrip(page, t, TITLES[language].concat("!"));
   await capture("trip-detail-offline");

@@ -29,7 +29,7 @@ export function useTrip(tripId: string): SyncedQuery<Trip> {
     queryKey: ["tripRefresh", userId, tripId],
     enabled: !trip,
     async queryFn() {
-      await refreshTrip(tripId);
+      if (userId) await refreshTrip(tripId);
       if (getDefaultStore().get(tripsByIdAtom)[tripId]) return null;
       throw new ApiError(404, { code: "trip_not_found", message: `No trip has id ${tripId}.` });
     },
