@@ -3,6 +3,7 @@ import { createURL } from "expo-linking";
 import * as SplashScreen from "expo-splash-screen";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "../adapters";
+import { GuidePrefetcher } from "../components/guide/GuidePrefetcher";
 import { usePurchaseRecovery } from "../hooks/usePacks";
 import { useUserSync } from "../hooks/useSession";
 import { colors } from "../ui";
@@ -24,18 +25,21 @@ export function AppNavigation() {
   useUserSync();
   usePurchaseRecovery();
   return (
-    <Navigation
-      ref={navigationRef}
-      theme={theme}
-      linking={{
-        enabled: true,
-        prefixes: [createURL("/"), apiUrl],
-        config: { initialRouteName: "Main" },
-      }}
-      onReady={() => {
-        resumeInvitation();
-        SplashScreen.hide();
-      }}
-    />
+    <>
+      <GuidePrefetcher />
+      <Navigation
+        ref={navigationRef}
+        theme={theme}
+        linking={{
+          enabled: true,
+          prefixes: [createURL("/"), apiUrl],
+          config: { initialRouteName: "Main" },
+        }}
+        onReady={() => {
+          resumeInvitation();
+          SplashScreen.hide();
+        }}
+      />
+    </>
   );
 }

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import BookOpen from "lucide-react-native/icons/book-open";
 import House from "lucide-react-native/icons/house";
 import Luggage from "lucide-react-native/icons/luggage";
 import UserRound from "lucide-react-native/icons/user-round";
 import { AccountScreen } from "../screens/account/AccountScreen";
 import { StartScreen } from "../screens/start/StartScreen";
 import { colors } from "../ui";
+import { GuidesStack } from "./GuidesStack";
 import { TripsStack } from "./TripsStack";
 import { createTabOptions } from "./tabOptions";
 
@@ -16,6 +18,7 @@ export const MainTabs = createBottomTabNavigator({
   },
   screens: {
     Start: { screen: StartScreen, options: createTabOptions("start", House), linking: "" },
+    Guides: { screen: GuidesStack, options: createTabOptions("guides", BookOpen) },
     Trips: { screen: TripsStack, options: createTabOptions("trips", Luggage) },
     Account: {
       screen: AccountScreen,

@@ -5,6 +5,7 @@ import { LegalScreen } from "../screens/account/LegalScreen";
 import { NotificationSettingsScreen } from "../screens/account/NotificationSettingsScreen";
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
 import { EurailScreen } from "../screens/eurail/EurailScreen";
+import { AddFromGuideScreen } from "../screens/guides/AddFromGuideScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
 import { QuoteScreen } from "../screens/quote/QuoteScreen";
 import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
@@ -36,6 +37,10 @@ export const RootStack = createStackNavigator({
     TripSettings: TripSettingsScreen,
     Quote: { screen: QuoteScreen, linking: "trips/:tripId/quote" },
     Eurail: { screen: EurailScreen, linking: "trips/:tripId/eurail" },
+    AddFromGuide: {
+      screen: AddFromGuideScreen,
+      linking: { path: "trips/:tripId/add-from-guide", parse: { dayOffset: Number } },
+    },
     Share: ShareScreen,
     JoinTrip: { screen: JoinTripScreen, linking: "share/:token" },
     NotSynced: NotSyncedScreen,

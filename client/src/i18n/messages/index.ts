@@ -4,6 +4,7 @@ export { credits } from "./credits";
 export { eurail } from "./eurail";
 export { files } from "./files";
 export { format } from "./format";
+export { guides } from "./guides";
 export { itinerary } from "./itinerary";
 export { legal } from "./legal";
 export { packs } from "./packs";

@@ -7,6 +7,7 @@ export const CREDITS_BY_SECTION = {
     { name: "GeoNames", licence: "CC BY 4.0" },
     { name: "Wikidata", licence: "CC0" },
     { name: "Wikivoyage", licence: "CC BY-SA" },
+    { name: "ngshiheng/michelin-my-maps (from the MICHELIN Guide)", licence: "MIT" },
     { name: "Natural Earth", licence: "Public domain" },
     { name: "Google Maps" },
   ],

@@ -1,0 +1,15 @@
+import { createStackNavigator } from "@react-navigation/stack";
+import { CityGuideScreen } from "../screens/guides/CityGuideScreen";
+import { CountryGuidesScreen } from "../screens/guides/CountryGuidesScreen";
+import { GuidesScreen } from "../screens/guides/GuidesScreen";
+import { stackOptions } from "./stackOptions";
+
+export const GuidesStack = createStackNavigator({
+  initialRouteName: "GuideList",
+  screenOptions: stackOptions,
+  screens: {
+    GuideList: { screen: GuidesScreen, linking: "guides" },
+    CountryGuides: CountryGuidesScreen,
+    CityGuide: { screen: CityGuideScreen, linking: "guides/:cityId" },
+  },
+});

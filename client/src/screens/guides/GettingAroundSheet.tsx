@@ -1,0 +1,60 @@
+import { useQuery } from "@tanstack/react-query";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Footprints from "lucide-react-native/icons/footprints";
+import { useTranslation } from "react-i18next";
+import { type City, getCityDetailQuery } from "../../api/catalog";
+import { getTransitNetworkQuery } from "../../api/guides";
+import { QueryView } from "../../components/QueryView";
+import { useFormat } from "../../hooks/useFormat";
+import { IconTile, ListCard, ListRow, SectionHeader, Sheet, StateCard } from "../../ui";
+import { TransitNetworkView } from "./TransitNetworkView";
+import { useOpenInMaps } from "./useOpenInMaps";
+
+export function GettingAroundSheet({ city, onClose }: { city: City; onClose: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const openInMaps = useOpenInMaps();
+  const networkQuery = useQuery({ ...getTransitNetworkQuery(city.id), enabled: city.hasTransit });
+  const nearbyAreas = useQuery(getCityDetailQuery(city.id)).data?.nearby ?? [];
+  return (
+    <Sheet
+      title={t("guides.transit.title", { city: format.name(city) })}
+      background="page"
+      onClose={onClose}
+    >
+      {city.hasTransit ? (
+        <QueryView query={networkQuery}>
+          {(network) => <TransitNetworkView network={network} />}
+        </QueryView>
+      ) : (
+        <StateCard
+          illustration={<IconTile icon={Footprints} size={64} isRound />}
+          title={t("guides.transit.noDataTitle")}
+          message={t("guides.transit.noDataMessage")}
+          action={{
+            label: t("guides.openInMaps"),
+            icon: ExternalLink,
+            variant: "secondary",
+            size: "medium",
+            onPress: () => openInMaps(city),
+          }}
+        />
+      )}
+      {nearbyAreas.length > 0 && (
+        <>
+          <SectionHeader title={t("guides.transit.nearby")} />
+          <ListCard>
+            {nearbyAreas.map((area) => (
+              <ListRow
+                key={area.name}
+                title={format.name(area)}
+                value={format.duration(area.travelMinutes)}
+                onPress={() => openInMaps(area)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </Sheet>
+  );
+}
