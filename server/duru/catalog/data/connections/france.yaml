@@ -242,8 +242,6 @@
   service: TGV INOUI and coach
   calls: {paris: 0, mont-saint-michel: 185}
   fareEur: 80
-  isPassCovered: true
-  reservationEur: 10
   changeAt: [Rennes]
   isApproximate: true
 
@@ -421,7 +419,6 @@
   service: TER and Euskotren
   calls: {bordeaux: 0, san-sebastian: 210}
   fareEur: 45
-  isPassCovered: true
   changeAt: [Hendaye]
   isApproximate: true
 

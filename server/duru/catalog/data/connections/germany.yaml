@@ -267,7 +267,6 @@
   service: Regionalbahn and bus
   calls: {fussen: 0, innsbruck: 185}
   fareEur: 32
-  isPassCovered: true
   changeAt: [Reutte, Garmisch-Partenkirchen]
   isApproximate: true
 
@@ -384,7 +383,6 @@
   service: ICE and tram
   calls: {frankfurt: 0, bonn: 75}
   fareEur: 45
-  isPassCovered: true
   changeAt: [Siegburg/Bonn]
   isApproximate: true
 

@@ -306,8 +306,6 @@
   service: Frecciarossa and SITA bus
   calls: {rome: 0, amalfi: 205}
   fareEur: 45
-  isPassCovered: true
-  reservationEur: 13
   changeAt: [Salerno]
   isApproximate: true
 

@@ -438,7 +438,6 @@
   service: InterRegio and bus
   calls: {st-gallen: 0, vaduz: 80}
   fareEur: 26
-  isPassCovered: true
   changeAt: [Buchs SG]
   isApproximate: true
 
