@@ -86,6 +86,7 @@ places:
     lat: 42.50707
     lng: 1.5318
     visitMinutes: 75
+    description: {en: "An old favourite, with creative dishes too", ko: "전통과 창작 요리를 함께 내는 노포"}
   - id: pyrenees-andorra
     name: Pyrénées Andorra
     nameKo: 피레네 백화점

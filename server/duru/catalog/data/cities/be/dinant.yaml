@@ -77,6 +77,7 @@ places:
     lat: 50.25676
     lng: 4.91561
     visitMinutes: 75
+    description: {en: "A cosy local fixture since 1998", ko: "1998년부터 사랑받는 아늑한 식당"}
   - id: jacobs
     name: Jacobs
     nameKo: 자콥스

@@ -72,3 +72,4 @@ places:
     lat: 50.36514
     lng: 5.46543
     visitMinutes: 75
+    description: {en: "Traditional cooking at a small inn", ko: "작은 여관의 전통 요리"}

@@ -79,3 +79,4 @@ places:
     lat: 50.88
     lng: 4.70806
     visitMinutes: 40
+    description: {en: "Shops from the station to the town hall", ko: "역에서 시청까지 이어진 상점가"}

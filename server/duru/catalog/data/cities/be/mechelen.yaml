@@ -83,6 +83,7 @@ places:
     lat: 51.02851
     lng: 4.48272
     visitMinutes: 75
+    description: {en: "Plates to share in a bright conservatory", ko: "햇살 드는 온실에서 나눠 먹는 요리"}
   - id: bruul
     name: Bruul
     nameKo: 브륄 거리
@@ -90,3 +91,4 @@ places:
     lat: 51.026
     lng: 4.4813
     visitMinutes: 30
+    description: {en: "The shopping street off the Grote Markt", ko: "마르크트 광장에서 시작하는 상점가"}

@@ -80,6 +80,7 @@ places:
     lat: 50.45378
     lng: 3.95445
     visitMinutes: 75
+    description: {en: "A busy brasserie for red meat", ko: "스테이크로 붐비는 브라스리"}
   - id: grandrue
     name: Grand'Rue
     nameKo: 그랑 뤼

@@ -86,6 +86,7 @@ places:
     lat: 50.46428
     lng: 4.8715
     visitMinutes: 75
+    description: {en: "Dinner under old brick vaults", ko: "오래된 벽돌 아치 아래의 식사"}
   - id: rue-de-fer
     name: Rue de Fer
     nameKo: 페르 거리

@@ -80,6 +80,7 @@ places:
     lat: 51.22988
     lng: 2.91459
     visitMinutes: 75
+    description: {en: "North Sea fish from local boats", ko: "현지 어선이 잡은 북해 생선 요리"}
   - id: kapellestraat
     name: Kapellestraat
     nameKo: 카펠러 거리
@@ -87,3 +88,4 @@ places:
     lat: 51.2295
     lng: 2.9186
     visitMinutes: 30
+    description: {en: "The shopping street behind the promenade", ko: "해변 산책로 뒤 쇼핑 거리"}

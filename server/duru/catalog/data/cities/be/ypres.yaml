@@ -81,6 +81,7 @@ places:
     lat: 50.85132
     lng: 2.88768
     visitMinutes: 75
+    description: {en: "Modern cooking on the main square", ko: "중앙 광장의 모던 요리"}
   - id: grote-markt
     name: Grote Markt
     nameKo: 그로터 마르크트

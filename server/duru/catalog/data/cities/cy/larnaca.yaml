@@ -95,3 +95,4 @@ places:
     lat: 34.91531
     lng: 33.63408
     visitMinutes: 60
+    description: {en: "The main shopping street, behind the beach", ko: "해변 뒤편의 중심 쇼핑 거리"}

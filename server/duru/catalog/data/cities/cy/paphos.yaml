@@ -61,6 +61,7 @@ places:
     lat: 34.66352
     lng: 32.62697
     visitMinutes: 75
+    isExcursion: true
     description: {en: "The goddess's birthplace, best at sunset", ko: "여신이 태어났다는 해변"}
   - id: paphos-castle
     name: Paphos Castle

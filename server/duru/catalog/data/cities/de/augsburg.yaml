@@ -90,3 +90,11 @@ places:
     visitMinutes: 45
     closedOn: [sun]
     description: {en: "Lanes of produce and a lunch hall", ko: "먹거리 홀이 있는 상설 시장"}
+  - id: riegele-wirtshaus
+    name: Riegele Wirtshaus
+    nameKo: 리겔레 비르츠하우스
+    kind: restaurant
+    lat: 48.36762
+    lng: 10.88542
+    visitMinutes: 75
+    description: {en: "A brewery's own inn, next to the station", ko: "역 옆 양조장이 직접 하는 식당"}

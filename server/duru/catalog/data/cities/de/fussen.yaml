@@ -135,3 +135,11 @@ places:
     lng: 10.6995
     visitMinutes: 40
     description: {en: "Painted gables and Bavarian souvenirs", ko: "파스텔 빛 건물의 기념품 거리"}
+  - id: gasthof-krone
+    name: Gasthof Krone
+    nameKo: 가스트호프 크로네
+    kind: restaurant
+    lat: 47.568
+    lng: 10.701
+    visitMinutes: 75
+    description: {en: "Allgäu dishes in an old-town inn", ko: "구시가 여관에서 먹는 알고이 요리"}

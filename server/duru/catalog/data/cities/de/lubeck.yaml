@@ -96,6 +96,7 @@ places:
     lat: 53.86696
     lng: 10.6854
     visitMinutes: 75
+    description: {en: "Northern dishes under the town hall", ko: "시청 지하에서 먹는 북독일 요리"}
   - id: niederegger
     name: Niederegger
     nameKo: 니더레거

@@ -89,6 +89,7 @@ places:
     lat: 56.15374
     lng: 10.21116
     visitMinutes: 75
+    description: {en: "French dishes in a cobbled courtyard", ko: "돌바닥 안뜰에서 먹는 프랑스 요리"}
   - id: stroget
     name: Strøget
     nameKo: 스트뢰에
@@ -96,3 +97,4 @@ places:
     lat: 56.154
     lng: 10.2064
     visitMinutes: 60
+    description: {en: "Car-free from the station to the cathedral", ko: "역에서 대성당까지 이어진 보행자 거리"}

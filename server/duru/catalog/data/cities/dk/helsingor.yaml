@@ -97,3 +97,4 @@ places:
     lat: 56.0347
     lng: 12.613
     visitMinutes: 30
+    description: {en: "The old town's pedestrian main street", ko: "구시가를 가로지르는 보행자 거리"}

@@ -140,3 +140,11 @@ places:
     lng: -4.78543
     visitMinutes: 60
     description: {en: "Tapas stalls in an iron pavilion", ko: "공원 속 타파스 푸드 홀"}
+  - id: zoco-municipal
+    name: Zoco Municipal
+    nameKo: 소코 공예 시장
+    kind: market
+    lat: 37.87961
+    lng: -4.78308
+    visitMinutes: 30
+    description: {en: "Leather and silver workshops round a patio", ko: "안뜰을 둘러싼 가죽과 은 공방"}

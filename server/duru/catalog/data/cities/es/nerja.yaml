@@ -70,5 +70,6 @@ places:
     lat: 36.7307
     lng: -3.6927
     visitMinutes: 75
+    isExcursion: true
     closedOn: [mon]
     description: {en: "A Moorish fort in the next resort east", ko: "동쪽 이웃 해변 도시의 요새"}

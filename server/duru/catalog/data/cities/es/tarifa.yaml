@@ -74,6 +74,7 @@ places:
     lat: 36.08993
     lng: -5.77461
     visitMinutes: 90
+    isExcursion: true
     closedOn: [mon]
     description: {en: "A Roman fish-sauce town on the beach", ko: "해변에 남은 로마 도시"}
   - id: el-frances

@@ -151,3 +151,11 @@ places:
     lng: -4.0235
     visitMinutes: 75
     description: {en: "Modern Castilian food round a patio", ko: "안뜰에서 먹는 카스티야 요리"}
+  - id: la-encina-de-ortega
+    name: La Encina de Ortega
+    nameKo: 라 엔시나 데 오르테가
+    kind: store
+    lat: 39.85919
+    lng: -4.02324
+    visitMinutes: 20
+    description: {en: "Iberian ham near Plaza de Zocodover", ko: "소코도베르 광장 근처의 하몽 가게"}

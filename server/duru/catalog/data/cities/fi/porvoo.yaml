@@ -70,6 +70,7 @@ places:
     lng: 25.66403
     visitMinutes: 150
     bookAhead: true
+    description: {en: "Modern cooking in an old chocolate factory", ko: "옛 초콜릿 공장의 모던 요리"}
   - id: valikatu
     name: Välikatu
     nameKo: 발리카투

@@ -100,3 +100,4 @@ places:
     lat: 41.921
     lng: 8.7381
     visitMinutes: 30
+    description: {en: "Corsican delicacies along a pedestrian street", ko: "코르시카 특산품을 파는 보행자 거리"}

@@ -71,6 +71,7 @@ places:
     lat: 43.92459
     lng: 2.14899
     visitMinutes: 75
+    description: {en: "Modern cooking on Place Jean Jaurès", ko: "장 조레스 광장의 모던 요리"}
   - id: covered-market
     name: Covered Market
     nameKo: 알비 실내 시장
@@ -79,3 +80,4 @@ places:
     lng: 2.1452
     visitMinutes: 30
     closedOn: [mon]
+    description: {en: "A triangular hall near the cathedral", ko: "대성당 근처의 삼각형 시장 건물"}

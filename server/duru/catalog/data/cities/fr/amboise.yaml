@@ -71,6 +71,7 @@ places:
     lat: 47.4121
     lng: 0.98397
     visitMinutes: 75
+    description: {en: "A modern bistro below the château", ko: "성 아래의 모던 비스트로"}
   - id: bigot
     name: Bigot
     nameKo: 비고

@@ -97,6 +97,7 @@ places:
     lat: 47.47581
     lng: -0.54812
     visitMinutes: 75
+    description: {en: "Homely French recipes in a hall of 1895", ko: "1895년 건물에서 먹는 프랑스 가정식"}
   - id: maison-dadam
     name: Maison d'Adam
     nameKo: 아담의 집

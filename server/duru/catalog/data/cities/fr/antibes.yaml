@@ -98,6 +98,7 @@ places:
     lat: 43.58199
     lng: 7.12647
     visitMinutes: 75
+    description: {en: "Seasonal French dishes in the old town", ko: "구시가에서 먹는 제철 프랑스 요리"}
   - id: marche-provencal
     name: Marché Provençal
     nameKo: 프로방스 시장

@@ -71,3 +71,4 @@ places:
     lat: 44.66253
     lng: -1.16723
     visitMinutes: 75
+    description: {en: "A small modern kitchen near the beach", ko: "해변 가까이의 작은 모던 식당"}

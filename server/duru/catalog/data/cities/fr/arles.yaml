@@ -112,6 +112,7 @@ places:
     lat: 43.67695
     lng: 4.62413
     visitMinutes: 75
+    description: {en: "Plain market cooking in a small bistro", ko: "시장 재료로 차리는 작은 비스트로"}
   - id: actes-sud-bookshop
     name: Actes Sud Bookshop
     nameKo: 악트 쉬드 서점

@@ -117,6 +117,7 @@ places:
     lat: 49.27634
     lng: -0.69922
     visitMinutes: 75
+    description: {en: "Seasonal dishes in a 15th-century house", ko: "15세기 가옥에서 먹는 제철 요리"}
   - id: rue-saint-jean
     name: Rue Saint-Jean
     nameKo: 생장 거리
@@ -124,3 +125,4 @@ places:
     lat: 49.2774
     lng: -0.7
     visitMinutes: 30
+    description: {en: "Cider and biscuit shops on a car-free street", ko: "시드르와 과자 가게가 있는 보행자 거리"}

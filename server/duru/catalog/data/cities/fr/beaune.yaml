@@ -81,6 +81,7 @@ places:
     lat: 47.02631
     lng: 4.83523
     visitMinutes: 75
+    description: {en: "A farm-to-table bistro on the boulevard", ko: "산지 재료를 쓰는 대로변 비스트로"}
   - id: saturday-market
     name: Saturday Market
     nameKo: 토요 시장

@@ -77,6 +77,7 @@ places:
     lat: 43.48284
     lng: -1.54417
     visitMinutes: 75
+    description: {en: "A neighbourhood bistro since the 1940s", ko: "1940년대부터 이어 온 동네 비스트로"}
   - id: les-halles
     name: Les Halles
     nameKo: 비아리츠 시장

@@ -104,3 +104,4 @@ places:
     lat: 47.5869
     lng: 1.3345
     visitMinutes: 30
+    description: {en: "Pedestrian shopping below the château", ko: "성 아래 보행자 쇼핑 거리"}

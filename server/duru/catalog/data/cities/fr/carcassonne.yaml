@@ -78,6 +78,7 @@ places:
     lat: 43.21044
     lng: 2.35177
     visitMinutes: 75
+    description: {en: "Brasserie classics on a shady terrace", ko: "그늘진 테라스에서 먹는 프랑스 요리"}
   - id: place-carnot-market
     name: Place Carnot Market
     nameKo: 카르노 광장 시장

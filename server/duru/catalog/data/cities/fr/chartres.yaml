@@ -78,6 +78,7 @@ places:
     lat: 48.447
     lng: 1.48807
     visitMinutes: 75
+    description: {en: "Traditional bistro dishes by the cathedral", ko: "대성당 곁의 전통 비스트로"}
   - id: place-billard-market
     name: Place Billard Market
     nameKo: 비야르 광장 시장

@@ -123,6 +123,7 @@ places:
     lat: 47.31964
     lng: 5.041
     visitMinutes: 75
+    description: {en: "A Japanese chef's farm-to-table menu", ko: "일본인 셰프의 산지 재료 코스"}
   - id: les-halles
     name: Les Halles
     nameKo: 디종 중앙 시장

@@ -76,3 +76,4 @@ places:
     lat: 48.45383
     lng: -2.0449
     visitMinutes: 75
+    description: {en: "A bistro with a fireplace in the old town", ko: "벽난로가 있는 구시가 비스트로"}

@@ -70,6 +70,7 @@ places:
     lat: 48.0424
     lng: 7.30378
     visitMinutes: 75
+    description: {en: "Regional dishes on a family wine estate", ko: "가족 와이너리에서 먹는 향토 요리"}
   - id: grandrue
     name: Grand'Rue
     nameKo: 그랑 뤼

@@ -98,6 +98,7 @@ places:
     lat: 49.70713
     lng: 0.20322
     visitMinutes: 75
+    description: {en: "A colourful bistro near the seafront", ko: "해변에서 가까운 화사한 비스트로"}
   - id: old-market-hall
     name: Old Market Hall
     nameKo: 옛 목조 시장

@@ -79,6 +79,7 @@ places:
     lat: 46.40065
     lng: 6.59126
     visitMinutes: 75
+    description: {en: "On a little square with a fountain", ko: "분수가 있는 작은 광장의 식당"}
   - id: rue-nationale
     name: Rue Nationale
     nameKo: 나시오날 거리
@@ -86,3 +87,4 @@ places:
     lat: 46.4004
     lng: 6.5908
     visitMinutes: 30
+    description: {en: "The pedestrian street behind the lakefront", ko: "호숫가 뒤편의 보행자 거리"}

@@ -80,6 +80,7 @@ places:
     lat: 48.40476
     lng: 2.69823
     visitMinutes: 75
+    description: {en: "Game dishes on a pedestrian street", ko: "보행자 거리의 수렵육 요리 식당"}
   - id: rue-grande
     name: Rue Grande
     nameKo: 그랑드 거리

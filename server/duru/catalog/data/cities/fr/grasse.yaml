@@ -72,6 +72,7 @@ places:
     lng: 6.92573
     visitMinutes: 120
     bookAhead: true
+    description: {en: "Jacques Chibois's Provençal fine dining", ko: "자크 시부아의 프로방스 파인 다이닝"}
   - id: fragonard-historic-factory
     name: Fragonard Historic Factory
     nameKo: 프라고나르 옛 공장

@@ -103,6 +103,7 @@ places:
     lat: 45.19355
     lng: 5.73074
     visitMinutes: 75
+    description: {en: "Inventive set menus in the old quarter", ko: "구시가에서 맛보는 창작 코스"}
   - id: halle-sainte-claire
     name: Halle Sainte-Claire
     nameKo: 생트클레르 시장

@@ -4,7 +4,7 @@ nameKo: 마르세유
 localName: Marseille
 aliases: [마르세이유, Marseilles]
 country: FR
-area: western
+area: southern
 lat: 43.2965
 lng: 5.374
 timezone: Europe/Paris

@@ -100,6 +100,7 @@ places:
     lat: 43.77606
     lng: 7.5031
     visitMinutes: 75
+    description: {en: "A Japanese chef behind a modest front", ko: "소박한 외관 속 일본인 셰프의 요리"}
   - id: covered-market
     name: Covered Market
     nameKo: 망통 시장

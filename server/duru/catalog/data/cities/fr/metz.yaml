@@ -97,6 +97,7 @@ places:
     lat: 49.11678
     lng: 6.17791
     visitMinutes: 75
+    description: {en: "A tiny dining room behind the kitchen", ko: "주방 뒤에 숨은 아주 작은 식당"}
   - id: covered-market
     name: Covered Market
     nameKo: 메스 실내 시장

@@ -114,6 +114,7 @@ places:
     lat: 43.61037
     lng: 3.87552
     visitMinutes: 75
+    description: {en: "A short menu that follows the market", ko: "시장 재료에 따라 바뀌는 메뉴"}
   - id: halles-castellane
     name: Halles Castellane
     nameKo: 카스텔란 시장
@@ -121,3 +122,4 @@ places:
     lat: 43.61017
     lng: 3.87678
     visitMinutes: 30
+    description: {en: "The covered market of the old centre", ko: "구시가 한가운데의 실내 시장"}

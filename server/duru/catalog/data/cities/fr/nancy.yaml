@@ -106,3 +106,4 @@ places:
     lng: 6.1827
     visitMinutes: 30
     closedOn: [mon]
+    description: {en: "Quiche and mirabelle plums under one roof", ko: "키슈와 미라벨 자두를 파는 실내 시장"}

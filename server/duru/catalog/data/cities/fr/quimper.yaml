@@ -98,6 +98,7 @@ places:
     lat: 47.99522
     lng: -4.10639
     visitMinutes: 75
+    description: {en: "An inventive bistro in the centre", ko: "도심의 창작 요리 비스트로"}
   - id: rue-kereon
     name: Rue Kéréon
     nameKo: 케레옹 거리

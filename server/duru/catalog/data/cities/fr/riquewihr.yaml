@@ -71,6 +71,7 @@ places:
     lat: 48.16665
     lng: 7.29884
     visitMinutes: 75
+    description: {en: "Alsatian classics in a house of 1554", ko: "1554년 가옥에서 먹는 알자스 요리"}
   - id: rue-du-general-de-gaulle
     name: Rue du Général de Gaulle
     nameKo: 드골 거리

@@ -76,6 +76,7 @@ places:
     lat: 43.78543
     lng: 4.84139
     visitMinutes: 75
+    description: {en: "Mediterranean dishes under mulberry trees", ko: "뽕나무 그늘 아래 지중해 요리"}
   - id: wednesday-market
     name: Wednesday Market
     nameKo: 수요 시장

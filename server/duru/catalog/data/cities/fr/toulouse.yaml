@@ -132,3 +132,4 @@ places:
     lat: 43.6018
     lng: 1.44564
     visitMinutes: 60
+    description: {en: "The main shopping street, by the Capitole", ko: "카피톨 옆 중심 쇼핑 거리"}

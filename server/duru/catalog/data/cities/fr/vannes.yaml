@@ -65,6 +65,7 @@ places:
     lat: 47.65686
     lng: -2.75741
     visitMinutes: 75
+    description: {en: "Farm produce on a quiet little square", ko: "작은 광장의 산지 재료 식당"}
   - id: place-des-lices-market
     name: Place des Lices Market
     nameKo: 리스 광장 시장

@@ -110,3 +110,4 @@ places:
     lat: 57.14369
     lng: -2.09661
     visitMinutes: 60
+    description: {en: "A mall joined to the railway station", ko: "기차역과 이어진 쇼핑몰"}

@@ -103,3 +103,4 @@ places:
     lat: 51.8852
     lng: -1.7586
     visitMinutes: 30
+    description: {en: "Gift shops facing the river green", ko: "강가 잔디밭을 마주한 선물 가게들"}

@@ -96,3 +96,4 @@ places:
     lat: 51.2795
     lng: 1.0798
     visitMinutes: 30
+    description: {en: "Shops and timbered fronts up to Westgate", ko: "웨스트게이트로 이어지는 옛 상점가"}

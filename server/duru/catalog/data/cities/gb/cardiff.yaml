@@ -104,6 +104,7 @@ places:
     lat: 51.48145
     lng: -3.19767
     visitMinutes: 75
+    description: {en: "Polished Indian cooking, one floor up", ko: "2층에 숨은 깔끔한 인도 식당"}
   - id: cardiff-market
     name: Cardiff Market
     nameKo: 카디프 시장

@@ -84,3 +84,4 @@ places:
     lat: 53.2811
     lng: -3.829
     visitMinutes: 20
+    description: {en: "Small shops inside the town walls", ko: "성벽 안의 작은 상점들"}

@@ -83,6 +83,7 @@ places:
     lat: 54.99325
     lng: -7.31184
     visitMinutes: 75
+    description: {en: "A former pub turned fine restaurant", ko: "펍을 고쳐 만든 고급 식당"}
   - id: craft-village
     name: Craft Village
     nameKo: 크래프트 빌리지

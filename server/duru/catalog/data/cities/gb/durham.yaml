@@ -78,6 +78,7 @@ places:
     lat: 54.77782
     lng: -1.58241
     visitMinutes: 75
+    description: {en: "Brunch, then British plates to share", ko: "브런치와 나눠 먹는 영국 요리"}
   - id: durham-market-hall
     name: Durham Market Hall
     nameKo: 더럼 실내 시장
@@ -86,3 +87,4 @@ places:
     lng: -1.57622
     visitMinutes: 30
     closedOn: [sun]
+    description: {en: "Independent stalls in a Victorian hall", ko: "빅토리아 시대 건물의 실내 시장"}

@@ -97,3 +97,4 @@ places:
     lat: 56.4152
     lng: -5.4733
     visitMinutes: 30
+    description: {en: "Whisky and woollens along the bay", ko: "만을 따라 늘어선 위스키와 모직 가게"}

@@ -89,6 +89,7 @@ places:
     lat: 50.95088
     lng: 0.73457
     visitMinutes: 75
+    description: {en: "Modern cooking in a historic pub", ko: "오래된 펍을 고친 모던 식당"}
   - id: high-street
     name: High Street
     nameKo: 하이 스트리트
@@ -96,3 +97,4 @@ places:
     lat: 50.9514
     lng: 0.7333
     visitMinutes: 30
+    description: {en: "Books, antiques and sweets in old shopfronts", ko: "책과 골동품, 사탕 가게가 있는 거리"}

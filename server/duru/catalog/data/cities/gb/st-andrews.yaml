@@ -83,3 +83,4 @@ places:
     lat: 56.3405
     lng: -2.796
     visitMinutes: 30
+    description: {en: "The cobbled middle street, with most shops", ko: "상점이 모인 돌바닥 중심 거리"}

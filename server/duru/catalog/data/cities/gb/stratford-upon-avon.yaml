@@ -123,3 +123,4 @@ places:
     lat: 52.1936
     lng: -1.7073
     visitMinutes: 30
+    description: {en: "Gift shops around Shakespeare's birthplace", ko: "셰익스피어 생가 앞 기념품 거리"}

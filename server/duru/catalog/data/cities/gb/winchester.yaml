@@ -87,3 +87,4 @@ places:
     lat: 51.0628
     lng: -1.3156
     visitMinutes: 30
+    description: {en: "Arcaded shops around the Buttercross", ko: "버터크로스 둘레의 아케이드 상점가"}

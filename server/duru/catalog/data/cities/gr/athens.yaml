@@ -227,6 +227,7 @@ places:
     lat: 37.8075
     lng: 23.78556
     visitMinutes: 150
+    isExcursion: true
     description: {en: "Warm mineral water under a cliff", ko: "절벽 아래 따뜻한 온천 호수"}
   - id: o-thanasis
     name: O Thanasis

@@ -46,6 +46,7 @@ places:
     lat: 38.34361
     lng: 20.53611
     visitMinutes: 150
+    isExcursion: true
     description: {en: "White pebbles far below the road", ko: "절벽 아래 새하얀 자갈 해변"}
   - id: melissani-cave
     name: Melissani Cave
@@ -62,6 +63,7 @@ places:
     lat: 38.38088
     lng: 20.53052
     visitMinutes: 120
+    isExcursion: true
     description: {en: "A pastel village below a Venetian fort", ko: "요새 아래 파스텔빛 마을"}
   - id: drogarati-cave
     name: Drogarati Cave

@@ -114,3 +114,11 @@ places:
     lng: 25.3283
     visitMinutes: 75
     description: {en: "Greek dishes under bougainvillea", ko: "꽃그늘 정원의 그리스 요리"}
+  - id: matogianni-street
+    name: Matogianni Street
+    nameKo: 마토야니 거리
+    kind: shoppingStreet
+    lat: 37.4452
+    lng: 25.3288
+    visitMinutes: 45
+    description: {en: "Boutiques and sandal makers in a white lane", ko: "하얀 골목의 부티크와 샌들 가게"}

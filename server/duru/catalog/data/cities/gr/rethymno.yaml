@@ -46,6 +46,7 @@ places:
     lat: 35.31
     lng: 24.62944
     visitMinutes: 75
+    isExcursion: true
     description: {en: "Symbol of Crete's fight for freedom", ko: "크레타 독립 항쟁의 상징"}
   - id: rimondi-fountain
     name: Rimondi Fountain

@@ -80,6 +80,7 @@ places:
     lat: 36.33445
     lng: 28.06445
     visitMinutes: 100
+    isExcursion: true
     description: {en: "Moths gather by a stream in summer", ko: "여름이면 나방 떼가 모이는 계곡"}
   - id: mandraki-windmills
     name: Mandraki Windmills

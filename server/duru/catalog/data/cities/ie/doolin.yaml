@@ -62,6 +62,7 @@ places:
     lat: 53.04869
     lng: -9.14002
     visitMinutes: 30
+    isExcursion: true
     description: {en: "A tomb on the Burren's bare limestone", ko: "석회암 벌판 위의 고인돌"}
   - id: gus-oconnors
     name: Gus O'Connor's

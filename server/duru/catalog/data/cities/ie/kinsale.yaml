@@ -69,6 +69,7 @@ places:
     lat: 51.70555
     lng: -8.52293
     visitMinutes: 75
+    description: {en: "Relaxed Mediterranean plates", ko: "편하게 즐기는 지중해 요리"}
   - id: main-street
     name: Main Street
     nameKo: 메인 스트리트

@@ -77,6 +77,7 @@ places:
     lat: 52.2605
     lng: -7.10822
     visitMinutes: 75
+    description: {en: "A bistro in a 15th-century building", ko: "15세기 건물의 비스트로"}
   - id: house-of-waterford-crystal
     name: House of Waterford Crystal
     nameKo: 워터퍼드 크리스털

@@ -79,6 +79,7 @@ places:
     lat: 53.79903
     lng: -9.52185
     visitMinutes: 75
+    description: {en: "Classic cooking by a chef-owner", ko: "오너 셰프의 정통 요리"}
   - id: bridge-street
     name: Bridge Street
     nameKo: 브리지 스트리트
@@ -86,3 +87,4 @@ places:
     lat: 53.7995
     lng: -9.5218
     visitMinutes: 20
+    description: {en: "Painted shopfronts and music pubs", ko: "알록달록한 상점과 음악 펍 거리"}

@@ -66,6 +66,7 @@ places:
     lat: 63.92389
     lng: -20.67389
     visitMinutes: 30
+    isExcursion: true
     description: {en: "Low, wide and Iceland's fullest fall", ko: "수량이 가장 많은 넓은 폭포"}
   - id: lava-tunnel
     name: Lava Tunnel

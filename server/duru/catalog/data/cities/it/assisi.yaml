@@ -96,3 +96,11 @@ places:
     lng: 12.61709
     visitMinutes: 25
     description: {en: "The font where Francis was baptised", ko: "프란치스코가 세례받은 성당"}
+  - id: trattoria-pallotta
+    name: Trattoria Pallotta
+    nameKo: 트라토리아 팔로타
+    kind: restaurant
+    lat: 43.0708
+    lng: 12.6148
+    visitMinutes: 75
+    description: {en: "Umbrian set menus just off the main square", ko: "중앙 광장 옆 움브리아 가정식"}

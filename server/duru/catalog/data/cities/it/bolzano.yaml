@@ -118,3 +118,11 @@ places:
     lng: 11.35449
     visitMinutes: 40
     description: {en: "Strudel on Piazza Walther", ko: "발터 광장의 사과 슈트루델"}
+  - id: lauben
+    name: Lauben
+    nameKo: 라우벤 아케이드 거리
+    kind: shoppingStreet
+    lat: 46.49963
+    lng: 11.35442
+    visitMinutes: 45
+    description: {en: "Medieval arcades lined with shops", ko: "상점이 이어지는 중세 아케이드"}

@@ -130,3 +130,11 @@ places:
     lng: 14.21824
     visitMinutes: 75
     description: {en: "Caprese ravioli in an Anacapri garden", ko: "아나카프리 정원의 라비올리"}
+  - id: via-camerelle
+    name: Via Camerelle
+    nameKo: 카메렐레 거리
+    kind: shoppingStreet
+    lat: 40.54987
+    lng: 14.24549
+    visitMinutes: 45
+    description: {en: "Designer boutiques on the way to Tragara", ko: "트라가라로 가는 길의 명품 거리"}

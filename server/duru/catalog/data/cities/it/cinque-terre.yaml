@@ -97,3 +97,11 @@ places:
     lng: 9.63514
     visitMinutes: 150
     description: {en: "Hike to see all five villages at once", ko: "다섯 마을이 한눈에 보이는 곶"}
+  - id: trattoria-dal-billy
+    name: Trattoria dal Billy
+    nameKo: 트라토리아 달 빌리
+    kind: restaurant
+    lat: 44.1068
+    lng: 9.7303
+    visitMinutes: 90
+    description: {en: "Seafood on terraces high above Manarola", ko: "마나롤라 언덕 테라스의 해산물 요리"}

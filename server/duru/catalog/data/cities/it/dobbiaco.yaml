@@ -88,4 +88,5 @@ places:
     lat: 46.5951
     lng: 12.2654
     visitMinutes: 30
+    isExcursion: true
     description: {en: "A reflecting pool on the Tre Cime road", ko: "트레 치메 가는 길의 반영 호수"}

@@ -78,3 +78,11 @@ places:
     lng: 11.619
     visitMinutes: 75
     description: {en: "Pumpkin cappellacci", ko: "호박을 채운 카펠라치"}
+  - id: via-san-romano
+    name: Via San Romano
+    nameKo: 산 로마노 거리
+    kind: shoppingStreet
+    lat: 44.83402
+    lng: 11.61926
+    visitMinutes: 30
+    description: {en: "A porticoed lane leading to the cathedral", ko: "대성당으로 이어지는 회랑 상점가"}

@@ -127,3 +127,11 @@ places:
     lng: 8.92965
     visitMinutes: 75
     description: {en: "Farinata and pesto in a tiled room", ko: "파리나타와 페스토 노포"}
+  - id: via-xx-settembre
+    name: Via XX Settembre
+    nameKo: 9월 20일 거리
+    kind: shoppingStreet
+    lat: 44.4058
+    lng: 8.93995
+    visitMinutes: 45
+    description: {en: "Shops under arcades with mosaic floors", ko: "모자이크 바닥의 아케이드 상점가"}

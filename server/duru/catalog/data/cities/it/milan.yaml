@@ -372,6 +372,7 @@ places:
     lat: 45.5574
     lng: 9.04612
     visitMinutes: 120
+    isExcursion: true
     closedOn: [tue]
     description: {en: "Racing cars and prototypes at Arese", ko: "경주차와 콘셉트카 컬렉션"}
   - id: certosa-di-pavia

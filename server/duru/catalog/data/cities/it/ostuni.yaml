@@ -46,6 +46,7 @@ places:
     lat: 40.8415
     lng: 17.46964
     visitMinutes: 120
+    isExcursion: true
     description: {en: "Shallow sands beside a lighthouse", ko: "등대 옆 얕은 모래 해변"}
   - id: martina-franca
     name: Martina Franca

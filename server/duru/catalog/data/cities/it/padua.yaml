@@ -132,3 +132,11 @@ places:
     lng: 11.87484
     visitMinutes: 25
     description: {en: "Sandwiches and wine on the market square", ko: "시장 광장의 샌드위치와 와인"}
+  - id: piazza-delle-erbe
+    name: Piazza delle Erbe
+    nameKo: 에르베 광장 시장
+    kind: market
+    lat: 45.4069
+    lng: 11.875
+    visitMinutes: 30
+    description: {en: "A morning market since the Middle Ages", ko: "중세부터 이어 온 아침 시장"}

@@ -110,3 +110,11 @@ places:
     lng: 12.38729
     visitMinutes: 75
     description: {en: "Truffle pasta in brick vaults", ko: "벽돌 천장 아래 트러플 파스타"}
+  - id: corso-vannucci
+    name: Corso Vannucci
+    nameKo: 반누치 거리
+    kind: shoppingStreet
+    lat: 43.11031
+    lng: 12.38851
+    visitMinutes: 45
+    description: {en: "Chocolate shops along the evening stroll", ko: "초콜릿 가게가 있는 저녁 산책 거리"}

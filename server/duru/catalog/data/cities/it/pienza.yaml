@@ -58,4 +58,5 @@ places:
     lat: 42.99964
     lng: 11.51564
     visitMinutes: 60
+    isExcursion: true
     description: {en: "Romanesque stone among Brunello vines", ko: "포도밭 속 로마네스크 수도원"}

@@ -89,3 +89,11 @@ places:
     lng: 14.50056
     visitMinutes: 30
     description: {en: "Pilgrims' basilica in the modern town", ko: "새 시가지의 묵주 기도 성지"}
+  - id: la-cartiera
+    name: La Cartiera
+    nameKo: 라 카르티에라
+    kind: departmentStore
+    lat: 40.74139
+    lng: 14.50311
+    visitMinutes: 60
+    description: {en: "A mall in a former paper mill", ko: "옛 제지 공장에 들어선 쇼핑몰"}

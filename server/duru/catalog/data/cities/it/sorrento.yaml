@@ -101,3 +101,19 @@ places:
     visitMinutes: 240
     isExcursion: true
     description: {en: "Walk to the cape that faces Capri", ko: "카프리가 눈앞인 곶 트레킹"}
+  - id: trattoria-da-emilia
+    name: Trattoria da Emilia
+    nameKo: 트라토리아 다 에밀리아
+    kind: restaurant
+    lat: 40.6276
+    lng: 14.3658
+    visitMinutes: 75
+    description: {en: "Fish on the Marina Grande quay since 1947", ko: "1947년부터 이어 온 항구의 생선 요리"}
+  - id: via-san-cesareo
+    name: Via San Cesareo
+    nameKo: 산 체사레오 거리
+    kind: shoppingStreet
+    lat: 40.6261
+    lng: 14.3738
+    visitMinutes: 45
+    description: {en: "Limoncello and inlaid wood in a narrow lane", ko: "리몬첼로와 목공예품을 파는 골목"}

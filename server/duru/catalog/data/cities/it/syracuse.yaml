@@ -96,3 +96,11 @@ places:
     visitMinutes: 100
     closedOn: [mon]
     description: {en: "Greek Sicily, and dwarf elephants", ko: "그리스 유물과 난쟁이 코끼리"}
+  - id: ortigia-market
+    name: Ortigia Market
+    nameKo: 오르티자 시장
+    kind: market
+    lat: 37.06454
+    lng: 15.29305
+    visitMinutes: 45
+    description: {en: "Morning stalls of fish, cheese and citrus", ko: "생선과 치즈, 과일을 파는 아침 시장"}

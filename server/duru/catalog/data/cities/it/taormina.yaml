@@ -105,3 +105,11 @@ places:
     lng: 15.28848
     visitMinutes: 15
     description: {en: "Arab tower and Gothic windows on the Corso", ko: "움베르토 거리 입구의 중세 저택"}
+  - id: bam-bar
+    name: Bam Bar
+    nameKo: 밤 바
+    kind: dessert
+    lat: 37.853
+    lng: 15.2885
+    visitMinutes: 30
+    description: {en: "Almond granita with a warm brioche", ko: "아몬드 그라니타와 따뜻한 브리오슈"}

@@ -72,3 +72,11 @@ places:
     lng: 12.24795
     visitMinutes: 45
     description: {en: "Cicchetti by the fish market island", ko: "어시장 섬 옆 치케티"}
+  - id: isola-della-pescheria
+    name: Isola della Pescheria
+    nameKo: 페스케리아 어시장
+    kind: market
+    lat: 45.66675
+    lng: 12.24826
+    visitMinutes: 20
+    description: {en: "A fish market on its own river island", ko: "강 위 작은 섬에 서는 어시장"}

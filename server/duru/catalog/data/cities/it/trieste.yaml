@@ -108,3 +108,11 @@ places:
     lng: 13.77032
     visitMinutes: 45
     description: {en: "Boiled pork and horseradish since 1897", ko: "1897년부터 낸 삶은 돼지고기"}
+  - id: mercato-coperto
+    name: Mercato Coperto
+    nameKo: 트리에스테 실내 시장
+    kind: market
+    lat: 45.64888
+    lng: 13.77868
+    visitMinutes: 30
+    description: {en: "A 1930s market hall with a spiral ramp", ko: "나선 경사로가 있는 1930년대 시장"}

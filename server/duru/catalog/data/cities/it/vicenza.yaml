@@ -87,3 +87,11 @@ places:
     lng: 11.54469
     visitMinutes: 50
     description: {en: "Self-service Veneto cooking", ko: "셀프서비스 베네토 가정식"}
+  - id: corso-palladio
+    name: Corso Palladio
+    nameKo: 팔라디오 거리
+    kind: shoppingStreet
+    lat: 45.54777
+    lng: 11.54539
+    visitMinutes: 45
+    description: {en: "Shops between Renaissance palaces", ko: "르네상스 저택 사이의 상점가"}

@@ -90,3 +90,11 @@ places:
     lng: 9.5222
     visitMinutes: 30
     description: {en: "Stamps and watches on the car-free street", ko: "우표와 시계를 파는 보행자 거리"}
+  - id: berggasthaus-masescha
+    name: Berggasthaus Masescha
+    nameKo: 마세샤 산장 식당
+    kind: restaurant
+    lat: 47.13197
+    lng: 9.54373
+    visitMinutes: 90
+    description: {en: "A mountain inn above the Rhine valley", ko: "라인 계곡이 내려다보이는 산장"}

@@ -72,3 +72,11 @@ places:
     lng: 14.5106
     visitMinutes: 60
     description: {en: "Malta's largest mall, at Tigné", ko: "몰타에서 가장 큰 쇼핑몰"}
+  - id: il-merill
+    name: Il-Merill
+    nameKo: 일 메릴
+    kind: restaurant
+    lat: 35.90951
+    lng: 14.50386
+    visitMinutes: 75
+    description: {en: "Rabbit and other Maltese home cooking", ko: "토끼 요리 같은 몰타 가정식"}

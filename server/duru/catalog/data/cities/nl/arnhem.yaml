@@ -82,3 +82,4 @@ places:
     lat: 51.98328
     lng: 5.90213
     visitMinutes: 75
+    description: {en: "Local produce, across from the station", ko: "역 맞은편의 로컬 재료 식당"}

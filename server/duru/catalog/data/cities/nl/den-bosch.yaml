@@ -85,3 +85,4 @@ places:
     lat: 51.6892
     lng: 5.3035
     visitMinutes: 40
+    description: {en: "Market days on the triangular main square", ko: "삼각형 중앙 광장에 서는 장"}

@@ -81,6 +81,7 @@ places:
     lat: 51.43672
     lng: 5.4749
     visitMinutes: 75
+    description: {en: "Modern Spanish plates on a street corner", ko: "길모퉁이의 모던 스페인 식당"}
   - id: strijp-s
     name: Strijp-S
     nameKo: 스트레이프 S

@@ -84,6 +84,7 @@ places:
     lng: 4.7136
     visitMinutes: 120
     bookAhead: true
+    description: {en: "Creative French food in the Weeshuis hotel", ko: "베이스하위스 호텔의 창작 프랑스 요리"}
   - id: cheese-market
     name: Cheese Market
     nameKo: 치즈 시장

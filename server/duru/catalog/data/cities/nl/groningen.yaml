@@ -83,6 +83,7 @@ places:
     lat: 53.21987
     lng: 6.5571
     visitMinutes: 75
+    description: {en: "A bistro and brewery in a harbour warehouse", ko: "항구 창고의 비스트로 겸 양조장"}
   - id: folkingestraat
     name: Folkingestraat
     nameKo: 폴킹어 거리

@@ -73,6 +73,7 @@ places:
     lat: 52.37964
     lng: 4.63743
     visitMinutes: 75
+    description: {en: "Indonesian dishes in a listed corner house", ko: "유서 깊은 건물의 인도네시아 식당"}
   - id: grote-markt
     name: Grote Markt
     nameKo: 그로터 마르크트

@@ -102,6 +102,7 @@ places:
     lat: 52.16446
     lng: 4.48433
     visitMinutes: 75
+    description: {en: "An all-day French brasserie", ko: "하루 종일 여는 프랑스식 브라스리"}
   - id: nieuwe-rijn-market
     name: Nieuwe Rijn Market
     nameKo: 니우어 레인 시장

@@ -43,7 +43,7 @@ places:
   - id: marken
     name: Marken
     nameKo: 마르컨 마을
-    kind: museum
+    kind: district
     lat: 52.4605
     lng: 5.1062
     visitMinutes: 90

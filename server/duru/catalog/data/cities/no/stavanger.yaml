@@ -120,6 +120,7 @@ places:
     lat: 58.9698
     lng: 5.74647
     visitMinutes: 75
+    description: {en: "Norwegian cooking by a young couple", ko: "젊은 부부가 하는 노르웨이 요리"}
   - id: ovre-holmegate
     name: Øvre Holmegate
     nameKo: 외브레 홀메가테

@@ -109,3 +109,4 @@ places:
     lat: 63.4324
     lng: 10.3975
     visitMinutes: 30
+    description: {en: "The centre's pedestrian shopping street", ko: "도심의 보행자 쇼핑 거리"}

@@ -123,3 +123,4 @@ places:
     lng: 18.652
     visitMinutes: 30
     closedOn: [sun]
+    description: {en: "Food stalls in a red-brick hall", ko: "붉은 벽돌 건물 속 식료품 시장"}

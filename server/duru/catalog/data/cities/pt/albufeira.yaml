@@ -71,4 +71,5 @@ places:
     lat: 37.19099
     lng: -8.43791
     visitMinutes: 75
+    isExcursion: true
     description: {en: "Red walls of the Moorish capital", ko: "옛 이슬람 수도의 붉은 성"}

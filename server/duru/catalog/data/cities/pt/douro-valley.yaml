@@ -64,6 +64,7 @@ places:
     lat: 41.29694
     lng: -7.7125
     visitMinutes: 100
+    isExcursion: true
     description: {en: "The baroque house on the rosé label", ko: "와인 라벨 속 바로크 저택"}
   - id: lamego-cathedral
     name: Lamego Cathedral

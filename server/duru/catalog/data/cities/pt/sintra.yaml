@@ -105,3 +105,11 @@ places:
     lng: -9.39957
     visitMinutes: 20
     description: {en: "An arch that frames Pena on its peak", ko: "아치 너머로 페나 궁전이 보여요"}
+  - id: casa-piriquita
+    name: Casa Piriquita
+    nameKo: 피리퀴타
+    kind: bakery
+    lat: 38.7965
+    lng: -9.3905
+    visitMinutes: 30
+    description: {en: "Almond travesseiros, from a bakery of 1862", ko: "1862년부터 이어 온 빵집의 트라베세이루"}

@@ -84,4 +84,5 @@ places:
     lat: 39.46194
     lng: -8.38383
     visitMinutes: 75
+    isExcursion: true
     description: {en: "Reached by boat on a Tagus islet", ko: "배로 건너가는 강 위의 성"}

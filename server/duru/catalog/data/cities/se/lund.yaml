@@ -86,3 +86,4 @@ places:
     lng: 13.1947
     visitMinutes: 30
     closedOn: [sun]
+    description: {en: "A food hall on Mårtenstorget", ko: "모르텐 광장의 푸드 홀"}

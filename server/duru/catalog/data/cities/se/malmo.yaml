@@ -90,3 +90,4 @@ places:
     lat: 55.60425
     lng: 13.00124
     visitMinutes: 40
+    description: {en: "The pedestrian street south of Stortorget", ko: "스토르토리에트 남쪽 보행자 거리"}

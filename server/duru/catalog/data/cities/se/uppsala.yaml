@@ -93,3 +93,4 @@ places:
     lat: 59.85917
     lng: 17.63333
     visitMinutes: 30
+    description: {en: "A food hall between river and cathedral", ko: "강과 대성당 사이의 푸드 홀"}

@@ -114,3 +114,11 @@ places:
     lng: 32.8522
     visitMinutes: 75
     description: {en: "Ankara lamb and rice", ko: "앙카라식 양고기 밥"}
+  - id: karum
+    name: Karum
+    nameKo: 카룸
+    kind: departmentStore
+    lat: 39.90041
+    lng: 32.86348
+    visitMinutes: 45
+    description: {en: "Small boutiques near Kuğulu Park", ko: "쿠울루 공원 옆 부티크 쇼핑몰"}
