@@ -20,12 +20,14 @@ from duru.catalog.files import read_catalog
 from duru.catalog.place import Place, Theme
 from duru.core.geo import get_distance_km
 
-Verdict = Literal["confirmed", "near", "mismatch", "unlisted"]
+Verdict = Literal["sameName", "samePoint", "near", "mismatch", "unlisted"]
 
 REFERENCE_FILE_NAMES = ("places.csv.gz", "place_aliases.csv.gz")
 REVIEWED_MISMATCHES_PATH = Path(__file__).with_name("reviewed_place_mismatches.csv")
-CONFIRMED_DISTANCE_KM = 0.2
+SAME_NAME_DISTANCE_KM = 0.2
 MISMATCH_DISTANCE_KM = 1
+# About 1 m. Many rows are named only in the local language, which no word comparison matches.
+SAME_POINT_DECIMALS = 5
 # A row with the same name beyond this distance describes another place.
 SEARCH_RADIUS_KM = 10
 # At least SEARCH_RADIUS_KM wide up to 72 degrees north.
@@ -70,16 +72,21 @@ def read_reference_rows(directory: Path) -> Iterator[ReferenceRow]:
 
 
 class ReferenceIndex:
-    """Finds the rows around a place that share a word with its name."""
+    """Finds rows by position and by the words of their names."""
 
     def __init__(self, rows: Iterable[ReferenceRow]) -> None:
         self._rows: dict[tuple[int, int, str], list[ReferenceRow]] = defaultdict(list)
+        self._rows_by_point: dict[tuple[float, float], ReferenceRow] = {}
         for row in rows:
+            self._rows_by_point[round_position(row)] = row
             for word in row.words:
                 self._rows[*get_cell(row), word].append(row)
 
+    def find_row_at(self, place: Place) -> ReferenceRow | None:
+        return self._rows_by_point.get(round_position(place))
+
     def find_rows(self, place: Place, words: Iterable[str]) -> list[tuple[float, ReferenceRow]]:
-        """Return (distance in km, row) within SEARCH_RADIUS_KM, nearest first."""
+        """Return (km, row) for the rows in SEARCH_RADIUS_KM with one of `words`, nearest first."""
         lat_index, lng_index = get_cell(place)
         rows = {
             row
@@ -95,6 +102,10 @@ def get_cell(point: Place | ReferenceRow) -> tuple[int, int]:
     return int(point.lat // CELL_DEGREES), int(point.lng // CELL_DEGREES)
 
 
+def round_position(point: Place | ReferenceRow) -> tuple[float, float]:
+    return round(point.lat, SAME_POINT_DECIMALS), round(point.lng, SAME_POINT_DECIMALS)
+
+
 def is_similar_name(words: frozenset[str], other_words: frozenset[str]) -> bool:
     """True if the two names share at least half of the words of the shorter one."""
     shared_count = len(words & other_words)
@@ -108,13 +119,14 @@ def compare_place(place: Place, city: City, index: ReferenceIndex) -> Comparison
     # The city's name is in too many rows to identify a place.
     own_names = [words - city_words or words for words in names]
     for distance_km, row in index.find_rows(place, frozenset[str]().union(*own_names)):
-        if distance_km <= CONFIRMED_DISTANCE_KM:
+        if distance_km <= SAME_NAME_DISTANCE_KM:
             if any(is_similar_name(words, row.words) for words in own_names):
-                return Comparison(place, "confirmed", row)
+                return Comparison(place, "sameName", row)
         elif row.words in names:
             verdict = "near" if distance_km <= MISMATCH_DISTANCE_KM else "mismatch"
             return Comparison(place, verdict, row)
-    return Comparison(place, "unlisted")
+    row = index.find_row_at(place)
+    return Comparison(place, "samePoint" if row else "unlisted", row)
 
 
 def read_reviewed_place_ids() -> set[str]:
@@ -127,12 +139,16 @@ def count_verdicts(comparisons: Sequence[Comparison], theme: Theme) -> Counter[V
     return Counter(item.verdict for item in comparisons if item.place.theme == theme)
 
 
+def get_confirmed_share(counts: Counter[Verdict]) -> float:
+    return (counts["sameName"] + counts["samePoint"]) / counts.total()
+
+
 def print_report(comparisons: Sequence[Comparison], reviewed_ids: set[str]) -> None:
     verdicts = get_args(Verdict)
-    print("".join(f"{heading:>11}" for heading in ("theme", "places", *verdicts, "share")))
+    print("".join(f"{heading:>11}" for heading in ("theme", "places", *verdicts, "confirmed")))
     for theme in get_args(Theme):
         counts = count_verdicts(comparisons, theme)
-        share = f"{counts['confirmed'] / counts.total():.1%}"
+        share = f"{get_confirmed_share(counts):.1%}"
         cells = (theme, counts.total(), *(counts[verdict] for verdict in verdicts), share)
         print("".join(f"{cell:>11}" for cell in cells))
 
@@ -165,8 +181,7 @@ def main() -> None:
     reviewed_ids = read_reviewed_place_ids()
     print_report(comparisons, reviewed_ids)
 
-    sight_counts = count_verdicts(comparisons, "sight")
-    if sight_counts["confirmed"] < MIN_CONFIRMED_SIGHT_SHARE * sight_counts.total():
+    if get_confirmed_share(count_verdicts(comparisons, "sight")) < MIN_CONFIRMED_SIGHT_SHARE:
         raise SystemExit(f"expected at least {MIN_CONFIRMED_SIGHT_SHARE:.0%} of sights confirmed")
     mismatch_ids = {item.place.id for item in comparisons if item.verdict == "mismatch"}
     if unresolved_ids := mismatch_ids - reviewed_ids:
