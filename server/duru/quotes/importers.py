@@ -33,6 +33,10 @@ def _parse_tier(text: str) -> str:
     return TIER_BY_SPELLING.get("".join(filter(str.isalpha, text.lower())), text)
 
 
+def _collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
 def _check_not_future(day: date) -> date:
     if day > get_today():
         raise ValueError("the date is in the future")
@@ -40,7 +44,8 @@ def _check_not_future(day: date) -> date:
 
 
 Code = Annotated[str, StringConstraints(to_upper=True)]
-Name = Annotated[str, StringConstraints(max_length=100)]
+# A name is part of an offer's key, so its spacing must not tell two spellings apart.
+Name = Annotated[str, StringConstraints(max_length=100), AfterValidator(_collapse_whitespace)]
 WebUrl = Annotated[str, StringConstraints(pattern=r"^https?://\S+$", max_length=2000)]
 
 

@@ -85,3 +85,9 @@ def test_unknown_city_is_named(import_prices):
     )
 
     assert "Line 2: no city has the id or name 'Atlantis'" in output
+
+
+def test_names_that_differ_only_in_spacing_are_one_offer(import_prices):
+    rows = [build_fare(site="Site A"), build_fare(site="Site\N{NO-BREAK SPACE} A")]
+
+    assert "Imported 1 fares" in import_prices("import-fares", FARE_HEADER, *rows)
