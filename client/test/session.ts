@@ -11,6 +11,7 @@ export const testUser = {
   entitlements: [],
   freeQuoteUsed: false,
   prepAlertsOn: true,
+  unreadMailOn: true,
 };
 
 export function buildEntitlement(fields = {}) {

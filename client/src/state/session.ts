@@ -22,6 +22,7 @@ const userSchema = z.object({
   entitlements: z.array(entitlementSchema),
   freeQuoteUsed: z.boolean(),
   prepAlertsOn: z.boolean(),
+  unreadMailOn: z.boolean().default(true),
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -21,6 +21,7 @@ class UserRow(Base):
     language: Mapped[Language] = mapped_column(String(2))
     is_planner: Mapped[bool] = mapped_column(server_default=false())
     prep_alerts_on: Mapped[bool] = mapped_column(server_default=true())
+    unread_mail_on: Mapped[bool] = mapped_column(server_default=true())
     free_quote_used: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 

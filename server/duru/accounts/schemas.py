@@ -55,3 +55,4 @@ class UserChanges(ApiModel):
     display_name: DisplayName | None = None
     language: Language | None = None
     prep_alerts_on: bool | None = None
+    unread_mail_on: bool | None = None

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from duru.core.errors import ForbiddenError, NotFoundError
 from duru.core.settings import get_settings
+from duru.notifications.service import create_notification
 from duru.sharing import repository
 from duru.sharing.schemas import ShareLink
 from duru.trips import repository as trip_repository
@@ -58,6 +59,14 @@ def join_trip(token: str, user_id: UUID) -> UUID:
     role = trip.find_role(user_id)
     if role is None or (role, target.share_role) == ("viewer", "editor"):
         add_member(trip, user_id, target.share_role)
+    if role is None:
+        create_notification(
+            "companionJoined",
+            user_id=trip.owner_id,
+            actor_id=user_id,
+            trip_id=trip.id,
+            trip_title=trip.title,
+        )
     return trip.id
 
 

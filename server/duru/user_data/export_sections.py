@@ -7,6 +7,7 @@ from sqlalchemy import Select, select
 from duru.billing.models import UsageCounterRow
 from duru.bookings.models import ChecklistItemRow, SegmentRow, TicketFileRow
 from duru.itinerary.models import DayItemRow
+from duru.notifications.models import NotificationRow
 from duru.quotes.models import QuoteRow
 from duru.trips.models import MemberRow, StopRow, TripRow
 
@@ -65,6 +66,15 @@ def build_export_queries(user_id: UUID) -> dict[str, Select]:
         )
         .where(QuoteRow.trip_id.in_(trip_ids))
         .order_by(QuoteRow.trip_id, QuoteRow.created_at),
+        "notifications": select(
+            NotificationRow.kind,
+            NotificationRow.trip_title,
+            NotificationRow.excerpt,
+            NotificationRow.created_at,
+            NotificationRow.is_read,
+        )
+        .where(NotificationRow.user_id == user_id)
+        .order_by(NotificationRow.created_at),
         "usage": select(UsageCounterRow.date, UsageCounterRow.quotes, UsageCounterRow.ai_calls)
         .where(UsageCounterRow.user_id == user_id)
         .order_by(UsageCounterRow.date),

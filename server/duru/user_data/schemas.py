@@ -16,6 +16,7 @@ class User(ApiModel):
     entitlements: list[Entitlement]
     free_quote_used: bool
     prep_alerts_on: bool
+    unread_mail_on: bool
 
 
 class SignInResult(ApiModel):

@@ -26,6 +26,7 @@ def build_user(row: UserRow) -> User:
         entitlements=list_entitlements(row.id),
         free_quote_used=row.free_quote_used,
         prep_alerts_on=row.prep_alerts_on,
+        unread_mail_on=row.unread_mail_on,
     )
 
 

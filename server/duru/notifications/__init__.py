@@ -1,0 +1,1 @@
+"""The inbox, its socket event and the mail of unread comments and messages."""
