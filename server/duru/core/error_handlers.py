@@ -2,6 +2,7 @@
 
 import structlog
 from flask import Flask, Response
+from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException
@@ -35,7 +36,8 @@ STATUS_BY_ERROR_TYPE: dict[type[DomainError], int] = {
 
 def init_error_handlers(app: Flask) -> None:
     app.register_error_handler(DomainError, handle_domain_error)
-    app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(OperationalError, _handle_outage)
+    app.register_error_handler(BrokerError, _handle_outage)
     # Flask wraps an unhandled exception in InternalServerError after logging it.
     app.register_error_handler(HTTPException, _handle_http_error)
 
@@ -58,13 +60,16 @@ def handle_validation_error(error: ValidationError) -> Response:
     return handle_domain_error(InvalidInputError(fields))
 
 
-def _handle_database_outage(error: OperationalError) -> Response:
-    logger.error("database_unavailable", exc_info=error)
-    body = ErrorResponse(code="service_unavailable", message="The database is unavailable.")
-    return _make_error_response(body, 503)
+def _handle_outage(error: Exception) -> Response:
+    logger.error("dependency_unavailable", exc_info=error)
+    return handle_domain_error(UnavailableError("PostgreSQL or Redis is unavailable."))
 
 
 def _handle_http_error(error: HTTPException) -> Response:
+    # An outage during the commit, which runs after the view, arrives wrapped.
+    cause = getattr(error, "original_exception", None)
+    if isinstance(cause, OperationalError | BrokerError):
+        return _handle_outage(cause)
     code = error.name.lower().replace(" ", "_")
     body = ErrorResponse(code=code, message=error.description or error.name)
     response = _make_error_response(body, error.code or 500)

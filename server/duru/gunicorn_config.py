@@ -1,0 +1,18 @@
+"""The HTTP process: `gunicorn --config python:duru.gunicorn_config`."""
+
+from gunicorn.workers.base import Worker
+from werkzeug.test import Client
+
+wsgi_app = "duru.wsgi:app"
+# Threads and not gevent: the route solver would block a gevent worker's other requests.
+worker_class = "gthread"
+threads = 4
+# Above a proxy's usual 60 s idle timeout, so that the proxy is the one to close a connection.
+keepalive = 75
+# Above the app's 20 s request timeout, so that SIGTERM lets running requests finish.
+graceful_timeout = 25
+
+
+def post_worker_init(worker: Worker) -> None:
+    """Build this worker's caches before it accepts a request."""
+    Client(worker.wsgi).get("/ready")
