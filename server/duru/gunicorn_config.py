@@ -1,7 +1,9 @@
 """The HTTP process: `gunicorn --config python:duru.gunicorn_config`."""
 
+from typing import cast
+
+from flask import Flask
 from gunicorn.workers.base import Worker
-from werkzeug.test import Client
 
 wsgi_app = "duru.wsgi:app"
 # Threads and not gevent: the route solver would block a gevent worker's other requests.
@@ -15,4 +17,4 @@ graceful_timeout = 25
 
 def post_worker_init(worker: Worker) -> None:
     """Build this worker's caches before it accepts a request."""
-    Client(worker.wsgi).get("/ready")
+    cast(Flask, worker.wsgi).test_client().get("/ready")
