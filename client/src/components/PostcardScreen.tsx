@@ -63,12 +63,15 @@ export function PostcardHeading({ illustration, title, message }: HeadingProps) 
   );
 }
 
+export function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+}
+
 type FanProps = { cityIds: string[]; width?: number };
 
 /** Three posters, the outer two tucked low so that they clear the header's buttons. */
-export function PosterFan({ cityIds, width: fullWidth = 120 }: FanProps) {
-  const width =
-    useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_POSTER_WIDTH : fullWidth;
+export function PosterFan({ cityIds, width: fullWidth = 114 }: FanProps) {
+  const width = useIsShortScreen() ? SHORT_SCREEN_POSTER_WIDTH : fullWidth;
   const [left, middle, right] = cityIds.map((cityId) => `/posters/${cityId}.svg`);
   const sideWidth = width * 0.82;
   const middleStyle = { zIndex: 1, marginHorizontal: -0.22 * width, marginBottom: 0.03 * width };

@@ -60,6 +60,8 @@ def import_accounts(source: CsvSource) -> int:
             for line_number, row in read_rows(source, AccountRow)
         ),
     )
+    # Autovacuum never analyses a temporary table.
+    db.session.execute(text("ANALYZE staged_accounts"))
     if row := db.session.execute(FIND_CONTRADICTION).first():
         raise CsvImportError(
             f"auth_id {row.auth_id!r} with email {row.email!r} contradicts "

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
+from dev.mail_sink import MailSink
 from duru.accounts.models import SignInCodeRow
 from duru.accounts.tasks import delete_expired_credentials
 from duru.core.clock import get_now
@@ -147,3 +148,17 @@ def test_attempts_from_one_address_are_rate_limited(settings, verify_code):
     verify_code("000000")
 
     assert verify_code("000000", "other@example.com").status_code == 429
+
+
+def test_mail_is_sent_again_after_an_smtp_failure(client, mail_sink, monkeypatch):
+    accept_mail = MailSink.handle_DATA
+    refusals = ["451 Try again later"]
+
+    async def refuse_once(*arguments):
+        return refusals.pop() if refusals else await accept_mail(*arguments)
+
+    monkeypatch.setattr(MailSink, "handle_DATA", refuse_once)
+
+    client.post("/auth/code", json={"email": EMAIL})
+
+    assert (refusals, len(mail_sink.messages)) == ([], 1)

@@ -6,7 +6,12 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { PRODUCT_IDS } from "../../adapters/billing";
-import { PostcardHeading, PostcardScreen, PosterFan } from "../../components/PostcardScreen";
+import {
+  PostcardHeading,
+  PostcardScreen,
+  PosterFan,
+  useIsShortScreen,
+} from "../../components/PostcardScreen";
 import { useUser } from "../../hooks/useSession";
 import { useSignInGate } from "../../hooks/useSignInGate";
 import type { PaywallParams } from "../../navigation/prompts";
@@ -28,6 +33,8 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
   const restore = useRestore();
   // A monthly plan replaces another one in the store; a pass does not.
   const keepsRenewing = findRenewingEntitlement(useUser()) && plan === "year";
+  // On a short screen the plans come first, so that both show without scrolling.
+  const isShortScreen = useIsShortScreen();
   const scrollView = useRef<ScrollView>(null);
   useCloseOnUnlock(requiredPack);
 
@@ -61,7 +68,7 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
             { value: "aiSelf", label: t("packs.names.aiSelf"), icon: Sparkles, color: "ai" },
           ]}
         />
-        <BenefitList pack={pack} />
+        {!isShortScreen && <BenefitList pack={pack} />}
         {products.data && (
           <PlanOptions products={planProducts} selectedPlan={plan} onSelect={setPlan} />
         )}
@@ -84,12 +91,13 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
         {keepsRenewing && (
           <Banner icon={RefreshCw} tone="amber" title={t("packs.monthlyKeepsRenewing")} />
         )}
+        {isShortScreen && <BenefitList pack={pack} />}
       </ScrollView>
       <PurchaseFooter
         pack={pack}
         plan={plan}
         price={planProducts[plan]?.displayPrice}
-        onNoticeLayout={() => scrollView.current?.scrollToEnd()}
+        onNoticeLayout={() => isShortScreen || scrollView.current?.scrollToEnd()}
       />
     </PostcardScreen>
   );

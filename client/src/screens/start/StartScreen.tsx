@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Signpost from "lucide-react-native/icons/signpost";
 import { useTranslation } from "react-i18next";
+import { useUser } from "../../hooks/useSession";
 import {
+  Button,
   Column,
   HEADER_HEIGHT,
   Icon,
@@ -19,6 +21,8 @@ import { TemplateShelf } from "./TemplateShelf";
 
 export function StartScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
   return (
     <Screen>
       <Row paddingX={16} justify="space-between" style={{ minHeight: HEADER_HEIGHT }}>
@@ -28,6 +32,14 @@ export function StartScreen() {
             .
           </Text>
         </Text>
+        {!user && (
+          <Button
+            label={t("signIn.action")}
+            variant="surface"
+            size="small"
+            onPress={() => navigation.navigate("SignIn")}
+          />
+        )}
       </Row>
       <ScrollBody>
         <Text variant="title1" role="heading">
