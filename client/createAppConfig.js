@@ -31,6 +31,7 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
   },
   plugins: [
     "expo-iap",
+    "expo-notifications",
     [
       "expo-image-picker",
       {

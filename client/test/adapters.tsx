@@ -43,6 +43,16 @@ export function createTestFileStore() {
   };
 }
 
+export function createTestNotifier(permission = "granted") {
+  return {
+    getPermission: jest.fn(async () => permission),
+    requestPermission: jest.fn(async () => permission),
+    openSettings: jest.fn(),
+    replaceScheduled: jest.fn(async () => {}),
+    subscribeToTaps: jest.fn(() => () => {}),
+  };
+}
+
 export function createTestAdapters() {
   return {
     apiUrl: "https://api.example.com",
@@ -52,6 +62,7 @@ export function createTestAdapters() {
     MapView: TestMapView,
     network: { subscribe: () => () => {}, refresh: jest.fn() },
     quoteSource: serverQuoteSource,
+    notifier: createTestNotifier(),
     shareText: jest.fn(),
     tokenStore: { read: jest.fn(async () => null), write: jest.fn(), clear: jest.fn() },
   };

@@ -9,6 +9,7 @@ import { browserFileSharer } from "./fileSharer";
 import { browserFileStore } from "./fileStore";
 import { PreviewMapView } from "./map/PreviewMapView";
 import { browserNetwork } from "./network";
+import { browserNotifier } from "./notifier";
 import { getPreviewSetting } from "./previewSettings";
 import { browserTokenStore } from "./tokenStore";
 
@@ -22,6 +23,7 @@ const adapters: Adapters = {
   MapView: PreviewMapView,
   network: browserNetwork,
   quoteSource: serverQuoteSource,
+  notifier: browserNotifier,
   shareText: async (text) => localStorage.setItem("preview.sharedText", text),
   tokenStore: browserTokenStore,
 };

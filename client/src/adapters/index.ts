@@ -4,6 +4,7 @@ import type { FileSharer } from "./fileSharer";
 import type { FileStore } from "./fileStore";
 import type { MapViewProps } from "./map";
 import type { Network } from "./network";
+import type { Notifier } from "./notifier";
 import type { QuoteSource } from "./quoteSource";
 import type { TokenStore } from "./tokenStore";
 
@@ -16,6 +17,7 @@ export type Adapters = {
   MapView: ComponentType<MapViewProps>;
   network: Network;
   quoteSource: QuoteSource;
+  notifier: Notifier;
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<void>;
   tokenStore: TokenStore;

@@ -7,6 +7,8 @@ import { ApiError } from "./errors";
 export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
 const TRANSFER_TIMEOUT_MS = 180_000;
 
+const runningDownloads = new Map<string, Promise<string>>();
+
 /** A file on the server whose content never changes under its `id`. */
 export type RemoteFile = {
   /** The path on the server. */
@@ -63,8 +65,21 @@ export function getAccountPath(userId: string): StorePath {
 }
 
 /** The local URI of `file`. It is downloaded once, and opens offline from then on. */
-export async function ensureSavedFile(fileStore: FileStore, file: RemoteFile): Promise<string> {
+export function ensureSavedFile(fileStore: FileStore, file: RemoteFile): Promise<string> {
   const path = [...getCollectionPath(file.collection), file.id, file.name];
+  const key = path.join("/");
+  const download =
+    runningDownloads.get(key) ??
+    findOrDownloadFile(fileStore, file, path).finally(() => runningDownloads.delete(key));
+  runningDownloads.set(key, download);
+  return download;
+}
+
+async function findOrDownloadFile(
+  fileStore: FileStore,
+  file: RemoteFile,
+  path: StorePath,
+): Promise<string> {
   const savedUri = await fileStore.findFile(path);
   if (savedUri) return savedUri;
   const { data } = await httpClient.get<ArrayBuffer>(file.url, {

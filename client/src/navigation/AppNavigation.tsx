@@ -1,12 +1,14 @@
 import { createStaticNavigation, DefaultTheme } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import * as SplashScreen from "expo-splash-screen";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "../adapters";
 import { GuidePrefetcher } from "../components/guide/GuidePrefetcher";
 import { usePurchaseRecovery } from "../hooks/usePacks";
 import { useUserSync } from "../hooks/useSession";
 import { colors } from "../ui";
+import { BookingEffects } from "./BookingEffects";
 import { navigationRef } from "./navigationRef";
 import { RootStack } from "./RootStack";
 import { resumeInvitation } from "./resumeInvitation";
@@ -24,6 +26,7 @@ export function AppNavigation() {
   useTranslation();
   useUserSync();
   usePurchaseRecovery();
+  const [isReady, setIsReady] = useState(false);
   return (
     <>
       <GuidePrefetcher />
@@ -37,9 +40,11 @@ export function AppNavigation() {
         }}
         onReady={() => {
           resumeInvitation();
+          setIsReady(true);
           SplashScreen.hide();
         }}
       />
+      {isReady && <BookingEffects />}
     </>
   );
 }

@@ -3,7 +3,11 @@ import { CreditsScreen } from "../screens/account/CreditsScreen";
 import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { LegalScreen } from "../screens/account/LegalScreen";
 import { NotificationSettingsScreen } from "../screens/account/NotificationSettingsScreen";
+import { BookingFormScreen } from "../screens/bookingForm/BookingFormScreen";
+import { BookingScreen } from "../screens/bookings/BookingScreen";
+import { BookingsScreen } from "../screens/bookings/BookingsScreen";
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
+import { ChecklistScreen } from "../screens/checklist/ChecklistScreen";
 import { EurailScreen } from "../screens/eurail/EurailScreen";
 import { AddFromGuideScreen } from "../screens/guides/AddFromGuideScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
@@ -42,6 +46,10 @@ export const RootStack = createStackNavigator({
       linking: { path: "trips/:tripId/add-from-guide", parse: { dayOffset: Number } },
     },
     Share: ShareScreen,
+    Bookings: { screen: BookingsScreen, linking: "trips/:tripId/bookings" },
+    Booking: { screen: BookingScreen, linking: "trips/:tripId/bookings/:segmentId" },
+    BookingForm: BookingFormScreen,
+    Checklist: { screen: ChecklistScreen, linking: "trips/:tripId/checklist" },
     JoinTrip: { screen: JoinTripScreen, linking: "share/:token" },
     NotSynced: NotSyncedScreen,
     SignIn: { screen: SignInScreen, options: promptOptions, linking: "sign-in" },

@@ -5,6 +5,7 @@ import { nativeFileSharer } from "./fileSharer";
 import { nativeFileStore } from "./fileStore";
 import { GoogleMapView } from "./GoogleMapView";
 import { createNativeNetwork } from "./network";
+import { createNativeNotifier } from "./notifier";
 import { shareText } from "./shareText";
 import { secureTokenStore } from "./tokenStore";
 
@@ -17,6 +18,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     MapView: GoogleMapView,
     network: createNativeNetwork(apiUrl),
     quoteSource: serverQuoteSource,
+    notifier: createNativeNotifier(),
     shareText,
     tokenStore: secureTokenStore,
   };

@@ -1,4 +1,7 @@
 export { account } from "./account";
+export { alerts } from "./alerts";
+export { bookings } from "./bookings";
+export { checklist } from "./checklist";
 export { common } from "./common";
 export { credits } from "./credits";
 export { eurail } from "./eurail";

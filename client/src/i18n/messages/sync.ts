@@ -74,7 +74,7 @@ export const sync = defineMessages({
     discardMessage: "이 휴대폰에만 있는 내용이라 되돌릴 수 없어요.",
     copyText: "내용 복사",
     copied: "복사했어요",
-    restore: "일정 되살리기",
+    restore: "되살리기",
     changeDate: "날짜 다시 고르기",
     noneRefusedTitle: "확인할 수정이 없어요",
     allSaved: "수정한 내용이 모두 저장됐어요.",

@@ -16,6 +16,8 @@ import {
   showToast,
   Text,
 } from "../../ui";
+import { PhonePermissionCard } from "./PhonePermissionCard";
+import { UpcomingAlerts } from "./UpcomingAlerts";
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
@@ -59,9 +61,11 @@ export function NotificationSettingsScreen() {
             />
           )}
         </ListCard>
+        <PhonePermissionCard />
         <Text variant="bodySmall" color="muted">
           {t("account.notifications.hint")}
         </Text>
+        <UpcomingAlerts />
       </ScrollBody>
     </Screen>
   );

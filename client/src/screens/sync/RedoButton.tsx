@@ -11,7 +11,12 @@ export function RedoButton({ edit }: { edit: Edit }) {
   const [isPickingDate, setIsPickingDate] = useState(false);
   const redo = useAction((payload: Edit["payload"]) => redoEdit(edit.id, payload));
 
-  if (isEditOfKind(edit, "saveDayItem") && edit.refusalCode === "item_deleted") {
+  const isDeleted = edit.refusalCode === "item_deleted" || edit.refusalCode === "segment_deleted";
+  const isSave =
+    isEditOfKind(edit, "saveDayItem") ||
+    isEditOfKind(edit, "saveSegment") ||
+    isEditOfKind(edit, "saveChecklistItem");
+  if (isSave && isDeleted) {
     const creation = { ...edit.payload, snapshot: null };
     return (
       <Button label={t("sync.restore")} size="medium" onPress={() => redo.mutate(creation)} flex />

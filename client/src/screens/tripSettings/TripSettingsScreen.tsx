@@ -1,24 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type StaticScreenProps, useNavigation, usePreventRemove } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import CalendarX from "lucide-react-native/icons/calendar-x";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { getDefaultParty } from "../../api/catalog";
 import { TripView } from "../../components/trip/TripView";
 import { TripFields } from "../../components/tripForm/TripFields";
 import { useAction } from "../../hooks/useAction";
+import { useFormExit } from "../../hooks/useFormExit";
 import { type Trip, updateTrip } from "../../sync";
-import {
-  Banner,
-  Button,
-  Column,
-  confirmAction,
-  Footer,
-  NavigationHeader,
-  Screen,
-  ScrollBody,
-} from "../../ui";
+import { Banner, Button, Column, Footer, NavigationHeader, Screen, ScrollBody } from "../../ui";
 import { createTripFormSchema, type TripFormValues } from "../../utils/tripFormSchema";
 import { ChangePreviewSheet } from "./ChangePreviewSheet";
 import { type ChangePreview, getMinDays, previewChange } from "./previewChange";
@@ -34,7 +26,6 @@ export function TripSettingsScreen({ route }: StaticScreenProps<{ tripId: string
 
 function TripSettingsForm({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [snapshot] = useState(trip);
   const { companions, party, startDate, days } = snapshot;
   const form = useForm<TripFormValues>({
@@ -54,19 +45,7 @@ function TripSettingsForm({ trip }: { trip: Trip }) {
   );
   const save = useAction(({ changes }: ChangePreview) => updateTrip(snapshot, changes));
 
-  usePreventRemove(isDirty && !save.isSuccess, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t("trips.settings.discardTitle"),
-      confirmLabel: t("sync.discard"),
-      cancelLabel: t("trips.settings.keepEditing"),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
-  // In an effect, so that the guard above is off by then.
-  useEffect(() => {
-    if (save.isSuccess) navigation.goBack();
-  }, [save.isSuccess, navigation]);
+  useFormExit({ isDirty, isSaved: save.isSuccess });
 
   return (
     <Screen>

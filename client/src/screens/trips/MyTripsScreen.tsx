@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
+import { FallbackAlertBanners } from "../../components/booking/AlertBanner";
 import { QueryView } from "../../components/QueryView";
 import { SyncBanner } from "../../components/SyncBanner";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
@@ -79,6 +80,7 @@ function TripList({ trips }: { trips: Trip[] }) {
       ListHeaderComponent={
         <Column gap={12} paddingY={4}>
           <SyncBanner />
+          <FallbackAlertBanners trips={trips} />
         </Column>
       }
       renderItem={({ item }) => (

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AlertBanner } from "../../components/booking/AlertBanner";
 import { SyncBanner } from "../../components/SyncBanner";
 import { SyncStatusTag } from "../../components/SyncStatusTag";
 import { NightsBar } from "../../components/trip/NightsBar";
@@ -50,6 +51,7 @@ function TripDetail({ trip }: { trip: Trip }) {
             <NightsBar stops={trip.stops} legs={trip.legs} days={trip.days} />
           </Card>
           <SyncBanner tripId={trip.id} />
+          <AlertBanner trip={trip} />
           <TripHub trip={trip} />
           <TripRoute trip={trip} />
         </Column>

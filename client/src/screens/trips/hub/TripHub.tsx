@@ -1,5 +1,7 @@
 import { canEditTrip, type Trip } from "../../../sync";
 import { ListCard } from "../../../ui";
+import { BookingsTile } from "./BookingsTile";
+import { ChecklistLinkRow } from "./ChecklistLinkRow";
 import { DatesRow } from "./DatesRow";
 import { EurailTile } from "./EurailTile";
 import { HubTileGrid } from "./HubTile";
@@ -12,11 +14,13 @@ export function TripHub({ trip }: { trip: Trip }) {
   return (
     <>
       <HubTileGrid>
+        <BookingsTile trip={trip} />
         {canEditTrip(trip) && <StudioTile trip={trip} />}
         <EurailTile trip={trip} />
       </HubTileGrid>
       <ListCard inset={48}>
         <QuoteRow trip={trip} />
+        <ChecklistLinkRow trip={trip} />
         <ShareRow trip={trip} />
         {canEditTrip(trip) && <DatesRow trip={trip} />}
       </ListCard>

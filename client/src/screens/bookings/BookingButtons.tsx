@@ -1,0 +1,50 @@
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import { useTranslation } from "react-i18next";
+import { useOpenSite } from "../../hooks/useOpenSite";
+import { Button, type ButtonProps, Switch } from "../../ui";
+import type { SegmentActions } from "./useSegmentActions";
+
+const SITE_NAMES: Record<string, string> = {
+  naver: "Naver",
+  booking: "Booking.com",
+  "sncf-connect": "SNCF",
+  sbb: "SBB",
+  bahn: "DB",
+  oebbtickets: "ÖBB",
+  lefrecce: "Trenitalia",
+  trenitalia: "Trenitalia",
+  eurostar: "Eurostar",
+};
+
+export function getHost(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, "");
+}
+
+export function BookOnSiteButton({ url, size }: { url: string; size?: ButtonProps["size"] }) {
+  const { t } = useTranslation();
+  const openSite = useOpenSite();
+  const site = SITE_NAMES[getHost(url).split(".").at(-2) ?? ""];
+  return (
+    <Button
+      label={site ? t("bookings.bookOn", { site }) : t("bookings.openSite")}
+      trailingIcon={ArrowUpRight}
+      size={size}
+      onPress={() => openSite(url)}
+      flex
+    />
+  );
+}
+
+export function AlertSwitch({ title, actions }: { title: string; actions: SegmentActions }) {
+  const { t } = useTranslation();
+  return (
+    <Switch
+      accessibilityLabel={t("bookings.alertFor", { title })}
+      icon={actions.isAlertOn ? Bell : BellOff}
+      isOn={actions.isAlertOn}
+      onChange={actions.setAlert}
+    />
+  );
+}

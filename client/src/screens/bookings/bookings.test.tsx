@@ -1,0 +1,59 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createTestNotifier } from "../../../test/adapters";
+import { fakeApi, refusals } from "../../../test/fakeApi";
+import { buildSegment } from "../../../test/fixtures/segments";
+import { buildTrip } from "../../../test/fixtures/trips";
+import { renderScreen } from "../../../test/render";
+import { buildEntitlement, signInTestUser } from "../../../test/session";
+import { startSyncWithTrips } from "../../../test/sync";
+import { BookingEffects } from "../../navigation/BookingEffects";
+import { stopSync } from "../../sync/session";
+import { BookingScreen } from "./BookingScreen";
+import { BookingsScreen } from "./BookingsScreen";
+
+const params = { tripId: "trip-1", segmentId: "segment-1" };
+
+async function startWithSegment(segmentFields = {}, tripFields = {}) {
+  await signInTestUser({ entitlements: [buildEntitlement()] });
+  await startSyncWithTrips([buildTrip({ segments: [buildSegment(segmentFields)], ...tripFields })]);
+}
+
+it("counts a booking that is marked offline", async () => {
+  await startWithSegment();
+  fakeApi.refuse("PUT /trips/trip-1/segments/segment-1", refusals.offline);
+  renderScreen(BookingsScreen, { params });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Mark booked" }));
+
+  expect(await screen.findByLabelText("1 of 1 booked")).toBeVisible();
+});
+
+it("shows a viewer the booking window and no controls", async () => {
+  await startWithSegment({}, { role: "viewer" });
+  renderScreen(BookingsScreen, { params });
+
+  expect(await screen.findByText("Best to book today")).toBeVisible();
+  expect(screen.queryByRole("switch")).toBeNull();
+  expect(screen.queryByRole("button", { name: "Mark booked" })).toBeNull();
+});
+
+it("marks an arrival on the next day with +1", async () => {
+  const schedule = { startDate: "2027-05-17", startTime: "21:25", endDate: "2027-05-18" };
+  await startWithSegment({ ...schedule, endTime: "15:45", durationMinutes: 680 });
+  renderScreen(BookingScreen, { params });
+
+  expect(await screen.findByText("+1")).toBeVisible();
+  expect(screen.getByText("11h 20m")).toBeVisible();
+});
+
+it("cancels the scheduled alerts when the account's trips are gone", async () => {
+  await startWithSegment();
+  const notifier = createTestNotifier();
+  const getScheduled = () => notifier.replaceScheduled.mock.lastCall?.[0];
+  renderScreen(BookingEffects, { adapters: { notifier } });
+  await waitFor(() => expect(getScheduled()).toHaveLength(1));
+
+  act(stopSync);
+
+  await waitFor(() => expect(getScheduled()).toEqual([]));
+});
