@@ -3,6 +3,7 @@ export { alerts } from "./alerts";
 export { bookings } from "./bookings";
 export { checklist } from "./checklist";
 export { common } from "./common";
+export { composer } from "./composer";
 export { credits } from "./credits";
 export { eurail } from "./eurail";
 export { files } from "./files";

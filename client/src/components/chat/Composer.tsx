@@ -1,0 +1,91 @@
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import {
+  Column,
+  colors,
+  FieldError,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  TextInput,
+  useBottomPadding,
+} from "../../ui";
+
+type Props = {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Receives the trimmed text. The caller clears `value`. */
+  onSend: (text: string) => void;
+  /** Also the input's accessibility label. */
+  placeholder: string;
+  /** In code points, as the server counts. */
+  maxLength: number;
+  isSendDisabled?: boolean;
+  /** A button before the input. */
+  leading?: ReactNode;
+};
+
+/** The last child of a `ChatBody`. Offline, it keeps the text and disables send. */
+export function Composer({ value, onChangeText, onSend, placeholder, maxLength, ...props }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const paddingBottom = useBottomPadding();
+  const text = value.trim();
+  const isTooLong = [...text].length > maxLength;
+  return (
+    <Column gap={8} paddingX={12} style={[styles.bar, { paddingBottom }]}>
+      {!isOnline && (
+        <Row role="status" gap={6} justify="center">
+          <Icon icon={WifiOff} size={14} color="muted" />
+          <Text variant="caption" color="muted">
+            {t("composer.offline")}
+          </Text>
+        </Row>
+      )}
+      {isTooLong && <FieldError message={t("composer.tooLong", { maxLength })} />}
+      <Row gap={8} align="flex-end">
+        {props.leading}
+        <TextInput
+          multiline
+          accessibilityLabel={placeholder}
+          placeholder={placeholder}
+          value={value}
+          onChangeText={onChangeText}
+          style={[styles.input, value === "" && styles.emptyInput]}
+        />
+        <IconButton
+          icon={ArrowUp}
+          variant="primary"
+          accessibilityLabel={t("composer.send")}
+          isDisabled={!isOnline || text === "" || isTooLong || props.isSendDisabled}
+          onPress={() => onSend(text)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minHeight: 40,
+    maxHeight: 120,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    lineHeight: 20,
+    borderRadius: 20,
+    backgroundColor: colors.fill,
+  },
+  emptyInput: { height: 40 },
+});
