@@ -59,6 +59,8 @@ class City(Record):
     timezone: str
     # Lower is more popular; cities may share a rank.
     rank: int = Field(ge=1)
+    # Added before and after every train where the termini lie across the city from each other.
+    station_access_minutes: int = Field(default=0, ge=0)
     nights: NightsRange
     best_months: tuple[Month, ...] = Field(min_length=1)
     suits: tuple[Companions, ...] = Field(min_length=1)

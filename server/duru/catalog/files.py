@@ -10,6 +10,7 @@ from duru.catalog.curated import ClassicRoute, Photo, Region, Template
 from duru.catalog.snapshot import Catalog
 from duru.catalog.transit import CityTransit
 from duru.catalog.yaml_files import CatalogError, RecordReader
+from duru.core.schemas import LocalizedText
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -39,6 +40,7 @@ def read_catalog(directory: Path = DATA_DIRECTORY) -> Catalog:
         photos=reader.read_records("photos.yaml", Photo),
         transit=reader.read_records("transit/*.yaml", CityTransit),
     )
+    stations = reader.read_records("stations.yaml", LocalizedText)
     # References are checked only between valid records, so that one typo gives one problem.
     if problems := reader.problems or list(check_sources(sources)):
         raise CatalogError(problems)
@@ -53,6 +55,7 @@ def read_catalog(directory: Path = DATA_DIRECTORY) -> Catalog:
         regions={item.record.id: item.record for item in sources.regions},
         classic_routes={item.record.id: item.record for item in sources.classic_routes},
         templates={item.record.id: item.record for item in sources.templates},
+        station_names={item.record.en: item.record for item in stations},
         photos={item.record.id: item.record for item in sources.photos},
         transit={item.record.city_id: item.record for item in sources.transit},
     )

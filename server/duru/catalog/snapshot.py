@@ -3,12 +3,15 @@
 from collections import Counter
 from functools import cached_property
 
+from pydantic import Field
+
 from duru.catalog.city import City
 from duru.catalog.connection import Airport, Connection, Operator
 from duru.catalog.curated import ClassicRoute, Photo, Region, Template
 from duru.catalog.place import Place
 from duru.catalog.record import Record
 from duru.catalog.transit import CityTransit
+from duru.core.schemas import LocalizedText
 
 
 class Catalog(Record):
@@ -24,6 +27,8 @@ class Catalog(Record):
     classic_routes: dict[str, ClassicRoute]
     templates: dict[str, Template]
     photos: dict[str, Photo]
+    # Keyed by the name that `change_at` uses.
+    station_names: dict[str, LocalizedText] = Field(default_factory=dict)
     # Keyed by city id.
     transit: dict[str, CityTransit]
 

@@ -53,6 +53,11 @@ class Settings(BaseSettings):
     # While it is unset, the checklist tells travellers to check whether ETIAS has started.
     etias_start_date: date | None = None
 
+    # With these, a share link opens the app directly. The first is "<team id>.<bundle id>".
+    ios_app_id: str | None = None
+    android_package_name: str | None = None
+    android_certificate_fingerprints: list[str] = []
+
     trusted_proxy_count: int = Field(default=0, ge=0)
     guest_rate_limit: str = "120/minute"
     sign_in_rate_limit: str = "20/minute;200/hour"

@@ -95,7 +95,7 @@ def _list_change_stations(catalog: Catalog, path: Sequence[RideEdge]) -> Iterato
         if edge.minutes == get_duration_minutes(edge.connection):
             stations = edge.connection.change_at
             for station in stations if _is_forward(edge) else reversed(stations):
-                yield LocalizedText(en=station, ko=station)
+                yield catalog.station_names.get(station, LocalizedText(en=station, ko=station))
         if edge is not path[-1]:
             city = catalog.cities[edge.to_city_id]
             yield LocalizedText(en=city.name, ko=city.name_ko)

@@ -83,13 +83,13 @@ def list_ride_edges(catalog: Catalog) -> list[RideEdge]:
     edges = [
         edge
         for connection in catalog.connections.values()
-        for edge in _split_connection(connection, transfer_minutes)
+        for edge in _split_connection(catalog, connection, transfer_minutes)
     ]
     return edges + [edge.reverse() for edge in edges]
 
 
 def _split_connection(
-    connection: Connection, transfer_minutes: dict[str, int]
+    catalog: Catalog, connection: Connection, transfer_minutes: dict[str, int]
 ) -> Iterator[RideEdge]:
     for (from_id, departure), (to_id, arrival) in combinations(connection.calls.items(), 2):
         lead_minutes = BOARDING_MINUTES[connection.mode]
@@ -97,4 +97,7 @@ def _split_connection(
         if connection.mode == "flight":
             lead_minutes += transfer_minutes.get(from_id, DEFAULT_AIRPORT_TRANSFER_MINUTES)
             trail_minutes += transfer_minutes.get(to_id, DEFAULT_AIRPORT_TRANSFER_MINUTES)
+        elif connection.mode == "train":
+            lead_minutes += catalog.cities[from_id].station_access_minutes
+            trail_minutes += catalog.cities[to_id].station_access_minutes
         yield RideEdge(connection, from_id, to_id, arrival - departure, lead_minutes, trail_minutes)

@@ -1,9 +1,11 @@
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useAdapters } from "../../adapters";
 import type { MapPin, MapViewProps } from "../../adapters/map";
 import { useCities } from "../../hooks/useCatalog";
 import { COUNTRY_ZOOM, useFittedCamera } from "../../hooks/useFittedCamera";
 import { useFormat } from "../../hooks/useFormat";
-import { createStopPins } from "./stopPins";
+import { layOutPins, type Viewport } from "./pinLayout";
 
 type Props = { stops: { cityId: string; enRoute?: string[] }[]; insets: MapViewProps["insets"] };
 
@@ -11,10 +13,21 @@ export function RouteMap({ stops, insets }: Props) {
   const { MapView } = useAdapters();
   const format = useFormat();
   const { getCities } = useCities();
+  const { fontScale } = useWindowDimensions();
+  const [viewport, setViewport] = useState<Viewport>();
   const cities = getCities(stops.map((stop) => stop.cityId));
   const path = getCities(stops.flatMap((stop) => [stop.cityId, ...(stop.enRoute ?? [])]));
   const camera = useFittedCamera(path, insets, COUNTRY_ZOOM);
 
+  const stopPins = cities.map(
+    (city, index): MapPin => ({
+      id: `stop-${index}`,
+      coordinate: city,
+      appearance: { kind: "number", number: index + 1 },
+      label: format.name(city),
+      accessibilityLabel: `${index + 1}. ${format.name(city)}`,
+    }),
+  );
   const waypoints = [...new Set(path)]
     .filter((city) => !cities.includes(city))
     .map(
@@ -30,7 +43,11 @@ export function RouteMap({ stops, insets }: Props) {
       camera={camera}
       insets={insets}
       lines={[{ id: "route", coordinates: path }]}
-      pins={[...waypoints, ...createStopPins(cities, camera, format.name)]}
+      pins={[
+        ...waypoints,
+        ...(viewport ? layOutPins(stopPins, [], viewport, fontScale) : stopPins),
+      ]}
+      onViewportChange={setViewport}
     />
   );
 }

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useAdapters } from "../../adapters";
 import type { Coordinate, MapBounds, MapPin, MapViewProps } from "../../adapters/map";
+import { layOutPins, type Viewport } from "../../components/route/pinLayout";
 import { useCatalog, useCities } from "../../hooks/useCatalog";
 import { COUNTRY_ZOOM, useFittedCamera } from "../../hooks/useFittedCamera";
 import { useFormat } from "../../hooks/useFormat";
 import { MAX_FONT_SCALE } from "../../ui";
-import { layOutPins, type Viewport } from "./pinLayout";
 import type { RoutePlan } from "./useRoutePlan";
 import type { StopActions } from "./useStopActions";
 

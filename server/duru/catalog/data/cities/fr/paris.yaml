@@ -8,6 +8,7 @@ lat: 48.8566
 lng: 2.3522
 timezone: Europe/Paris
 rank: 1
+stationAccessMinutes: 20
 nights: {min: 3, usual: 4, max: 6}
 bestMonths: [4, 5, 6, 9, 10]
 suits: [solo, couple, family, friends]

@@ -8,6 +8,7 @@ lat: 51.5074
 lng: -0.1278
 timezone: Europe/London
 rank: 2
+stationAccessMinutes: 15
 nights: {min: 3, usual: 4, max: 6}
 bestMonths: [5, 6, 7, 8, 9, 12]
 suits: [solo, couple, family, friends]

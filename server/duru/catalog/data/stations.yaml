@@ -1,0 +1,205 @@
+# Korean names for `changeAt`. A station that is missing here keeps its own name.
+- {en: Aachen Hbf, ko: 아헨 중앙역}
+- {en: Almere Centrum, ko: 알메러 센트륌}
+- {en: Alvesta, ko: 알베스타}
+- {en: Amersfoort, ko: 아메르스포르트}
+- {en: Amstetten, ko: 암슈테텐}
+- {en: Ansbach, ko: 안스바흐}
+- {en: Antequera-Santa Ana, ko: 안테케라 산타아나}
+- {en: Appenweier, ko: 아펜바이어}
+- {en: Ashford International, ko: 애시퍼드 인터내셔널}
+- {en: Attnang-Puchheim, ko: 아트낭푸흐하임}
+- {en: Augsburg, ko: 아우크스부르크}
+- {en: Bad Ischl, ko: 바트이슐}
+- {en: Bad Kleinen, ko: 바트클라이넨}
+- {en: Balatonfüred, ko: 벌러톤퓌레드}
+- {en: Barvaux, ko: 바르보}
+- {en: Basel SBB, ko: 바젤 SBB}
+- {en: Bellegarde, ko: 벨가르드}
+- {en: Benicarló-Peñíscola, ko: 베니카를로 페니스콜라}
+- {en: Bern, ko: 베른}
+- {en: Biel/Bienne, ko: 빌/비엔}
+- {en: Birmingham New Street, ko: 버밍엄 뉴스트리트}
+- {en: Boden, ko: 보덴}
+- {en: Borgarnes, ko: 보르가르네스}
+- {en: Bramming, ko: 브라밍}
+- {en: Breisach, ko: 브라이자흐}
+- {en: Brescia, ko: 브레시아}
+- {en: Brig, ko: 브리크}
+- {en: Bristol Temple Meads, ko: 브리스틀 템플미즈}
+- {en: Brive-la-Gaillarde, ko: 브리브라가야르드}
+- {en: Brussels-North, ko: 브뤼셀 북역}
+- {en: Bréauté-Beuzeville, ko: 브레오테 뵈즈빌}
+- {en: Buchloe, ko: 부흘로에}
+- {en: Buchs SG, ko: 북스}
+- {en: Bulle, ko: 뷜}
+- {en: Buxton, ko: 벅스턴}
+- {en: Břeclav, ko: 브르제츨라프}
+- {en: Caen, ko: 캉}
+- {en: Cagnes-sur-Mer, ko: 카뉴쉬르메르}
+- {en: Cairnryan, ko: 케언라이언}
+- {en: Camp de Tarragona, ko: 캄프 데 타라고나}
+- {en: Catania, ko: 카타니아}
+- {en: Cavaillon, ko: 카바용}
+- {en: Chambéry, ko: 샹베리}
+- {en: Champagne-Ardenne TGV, ko: 샹파뉴아르덴 TGV}
+- {en: Cheb, ko: 헤프}
+- {en: Chester, ko: 체스터}
+- {en: Chesterfield, ko: 체스터필드}
+- {en: Chiusi, ko: 키우시}
+- {en: Chur, ko: 쿠어}
+- {en: Colle di Val d'Elsa, ko: 콜레 디 발델사}
+- {en: Courmayeur, ko: 쿠르마유르}
+- {en: Denizli, ko: 데니즐리}
+- {en: Desenzano del Garda, ko: 데센차노 델 가르다}
+- {en: Didcot Parkway, ko: 디드콧 파크웨이}
+- {en: Dobbiaco, ko: 도비아코}
+- {en: Dombås, ko: 돔보스}
+- {en: Domodossola, ko: 도모도솔라}
+- {en: Doncaster, ko: 동커스터}
+- {en: Empoli, ko: 엠폴리}
+- {en: Ennis, ko: 에니스}
+- {en: Ettelbruck, ko: 에텔브루크}
+- {en: Feldkirch, ko: 펠트키르히}
+- {en: Figeac, ko: 피자크}
+- {en: Fortezza, ko: 포르테차}
+- {en: Frederikshavn, ko: 프레데릭스하운}
+- {en: Freilassing, ko: 프라이라싱}
+- {en: Garmisch-Partenkirchen, ko: 가르미슈파르텐키르헨}
+- {en: Genova Piazza Principe, ko: 제노바 피아차 프린치페}
+- {en: Gorna Oryahovitsa, ko: 고르나오랴호비차}
+- {en: Gossau SG, ko: 고사우}
+- {en: Grütschalp, ko: 그뤼치알프}
+- {en: Göteborg Central, ko: 예테보리 중앙역}
+- {en: Halberstadt, ko: 할버슈타트}
+- {en: Halle (Saale) Hbf, ko: 할레 중앙역}
+- {en: Hallstatt Bahnhof (ferry), ko: 할슈타트역(페리)}
+- {en: Hamburg, ko: 함부르크}
+- {en: Haparanda, ko: 하파란다}
+- {en: Havlíčkův Brod, ko: 하블리치쿠프브로트}
+- {en: Hendaye, ko: 앙다이}
+- {en: Holyhead, ko: 홀리헤드}
+- {en: Hronská Dúbrava, ko: 흐론스카두브라바}
+- {en: Igoumenitsa, ko: 이구메니차}
+- {en: Interlaken Ost, ko: 인터라켄 동역}
+- {en: Ivrea, ko: 이브레아}
+- {en: Jihlava, ko: 이흘라바}
+- {en: Karlsruhe, ko: 카를스루에}
+- {en: Karlsruhe Hbf, ko: 카를스루에 중앙역}
+- {en: Kaufbeuren, ko: 카우프보이렌}
+- {en: Koblenz, ko: 코블렌츠}
+- {en: Kolding, ko: 콜링}
+- {en: Kortrijk, ko: 코르트레이크}
+- {en: Kostelec u Jihlavy, ko: 코스텔레츠 우 이흘라비}
+- {en: Kreuzlingen, ko: 크로이츨링겐}
+- {en: Kyllini, ko: 킬리니}
+- {en: La Spezia Centrale, ko: 라스페치아 중앙역}
+- {en: Lamezia Terme, ko: 라메치아테르메}
+- {en: Landeck-Zams, ko: 란데크 참스}
+- {en: Lausanne, ko: 로잔}
+- {en: Lauterbrunnen, ko: 라우터브루넨}
+- {en: Le Havre, ko: 르아브르}
+- {en: Leamington Spa, ko: 레밍턴스파}
+- {en: Lecco, ko: 레코}
+- {en: Leipzig, ko: 라이프치히}
+- {en: Leuchars, ko: 루커스}
+- {en: Leuk, ko: 로이크}
+- {en: Limerick Junction, ko: 리머릭 정션}
+- {en: Linz, ko: 린츠}
+- {en: Lisieux, ko: 리지외}
+- {en: Lloret de Mar, ko: 요레트데마르}
+- {en: Magdeburg Hbf, ko: 마그데부르크 중앙역}
+- {en: Mallow, ko: 맬로}
+- {en: Mals, ko: 말스}
+- {en: Mannheim, ko: 만하임}
+- {en: Martigny, ko: 마르티니}
+- {en: Massy TGV, ko: 마시 TGV}
+- {en: Mediaș, ko: 메디아슈}
+- {en: Messina, ko: 메시나}
+- {en: Messina Centrale, ko: 메시나 중앙역}
+- {en: Middlesbrough, ko: 미들즈브러}
+- {en: Mockava, ko: 모츠카바}
+- {en: Monistrol de Montserrat, ko: 모니스트롤 데 몬세라트}
+- {en: Montbovon, ko: 몽보봉}
+- {en: Moreton-in-Marsh, ko: 모턴인마시}
+- {en: Moskenes, ko: 모스케네스}
+- {en: Mudanya, ko: 무다니아}
+- {en: Murcia, ko: 무르시아}
+- {en: Murnau, ko: 무르나우}
+- {en: Myrdal, ko: 뮈르달}
+- {en: Mġarr harbour, ko: 임자르 항구}
+- {en: Nafpaktos, ko: 나프팍토스}
+- {en: Narbonne, ko: 나르본}
+- {en: Nynäshamn, ko: 뉘네스함}
+- {en: Oberhausen, ko: 오버하우젠}
+- {en: Offenburg, ko: 오펜부르크}
+- {en: Osnabrück, ko: 오스나브뤼크}
+- {en: Ourense, ko: 오렌세}
+- {en: Oxenholme, ko: 옥슨홈}
+- {en: Parikkala, ko: 파리칼라}
+- {en: Penrith, ko: 펜리스}
+- {en: Pesaro, ko: 페사로}
+- {en: Peterborough, ko: 피터버러}
+- {en: Poggibonsi, ko: 포지본시}
+- {en: Pontedera, ko: 폰테데라}
+- {en: Pontorson, ko: 퐁토르송}
+- {en: Portbou, ko: 포르트보우}
+- {en: Pozzallo, ko: 포찰로}
+- {en: Preston, ko: 프레스턴}
+- {en: Pyrgos, ko: 피르고스}
+- {en: Reading, ko: 레딩}
+- {en: Rennes, ko: 렌}
+- {en: Reutte, ko: 로이테}
+- {en: Riez, ko: 리에즈}
+- {en: Rijeka, ko: 리예카}
+- {en: Rosarno, ko: 로사르노}
+- {en: Rotterdam Centraal, ko: 로테르담 중앙역}
+- {en: Ruse, ko: 루세}
+- {en: Saint-Gervais, ko: 생제르베}
+- {en: Saint-Raphaël, ko: 생라파엘}
+- {en: Salerno, ko: 살레르노}
+- {en: Sant Vicenç de Calders, ko: 산트비센스 데 칼데르스}
+- {en: Santa Margherita Ligure, ko: 산타마르게리타리구레}
+- {en: Sargans, ko: 자르간스}
+- {en: Sassari, ko: 사사리}
+- {en: Savona, ko: 사보나}
+- {en: Scuol-Tarasp, ko: 슈쿠올 타라스프}
+- {en: Siegburg/Bonn, ko: 지크부르크/본}
+- {en: Singen (Hohentwiel), ko: 징겐}
+- {en: Slough, ko: 슬라우}
+- {en: Souillac, ko: 수이야크}
+- {en: Sparta, ko: 스파르타}
+- {en: Spiez, ko: 슈피츠}
+- {en: St Erth, ko: 세인트어스}
+- {en: St. Pölten Hbf, ko: 장크트푈텐 중앙역}
+- {en: Stara Zagora, ko: 스타라자고라}
+- {en: Steenwijk, ko: 스테인베이크}
+- {en: Steinach, ko: 슈타이나흐}
+- {en: Steinach (b Rothenburg), ko: 슈타이나흐}
+- {en: Terontola-Cortona, ko: 테론톨라 코르토나}
+- {en: Thalwil, ko: 탈빌}
+- {en: Tirano, ko: 티라노}
+- {en: Toulon, ko: 툴롱}
+- {en: Tralee, ko: 트랄리}
+- {en: Treuchtlingen, ko: 트로이히틀링겐}
+- {en: Trieste Centrale, ko: 트리에스테 중앙역}
+- {en: Trikala, ko: 트리칼라}
+- {en: Tunes, ko: 투느스}
+- {en: Utrecht, ko: 위트레흐트}
+- {en: Vallorcine, ko: 발로르신}
+- {en: Valmondois, ko: 발몽두아}
+- {en: Vejle, ko: 바일레}
+- {en: Ventimiglia, ko: 벤티밀리아}
+- {en: Vernon-Giverny, ko: 베르농 지베르니}
+- {en: Villach, ko: 필라흐}
+- {en: Visp, ko: 비스프}
+- {en: Wiesbaden Hbf, ko: 비스바덴 중앙역}
+- {en: Wigan North Western, ko: 위건 노스웨스턴}
+- {en: Winterthur, ko: 빈터투어}
+- {en: Wörgl Hbf, ko: 뵈르글 중앙역}
+- {en: Würzburg, ko: 뷔르츠부르크}
+- {en: Zernez, ko: 체르네츠}
+- {en: Zgorzelec, ko: 즈고젤레츠}
+- {en: Zurich, ko: 취리히}
+- {en: Zweilütschinen, ko: 츠바이뤼치넨}
+- {en: Zwolle, ko: 즈볼러}
