@@ -73,3 +73,11 @@ places:
     lng: 12.79529
     visitMinutes: 75
     description: {en: "Steaks and pasta among bric-a-brac", ko: "골동품 가득한 스테이크집"}
+  - id: stadtplatz
+    name: Stadtplatz
+    nameKo: 슈타트 광장
+    kind: shoppingStreet
+    lat: 47.3233
+    lng: 12.7968
+    visitMinutes: 45
+    description: {en: "Sport and costume shops by the old tower", ko: "옛 탑 둘레의 스포츠와 전통 의상 가게"}

@@ -88,3 +88,11 @@ places:
     lng: 17.25136
     visitMinutes: 30
     description: {en: "A mighty organ and a tower view", ko: "대형 오르간과 전망탑"}
+  - id: upper-square
+    name: Upper Square
+    nameKo: 호르니 광장
+    kind: foodStreet
+    lat: 49.5938
+    lng: 17.2512
+    visitMinutes: 60
+    description: {en: "Cafés and pubs facing the Trinity column", ko: "성 삼위일체 기둥 앞 카페와 펍"}

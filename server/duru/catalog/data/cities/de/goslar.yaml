@@ -74,3 +74,11 @@ places:
     visitMinutes: 60
     closedOn: [mon]
     description: {en: "The bronze Krodo Altar", ko: "청동 크로도 제단이 있는 곳"}
+  - id: marktplatz
+    name: Marktplatz
+    nameKo: 마르크트 광장
+    kind: foodStreet
+    lat: 51.9061
+    lng: 10.429
+    visitMinutes: 60
+    description: {en: "Inns and cafés round the eagle fountain", ko: "독수리 분수를 둘러싼 식당과 카페"}

@@ -71,3 +71,11 @@ places:
     lng: 9.684
     visitMinutes: 40
     description: {en: "The island's arcaded main street", ko: "섬 한가운데의 상점 거리"}
+  - id: seepromenade
+    name: Seepromenade
+    nameKo: 호반 산책로
+    kind: foodStreet
+    lat: 47.544
+    lng: 9.683
+    visitMinutes: 60
+    description: {en: "Terraces facing the lion and the lighthouse", ko: "사자상과 등대가 보이는 테라스"}

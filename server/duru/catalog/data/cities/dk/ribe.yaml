@@ -73,3 +73,11 @@ places:
     lng: 8.7625
     visitMinutes: 75
     description: {en: "Danish dishes in a tiny inn from 1600", ko: "1600년 여관의 덴마크 요리"}
+  - id: overdammen
+    name: Overdammen
+    nameKo: 오베르다멘
+    kind: shoppingStreet
+    lat: 55.3288
+    lng: 8.7632
+    visitMinutes: 45
+    description: {en: "Small shops along the old mill dam", ko: "옛 물레방아 둑길의 작은 가게들"}

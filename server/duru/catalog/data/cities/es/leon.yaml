@@ -95,3 +95,11 @@ places:
     lng: -5.56951
     visitMinutes: 75
     description: {en: "Big plates of cecina and chorizo", ko: "푸짐한 소고기 햄 세시나"}
+  - id: calle-ancha
+    name: Calle Ancha
+    nameKo: 안차 거리
+    kind: shoppingStreet
+    lat: 42.5985
+    lng: -5.5692
+    visitMinutes: 45
+    description: {en: "Shops between Gaudí's house and the cathedral", ko: "가우디 건물과 대성당 사이의 상점가"}

@@ -76,3 +76,11 @@ places:
     visitMinutes: 75
     closedOn: [tue]
     description: {en: "Minoan finds in a new building", ko: "미노아 유물의 새 박물관"}
+  - id: skridlof-street
+    name: Skridlof Street
+    nameKo: 스크리들로프 가죽 거리
+    kind: shoppingStreet
+    lat: 35.5146
+    lng: 24.0185
+    visitMinutes: 45
+    description: {en: "The old leather lane, for bags and sandals", ko: "가방과 샌들을 파는 가죽 골목"}

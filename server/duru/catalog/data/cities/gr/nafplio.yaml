@@ -75,3 +75,11 @@ places:
     lng: 22.79636
     visitMinutes: 50
     description: {en: "The oldest walls, above the red roofs", ko: "붉은 지붕 위의 옛 성벽"}
+  - id: staikopoulou-street
+    name: Staikopoulou Street
+    nameKo: 스타이코풀루 거리
+    kind: foodStreet
+    lat: 37.5654
+    lng: 22.7965
+    visitMinutes: 60
+    description: {en: "Tavernas behind Syntagma Square", ko: "신타그마 광장 뒤 타베르나 골목"}

@@ -65,3 +65,11 @@ places:
     visitMinutes: 240
     isExcursion: true
     description: {en: "A palm-lined river meets the sea", ko: "야자 숲 강이 바다와 만나는 곳"}
+  - id: souliou-street
+    name: Souliou Street
+    nameKo: 술리우 거리
+    kind: shoppingStreet
+    lat: 35.3688
+    lng: 24.4755
+    visitMinutes: 45
+    description: {en: "Herbs and crafts in a narrow lane", ko: "허브와 공예품을 파는 좁은 골목"}

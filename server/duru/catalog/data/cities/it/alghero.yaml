@@ -81,3 +81,11 @@ places:
     lng: 8.31375
     visitMinutes: 20
     description: {en: "A sandstone cloister off the main lane", ko: "골목 안 사암 회랑"}
+  - id: via-carlo-alberto
+    name: Via Carlo Alberto
+    nameKo: 카를로 알베르토 거리
+    kind: shoppingStreet
+    lat: 40.558
+    lng: 8.3135
+    visitMinutes: 45
+    description: {en: "Red coral jewellers in the old town", ko: "구시가의 붉은 산호 보석 가게"}

@@ -121,3 +121,11 @@ places:
     lng: 14.62741
     visitMinutes: 30
     description: {en: "Ricotta and pear cake in Minori", ko: "미노리의 리코타 배 케이크"}
+  - id: via-lorenzo-d-amalfi
+    name: Via Lorenzo d'Amalfi
+    nameKo: 로렌초 다말피 거리
+    kind: shoppingStreet
+    lat: 40.6348
+    lng: 14.6023
+    visitMinutes: 45
+    description: {en: "Lemon sweets and handmade paper", ko: "레몬 과자와 수제 종이를 파는 거리"}

@@ -89,3 +89,11 @@ places:
     lng: 11.88253
     visitMinutes: 75
     description: {en: "Pici and wild boar, simply served", ko: "소박한 피치와 멧돼지 요리"}
+  - id: corso-italia
+    name: Corso Italia
+    nameKo: 이탈리아 거리
+    kind: shoppingStreet
+    lat: 43.4642
+    lng: 11.8826
+    visitMinutes: 45
+    description: {en: "Antique dealers on the climb to Piazza Grande", ko: "그란데 광장으로 오르는 골동품 거리"}

@@ -104,3 +104,11 @@ places:
     lng: 12.6148
     visitMinutes: 75
     description: {en: "Umbrian set menus just off the main square", ko: "중앙 광장 옆 움브리아 가정식"}
+  - id: corso-mazzini
+    name: Corso Mazzini
+    nameKo: 마치니 거리
+    kind: shoppingStreet
+    lat: 43.0706
+    lng: 12.6163
+    visitMinutes: 45
+    description: {en: "Ceramics and sweets between square and basilica", ko: "광장과 성당 사이의 도자기와 과자 가게"}

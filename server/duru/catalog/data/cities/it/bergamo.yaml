@@ -94,3 +94,11 @@ places:
     lng: 9.66091
     visitMinutes: 75
     description: {en: "Casoncelli and pizza in the upper town", ko: "윗마을의 만두 파스타 카손첼리"}
+  - id: via-gombito
+    name: Via Gombito
+    nameKo: 곰비토 거리
+    kind: shoppingStreet
+    lat: 45.7038
+    lng: 9.6648
+    visitMinutes: 45
+    description: {en: "Pastry and food shops of the upper town", ko: "윗마을의 과자와 식료품 거리"}

@@ -74,3 +74,11 @@ places:
     lng: 11.6556
     visitMinutes: 60
     description: {en: "The prince-bishops' palace and cribs", ko: "주교 궁전과 성탄 구유 전시"}
+  - id: grosse-lauben
+    name: Große Lauben
+    nameKo: 그로세 라우벤
+    kind: shoppingStreet
+    lat: 46.7167
+    lng: 11.6563
+    visitMinutes: 45
+    description: {en: "Old arcades behind the cathedral square", ko: "대성당 광장 뒤 오래된 아케이드"}

@@ -78,3 +78,11 @@ places:
     lng: 9.11322
     visitMinutes: 25
     description: {en: "Cut straight into the hillside", ko: "언덕 바위를 깎아 만든 경기장"}
+  - id: via-manno
+    name: Via Manno
+    nameKo: 만노 거리
+    kind: shoppingStreet
+    lat: 39.2162
+    lng: 9.1148
+    visitMinutes: 45
+    description: {en: "Shops on the slope below the bastion", ko: "요새 아래 비탈길의 상점가"}

@@ -80,3 +80,11 @@ places:
     lng: 14.0186
     visitMinutes: 60
     description: {en: "A friary in the wooded Madonie hills", ko: "마도니에 숲속의 수도원"}
+  - id: corso-ruggero
+    name: Corso Ruggero
+    nameKo: 루제로 거리
+    kind: shoppingStreet
+    lat: 38.0385
+    lng: 14.0225
+    visitMinutes: 45
+    description: {en: "Ceramics along the old main street", ko: "구시가 중심의 도자기 상점가"}

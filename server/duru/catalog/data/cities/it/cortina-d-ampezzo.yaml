@@ -121,3 +121,11 @@ places:
     lng: 12.13433
     visitMinutes: 75
     description: {en: "Beetroot casunziei in the centre", ko: "비트를 넣은 만두 카순치에이"}
+  - id: corso-italia
+    name: Corso Italia
+    nameKo: 이탈리아 거리
+    kind: shoppingStreet
+    lat: 46.5375
+    lng: 12.1365
+    visitMinutes: 45
+    description: {en: "Ski wear and boutiques by the bell tower", ko: "종탑 옆 스키웨어와 부티크 거리"}

@@ -64,3 +64,11 @@ places:
     lat: 45.13278
     lng: 10.02475
     visitMinutes: 75
+  - id: via-solferino
+    name: Via Solferino
+    nameKo: 솔페리노 거리
+    kind: shoppingStreet
+    lat: 45.1343
+    lng: 10.0246
+    visitMinutes: 45
+    description: {en: "Nougat and mostarda near the cathedral", ko: "대성당 근처 누가와 모스타르다 가게"}

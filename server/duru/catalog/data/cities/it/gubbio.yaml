@@ -62,3 +62,11 @@ places:
     lng: 12.5765
     visitMinutes: 20
     description: {en: "Circle its fountain to be declared mad", ko: "세 바퀴 도는 광인의 분수 앞"}
+  - id: via-dei-consoli
+    name: Via dei Consoli
+    nameKo: 콘솔리 거리
+    kind: shoppingStreet
+    lat: 43.3538
+    lng: 12.5768
+    visitMinutes: 45
+    description: {en: "Majolica shops in medieval houses", ko: "중세 가옥의 마욜리카 도자기 가게"}

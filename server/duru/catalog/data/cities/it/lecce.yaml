@@ -123,3 +123,11 @@ places:
     lng: 18.17315
     visitMinutes: 25
     description: {en: "Pasticciotto and iced coffee", ko: "파스티초토와 아이스커피"}
+  - id: via-vittorio-emanuele-ii
+    name: Via Vittorio Emanuele II
+    nameKo: 비토리오 에마누엘레 거리
+    kind: shoppingStreet
+    lat: 40.3528
+    lng: 18.1705
+    visitMinutes: 45
+    description: {en: "Papier-mâché figures and local food", ko: "종이 공예 인형과 특산품 거리"}

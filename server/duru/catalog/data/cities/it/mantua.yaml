@@ -97,3 +97,11 @@ places:
     lng: 10.79475
     visitMinutes: 15
     description: {en: "A sunken round church on the market", ko: "시장 광장의 천 년 된 원형 성당"}
+  - id: piazza-delle-erbe
+    name: Piazza delle Erbe
+    nameKo: 에르베 광장
+    kind: foodStreet
+    lat: 45.1583
+    lng: 10.7945
+    visitMinutes: 60
+    description: {en: "Pumpkin tortelli on arcaded terraces", ko: "아케이드 테라스의 호박 토르텔리"}

@@ -62,3 +62,11 @@ places:
     lng: 15.10565
     visitMinutes: 120
     description: {en: "A sheltered cove in the Vendicari reserve", ko: "자연 보호 구역 안의 작은 만"}
+  - id: corso-vittorio-emanuele
+    name: Corso Vittorio Emanuele
+    nameKo: 비토리오 에마누엘레 거리
+    kind: foodStreet
+    lat: 36.8908
+    lng: 15.0705
+    visitMinutes: 60
+    description: {en: "Granita cafés along the Baroque main street", ko: "바로크 거리의 그라니타 카페들"}

@@ -94,3 +94,11 @@ places:
     lng: 10.32706
     visitMinutes: 75
     description: {en: "Herb tortelli and local ham", ko: "허브 토르텔리와 파르마 햄"}
+  - id: via-farini
+    name: Via Farini
+    nameKo: 파리니 거리
+    kind: shoppingStreet
+    lat: 44.8003
+    lng: 10.3276
+    visitMinutes: 45
+    description: {en: "Delicatessens for ham and Parmesan", ko: "프로슈토와 파르메산 치즈 가게"}

@@ -60,3 +60,11 @@ places:
     visitMinutes: 60
     isExcursion: true
     description: {en: "Romanesque stone among Brunello vines", ko: "포도밭 속 로마네스크 수도원"}
+  - id: corso-il-rossellino
+    name: Corso il Rossellino
+    nameKo: 로셀리노 거리
+    kind: shoppingStreet
+    lat: 43.0768
+    lng: 11.6795
+    visitMinutes: 45
+    description: {en: "One pecorino shop after another", ko: "페코리노 치즈 가게가 이어지는 거리"}

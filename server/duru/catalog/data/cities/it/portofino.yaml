@@ -72,3 +72,11 @@ places:
     lng: 9.21296
     visitMinutes: 120
     description: {en: "A small bay of emerald water", ko: "에메랄드빛 작은 만"}
+  - id: la-piazzetta
+    name: La Piazzetta
+    nameKo: 피아체타
+    kind: foodStreet
+    lat: 44.3033
+    lng: 9.2097
+    visitMinutes: 60
+    description: {en: "Harbourside tables at resort prices", ko: "값은 비싸지만 항구가 보이는 식당들"}

@@ -78,3 +78,11 @@ places:
     lng: 14.61146
     visitMinutes: 75
     description: {en: "Family trattoria with a pasta sampler", ko: "파스타 모둠이 있는 가족 식당"}
+  - id: via-roma
+    name: Via Roma
+    nameKo: 로마 거리
+    kind: shoppingStreet
+    lat: 40.6497
+    lng: 14.6118
+    visitMinutes: 45
+    description: {en: "Painted ceramics just off the cathedral square", ko: "대성당 광장 옆 도자기 가게 골목"}

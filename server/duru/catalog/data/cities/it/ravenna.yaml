@@ -102,3 +102,11 @@ places:
     lat: 44.41599
     lng: 12.20435
     visitMinutes: 75
+  - id: via-cavour
+    name: Via Cavour
+    nameKo: 카보우르 거리
+    kind: shoppingStreet
+    lat: 44.4192
+    lng: 12.1972
+    visitMinutes: 45
+    description: {en: "Boutiques and mosaic shops near San Vitale", ko: "산 비탈레 근처 부티크와 모자이크 가게"}

@@ -120,3 +120,11 @@ places:
     lat: 40.68058
     lng: 14.75897
     visitMinutes: 75
+  - id: via-dei-mercanti
+    name: Via dei Mercanti
+    nameKo: 메르칸티 거리
+    kind: shoppingStreet
+    lat: 40.679
+    lng: 14.7598
+    visitMinutes: 45
+    description: {en: "The old town's narrow merchants' street", ko: "구시가의 좁은 상인 거리"}

@@ -98,3 +98,11 @@ places:
     lng: 7.77885
     visitMinutes: 75
     description: {en: "Ligurian fish by the old port", ko: "옛 항구 옆 생선 요리"}
+  - id: corso-matteotti
+    name: Corso Matteotti
+    nameKo: 마테오티 거리
+    kind: shoppingStreet
+    lat: 43.8172
+    lng: 7.777
+    visitMinutes: 45
+    description: {en: "Fashion shops by the Ariston theatre", ko: "아리스톤 극장 옆 패션 거리"}

@@ -74,3 +74,11 @@ places:
     visitMinutes: 360
     isExcursion: true
     description: {en: "Italy's biggest theme park", ko: "이탈리아 최대의 테마파크"}
+  - id: via-vittorio-emanuele
+    name: Via Vittorio Emanuele
+    nameKo: 비토리오 에마누엘레 거리
+    kind: shoppingStreet
+    lat: 45.4932
+    lng: 10.6073
+    visitMinutes: 45
+    description: {en: "Boutiques and gelato beyond the drawbridge", ko: "도개교 너머 부티크와 젤라토 거리"}

@@ -113,3 +113,11 @@ places:
     lng: 15.2885
     visitMinutes: 30
     description: {en: "Almond granita with a warm brioche", ko: "아몬드 그라니타와 따뜻한 브리오슈"}
+  - id: corso-umberto
+    name: Corso Umberto
+    nameKo: 움베르토 거리
+    kind: shoppingStreet
+    lat: 37.8521
+    lng: 15.2862
+    visitMinutes: 45
+    description: {en: "Ceramics and boutiques between two gates", ko: "두 성문 사이의 도자기와 부티크 거리"}

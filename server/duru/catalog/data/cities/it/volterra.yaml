@@ -86,3 +86,11 @@ places:
     lng: 10.85954
     visitMinutes: 45
     description: {en: "Rosso Fiorentino's vivid Deposition", ko: "로소 피오렌티노의 대표작"}
+  - id: via-porta-all-arco
+    name: Via Porta all'Arco
+    nameKo: 포르타 알라르코 거리
+    kind: shoppingStreet
+    lat: 43.4006
+    lng: 10.859
+    visitMinutes: 45
+    description: {en: "Alabaster workshops above the Etruscan gate", ko: "에트루리아 문 위쪽의 설화석고 공방"}

@@ -63,3 +63,11 @@ places:
     lng: 24.937
     visitMinutes: 30
     description: {en: "Older walls on the town side", ko: "마을 쪽에 남은 더 오래된 성벽"}
+  - id: karaimu-street
+    name: Karaimų Street
+    nameKo: 카라임 거리
+    kind: foodStreet
+    lat: 54.6475
+    lng: 24.9325
+    visitMinutes: 60
+    description: {en: "Kibinai pastries in wooden Karaim houses", ko: "목조 가옥에서 파는 키비나이 파이"}

@@ -87,3 +87,11 @@ places:
     lng: -8.36951
     visitMinutes: 45
     description: {en: "Higher still, with a sunset stair", ko: "노을이 좋은 산 위 성지"}
+  - id: rua-do-souto
+    name: Rua do Souto
+    nameKo: 소투 거리
+    kind: shoppingStreet
+    lat: 41.5508
+    lng: -8.4252
+    visitMinutes: 45
+    description: {en: "Old shopfronts on the way to the cathedral", ko: "대성당으로 가는 길의 오래된 상점들"}

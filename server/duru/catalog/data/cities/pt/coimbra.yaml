@@ -117,3 +117,11 @@ places:
     visitMinutes: 75
     closedOn: [sun]
     description: {en: "Pork bones in a tiny note-covered room", ko: "쪽지로 덮인 작은 뼈찜 식당"}
+  - id: rua-ferreira-borges
+    name: Rua Ferreira Borges
+    nameKo: 페헤이라 보르즈스 거리
+    kind: shoppingStreet
+    lat: 40.2086
+    lng: -8.4292
+    visitMinutes: 45
+    description: {en: "The lower town's pedestrian shopping street", ko: "아랫마을의 보행자 쇼핑 거리"}

@@ -87,3 +87,11 @@ places:
     visitMinutes: 25
     closedOn: [mon]
     description: {en: "Blue tiles from floor to vault", ko: "바닥부터 천장까지 푸른 타일"}
+  - id: rua-5-de-outubro
+    name: Rua 5 de Outubro
+    nameKo: 10월 5일 거리
+    kind: shoppingStreet
+    lat: 38.5714
+    lng: -7.9082
+    visitMinutes: 45
+    description: {en: "Cork and pottery on the way to the cathedral", ko: "대성당 가는 길의 코르크와 도자기 가게"}

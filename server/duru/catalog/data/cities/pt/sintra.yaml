@@ -113,3 +113,11 @@ places:
     lng: -9.3905
     visitMinutes: 30
     description: {en: "Almond travesseiros, from a bakery of 1862", ko: "1862년부터 이어 온 빵집의 트라베세이루"}
+  - id: rua-das-padarias
+    name: Rua das Padarias
+    nameKo: 파다리아스 거리
+    kind: shoppingStreet
+    lat: 38.7963
+    lng: -9.3906
+    visitMinutes: 45
+    description: {en: "Cork, tiles and ginjinha in a steep lane", ko: "코르크와 타일, 진지냐를 파는 골목"}

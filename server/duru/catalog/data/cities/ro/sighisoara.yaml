@@ -73,3 +73,11 @@ places:
     visitMinutes: 150
     isExcursion: true
     description: {en: "Three rings of walls round a village church", ko: "세 겹 성벽에 싸인 교회"}
+  - id: citadel-square
+    name: Citadel Square
+    nameKo: 성채 광장
+    kind: foodStreet
+    lat: 46.2199
+    lng: 24.7921
+    visitMinutes: 60
+    description: {en: "Inns in the merchants' painted houses", ko: "알록달록한 옛 상인 가옥의 식당들"}

@@ -80,3 +80,11 @@ places:
     lng: 19.85101
     visitMinutes: 30
     description: {en: "Mostly fruit and peppers, despite the name", ko: "이름과 달리 과일이 많은 시장"}
+  - id: zmaj-jovina-street
+    name: Zmaj Jovina Street
+    nameKo: 즈마이 요비나 거리
+    kind: foodStreet
+    lat: 45.2557
+    lng: 19.8475
+    visitMinutes: 60
+    description: {en: "Café terraces up to the bishop's palace", ko: "주교관까지 이어진 카페 테라스"}
