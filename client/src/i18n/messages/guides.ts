@@ -64,7 +64,7 @@ export const guides = defineMessages({
     transit: {
       button: "Getting around",
       title: "Getting around {{city}}",
-      ticket: "Single ticket, {{year}} fare",
+      ticket: "Single ticket in the centre, {{year}}",
       free: "Free",
       airportLink: "About {{duration}} to the main station",
       lines: "Lines for visitors",
@@ -184,7 +184,7 @@ export const guides = defineMessages({
     transit: {
       button: "시내 교통",
       title: "{{city}} 시내 교통",
-      ticket: "1회권 ({{year}}년 요금)",
+      ticket: "시내 1회권 ({{year}}년 요금)",
       free: "무료",
       airportLink: "중심 역까지 약 {{duration}}",
       lines: "여행자가 타는 노선",

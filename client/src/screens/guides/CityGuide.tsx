@@ -98,6 +98,7 @@ export function CityGuide({ cityId, addLabel, dayNumbersByPlaceId, onAdd }: Prop
           city={city}
           places={places}
           selectedPlace={selectedPlace}
+          height={height}
           insets={{ top: headerHeight, bottom: mapInset }}
           onPressPlace={(place) => (place === selectedPlace ? openPlace(place) : showPlace(place))}
           onReset={() => setSelectedPlace(null)}

@@ -1,7 +1,7 @@
 import Scan from "lucide-react-native/icons/scan";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useAdapters } from "../../adapters";
 import type { MapPin, MapViewProps } from "../../adapters/map";
 import type { City } from "../../api/catalog";
@@ -18,18 +18,22 @@ type Props = {
   city: City | undefined;
   places: Place[];
   selectedPlace: Place | null;
+  /** Less than the window's height, because of the tab bar or a footer. */
+  height: number;
   insets: MapViewProps["insets"];
   onPressPlace: (place: Place) => void;
   onReset: () => void;
 };
 
-export function GuideMap({ city, places, selectedPlace, insets, onPressPlace, onReset }: Props) {
+export function GuideMap(props: Props) {
+  const { city, places, selectedPlace, height, insets, onPressPlace, onReset } = props;
   const { t } = useTranslation();
   const { MapView } = useAdapters();
   const format = useFormat();
   const [viewport, setViewport] = useState<Viewport>();
   const framedPoints = city && places.length === 0 ? [city] : listCentralPlaces(places);
-  const overview = useFittedCamera(framedPoints, insets, STREET_ZOOM);
+  const bottom = insets.bottom + useWindowDimensions().height - height;
+  const overview = useFittedCamera(framedPoints, { ...insets, bottom }, STREET_ZOOM);
   const camera = selectedPlace
     ? { center: selectedPlace, zoom: Math.max(overview.zoom, SELECTED_PLACE_ZOOM) }
     : overview;

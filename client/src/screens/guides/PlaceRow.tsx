@@ -25,8 +25,9 @@ export function PlaceRow({ place, addLabel, dayNumber, isSelected, onAdd, onPres
   const summary = place.description
     ? format.text(place.description)
     : t(`guides.kinds.${place.kind}`);
+  // No-break spaces make the line wrap between facts.
   const facts = usePlaceFacts(place)
-    .map((fact) => fact.label)
+    .map((fact) => fact.label.replaceAll(" ", "\u00a0"))
     .join(" · ");
   const buttonLabel = dayNumber ? t("guides.onDay", { number: dayNumber }) : addLabel;
   return (

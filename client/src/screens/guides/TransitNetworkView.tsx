@@ -8,6 +8,11 @@ import { GuideFact } from "../../components/guide/GuideFact";
 import { useFormat } from "../../hooks/useFormat";
 import { ListCard, ListRow, radii, SectionHeader, Text } from "../../ui";
 
+type TransitMode = TransitNetwork["lines"][number]["mode"];
+
+/** A name such as "14" or "U2", which needs its mode to be understood. */
+const LINE_CODE_PATTERN = /^[\w.]{1,3}$/;
+
 export function TransitNetworkView({ network }: { network: TransitNetwork }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -17,6 +22,11 @@ export function TransitNetworkView({ network }: { network: TransitNetwork }) {
     style: "currency",
     currency: ticket.currency,
   });
+
+  function formatLine(mode: TransitMode, name: string): string {
+    return LINE_CODE_PATTERN.test(name) ? `${t(`guides.transit.modes.${mode}`)} ${name}` : name;
+  }
+
   return (
     <>
       <ListCard inset={68}>
@@ -43,7 +53,13 @@ export function TransitNetworkView({ network }: { network: TransitNetwork }) {
               })}
             >
               <Text variant="captionStrong" color="accent">
-                {leg.steps.flatMap((step) => step.line ?? []).join(" → ")}
+                {leg.steps
+                  .flatMap(({ mode, line }) =>
+                    mode === "walk" || !line ? [] : formatLine(mode, line),
+                  )
+                  .join(" → ")}
+                {leg.steps.some((step) => step.hasSeparateFare) &&
+                  ` · ${t("guides.transit.separateFare")}`}
               </Text>
             </GuideFact>
           ),
@@ -55,11 +71,8 @@ export function TransitNetworkView({ network }: { network: TransitNetwork }) {
           <ListRow
             key={`${line.mode}/${line.name}`}
             leading={<View style={[styles.lineColor, { backgroundColor: line.colour }]} />}
-            title={line.name}
-            subtitle={[
-              t(`guides.transit.modes.${line.mode}`),
-              ...(line.hasSeparateFare ? [t("guides.transit.separateFare")] : []),
-            ].join(" · ")}
+            title={formatLine(line.mode, line.name)}
+            subtitle={line.hasSeparateFare ? t("guides.transit.separateFare") : undefined}
             value={t("guides.transit.headway", { minutes: line.headwayMinutes })}
           />
         ))}

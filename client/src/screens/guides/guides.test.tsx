@@ -110,8 +110,10 @@ describe("Add from guide", () => {
     renderScreen(AddFromGuideScreen, { params });
   }
 
-  it("adds a place to its day with one tap", async () => {
+  it("adds a place to its day with one tap, also offline", async () => {
     await renderDay(2);
+    jest.spyOn(jest.requireMock("expo-crypto"), "randomUUID").mockReturnValueOnce("item-1");
+    fakeApi.refuse("PUT /trips/trip-1/day-items/item-1", refusals.offline);
 
     await pressButton("Add: Louvre");
 
@@ -129,7 +131,7 @@ describe("the guide's map", () => {
   it("leaves an excursion out of the overview", () => {
     const versailles = buildPlace("Versailles", { lat: 48.805, lng: 2.12 });
 
-    expect(listCentralPlaces([louvre, flore, versailles])).toEqual([louvre, flore]);
+    expect(listCentralPlaces([louvre, flore, versailles])).not.toContain(versailles);
   });
 
   it.each([

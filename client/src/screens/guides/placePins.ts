@@ -8,19 +8,17 @@ export type Viewport = { zoom: number; bounds?: MapBounds };
 /** Each marker is a native view, so their number is what keeps the map smooth. */
 const MAX_PIN_COUNT = 40;
 const MIN_PIN_SPACING = 34;
-/** A place further out than this multiple of the median distance does not widen the overview. */
-const OUTLIER_DISTANCE_FACTOR = 2;
+const OVERVIEW_SHARE_OF_PLACES = 0.8;
 
-/** Leaves out excursions such as Versailles, which would shrink the centre to a dot. */
+/** Leaves out the furthest places, such as Versailles, which would shrink the centre to a dot. */
 export function listCentralPlaces(places: Place[]): Place[] {
   const center = {
     lat: getMedian(places.map((place) => place.lat)),
     lng: getMedian(places.map((place) => place.lng)),
   };
-  const medianKm = getMedian(places.map((place) => getDistanceKm(center, place)));
-  return places.filter(
-    (place) => getDistanceKm(center, place) <= OUTLIER_DISTANCE_FACTOR * medianKm,
-  );
+  return [...places]
+    .sort((first, second) => getDistanceKm(center, first) - getDistanceKm(center, second))
+    .slice(0, Math.round(places.length * OVERVIEW_SHARE_OF_PLACES));
 }
 
 /** The places in view whose pins do not overlap an earlier one, so zooming in reveals more. */
