@@ -41,6 +41,15 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Duru shows your position on today’s map.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ["expo-localization", { supportedLocales: ["en", "ko"] }],
     [
       "expo-splash-screen",

@@ -59,6 +59,11 @@ export function createTestAdapters() {
     billing: createTestBilling(),
     fileSharer: { shareFile: jest.fn() },
     fileStore: createTestFileStore(),
+    locator: {
+      hasPermission: jest.fn(async () => false),
+      requestPermission: jest.fn(async () => false),
+      watchPosition: jest.fn(async () => () => {}),
+    },
     MapView: TestMapView,
     network: { subscribe: () => () => {}, refresh: jest.fn() },
     quoteSource: serverQuoteSource,

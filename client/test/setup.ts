@@ -16,6 +16,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
+  useAnimatedRef: () => require("react").useRef(null),
   useReducedMotion: () => false,
 }));
 jest.mock("react-native-keyboard-controller", () =>

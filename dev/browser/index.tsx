@@ -7,6 +7,7 @@ import { createFakeBilling } from "@duru/dev-fakes/billing";
 import { registerRootComponent } from "expo";
 import { browserFileSharer } from "./fileSharer";
 import { browserFileStore } from "./fileStore";
+import { browserLocator } from "./locator";
 import { PreviewMapView } from "./map/PreviewMapView";
 import { browserNetwork } from "./network";
 import { browserNotifier } from "./notifier";
@@ -20,6 +21,7 @@ const adapters: Adapters = {
   billing: createFakeBilling(() => getPreviewSetting("store")),
   fileSharer: browserFileSharer,
   fileStore: browserFileStore,
+  locator: browserLocator,
   MapView: PreviewMapView,
   network: browserNetwork,
   quoteSource: serverQuoteSource,

@@ -2,6 +2,7 @@ import { type ComponentType, createContext, useContext } from "react";
 import type { Billing } from "./billing";
 import type { FileSharer } from "./fileSharer";
 import type { FileStore } from "./fileStore";
+import type { Locator } from "./locator";
 import type { MapViewProps } from "./map";
 import type { Network } from "./network";
 import type { Notifier } from "./notifier";
@@ -14,6 +15,7 @@ export type Adapters = {
   billing: Billing;
   fileSharer: FileSharer;
   fileStore: FileStore;
+  locator: Locator;
   MapView: ComponentType<MapViewProps>;
   network: Network;
   quoteSource: QuoteSource;

@@ -1,15 +1,15 @@
 import { randomUUID } from "expo-crypto";
-import { getDefaultStore } from "jotai";
 import { useTranslation } from "react-i18next";
 import {
   createDayItem,
   type DayItem,
   deleteDayItem,
+  getCurrentTrip,
   getNextOrder,
   type Trip,
-  tripsByIdAtom,
 } from "../sync";
 import { playSuccessHaptic, showToast } from "../ui";
+import { getOrderForTime } from "../utils/itemOrder";
 import { isSameStopDay, listStopDays, type StopDayKey } from "../utils/tripDays";
 import { MAX_DAY_ITEM_COUNT } from "../utils/tripLimits";
 import { useAction } from "./useAction";
@@ -23,14 +23,21 @@ export function isDayAtItemLimit(trip: Trip, day: StopDayKey): boolean {
   return trip.dayItems.filter((item) => item.date === date).length >= MAX_DAY_ITEM_COUNT;
 }
 
-/** Queues an item at the end of its day and offers Undo. It resolves to false for a full day. */
 export function useAppendDayItem(): ReturnType<typeof useAction<NewDayItem, boolean>> {
+  return useAction(useDayItemAppender());
+}
+
+/**
+ * Queues an item at the end of its day, or where its time belongs, and offers Undo. It resolves to
+ * false for a day at the item limit.
+ */
+export function useDayItemAppender(): (item: NewDayItem) => Promise<boolean> {
   const { t } = useTranslation();
   const undo = useAction(({ tripId, item }: { tripId: string; item: DayItem }) =>
     deleteDayItem(tripId, item),
   );
-  return useAction(async ({ tripId, stopId, dayOffset, ...fields }: NewDayItem) => {
-    const trip = getDefaultStore().get(tripsByIdAtom)[tripId];
+  return async ({ tripId, stopId, dayOffset, startTime = null, ...fields }) => {
+    const trip = getCurrentTrip(tripId);
     if (!trip) return false;
     const day = { stopId, dayOffset };
     if (isDayAtItemLimit(trip, day)) {
@@ -41,12 +48,15 @@ export function useAppendDayItem(): ReturnType<typeof useAction<NewDayItem, bool
       ...day,
       id: randomUUID(),
       date: null,
-      order: getNextOrder(trip, stopId, dayOffset),
+      order: getOrderForTime(
+        trip.dayItems.filter((other) => isSameStopDay(other, day)),
+        { order: getNextOrder(trip, stopId, dayOffset), startTime },
+      ),
       place: fields.place ?? null,
       placeId: fields.place?.id ?? null,
       ownPlace: fields.ownPlace ?? null,
       note: fields.note ?? "",
-      startTime: fields.startTime ?? null,
+      startTime,
     };
     await createDayItem(tripId, item);
     playSuccessHaptic();
@@ -56,5 +66,5 @@ export function useAppendDayItem(): ReturnType<typeof useAction<NewDayItem, bool
       action: { label: t("common.undo"), onPress: () => undo.mutate({ tripId, item }) },
     });
     return true;
-  });
+  };
 }

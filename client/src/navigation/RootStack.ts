@@ -8,8 +8,12 @@ import { BookingScreen } from "../screens/bookings/BookingScreen";
 import { BookingsScreen } from "../screens/bookings/BookingsScreen";
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
 import { ChecklistScreen } from "../screens/checklist/ChecklistScreen";
+import { DayItemScreen } from "../screens/dayItem/DayItemScreen";
+import { NewDayItemScreen } from "../screens/dayItem/NewDayItemScreen";
+import { DayPreviewScreen } from "../screens/dayPreview/DayPreviewScreen";
 import { EurailScreen } from "../screens/eurail/EurailScreen";
 import { AddFromGuideScreen } from "../screens/guides/AddFromGuideScreen";
+import { ItineraryScreen } from "../screens/itinerary/ItineraryScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
 import { QuoteScreen } from "../screens/quote/QuoteScreen";
 import { RouteResultScreen } from "../screens/routeResult/RouteResultScreen";
@@ -37,6 +41,10 @@ export const RootStack = createStackNavigator({
     RouteResult: RouteResultScreen,
     Templates: TemplatesScreen,
     TemplateDetail: { screen: TemplateDetailScreen, linking: "templates/:templateId" },
+    Itinerary: { screen: ItineraryScreen, linking: "trips/:tripId/itinerary" },
+    DayItem: DayItemScreen,
+    NewDayItem: NewDayItemScreen,
+    DayPreview: DayPreviewScreen,
     Studio: { screen: StudioScreen, linking: "trips/:tripId/studio" },
     TripSettings: TripSettingsScreen,
     Quote: { screen: QuoteScreen, linking: "trips/:tripId/quote" },

@@ -1,4 +1,5 @@
 import { createStackNavigator } from "@react-navigation/stack";
+import { OnTripScreen } from "../screens/onTrip/OnTripScreen";
 import { MyTripsScreen } from "../screens/trips/MyTripsScreen";
 import { TripDetailScreen } from "../screens/trips/TripDetailScreen";
 import { stackOptions } from "./stackOptions";
@@ -9,5 +10,6 @@ export const TripsStack = createStackNavigator({
   screens: {
     MyTrips: { screen: MyTripsScreen, linking: "trips" },
     TripDetail: { screen: TripDetailScreen, linking: "trips/:tripId" },
+    OnTrip: { screen: OnTripScreen, linking: "trips/:tripId/today" },
   },
 });

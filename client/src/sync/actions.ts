@@ -13,6 +13,11 @@ import {
   tripContentSchema,
 } from "./trip";
 
+/** The trip as a screen shows it at this moment, for code that has awaited since its render. */
+export function getCurrentTrip(tripId: string): Trip | undefined {
+  return getDefaultStore().get(tripsByIdAtom)[tripId];
+}
+
 // An edit resolves once it is on the phone's storage and on screen; it rejects if storing fails.
 
 export async function enqueueEdit<Name extends EditKindName>(
@@ -32,7 +37,7 @@ export async function createTrip(
   legs: Schemas["Leg"][] = [],
 ): Promise<void> {
   const engine = await getSyncEngine();
-  if (getDefaultStore().get(tripsByIdAtom)[tripId]) return;
+  if (getCurrentTrip(tripId)) return;
   const payload = { content: tripContentSchema.parse(content), legs };
   // The trip's id is also the edit's id and key, so that simultaneous calls are one edit.
   await engine.store.appendEdit({ tripId, kind: "createTrip", payload }, tripId, tripId);

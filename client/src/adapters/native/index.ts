@@ -4,6 +4,7 @@ import { storeBilling } from "./billing";
 import { nativeFileSharer } from "./fileSharer";
 import { nativeFileStore } from "./fileStore";
 import { GoogleMapView } from "./GoogleMapView";
+import { nativeLocator } from "./locator";
 import { createNativeNetwork } from "./network";
 import { createNativeNotifier } from "./notifier";
 import { shareText } from "./shareText";
@@ -15,6 +16,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     billing: storeBilling,
     fileSharer: nativeFileSharer,
     fileStore: nativeFileStore,
+    locator: nativeLocator,
     MapView: GoogleMapView,
     network: createNativeNetwork(apiUrl),
     quoteSource: serverQuoteSource,

@@ -58,7 +58,7 @@ export function TripHeading({ trip, titleVariant, syncStatus }: Props) {
   );
 }
 
-function MemberAvatars({ members }: Pick<Trip, "members">) {
+export function MemberAvatars({ members }: Pick<Trip, "members">) {
   const { t } = useTranslation();
   return (
     <Row

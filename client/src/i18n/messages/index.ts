@@ -11,6 +11,7 @@ export { format } from "./format";
 export { guides } from "./guides";
 export { itinerary } from "./itinerary";
 export { legal } from "./legal";
+export { onTrip } from "./onTrip";
 export { packs } from "./packs";
 export { plan } from "./plan";
 export { quote } from "./quote";

@@ -6,14 +6,14 @@ import { type City, getCityDetailQuery } from "../../api/catalog";
 import { getTransitNetworkQuery } from "../../api/guides";
 import { QueryView } from "../../components/QueryView";
 import { useFormat } from "../../hooks/useFormat";
+import { useMapsApp } from "../../hooks/useMapsApp";
 import { IconTile, ListCard, ListRow, SectionHeader, Sheet, StateCard } from "../../ui";
 import { TransitNetworkView } from "./TransitNetworkView";
-import { useOpenInMaps } from "./useOpenInMaps";
 
 export function GettingAroundSheet({ city, onClose }: { city: City; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const openInMaps = useOpenInMaps();
+  const { openPlace } = useMapsApp();
   const networkQuery = useQuery({ ...getTransitNetworkQuery(city.id), enabled: city.hasTransit });
   const nearbyAreas = useQuery(getCityDetailQuery(city.id)).data?.nearby ?? [];
   return (
@@ -36,7 +36,7 @@ export function GettingAroundSheet({ city, onClose }: { city: City; onClose: () 
             icon: ExternalLink,
             variant: "secondary",
             size: "medium",
-            onPress: () => openInMaps(city),
+            onPress: () => openPlace(city),
           }}
         />
       )}
@@ -49,7 +49,7 @@ export function GettingAroundSheet({ city, onClose }: { city: City; onClose: () 
                 key={area.name}
                 title={format.name(area)}
                 value={format.duration(area.travelMinutes)}
-                onPress={() => openInMaps(area)}
+                onPress={() => openPlace(area)}
               />
             ))}
           </ListCard>

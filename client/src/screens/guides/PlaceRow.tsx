@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Place } from "../../api/guides";
 import { getPlaceAppearance } from "../../components/place/placeKinds";
+import { usePlaceFacts } from "../../components/place/usePlaceFacts";
 import { useFormat } from "../../hooks/useFormat";
 import { Button, Column, colors, IconTile, Row, Text, Touchable } from "../../ui";
-import { usePlaceFacts } from "./usePlaceFacts";
 
 export type AddablePlaceProps = {
   place: Place;

@@ -4,12 +4,12 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { getPlaceAppearance } from "../../components/place/placeKinds";
+import { usePlaceFacts } from "../../components/place/usePlaceFacts";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
+import { useMapsApp } from "../../hooks/useMapsApp";
 import { Button, Column, IconTile, Row, Sheet, Tag, Text } from "../../ui";
 import type { AddablePlaceProps } from "./PlaceRow";
-import { useOpenInMaps } from "./useOpenInMaps";
-import { usePlaceFacts } from "./usePlaceFacts";
 
 type Props = AddablePlaceProps & { onShowOnMap: () => void; onClose: () => void };
 
@@ -17,7 +17,7 @@ export function PlaceSheet({ place, addLabel, dayNumber, onAdd, onShowOnMap, onC
   const { t } = useTranslation();
   const format = useFormat();
   const cityName = useCities().getCityName(place.cityId);
-  const openInMaps = useOpenInMaps();
+  const { openPlace } = useMapsApp();
   const facts = usePlaceFacts(place);
   const name = format.name(place);
 
@@ -59,7 +59,7 @@ export function PlaceSheet({ place, addLabel, dayNumber, onAdd, onShowOnMap, onC
             variant="secondary"
             size="medium"
             flex
-            onPress={() => openInMaps(place)}
+            onPress={() => openPlace(place)}
           />
         </Row>
         <Button label={addLabel} icon={Plus} onPress={onAdd} />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Signpost from "lucide-react-native/icons/signpost";
 import { useTranslation } from "react-i18next";
+import { OnTripCards } from "../../components/itinerary/OnTripCard";
 import { useUser } from "../../hooks/useSession";
 import {
   Button,
@@ -42,6 +43,7 @@ export function StartScreen() {
         )}
       </Row>
       <ScrollBody>
+        <OnTripCards />
         <Text variant="title1" role="heading">
           {t("plan.start.headline")}
         </Text>

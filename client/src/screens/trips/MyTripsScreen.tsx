@@ -3,6 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { FallbackAlertBanners } from "../../components/booking/AlertBanner";
+import { OnTripCards } from "../../components/itinerary/OnTripCard";
 import { QueryView } from "../../components/QueryView";
 import { SyncBanner } from "../../components/SyncBanner";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
@@ -79,6 +80,7 @@ function TripList({ trips }: { trips: Trip[] }) {
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
       ListHeaderComponent={
         <Column gap={12} paddingY={4}>
+          <OnTripCards />
           <SyncBanner />
           <FallbackAlertBanners trips={trips} />
         </Column>

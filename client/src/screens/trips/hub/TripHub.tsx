@@ -5,6 +5,8 @@ import { ChecklistLinkRow } from "./ChecklistLinkRow";
 import { DatesRow } from "./DatesRow";
 import { EurailTile } from "./EurailTile";
 import { HubTileGrid } from "./HubTile";
+import { ItineraryTile } from "./ItineraryTile";
+import { OnTripRow } from "./OnTripRow";
 import { QuoteRow } from "./QuoteRow";
 import { ShareRow } from "./ShareRow";
 import { StudioTile } from "./StudioTile";
@@ -14,6 +16,7 @@ export function TripHub({ trip }: { trip: Trip }) {
   return (
     <>
       <HubTileGrid>
+        <ItineraryTile trip={trip} />
         <BookingsTile trip={trip} />
         {canEditTrip(trip) && <StudioTile trip={trip} />}
         <EurailTile trip={trip} />
@@ -21,6 +24,7 @@ export function TripHub({ trip }: { trip: Trip }) {
       <ListCard inset={48}>
         <QuoteRow trip={trip} />
         <ChecklistLinkRow trip={trip} />
+        <OnTripRow trip={trip} />
         <ShareRow trip={trip} />
         {canEditTrip(trip) && <DatesRow trip={trip} />}
       </ListCard>
