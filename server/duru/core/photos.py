@@ -11,6 +11,7 @@ from duru.core.errors import InvalidInputError
 MAX_PIXEL_COUNT = 50_000_000
 READABLE_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "GIF")
 JPEG_QUALITY = 88
+THUMBNAIL_SIZE = (720, 720)
 
 register_heif_opener()
 # `reencode_photo` applies the lower MAX_PIXEL_COUNT before it decodes.
@@ -49,3 +50,14 @@ def reencode_photo(content: bytes) -> Photo | None:
         return Photo(output.getvalue(), "image/png", ".png", *image.size)
     image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
     return Photo(output.getvalue(), "image/jpeg", ".jpg", *image.size)
+
+
+def encode_thumbnail(content: bytes) -> bytes:
+    """Return a small JPEG of `content`, an output of `reencode_photo`, on a white background."""
+    image = Image.open(BytesIO(content))
+    image.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = Image.new("RGB", image.size, "white")
+    thumbnail.paste(image, mask=image if image.has_transparency_data else None)
+    output = BytesIO()
+    thumbnail.save(output, "JPEG", icc_profile=image.info.get("icc_profile"))
+    return output.getvalue()

@@ -61,6 +61,7 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
     guest_rate_limit: str = "120/minute"
     sign_in_rate_limit: str = "20/minute;200/hour"
+    message_rate_limit: str = "60/minute"
     email_rate_limit: str = "5/15 minutes;20/day"
 
 

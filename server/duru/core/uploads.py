@@ -13,6 +13,7 @@ from zipfile import BadZipFile, ZipFile
 
 from flask import Flask, Response, current_app, g, request, send_file
 from flask_openapi.models.file import FileStorage
+from pydantic import field_validator
 
 from duru.core.database import run_after_commit
 from duru.core.errors import InvalidInputError
@@ -53,6 +54,14 @@ class UploadForm(ApiModel):
     file: FileStorage
     # A field of its own, because React Native percent-encodes the part's filename.
     name: str = ""
+
+    @field_validator("file")
+    @classmethod
+    def check_file(cls, file: object) -> object:
+        # flask-openapi's type accepts any value.
+        if isinstance(file, str):
+            raise ValueError("expected a file part, got a text field")
+        return file
 
 
 @dataclass(frozen=True)

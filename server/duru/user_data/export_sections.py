@@ -6,6 +6,7 @@ from sqlalchemy import Select, select
 
 from duru.billing.models import UsageCounterRow
 from duru.bookings.models import ChecklistItemRow, SegmentRow, TicketFileRow
+from duru.chat.models import ChatMessageRow
 from duru.itinerary.models import DayItemRow
 from duru.notifications.models import NotificationRow
 from duru.quotes.models import QuoteRow
@@ -14,7 +15,9 @@ from duru.trips.models import MemberRow, StopRow, TripRow
 
 def build_export_queries(user_id: UUID) -> dict[str, Select]:
     """Name each column, so that a secret added to a table later stays out of the export."""
-    trip_ids = select(MemberRow.trip_id).where(MemberRow.user_id == user_id)
+    # The trips that a planner is assigned to are other people's data.
+    is_traveller = (MemberRow.user_id == user_id) & (MemberRow.role != "planner")
+    trip_ids = select(MemberRow.trip_id).where(is_traveller)
     return {
         "trips": select(
             TripRow.id,
@@ -28,7 +31,7 @@ def build_export_queries(user_id: UUID) -> dict[str, Select]:
             MemberRow.role,
         )
         .join(MemberRow)
-        .where(MemberRow.user_id == user_id)
+        .where(is_traveller)
         .order_by(TripRow.start_date),
         "stops": select(StopRow.trip_id, StopRow.id, StopRow.city_id, StopRow.nights)
         .where(StopRow.trip_id.in_(trip_ids))
@@ -66,6 +69,14 @@ def build_export_queries(user_id: UUID) -> dict[str, Select]:
         )
         .where(QuoteRow.trip_id.in_(trip_ids))
         .order_by(QuoteRow.trip_id, QuoteRow.created_at),
+        "chatMessages": select(
+            ChatMessageRow.trip_id,
+            ChatMessageRow.text,
+            ChatMessageRow.attachment,
+            ChatMessageRow.sent_at,
+        )
+        .where(ChatMessageRow.sender_id == user_id)
+        .order_by(ChatMessageRow.sequence),
         "notifications": select(
             NotificationRow.kind,
             NotificationRow.trip_title,

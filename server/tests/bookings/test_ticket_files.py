@@ -4,12 +4,13 @@ from urllib.parse import quote
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import Image
 
 from duru.bookings import repository
 from duru.core.errors import ConflictError
 from duru.core.uploads import MAX_UPLOAD_BYTES
 from tests.fixtures.bookings import PDF_CONTENT, list_segments, put_ticket_file
+from tests.fixtures.uploads import encode_rotated_photo
 
 
 @pytest.fixture
@@ -17,26 +18,9 @@ def flight(trip):
     return trip["segments"][0]
 
 
-@pytest.fixture
-def list_new_files(app):
-    directory = app.config["SETTINGS"].storage_directory
-    earlier_paths = set(directory.glob("*/*"))
-    return lambda: set(directory.glob("*/*")) - earlier_paths
-
-
 def download_file(member, trip, segment, file):
     path = f"/trips/{trip['id']}/segments/{segment['id']}/files/{file['id']}"
     return member.client.get(path, buffered=True)
-
-
-def encode_rotated_photo(image_format):
-    """Stored 40 x 20 and shown 20 x 40, with a location."""
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (37.0, 33.0, 0.0)
-    output = BytesIO()
-    Image.new("RGB", (40, 20)).save(output, image_format, exif=exif.tobytes())
-    return output.getvalue()
 
 
 def test_companion_downloads_a_file_under_its_korean_name(user, editor, trip, flight):

@@ -1,0 +1,1 @@
+"""Consultation trips: assigning a planner, and the chat with them."""

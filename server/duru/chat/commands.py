@@ -1,0 +1,35 @@
+"""Joins the `accounts` group from here, because revoking the role reassigns trips."""
+
+import click
+
+from duru.accounts.commands import cli
+from duru.accounts.models import UserRow
+from duru.accounts.repository import find_user_by_email
+from duru.accounts.schemas import normalize_email
+from duru.chat.planners import revoke_planner
+from duru.core.database import db
+
+
+@cli.command("grant-planner")
+@click.argument("email", type=normalize_email)
+def run_grant_planner(email: str) -> None:
+    """Give the planner role to the user with EMAIL."""
+    _get_user(email).is_planner = True
+    db.session.commit()
+    click.echo(f"{email} is now a planner.")
+
+
+@cli.command("revoke-planner")
+@click.argument("email", type=normalize_email)
+def run_revoke_planner(email: str) -> None:
+    """Remove the planner role from the user with EMAIL, and reassign their trips."""
+    unassigned_count = revoke_planner(_get_user(email))
+    db.session.commit()
+    click.echo(f"{email} is no longer a planner. Trips left without one: {unassigned_count}.")
+
+
+def _get_user(email: str) -> UserRow:
+    user = find_user_by_email(email)
+    if user is None:
+        raise click.ClickException(f"No user has the email {email!r}; they must sign in first.")
+    return user
