@@ -51,7 +51,13 @@ def _list_selectable_legs(
     """Direct rides and overnight journeys that run this month, fastest first."""
     direct_edges = graph.list_direct_edges(from_city_id, to_city_id)
     paths = [[edge] for edge in direct_edges if edge.is_overnight or not edge.is_at_night]
-    paths += _find_overnight_paths(graph, from_city_id, to_city_id)
+    # A night train that calls at both cities is boarded there, even if a day train overtakes it.
+    direct_ids = {edge.connection.id for edge in direct_edges if edge.is_overnight}
+    paths += [
+        path
+        for path in _find_overnight_paths(graph, from_city_id, to_city_id)
+        if direct_ids.isdisjoint(edge.connection.id for edge in path)
+    ]
     legs = [build_leg(graph, path) for path in paths]
     running_legs = [leg for leg in legs if not leg.is_out_of_season]
     return tuple(sorted(running_legs, key=lambda leg: leg.door_to_door_minutes))

@@ -104,6 +104,15 @@ def test_selected_night_train_is_reached_by_a_feeder_ride():
     assert (leg.is_overnight, [ride.mode for ride in leg.rides]) == (True, ["train", "nightTrain"])
 
 
+def test_direct_night_train_is_not_joined_further_along():
+    night_train = build_connection({"a": 0, "b": 150, "c": 700}, "nightTrain")
+    graph = build_graph(build_connection({"a": 0, "b": 60, "c": 500}), night_train)
+
+    leg = find_leg(graph, "a", "c", night_train["id"])
+
+    assert [ride.mode for ride in leg.rides] == ["nightTrain"]
+
+
 def test_night_train_that_overshoots_the_destination_is_no_option():
     graph = build_graph(
         build_connection({"a": 0, "b": 300, "c": 420}),
