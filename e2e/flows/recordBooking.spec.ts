@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { signInPhone, storeSession } from "../support/accounts";
 import { attachFile, findSegment } from "../support/bookings";
 import { expect, pressButton, test } from "../support/test";
@@ -54,4 +55,14 @@ test("a ticket and a checklist item added offline sync on reconnect", async ({ p
       segments: expect.arrayContaining([expect.objectContaining({ title: "Seine cruise" })]),
       checklist: expect.arrayContaining([expect.objectContaining({ kind: "own", isDone: true })]),
     });
+});
+
+test("the calendar export holds the trip's bookings", async ({ page, t }) => {
+  const trip = await createTrip(await signInPhone(page));
+  await page.goto(`/trips/${trip.id}/bookings`);
+
+  const download = page.waitForEvent("download");
+  await pressButton(page, new RegExp(`^${t("bookings.exportCalendar")}`));
+
+  expect(await readFile(await (await download).path(), "utf8")).toContain("SUMMARY:Stay in Paris");
 });

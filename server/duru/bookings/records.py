@@ -1,8 +1,7 @@
 """What is stored about a trip's bookings, as plain data."""
 
+from dataclasses import dataclass
 from uuid import UUID
-
-from pydantic import ConfigDict
 
 from duru.bookings.schemas import ChecklistItemContent, SegmentContent, TicketFile
 from duru.core.schemas import ApiModel
@@ -25,10 +24,9 @@ class ChecklistItemRecord(ChecklistItemContent):
     id: UUID
 
 
-class QuoteChoice(ApiModel):
+@dataclass(frozen=True)
+class QuoteChoice:
     """The offers chosen in the trip's newest ready quote."""
-
-    model_config = ConfigDict(frozen=True)
 
     quote_id: UUID
     flight_id: str

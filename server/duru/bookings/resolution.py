@@ -60,12 +60,11 @@ def is_fully_booked(segments: Iterable[Segment]) -> bool:
 def _follow_route(
     content: SegmentContent, planned: Segment
 ) -> tuple[SegmentContent, SegmentFlag | None]:
-    changes: dict[str, object] = {"url": content.url or planned.url}
     if content.status == "todo":
-        changes["title"] = content.title or planned.title
+        changes = {"title": content.title or planned.title, "url": content.url or planned.url}
         for name in ("type", "from_city_id", "to_city_id", "start_date", "end_date"):
             changes[name] = getattr(planned, name)
-    content = content.model_copy(update=changes)
+        return content.model_copy(update=changes), None
     if _has_planned_dates(content, planned):
         return content, None
     flag = SegmentFlag(

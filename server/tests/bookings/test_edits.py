@@ -37,6 +37,10 @@ def test_ticket_and_tour_for_one_museum_both_show(create_segment, user, trip, ca
     assert sum(segment["placeId"] == place_id for segment in list_segments(user, trip)) == 2
 
 
+def test_booked_segment_no_longer_links_to_a_search(user, trip):
+    assert put_segment(user, trip, trip["segments"][0], status="booked").json["url"] is None
+
+
 def test_foreign_price_is_converted_to_won(user, trip, ticket):
     saved = put_segment(user, trip, ticket, pricePaid={"amount": "100", "currency": "EUR"}).json
 

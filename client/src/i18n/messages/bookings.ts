@@ -81,7 +81,7 @@ export const bookings = defineMessages({
     },
     flags: {
       dateChanged: {
-        short: "Doesn’t match the route’s dates",
+        short: "Route has other dates",
         advice: "The route has {{dates}}. Change the booking with the seller, then edit it here.",
       },
       notInRoute: {
@@ -175,7 +175,7 @@ export const bookings = defineMessages({
     bookToday: "오늘 예약하기 좋아요",
     bookNow: "지금 예약하세요",
     bookBy: "{{date}}까지 예약",
-    inDays_other: "{{count}}일 남음",
+    inDays_other: "{{count}}일 뒤",
     arrivesOn: "{{date}} 도착",
     leadTime: "{{count}}일 전까지 예약하는 게 좋아요",
     salesOpen: "판매가 시작됐을 거예요",

@@ -10,6 +10,10 @@ const SITE_NAMES: Record<string, string> = {
   naver: "Naver",
   booking: "Booking.com",
   "sncf-connect": "SNCF",
+  "tgv-lyria": "TGV Lyria",
+  renfe: "Renfe",
+  italotreno: "Italo",
+  flixbus: "FlixBus",
   sbb: "SBB",
   bahn: "DB",
   oebbtickets: "ÖBB",
@@ -19,7 +23,7 @@ const SITE_NAMES: Record<string, string> = {
 };
 
 export function getHost(url: string): string {
-  return new URL(url).hostname.replace(/^www\./, "");
+  return url.match(/\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#:]+)/)?.[1] ?? url;
 }
 
 export function BookOnSiteButton({ url, size }: { url: string; size?: ButtonProps["size"] }) {
