@@ -60,9 +60,7 @@ test("family quote and calculator", async ({ page, t, capture }) => {
   await createQuote(account, trip);
   await createQuote(account, trip);
   await page.goto(`/trips/${trip.id}/quote`);
-  await pressButton(page, t("quote.history.title"));
-  await capture("quote-history");
-  await pressButton(page, t("common.close"));
+  await expect(page.getByText(t("quote.flights.cheapest"), { exact: true })).toBeVisible();
   await capture("quote-estimates");
   await page.getByRole("checkbox").first().click();
   await expect(page.getByRole("checkbox").first()).toBeChecked();
@@ -70,6 +68,8 @@ test("family quote and calculator", async ({ page, t, capture }) => {
   await capture("quote-swiss");
   await scrollToText(page, t("quote.notIncluded.title"));
   await capture("quote-notes");
+  await pressButton(page, t("quote.history.title"));
+  await capture("quote-history");
 
   await page.goto(`/trips/${trip.id}/eurail`);
   await expect(page.getByText(t("eurail.segments.title"))).toBeVisible();

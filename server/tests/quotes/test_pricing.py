@@ -166,3 +166,9 @@ def test_quote_stored_by_the_first_release_still_parses():
     document = (Path(__file__).parent / "first_release_quote.json").read_text()
 
     assert QuoteContent.model_validate_json(document).flights[0].dest == "ZRH"
+
+
+def test_best_balance_is_not_dearer_than_an_equally_fast_flight(price_stops):
+    balanced, fastest, _ = price_stops(*HONEYMOON).flights
+
+    assert balanced.price_krw <= fastest.price_krw

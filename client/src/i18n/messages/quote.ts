@@ -111,7 +111,7 @@ export const quote = defineMessages({
       planner: "Find the operator on Rome2rio",
     },
     swiss: {
-      title: "Getting around Switzerland",
+      title: "In Switzerland",
       options: {
         singles: "Single tickets",
         halfFare: "Half Fare Card",

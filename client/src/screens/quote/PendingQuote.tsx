@@ -49,7 +49,7 @@ export function PendingQuote({ quote, onRetry }: { quote: Quote; onRetry: () => 
             <CityStamp cityId={quote.route.stops[0]?.cityId} />
           </Row>
           <SkeletonGroup>
-            <SplitBar parts={[{ amount: 1, color: colors.accent }]} />
+            <SplitBar parts={[{ amount: 1, color: colors.accentSoft }]} />
           </SkeletonGroup>
           <Row wrap gap={8} justify="space-between">
             {QUOTE_PARTS.map(({ name, icon, tone }) => (

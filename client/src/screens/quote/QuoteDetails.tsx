@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import History from "lucide-react-native/icons/history";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
 import type { QuoteSelectionChange } from "../../adapters/quoteSource";
@@ -18,12 +20,13 @@ import { TransportSection } from "./TransportSection";
 
 export type SectionProps = { quote: ReadyQuote; onChange: (change: QuoteSelectionChange) => void };
 
-type Props = { trip: Trip; quote: ReadyQuote; onRenew: () => void };
+type Props = { trip: Trip; quote: ReadyQuote; onRenew: () => void; onOpenHistory?: () => void };
 
-export function QuoteDetails({ trip, quote, onRenew }: Props) {
+export function QuoteDetails({ trip, quote, onRenew, onOpenHistory }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const labels = usePriceLabels();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const selectionChange = useChangeSelection(quote);
   const canEdit = canEditTrip(trip);
@@ -88,6 +91,15 @@ export function QuoteDetails({ trip, quote, onRenew }: Props) {
           onPress={onRenew}
         />
       )}
+      {onOpenHistory && (
+        <Button
+          label={t("quote.history.title")}
+          icon={History}
+          variant="surface"
+          size="medium"
+          onPress={onOpenHistory}
+        />
+      )}
     </>
   );
 
@@ -101,6 +113,10 @@ export function QuoteDetails({ trip, quote, onRenew }: Props) {
             {labels.rateDate(quote.rates)}
           </Text>
         </Column>
+        <Button
+          label={t("quote.goToBookings")}
+          onPress={() => navigation.navigate("Bookings", { tripId: trip.id })}
+        />
       </Footer>
     </>
   );

@@ -39,6 +39,7 @@ function TripQuote({ trip }: { trip: Trip }) {
   const quote = query.data;
   const closeSheet = () => setSheet(null);
   const confirmNewQuote = () => setSheet("confirmation");
+  const openHistory = quoteCount > 1 ? () => setSheet("history") : undefined;
   const request = useQuoteRequest(trip, () => {
     closeSheet();
     setEarlierQuoteId(undefined);
@@ -50,16 +51,17 @@ function TripQuote({ trip }: { trip: Trip }) {
         title={t("quote.title")}
         subtitle={getRouteLabel(quote?.route ?? trip)}
         trailing={
-          <>
-            {quoteCount > 1 && (
+          isReadyQuote(quote) ? (
+            <ShareQuoteButton quote={quote} title={trip.title} />
+          ) : (
+            openHistory && (
               <IconButton
                 icon={History}
                 accessibilityLabel={t("quote.history.title")}
-                onPress={() => setSheet("history")}
+                onPress={openHistory}
               />
-            )}
-            {isReadyQuote(quote) && <ShareQuoteButton quote={quote} title={trip.title} />}
-          </>
+            )
+          )
         }
       />
       {match(quote)
@@ -74,7 +76,13 @@ function TripQuote({ trip }: { trip: Trip }) {
         ))
         .with(null, () => <QuoteIntro trip={trip} request={request} />)
         .with(P.when(isReadyQuote), (ready) => (
-          <QuoteDetails key={ready.id} trip={trip} quote={ready} onRenew={confirmNewQuote} />
+          <QuoteDetails
+            key={ready.id}
+            trip={trip}
+            quote={ready}
+            onRenew={confirmNewQuote}
+            onOpenHistory={openHistory}
+          />
         ))
         .with({ status: "failed" }, (failed) => (
           <ScrollBody>
