@@ -1,0 +1,1 @@
+"""The PDF guidebook of a trip."""
