@@ -144,7 +144,10 @@ test("on-trip", async ({ page, t, capture, language }) => {
   await pressButton(page, t("onTrip.showDay"));
   await capture("on-trip");
   await page.context().setOffline(true);
-  await page.getByRole("button", { name: t("onTrip.openItinerary") }).scrollIntoViewIfNeeded();
+  await page.getByText(t("onTrip.now")).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 60, { steps: 10 });
+  await page.mouse.up();
   await capture("on-trip-reservations");
   await page.context().setOffline(false);
 

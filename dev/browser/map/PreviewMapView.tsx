@@ -12,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { BaseMap } from "./BaseMap";
 import { usePreviewCamera } from "./usePreviewCamera";
 
+const TILTED_GROUND_RADIUS = 800;
 const FILL: CSSProperties = { position: "absolute", inset: 0, width: "100%", height: "100%" };
 
 /** Stands in for Google's map in the browser, drawn from Natural Earth geometry. */
@@ -46,6 +47,8 @@ export function PreviewMapView({ pins, lines = [], insets, ...props }: MapViewPr
   const tilt: CSSProperties = {
     transformOrigin: `${focus.x}px ${focus.y}px`,
     transform: `perspective(900px) rotateX(${pitch}deg) rotateZ(${-heading}deg)`,
+    // Ground behind the viewer has no finite projection, and Chromium then drops other layers.
+    clipPath: `circle(${TILTED_GROUND_RADIUS}px at ${focus.x}px ${focus.y}px)`,
   };
   return (
     <View testID="map" style={styles.map} onLayout={(event) => setSize(event.nativeEvent.layout)}>
@@ -78,6 +81,7 @@ export function PreviewMapView({ pins, lines = [], insets, ...props }: MapViewPr
             pin={pin}
             point={getScreenPoint(pin.coordinate)}
             heading={heading}
+            pitch={pitch}
           />
         ))}
       </div>
@@ -85,13 +89,16 @@ export function PreviewMapView({ pins, lines = [], insets, ...props }: MapViewPr
   );
 }
 
-function PreviewPin({ pin, point, heading }: { pin: MapPin; point: Point; heading: number }) {
+type PreviewPinProps = { pin: MapPin; point: Point; heading: number; pitch: number };
+
+function PreviewPin({ pin, point, heading, pitch }: PreviewPinProps) {
   const anchor: CSSProperties = {
     position: "absolute",
     left: point.x,
     top: point.y,
     zIndex: PIN_Z_INDEX[pin.appearance.kind],
     rotate: `${heading}deg`,
+    scale: `1 ${1 / Math.cos((pitch * Math.PI) / 180)}`,
   };
   const labelOffset = pin.labelSide === "left" ? "-100%" : "0";
   return (

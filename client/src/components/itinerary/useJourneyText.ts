@@ -40,7 +40,11 @@ export function useJourneyText(): (journey: Journey) => JourneyText {
     const dayCount = countDaysBetween(startDate, endDate ?? startDate);
     const arrival = [endTime, dayCount > 0 && `+${dayCount}`].filter(Boolean).join(" ");
     const details = durationMinutes
-      ? [carrier || label, format.duration(durationMinutes), `→ ${arrival}`]
+      ? [
+          carrier || label,
+          format.duration(durationMinutes),
+          t("bookings.arrivesOn", { date: arrival }),
+        ]
       : [
           leg ? formatLeg(leg, t, format) : carrier || label,
           dayCount > 0 && t("route.nightOnBoard"),

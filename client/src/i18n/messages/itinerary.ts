@@ -113,6 +113,7 @@ export const itinerary = defineMessages({
     },
     preview: {
       title: "3D preview",
+      start: "Start",
       play: "Play",
       pause: "Pause",
       replay: "Play again",
@@ -233,6 +234,7 @@ export const itinerary = defineMessages({
     },
     preview: {
       title: "3D 미리보기",
+      start: "출발",
       play: "재생",
       pause: "일시정지",
       replay: "다시 재생",

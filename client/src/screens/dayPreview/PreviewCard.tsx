@@ -35,7 +35,6 @@ export function PreviewCard({ frame, frameCount, playback }: Props) {
   const isLast = index === frameCount - 1;
   const action = isPlaying ? "pause" : isLast ? "replay" : "play";
   const facts = [
-    `${index + 1} / ${frameCount}`,
     subject.kind === "item" && subject.entry.time,
     leg && formatLocalLeg(leg, t, format),
   ];
@@ -49,7 +48,7 @@ export function PreviewCard({ frame, frameCount, playback }: Props) {
       <Row gap={12} aria-live="polite" style={{ minHeight: 84 }}>
         <Column flex gap={2}>
           <Text variant="labelSmall" color="accent">
-            {facts.filter(Boolean).join(" · ")}
+            {facts.filter(Boolean).join(" · ") || t("itinerary.preview.start")}
           </Text>
           <Text variant="title2" role="heading" numberOfLines={2}>
             {format.name(location)}

@@ -64,7 +64,7 @@ export function LocalLegRow({ leg }: { leg: LocalLeg }) {
               {rides.map((ride, index) => (
                 <Fragment key={`${ride.line}/${ride.fromStation}`}>
                   {index > 0 && <Icon icon={ChevronRight} size={12} color="muted" />}
-                  <LineBadge name={ride.line ?? ""} colour={ride.colour} />
+                  <LineBadge step={ride} />
                 </Fragment>
               ))}
               <Text variant="captionStrong"> {duration}</Text>

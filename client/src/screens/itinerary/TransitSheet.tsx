@@ -41,7 +41,9 @@ function StepRow({ step, destinationName }: StepRowProps) {
   const format = useFormat();
   const isWalk = step.mode === "walk";
   const details = [
-    isWalk && formatDistance(step.walkMeters, t, format),
+    step.mode === "walk"
+      ? formatDistance(step.walkMeters, t, format)
+      : t(`guides.transit.modes.${step.mode}`),
     step.direction && t("itinerary.leg.towards", { name: step.direction }),
     step.stopCount && t("itinerary.leg.stops", { count: step.stopCount }),
     step.hasSeparateFare && t("itinerary.leg.separateFare"),
@@ -49,11 +51,7 @@ function StepRow({ step, destinationName }: StepRowProps) {
   return (
     <Row gap={12} paddingY={4}>
       <Column align="center" style={{ minWidth: 48 }}>
-        {isWalk ? (
-          <Icon icon={Footprints} color="muted" />
-        ) : (
-          <LineBadge name={step.line ?? ""} colour={step.colour} />
-        )}
+        {isWalk ? <Icon icon={Footprints} color="muted" /> : <LineBadge step={step} />}
       </Column>
       <Column flex gap={2}>
         <Text variant="label">

@@ -162,6 +162,21 @@ describe("On-Trip", () => {
     expect(await screen.findByRole("heading", { name: "Rome → Incheon" })).toBeOnTheScreen();
   });
 
+  it("opens the saved ticket of the current place without a connection", async () => {
+    setClock("2027-05-10T18:30+02:00");
+    const file = { id: "file-1", name: "입장권.pdf", mediaType: "application/pdf", sizeBytes: 1 };
+    const segments = [buildBookedSegment("ticket", { placeId: "Tower", files: [file] })];
+    const trip = buildMayTrip({ dayItems: [TOWER], segments });
+    const { fileStore } = (await openScreen(OnTripScreen, trip)).adapters;
+    fileStore.findFile = async () => "file:///ticket.pdf";
+    const [button] = await screen.findAllByRole("button", { name: "Show ticket" });
+    goOffline();
+
+    fireEvent.press(button);
+
+    await waitFor(() => expect(fileStore.openFile.mock.lastCall[0]).toBe("file:///ticket.pdf"));
+  });
+
   it("asks for the position only on request, and works when it is denied", async () => {
     setClock("2027-05-10T18:30+02:00");
     const { adapters } = await openScreen(OnTripScreen, TRIP);

@@ -10,7 +10,7 @@ const MAP_SHARE_OF_SCREEN = 0.4;
 
 export type MapFrame = {
   insets: MapViewProps["insets"];
-  /** `insets` for `useFittedCamera`, which measures from the window and not from the map. */
+  /** `insets` with the same centre, plus the tab bar: `useFittedCamera` measures the window. */
   windowInsets: MapViewProps["insets"];
 };
 
@@ -24,6 +24,7 @@ export function MapLayout({ renderMap, header, children }: Props) {
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   const sheetHeight = bodyHeight - windowHeight * MAP_SHARE_OF_SCREEN;
   const bottom = isMapExpanded ? COLLAPSED_SHEET_HEIGHT : sheetHeight;
+  const halfTabBarHeight = (windowHeight - bodyHeight) / 2;
   return (
     <Screen isFullBleed>
       <View
@@ -32,7 +33,7 @@ export function MapLayout({ renderMap, header, children }: Props) {
       >
         {renderMap({
           insets: { top, bottom },
-          windowInsets: { top, bottom: bottom + windowHeight - bodyHeight },
+          windowInsets: { top: top + halfTabBarHeight, bottom: bottom + halfTabBarHeight },
         })}
         <FloatingHeader>{header}</FloatingHeader>
         <MapSheet

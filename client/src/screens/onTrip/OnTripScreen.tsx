@@ -69,7 +69,7 @@ function OutsideTripView({ trip, progress }: { trip: Trip; progress: TripProgres
   const isBefore = progress.dayIndex < 0;
   return (
     <MapLayout
-      renderMap={({ insets }) => <RouteMap stops={trip.stops} insets={insets} />}
+      renderMap={({ windowInsets }) => <RouteMap stops={trip.stops} insets={windowInsets} />}
       header={<BackButton variant="floating" />}
     >
       <Card gap={12}>
