@@ -1,6 +1,7 @@
 """Base classes and field types for the API's JSON."""
 
-from typing import Annotated, Literal
+from functools import cache
+from typing import Annotated, Any, Literal
 
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -25,6 +26,15 @@ class ApiModel(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class QueryModel(ApiModel):
+    """For a hot path: flask-openapi asks a query model for its JSON schema on every request."""
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # noqa: ANN401  # pyright: ignore[reportIncompatibleMethodOverride]
+        return super().model_json_schema(*args, **kwargs)
 
 
 class LocalizedText(ApiModel):

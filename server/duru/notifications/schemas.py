@@ -18,7 +18,6 @@ class InboxQuery(ApiModel):
 class Notification(ApiModel):
     id: UUID
     kind: NotificationKind
-    actor_id: UUID
     actor_name: str
     trip_id: UUID
     trip_title: str

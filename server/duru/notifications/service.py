@@ -58,6 +58,10 @@ def mark_notification_read(user_id: UUID, notification_id: UUID) -> None:
     _mark_read(user_id, NotificationRow.id == notification_id)
 
 
+def mark_subject_read(user_id: UUID, subject_id: UUID) -> None:
+    _mark_read(user_id, NotificationRow.subject_id == subject_id)
+
+
 def mark_inbox_read(user_id: UUID) -> None:
     _mark_read(user_id)
 

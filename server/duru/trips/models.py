@@ -52,7 +52,7 @@ class StopRow(Base):
     # 0, 1, 2... in travel order.
     position: Mapped[int] = mapped_column(primary_key=True)
     id: Mapped[UUID]
-    city_id: Mapped[str]
+    city_id: Mapped[str] = mapped_column(index=True)
     nights: Mapped[int]
     outbound_connection_id: Mapped[str | None]
 

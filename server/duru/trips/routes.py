@@ -1,9 +1,9 @@
 from flask import Response
 
 from duru.accounts.authentication import get_current_user
-from duru.core.http import create_blueprint, make_empty_response, make_json_response
+from duru.core.http import create_blueprint, make_json_response
 from duru.trips import service
-from duru.trips.schemas import TripPath, TripVersionList, VisibilityRequest
+from duru.trips.schemas import TripVersionList
 
 blueprint = create_blueprint("trips", __name__)
 
@@ -13,9 +13,3 @@ def list_trips() -> Response:
     """The id and version of every trip that the caller is a member of."""
     trips = service.list_trip_versions(get_current_user().id)
     return make_json_response(TripVersionList(trips=trips))
-
-
-@blueprint.put("/trips/<tripId>/visibility", responses={204: None})
-def set_visibility(path: TripPath, body: VisibilityRequest) -> Response:
-    service.set_visibility(path.trip_id, get_current_user().id, body.visibility)
-    return make_empty_response()

@@ -7,7 +7,7 @@ from pydantic import BaseModel, ConfigDict, Field, StringConstraints
 from duru.accounts.authentication import get_current_user
 from duru.core.party import DEFAULT_PARTIES, Party
 from duru.core.schemas import ApiModel
-from duru.trips.content import TripContent, TripFields, Visibility
+from duru.trips.content import TripContent, TripFields
 from duru.trips.edits import Edit
 
 
@@ -41,10 +41,6 @@ class TripInput(TripFields):
 
 class SaveTripRequest(TripInput):
     base_snapshot: TripInput | EmptySnapshot | None = None
-
-
-class VisibilityRequest(ApiModel):
-    visibility: Visibility
 
 
 class TripVersion(ApiModel):

@@ -5,7 +5,7 @@ from uuid import UUID
 from duru.core.errors import InvalidInputError
 from duru.trips import repository
 from duru.trips.access import change_trip, get_trip, publish_change
-from duru.trips.content import Trip, TripContent, Visibility
+from duru.trips.content import Trip, TripContent
 from duru.trips.edits import Edit, edit_trip, run_once
 from duru.trips.errors import (
     MergeConflictError,
@@ -57,11 +57,6 @@ def create_trip(trip_id: UUID, owner_id: UUID, content: TripContent) -> None:
 
 def delete_trip(edit: Edit, trip_id: UUID) -> None:
     edit_trip(edit, trip_id, lambda trip: repository.delete_trip(trip.id), right="manage")
-
-
-def set_visibility(trip_id: UUID, user_id: UUID, visibility: Visibility) -> None:
-    with change_trip(trip_id, user_id, "manage"):
-        repository.update_trip(trip_id, visibility=visibility)
 
 
 def add_member(trip: Trip, user_id: UUID, role: Role) -> None:

@@ -4,9 +4,11 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
+from duru.accounts.models import UserRow
 from duru.billing.models import UsageCounterRow
 from duru.bookings.models import ChecklistItemRow, SegmentRow, TicketFileRow
 from duru.chat.models import ChatMessageRow
+from duru.explore.models import BlockRow, CommentRow, LikeRow, PublicationRow, ReportRow
 from duru.itinerary.models import DayItemRow
 from duru.notifications.models import NotificationRow
 from duru.quotes.models import QuoteRow
@@ -77,6 +79,21 @@ def build_export_queries(user_id: UUID) -> dict[str, Select]:
         )
         .where(ChatMessageRow.sender_id == user_id)
         .order_by(ChatMessageRow.sequence),
+        "publications": select(
+            PublicationRow.trip_id, PublicationRow.published_at, PublicationRow.quote
+        ).where(PublicationRow.trip_id.in_(trip_ids)),
+        "comments": select(CommentRow.trip_id, CommentRow.text, CommentRow.created_at)
+        .where(CommentRow.author_id == user_id)
+        .order_by(CommentRow.created_at),
+        "likes": select(LikeRow.trip_id).where(LikeRow.user_id == user_id),
+        "blockedUsers": select(UserRow.display_name)
+        .join(BlockRow, BlockRow.blocked_id == UserRow.id)
+        .where(BlockRow.blocker_id == user_id),
+        "reports": select(
+            ReportRow.trip_id, ReportRow.comment_id, ReportRow.reason, ReportRow.created_at
+        )
+        .where(ReportRow.reporter_id == user_id)
+        .order_by(ReportRow.created_at),
         "notifications": select(
             NotificationRow.kind,
             NotificationRow.trip_title,

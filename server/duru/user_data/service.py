@@ -9,6 +9,7 @@ from duru.billing.entitlements import list_entitlements
 from duru.core.clock import get_now
 from duru.core.database import db
 from duru.core.storage import delete_dependent_files
+from duru.explore.account_deletion import remove_user_from_explore
 from duru.popularity.repository import delete_past_trips
 from duru.trips.service import remove_user_from_trips
 from duru.user_data.export_sections import build_export_queries
@@ -46,6 +47,7 @@ def export_user_data(user_id: UUID) -> UserExport:
 def delete_account(user_id: UUID) -> None:
     delete_dependent_files(UserRow, UserRow.id == user_id)
     remove_user_from_trips(user_id)
+    remove_user_from_explore(user_id)
     if auth_id := users.get_user(user_id).auth_id:
         delete_past_trips(auth_id)
     delete_user(user_id)

@@ -49,12 +49,19 @@ class Viewport:
 
 
 def fit_viewport(
-    points: Points, width: int, height: int, padding: int, min_span_degrees: float
+    points: Points,
+    width: int,
+    height: int,
+    padding: int,
+    min_span_degrees: float,
+    left_inset: float = 0,
 ) -> Viewport:
     size = np.array([width, height], dtype=np.float64)
     spans = np.maximum(np.ptp(points, axis=0), min_span_degrees)
     center = (points.min(axis=0) + points.max(axis=0)) / 2
-    return Viewport(size, center, float(np.min((size - 2 * padding) / spans)))
+    inset = np.array([left_inset * (width - 2 * padding), 0])
+    pixels_per_degree = float(np.min((size - 2 * padding - inset) / spans))
+    return Viewport(size, center - inset / 2 / pixels_per_degree, pixels_per_degree)
 
 
 def project_locations(locations: Iterable[Located]) -> Points:

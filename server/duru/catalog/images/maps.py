@@ -56,12 +56,14 @@ def render_locator_map(city: City) -> str:
     return _build_document(viewport, countries + _draw_pin(x, y, LOCATOR_PIN_RADIUS))
 
 
-def render_route_map(cities: Sequence[City], width: int, height: int) -> str:
+def render_route_map(cities: Sequence[City], width: int, height: int, left_inset: float = 0) -> str:
     """Join `cities` in order with straight lines. Pins are numbered from 1."""
     if not cities:
         raise ValueError("cities is empty; a route map needs at least one city.")
     locations = project_locations(cities)
-    viewport = fit_viewport(locations, width, height, ROUTE_PADDING, ROUTE_MIN_SPAN_DEGREES)
+    viewport = fit_viewport(
+        locations, width, height, ROUTE_PADDING, ROUTE_MIN_SPAN_DEGREES, left_inset
+    )
     pixels = separate_pins(viewport.convert_to_pixels(locations), viewport)
     countries = _draw_countries(viewport, {city.country for city in cities}, ROUTE_COUNTRY_COLOR)
     pins = "".join(

@@ -31,7 +31,7 @@ def get_locator_map(path: CityPath) -> Response:
 @allow_guests
 def get_route_map(query: RouteMapQuery) -> Response:
     cities = [get_city(city_id) for city_id in query.city_ids.split(",")]
-    return _make_svg_response(render_route_map(cities, query.width, query.height))
+    return _make_svg_response(render_route_map(cities, query.width, query.height, query.left_inset))
 
 
 def _make_svg_response(document: str) -> Response:

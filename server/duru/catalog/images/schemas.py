@@ -14,6 +14,9 @@ class RouteMapQuery(ApiModel):
     )
     width: int = Field(default=358, ge=MIN_MAP_PIXELS, le=MAX_MAP_PIXELS)
     height: int = Field(default=200, ge=MIN_MAP_PIXELS, le=MAX_MAP_PIXELS)
+    left_inset: float = Field(
+        default=0, ge=0, le=0.5, description="The share of the width that the route leaves free."
+    )
 
     @field_validator("city_ids")
     @classmethod

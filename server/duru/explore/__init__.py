@@ -1,0 +1,1 @@
+"""Public trips: the feed, likes, comments, blocks and reports."""
