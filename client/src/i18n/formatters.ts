@@ -1,10 +1,13 @@
 import { format } from "date-fns/format";
+import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
 import { enUS } from "date-fns/locale/en-US";
 import { ko } from "date-fns/locale/ko";
 import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
 import type { format as formatMessages } from "./messages";
 import type { Language } from "./resources";
+
+const MINUTE_MS = 60_000;
 
 type DatePattern = keyof (typeof formatMessages)["en"]["patterns"];
 
@@ -15,6 +18,8 @@ export type Formatters = {
   /** `date` is a calendar date, "2027-05-09", or an ISO instant shown in the phone's zone. */
   date: (date: string, pattern?: DatePattern) => string;
   dateRange: (startDate: string, endDate: string, options?: { hasYear: boolean }) => string;
+  /** `instant` is ISO, and in the past. */
+  timeAgo: (instant: string) => string;
   month: (month: number) => string;
   duration: (minutes: number) => string;
   tripLength: (nights: number, days: number) => string;
@@ -48,6 +53,10 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
         end: formatDate(endDate, end),
       });
     },
+    timeAgo: (instant) =>
+      Date.now() - parseISO(instant).getTime() < MINUTE_MS
+        ? t("format.justNow")
+        : formatDistanceToNowStrict(parseISO(instant), { locale, addSuffix: true }),
     month: (month) => format(new Date(2000, month - 1), t("format.patterns.month"), { locale }),
     duration(totalMinutes) {
       const hours = Math.floor(totalMinutes / 60);

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "../adapters";
 import { GuidePrefetcher } from "../components/guide/GuidePrefetcher";
+import { useInboxSync } from "../hooks/useInbox";
 import { usePurchaseRecovery } from "../hooks/usePacks";
 import { useUserSync } from "../hooks/useSession";
 import { colors } from "../ui";
@@ -25,6 +26,7 @@ export function AppNavigation() {
   // Re-renders on a change of language, which recomputes the tab labels.
   useTranslation();
   useUserSync();
+  useInboxSync();
   usePurchaseRecovery();
   const [isReady, setIsReady] = useState(false);
   return (

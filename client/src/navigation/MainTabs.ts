@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import BookOpen from "lucide-react-native/icons/book-open";
+import Compass from "lucide-react-native/icons/compass";
 import House from "lucide-react-native/icons/house";
 import Luggage from "lucide-react-native/icons/luggage";
 import UserRound from "lucide-react-native/icons/user-round";
+import { UnreadBadge } from "../components/UnreadBadge";
 import { AccountScreen } from "../screens/account/AccountScreen";
+import { ExploreScreen } from "../screens/explore/ExploreScreen";
 import { StartScreen } from "../screens/start/StartScreen";
 import { colors } from "../ui";
 import { GuidesStack } from "./GuidesStack";
@@ -18,8 +21,13 @@ export const MainTabs = createBottomTabNavigator({
   },
   screens: {
     Start: { screen: StartScreen, options: createTabOptions("start", House), linking: "" },
+    Explore: {
+      screen: ExploreScreen,
+      options: createTabOptions("explore", Compass),
+      linking: "explore",
+    },
     Guides: { screen: GuidesStack, options: createTabOptions("guides", BookOpen) },
-    Trips: { screen: TripsStack, options: createTabOptions("trips", Luggage) },
+    Trips: { screen: TripsStack, options: createTabOptions("trips", Luggage, UnreadBadge) },
     Account: {
       screen: AccountScreen,
       options: createTabOptions("account", UserRound),

@@ -12,6 +12,10 @@ import { DayItemScreen } from "../screens/dayItem/DayItemScreen";
 import { NewDayItemScreen } from "../screens/dayItem/NewDayItemScreen";
 import { DayPreviewScreen } from "../screens/dayPreview/DayPreviewScreen";
 import { EurailScreen } from "../screens/eurail/EurailScreen";
+import { BlockedUsersScreen } from "../screens/explore/BlockedUsersScreen";
+import { PublicTripScreen } from "../screens/explore/PublicTripScreen";
+import { PublishScreen } from "../screens/explore/PublishScreen";
+import { ReportQueueScreen } from "../screens/explore/ReportQueueScreen";
 import { AddFromGuideScreen } from "../screens/guides/AddFromGuideScreen";
 import { ItineraryScreen } from "../screens/itinerary/ItineraryScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
@@ -54,6 +58,10 @@ export const RootStack = createStackNavigator({
       linking: { path: "trips/:tripId/add-from-guide", parse: { dayOffset: Number } },
     },
     Share: ShareScreen,
+    Publish: PublishScreen,
+    PublicTrip: { screen: PublicTripScreen, linking: "explore/:tripId" },
+    BlockedUsers: BlockedUsersScreen,
+    ReportQueue: ReportQueueScreen,
     Bookings: { screen: BookingsScreen, linking: "trips/:tripId/bookings" },
     Booking: { screen: BookingScreen, linking: "trips/:tripId/bookings/:segmentId" },
     BookingForm: BookingFormScreen,

@@ -1,4 +1,5 @@
 import { createStackNavigator } from "@react-navigation/stack";
+import { InboxScreen } from "../screens/inbox/InboxScreen";
 import { OnTripScreen } from "../screens/onTrip/OnTripScreen";
 import { MyTripsScreen } from "../screens/trips/MyTripsScreen";
 import { TripDetailScreen } from "../screens/trips/TripDetailScreen";
@@ -9,6 +10,7 @@ export const TripsStack = createStackNavigator({
   screenOptions: stackOptions,
   screens: {
     MyTrips: { screen: MyTripsScreen, linking: "trips" },
+    Inbox: { screen: InboxScreen, linking: "inbox" },
     TripDetail: { screen: TripDetailScreen, linking: "trips/:tripId" },
     OnTrip: { screen: OnTripScreen, linking: "trips/:tripId/today" },
   },

@@ -1,4 +1,6 @@
 import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import type { ComponentType } from "react";
+import { View } from "react-native";
 import { i18next } from "../i18n";
 import type { common } from "../i18n/messages";
 import { Icon, type LucideIcon, Text } from "../ui";
@@ -9,6 +11,7 @@ type TabName = keyof (typeof common)["en"]["tabs"];
 export function createTabOptions(
   name: TabName,
   icon: LucideIcon,
+  Badge?: ComponentType,
 ): () => BottomTabNavigationOptions {
   return () => {
     const title = i18next.t(`common.tabs.${name}`);
@@ -16,12 +19,15 @@ export function createTabOptions(
       title,
       tabBarAccessibilityLabel: title,
       tabBarIcon: ({ focused }) => (
-        <Icon
-          icon={icon}
-          size={24}
-          color={focused ? "accent" : "muted"}
-          strokeWidth={focused ? 2.2 : 1.7}
-        />
+        <View>
+          <Icon
+            icon={icon}
+            size={24}
+            color={focused ? "accent" : "muted"}
+            strokeWidth={focused ? 2.2 : 1.7}
+          />
+          {Badge && <Badge />}
+        </View>
       ),
       tabBarLabel: ({ focused }) => (
         <Text

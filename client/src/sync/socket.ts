@@ -3,6 +3,7 @@ import { io, type Socket } from "socket.io-client";
 /** The server's events and their payloads. `connect` also fires after each reconnect. */
 export type SocketEvents = {
   connect: undefined;
+  inboxChanged: Record<string, never>;
   userChanged: Record<string, never>;
   quoteChanged: { tripId: string; quoteId: string };
   tripChanged: { tripId: string; version: number };

@@ -28,6 +28,9 @@ type Props = {
   isSendDisabled?: boolean;
   /** A button before the input. */
   leading?: ReactNode;
+  /** Shown above the input. */
+  header?: ReactNode;
+  autoFocus?: boolean;
 };
 
 /** The last child of a `ChatBody`. Offline, it keeps the text and disables send. */
@@ -39,6 +42,7 @@ export function Composer({ value, onChangeText, onSend, placeholder, maxLength, 
   const isTooLong = [...text].length > maxLength;
   return (
     <Column gap={8} paddingX={12} style={[styles.bar, { paddingBottom }]}>
+      {props.header}
       {!isOnline && (
         <Row role="status" gap={6} justify="center">
           <Icon icon={WifiOff} size={14} color="muted" />
@@ -52,6 +56,7 @@ export function Composer({ value, onChangeText, onSend, placeholder, maxLength, 
         {props.leading}
         <TextInput
           multiline
+          autoFocus={props.autoFocus}
           accessibilityLabel={placeholder}
           placeholder={placeholder}
           value={value}

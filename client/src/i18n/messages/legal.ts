@@ -22,6 +22,10 @@ export const legal = defineMessages({
           heading: "Refunds",
           text: "The App Store or Google Play handles refunds. A refunded pack ends at once.",
         },
+        community: {
+          heading: "Public trips and comments",
+          text: "Abuse, advertising and other people’s personal information aren’t allowed. You can report them and block their author, and our team removes what breaks these rules.",
+        },
         limits: {
           heading: "Limits",
           text: "A pack belongs to one account, and includes up to 30 quotes a day. The AI Self Pack adds up to 100 AI requests a day. What you made stays readable after a pack ends.",
@@ -75,6 +79,10 @@ export const legal = defineMessages({
         refunds: {
           heading: "환불",
           text: "환불은 App Store나 Google Play에서 처리해요. 환불된 팩은 바로 끝나요.",
+        },
+        community: {
+          heading: "공개 여행과 댓글",
+          text: "욕설과 광고, 다른 사람의 개인정보는 올릴 수 없어요. 이런 내용은 신고하고 작성자를 차단할 수 있고, 규칙을 어긴 내용은 운영팀이 내려요.",
         },
         limits: {
           heading: "이용 한도",

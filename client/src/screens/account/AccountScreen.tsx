@@ -13,6 +13,7 @@ import { useSignInGate } from "../../hooks/useSignInGate";
 import { languagePreferenceAtom } from "../../state/language";
 import { ListCard, ListRow, Screen, ScrollBody, TabHeader } from "../../ui";
 import { AccountActions } from "./AccountActions";
+import { CommunityCard } from "./CommunityCard";
 import { LanguageSheet } from "./LanguageSheet";
 import { PacksCard } from "./PacksCard";
 import { GuestCard, ProfileCard } from "./ProfileCard";
@@ -46,6 +47,7 @@ export function AccountScreen() {
             onPress={() => runSignedIn(() => navigation.navigate("NotificationSettings"))}
           />
         </ListCard>
+        {user && <CommunityCard user={user} />}
         <ListCard inset={48}>
           <ListRow
             icon={Info}

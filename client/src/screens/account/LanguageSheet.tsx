@@ -1,7 +1,8 @@
 import { useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
+import { ChoiceList } from "../../components/ChoiceList";
 import { languagePreferenceAtom } from "../../state/language";
-import { Column, Row, SelectionMark, Sheet, Text, Touchable } from "../../ui";
+import { Sheet, Text } from "../../ui";
 
 const PREFERENCES = ["system", "ko", "en"] as const;
 
@@ -10,25 +11,14 @@ export function LanguageSheet({ onClose }: { onClose: () => void }) {
   const [selectedPreference, setPreference] = useAtom(languagePreferenceAtom);
   return (
     <Sheet title={t("account.language.title")} onClose={onClose}>
-      <Column role="radiogroup">
-        {PREFERENCES.map((preference) => (
-          <Touchable
-            key={preference}
-            role="radio"
-            aria-checked={preference === selectedPreference}
-            accessibilityLabel={t(`account.language.${preference}`)}
-            onPress={() => {
-              void setPreference(preference);
-              onClose();
-            }}
-          >
-            <Row gap={12} paddingY={16}>
-              <SelectionMark kind="radio" isOn={preference === selectedPreference} />
-              <Text variant="label">{t(`account.language.${preference}`)}</Text>
-            </Row>
-          </Touchable>
-        ))}
-      </Column>
+      <ChoiceList
+        options={PREFERENCES.map((value) => ({ value, label: t(`account.language.${value}`) }))}
+        value={selectedPreference}
+        onChange={(preference) => {
+          void setPreference(preference);
+          onClose();
+        }}
+      />
       <Text variant="caption" color="muted">
         {t("account.language.hint")}
       </Text>

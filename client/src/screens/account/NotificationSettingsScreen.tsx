@@ -17,6 +17,7 @@ import {
   Text,
 } from "../../ui";
 import { PhonePermissionCard } from "./PhonePermissionCard";
+import { UnreadMailCard } from "./UnreadMailCard";
 import { UpcomingAlerts } from "./UpcomingAlerts";
 
 export function NotificationSettingsScreen() {
@@ -65,6 +66,7 @@ export function NotificationSettingsScreen() {
         <Text variant="bodySmall" color="muted">
           {t("account.notifications.hint")}
         </Text>
+        <UnreadMailCard />
         <UpcomingAlerts />
       </ScrollBody>
     </Screen>

@@ -21,6 +21,7 @@ import {
   SkeletonGroup,
   TabHeader,
 } from "../../ui";
+import { InboxButton } from "./InboxButton";
 import { NoTrips } from "./NoTrips";
 import { TripCard } from "./TripCard";
 
@@ -35,11 +36,14 @@ export function MyTripsScreen() {
       <TabHeader
         title={t("common.tabs.trips")}
         trailing={
-          <IconButton
-            icon={Plus}
-            accessibilityLabel={t("trips.list.newTrip")}
-            onPress={() => navigation.navigate("CardPicker")}
-          />
+          <>
+            <InboxButton />
+            <IconButton
+              icon={Plus}
+              accessibilityLabel={t("trips.list.newTrip")}
+              onPress={() => navigation.navigate("CardPicker")}
+            />
+          </>
         }
       />
       {query.data?.length ? (

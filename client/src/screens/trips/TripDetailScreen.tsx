@@ -3,9 +3,11 @@ import { StatusBar } from "expo-status-bar";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { RefreshControl, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { refreshExplore } from "../../api/explore";
 import { AlertBanner } from "../../components/booking/AlertBanner";
+import { CommentedBody } from "../../components/comments/CommentedBody";
 import { SyncBanner } from "../../components/SyncBanner";
 import { SyncStatusTag } from "../../components/SyncStatusTag";
 import { NightsBar } from "../../components/trip/NightsBar";
@@ -21,25 +23,41 @@ import { TripRoute } from "./TripRoute";
 
 const COVER_HEIGHT_BELOW_STATUS_BAR = 238;
 
-export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }>) {
+export function TripDetailScreen({
+  route,
+}: StaticScreenProps<{ tripId: string; commentId?: string }>) {
   const { t } = useTranslation();
   return (
     <TripView tripId={route.params.tripId} title={t("trips.detail.title")}>
-      {(trip) => <TripDetail key={trip.id} trip={trip} />}
+      {(trip) => (
+        <TripDetail
+          key={`${trip.id}/${route.params.commentId}`}
+          trip={trip}
+          commentId={route.params.commentId}
+        />
+      )}
     </TripView>
   );
 }
 
-function TripDetail({ trip }: { trip: Trip }) {
+function TripDetail({ trip, commentId }: { trip: Trip; commentId?: string }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const pullToRefresh = usePullToRefresh(() => refreshTrip(trip.id));
+  const pullToRefresh = usePullToRefresh(async () => {
+    await Promise.all([refreshTrip(trip.id), refreshExplore()]);
+  });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <Screen isFullBleed>
       {isFocused && <StatusBar style="light" />}
-      <ScrollView refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={top} />}>
+      <CommentedBody
+        tripId={trip.id}
+        isPublic={trip.visibility === "public"}
+        isTripOwner={trip.role === "owner"}
+        commentId={commentId}
+        refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={top} />}
+      >
         <TripCover stops={trip.stops} height={top + COVER_HEIGHT_BELOW_STATUS_BAR} />
         <Column gap={12} padding={16} style={styles.content}>
           <Card gap={12} style={shadows.floating}>
@@ -55,7 +73,7 @@ function TripDetail({ trip }: { trip: Trip }) {
           <TripHub trip={trip} />
           <TripRoute trip={trip} />
         </Column>
-      </ScrollView>
+      </CommentedBody>
       <FloatingHeader scrim="coverScrim">
         <BackButton variant="floating" />
         <IconButton

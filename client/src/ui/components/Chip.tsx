@@ -1,3 +1,4 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { colors } from "../tokens/colors";
@@ -15,9 +16,11 @@ type Props = {
   icon?: LucideIcon;
   /** Grey instead of white, for a chip on a white surface. */
   isOnSurface?: boolean;
+  /** Shows that the chip opens a list. */
+  hasOptions?: boolean;
 };
 
-export function Chip({ label, onPress, isSelected = false, icon, isOnSurface }: Props) {
+export function Chip({ label, onPress, isSelected = false, icon, isOnSurface, hasOptions }: Props) {
   const idleBackground = isOnSurface ? colors.fill : colors.surface;
   const color = isSelected ? "onDark" : "text";
   return (
@@ -32,6 +35,7 @@ export function Chip({ label, onPress, isSelected = false, icon, isOnSurface }: 
       <Text variant="labelSmall" color={color}>
         {label}
       </Text>
+      {hasOptions && <Icon icon={ChevronDown} size={14} color={color} />}
     </Touchable>
   );
 }

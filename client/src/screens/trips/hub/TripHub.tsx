@@ -7,6 +7,7 @@ import { EurailTile } from "./EurailTile";
 import { HubTileGrid } from "./HubTile";
 import { ItineraryTile } from "./ItineraryTile";
 import { OnTripRow } from "./OnTripRow";
+import { PublishRow } from "./PublishRow";
 import { QuoteRow } from "./QuoteRow";
 import { ShareRow } from "./ShareRow";
 import { StudioTile } from "./StudioTile";
@@ -26,6 +27,7 @@ export function TripHub({ trip }: { trip: Trip }) {
         <ChecklistLinkRow trip={trip} />
         <OnTripRow trip={trip} />
         <ShareRow trip={trip} />
+        {trip.role === "owner" && <PublishRow trip={trip} />}
         {canEditTrip(trip) && <DatesRow trip={trip} />}
       </ListCard>
     </>

@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { PublicTripCard } from "../../api/explore";
+import { EstimateTag } from "../../components/prices/EstimateTag";
+import { WonAmount } from "../../components/prices/WonAmount";
+import { RemoteImage } from "../../components/RemoteImage";
+import { useCities } from "../../hooks/useCatalog";
+import { Card, Column, colors, LinkButton, Row, radii, Tag, Text, Touchable } from "../../ui";
+import { AuthorRow } from "./AuthorRow";
+import { CommentsButton, LikeButton } from "./Reactions";
+import { RouteArt } from "./RouteArt";
+import { useTripLabels } from "./useTripLabels";
+
+type Props = { trip: PublicTripCard; onCopy: (trip: PublicTripCard) => void };
+
+export function FeedCard({ trip, onCopy }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getCity } = useCities();
+  const labels = useTripLabels(trip);
+  const { id: tripId, quote, latestComment } = trip;
+
+  return (
+    <Card role="article" style={styles.card}>
+      <Touchable
+        accessibilityLabel={[trip.title, trip.authorName, labels.route, labels.length].join(", ")}
+        onPress={() => navigation.navigate("PublicTrip", { tripId })}
+        style={styles.body}
+      >
+        <AuthorRow
+          trip={trip}
+          trailing={<Tag label={t(quote ? "explore.kinds.quote" : "explore.kinds.trip")} />}
+        />
+        {!quote && <RouteArt stops={trip.stops} />}
+        <Row gap={12}>
+          {quote && (
+            <RemoteImage
+              path={getCity(trip.stops[0]?.cityId ?? "")?.imagePath}
+              style={styles.poster}
+            />
+          )}
+          <Column flex gap={2}>
+            <Text variant={quote ? "headline" : "title3"} numberOfLines={2}>
+              {trip.title}
+            </Text>
+            <Text variant="bodySmall" color="muted" numberOfLines={2}>
+              {quote ? labels.route : `${labels.route} · ${labels.length}`}
+            </Text>
+            {quote && (
+              <Row wrap gap={8} style={styles.total}>
+                <WonAmount amount={quote.totalKrw} color="text" isCompact />
+                {quote.isEstimate && <EstimateTag background="tint" />}
+              </Row>
+            )}
+          </Column>
+        </Row>
+        {latestComment && (
+          <Column gap={4} paddingX={12} paddingY={10} style={styles.preview}>
+            <Text variant="bodySmall" numberOfLines={1}>
+              <Text variant="labelSmall">{latestComment.authorName}</Text>
+              {`\u2002${latestComment.excerpt}`}
+            </Text>
+            {latestComment.replyExcerpt ? (
+              <Text variant="bodySmall" numberOfLines={1}>
+                <Text variant="labelSmall" color="accent">
+                  {trip.authorName}
+                </Text>
+                {`\u2002${latestComment.replyExcerpt}`}
+              </Text>
+            ) : null}
+          </Column>
+        )}
+      </Touchable>
+      <Row justify="space-between">
+        <Row gap={8}>
+          <LikeButton trip={trip} />
+          <CommentsButton
+            count={trip.commentCount}
+            onPress={() => navigation.navigate("PublicTrip", { tripId, showsComments: true })}
+          />
+        </Row>
+        <LinkButton label={t("explore.useRoute")} onPress={() => onCopy(trip)} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 14, paddingBottom: 4 },
+  body: { gap: 10 },
+  poster: { width: 64, height: 80, borderRadius: radii.thumbnail },
+  total: { marginTop: 6 },
+  preview: { borderRadius: radii.control, backgroundColor: colors.fill },
+});
