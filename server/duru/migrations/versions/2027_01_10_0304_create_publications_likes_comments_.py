@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "0e539a437d50"
-down_revision = "091acab059c0"
+down_revision = "1588d4f793bb"
 
 
 def upgrade() -> None:
