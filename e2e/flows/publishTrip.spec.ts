@@ -1,7 +1,7 @@
 import { createAccount, signInPhone } from "../support/accounts";
 import { postComment, sendText } from "../support/explore";
 import { expect, pressButton, test } from "../support/test";
-import { confirmDialog, createDayItem, createTrip, openTripDetail } from "../support/trips";
+import { confirmDialog, createDayItem, createTrip } from "../support/trips";
 
 test("a traveller publishes without her notes, answers a comment and blocks a spammer", async ({
   page,
@@ -11,7 +11,8 @@ test("a traveller publishes without her notes, answers a comment and blocks a sp
   const trip = await createTrip(owner, { companions: "solo" });
   const [place] = (await owner.callApi("GET", "/cities/paris/places")).places;
   await createDayItem(owner, trip, { placeId: place.id, note: "Door code 4711" });
-  await openTripDetail(page, trip);
+  await page.goto("/trips");
+  await page.getByRole("button", { name: trip.title }).click();
 
   await pressButton(page, new RegExp(`^${t("publish.title")}`));
   await expect(page.getByText(place.name, { exact: true })).toBeVisible();

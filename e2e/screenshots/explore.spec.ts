@@ -3,7 +3,7 @@ import { API_URL } from "../support/addresses";
 import { postComment, publishTrip } from "../support/explore";
 import { createQuote } from "../support/quotes";
 import { expect, pressButton, test } from "../support/test";
-import { addCompanion, confirmDialog, createTrip, openTripDetail } from "../support/trips";
+import { addCompanion, confirmDialog, createTrip } from "../support/trips";
 
 const TEXTS = {
   en: { title: "Our first Europe", question: "Is one full day enough for the Jungfrau?" },
@@ -70,7 +70,8 @@ test("publishing and the inbox", async ({ page, t, capture, language }) => {
   const owner = await signInPhone(page, { displayName: "Sora" });
   const trip = await createTrip(owner, { title: TEXTS[language].title });
   await createQuote(owner, trip);
-  await openTripDetail(page, trip);
+  await page.goto("/trips");
+  await page.getByRole("button", { name: trip.title }).click();
   await pressButton(page, new RegExp(`^${t("publish.title")}`));
   await page.getByRole("switch").click();
   await capture("publish");

@@ -33,7 +33,7 @@ def set_visibility(trip_id: UUID, user_id: UUID, request: VisibilityRequest) -> 
 
 
 def remove_publication(trip_id: UUID) -> None:
-    """Make the trip private for good. Its members keep it."""
+    """Make the trip private permanently. Its members keep it."""
     lock_trip(trip_id)
     trip, publication = find_trip(trip_id), publications.find_publication(trip_id)
     if trip and publication:

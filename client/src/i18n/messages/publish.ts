@@ -9,9 +9,9 @@ export const publish = defineMessages({
     },
     privacyTitle: "Your details stay private",
     privacyMessage:
-      "Exact dates, notes, bookings and companions are never shown. Later changes to the title, route and places are.",
+      "Exact dates, notes, bookings and companions are never shown. Your title, route and places update as you edit.",
     shareQuote: "Share my quote",
-    shareQuoteDetail: "Only the totals, without flights or stays",
+    shareQuoteDetail: "Only the totals, with no airline or hotel names",
     noQuote: "Get a quote for this route first, to share its totals",
     preview: "What others will see",
     submit: "Publish",

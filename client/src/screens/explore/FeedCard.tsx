@@ -22,7 +22,7 @@ export function FeedCard({ trip, onCopy }: Props) {
   const { id: tripId, quote, latestComment } = trip;
 
   return (
-    <Card role="article" style={styles.card}>
+    <Card role="article" paddingY={4}>
       <Touchable
         accessibilityLabel={[trip.title, trip.authorName, labels.route, labels.length].join(", ")}
         onPress={() => navigation.navigate("PublicTrip", { tripId })}
@@ -87,8 +87,7 @@ export function FeedCard({ trip, onCopy }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 14, paddingBottom: 4 },
-  body: { gap: 10 },
+  body: { gap: 10, paddingTop: 10 },
   poster: { width: 64, height: 80, borderRadius: radii.thumbnail },
   total: { marginTop: 6 },
   preview: { borderRadius: radii.control, backgroundColor: colors.fill },

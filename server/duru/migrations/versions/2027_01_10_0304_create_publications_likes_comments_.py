@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "0e539a437d50"
-down_revision = "1588d4f793bb"
+down_revision = "1c624f68593a"
 
 
 def upgrade() -> None:
