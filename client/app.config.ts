@@ -8,4 +8,5 @@ export default createAppConfig({
   name: "Duru",
   applicationId: process.env.APPLICATION_ID ?? "app.duru.travel",
   apiUrl,
+  linkHost: new URL(apiUrl).hostname,
 });

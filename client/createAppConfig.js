@@ -1,18 +1,39 @@
 const path = require("node:path");
 
+const PERMISSION_TEXTS = {
+  en: {
+    NSPhotoLibraryUsageDescription: "Duru attaches the photos that you pick to bookings and chats.",
+    NSLocationWhenInUseUsageDescription: "Duru shows your position on today’s map.",
+  },
+  ko: {
+    NSPhotoLibraryUsageDescription: "고른 사진을 예약과 채팅에 첨부하는 데 사용해요.",
+    NSLocationWhenInUseUsageDescription: "오늘의 지도에 현재 위치를 표시하는 데 사용해요.",
+  },
+};
+
 /** @param {string} fileName */
 function getAssetPath(fileName) {
   return path.join(__dirname, "assets", fileName);
+}
+
+/** @param {string} host */
+function createShareLinkFilter(host) {
+  return {
+    action: "VIEW",
+    autoVerify: true,
+    category: ["BROWSABLE", "DEFAULT"],
+    data: [{ scheme: "https", host, pathPrefix: "/share/" }],
+  };
 }
 
 /**
  * The Expo configuration that store builds and development builds share. Plain JavaScript, because
  * Expo transpiles only app.config.ts itself and not what it imports.
  *
- * @param {{ name: string, applicationId: string, apiUrl?: string }} options
+ * @param {{ name: string, applicationId: string, apiUrl?: string, linkHost?: string }} options
  * @returns {import("expo/config").ExpoConfig}
  */
-exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
+exports.createAppConfig = ({ name, applicationId, apiUrl, linkHost }) => ({
   name,
   slug: "duru",
   scheme: "duru",
@@ -21,9 +42,15 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: getAssetPath("icon.png"),
-  ios: { bundleIdentifier: applicationId },
+  locales: { en: { ios: PERMISSION_TEXTS.en }, ko: { ios: PERMISSION_TEXTS.ko } },
+  ios: {
+    bundleIdentifier: applicationId,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: applicationId,
+    intentFilters: linkHost ? [createShareLinkFilter(linkHost)] : [],
     adaptiveIcon: {
       foregroundImage: getAssetPath("adaptive-icon.png"),
       backgroundColor: "#0066DD",
@@ -31,11 +58,11 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
   },
   plugins: [
     "expo-iap",
-    "expo-notifications",
+    ["expo-notifications", { icon: getAssetPath("notification-icon.png"), color: "#0066DD" }],
     [
       "expo-image-picker",
       {
-        photosPermission: "Duru attaches the photos that you pick to bookings and chats.",
+        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -44,7 +71,7 @@ exports.createAppConfig = ({ name, applicationId, apiUrl }) => ({
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Duru shows your position on today’s map.",
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
