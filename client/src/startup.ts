@@ -9,6 +9,7 @@ import { getAccountPath } from "./api/files";
 import { addSignOutListener, restoreSession } from "./api/session";
 import { i18next, resolveLanguage } from "./i18n";
 import { installSessionInterceptors } from "./navigation/interceptors";
+import { deleteChatStorage } from "./state/chat";
 import { languagePreferenceAtom } from "./state/language";
 import { restorePersistedAtoms } from "./state/persistedAtom";
 import { fontSources } from "./ui";
@@ -24,6 +25,7 @@ export async function startApp(adapters: Adapters): Promise<void> {
   await Promise.all([loadFonts(fontSources), restorePersistedAtoms()]);
   installSessionInterceptors(adapters.tokenStore);
   await restoreSession(adapters.tokenStore);
+  addSignOutListener(deleteChatStorage);
   addSignOutListener((userId) => adapters.fileStore.deleteDirectory(getAccountPath(userId)));
   await startAccountSync(adapters.apiUrl);
   applyLanguagePreference();

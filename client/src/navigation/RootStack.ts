@@ -7,6 +7,7 @@ import { BookingFormScreen } from "../screens/bookingForm/BookingFormScreen";
 import { BookingScreen } from "../screens/bookings/BookingScreen";
 import { BookingsScreen } from "../screens/bookings/BookingsScreen";
 import { CardPickerScreen } from "../screens/cardPicker/CardPickerScreen";
+import { ChatScreen } from "../screens/chat/ChatScreen";
 import { ChecklistScreen } from "../screens/checklist/ChecklistScreen";
 import { DayItemScreen } from "../screens/dayItem/DayItemScreen";
 import { NewDayItemScreen } from "../screens/dayItem/NewDayItemScreen";
@@ -62,6 +63,7 @@ export const RootStack = createStackNavigator({
     PublicTrip: { screen: PublicTripScreen, linking: "explore/:tripId" },
     BlockedUsers: BlockedUsersScreen,
     ReportQueue: ReportQueueScreen,
+    Chat: { screen: ChatScreen, linking: "trips/:tripId/chat" },
     Bookings: { screen: BookingsScreen, linking: "trips/:tripId/bookings" },
     Booking: { screen: BookingScreen, linking: "trips/:tripId/bookings/:segmentId" },
     BookingForm: BookingFormScreen,

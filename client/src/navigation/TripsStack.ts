@@ -1,4 +1,5 @@
 import { createStackNavigator } from "@react-navigation/stack";
+import { PlannerInboxScreen } from "../screens/chat/PlannerInboxScreen";
 import { InboxScreen } from "../screens/inbox/InboxScreen";
 import { OnTripScreen } from "../screens/onTrip/OnTripScreen";
 import { MyTripsScreen } from "../screens/trips/MyTripsScreen";
@@ -11,6 +12,7 @@ export const TripsStack = createStackNavigator({
   screens: {
     MyTrips: { screen: MyTripsScreen, linking: "trips" },
     Inbox: { screen: InboxScreen, linking: "inbox" },
+    PlannerInbox: { screen: PlannerInboxScreen, linking: "consultations" },
     TripDetail: { screen: TripDetailScreen, linking: "trips/:tripId" },
     OnTrip: { screen: OnTripScreen, linking: "trips/:tripId/today" },
   },

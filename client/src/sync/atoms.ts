@@ -35,10 +35,11 @@ export const tripsByIdAtom = atom((get) => {
   return trips;
 });
 
-/** Every trip of the account, by start date. */
+/** The trips that the account travels on, by start date. A planner's assigned ones are left out. */
 export const tripsAtom = atom((get) =>
   Object.values(get(tripsByIdAtom))
     .filter((trip) => trip !== undefined)
+    .filter((trip) => trip.role !== "planner")
     .sort((first, second) =>
       `${first.startDate}${first.id}`.localeCompare(`${second.startDate}${second.id}`),
     ),

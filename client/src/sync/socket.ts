@@ -1,9 +1,12 @@
 import { io, type Socket } from "socket.io-client";
+import type { ChatMessage } from "../api/chat";
 
 /** The server's events and their payloads. `connect` also fires after each reconnect. */
 export type SocketEvents = {
   connect: undefined;
   inboxChanged: Record<string, never>;
+  chatMessage: ChatMessage;
+  chatRead: { tripId: string; sequence: number };
   userChanged: Record<string, never>;
   quoteChanged: { tripId: string; quoteId: string };
   tripChanged: { tripId: string; version: number };

@@ -80,11 +80,9 @@ def mark_read(trip_id: UUID, user_id: UUID, sequence: int) -> None:
     """`user_id` has seen the messages up to and including `sequence`."""
     _lock_chat(trip_id, user_id)
     repository.advance_read_marker(trip_id, user_id, sequence)
-    unread_count = repository.count_unread(trip_id, user_id)
-    if unread_count == 0:
+    if repository.count_unread(trip_id, user_id) == 0:
         mark_trip_notifications_read(user_id, trip_id, {"plannerMessage"})
-    payload = {"tripId": str(trip_id), "unreadCount": unread_count}
-    emit_event(READ_EVENT, payload, get_user_room(user_id))
+    emit_event(READ_EVENT, {"tripId": str(trip_id), "sequence": sequence}, get_user_room(user_id))
 
 
 def get_attachment(trip_id: UUID, user_id: UUID, message_id: UUID) -> tuple[str, ChatAttachment]:

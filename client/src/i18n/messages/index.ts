@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { alerts } from "./alerts";
 export { bookings } from "./bookings";
+export { chat } from "./chat";
 export { checklist } from "./checklist";
 export { comments } from "./comments";
 export { common } from "./common";

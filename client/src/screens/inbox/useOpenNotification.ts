@@ -16,6 +16,7 @@ export function useOpenNotification(): (notification: InboxNotification) => void
   return useAction(async ({ id, kind, tripId, subjectId, isRead }: InboxNotification) => {
     // A saved trip opens offline too; the notification then stays unread.
     if (!isRead) markNotificationRead(id).catch(() => undefined);
+    if (kind === "plannerMessage") return navigation.navigate("Chat", { tripId });
     const commentId = kind === "comment" || kind === "reply" ? subjectId : null;
     if (!commentId) return openTrip(tripId);
     await queryClient.fetchQuery(getThreadQuery(tripId, commentId));

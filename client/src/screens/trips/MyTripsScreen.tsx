@@ -7,6 +7,7 @@ import { OnTripCards } from "../../components/itinerary/OnTripCard";
 import { QueryView } from "../../components/QueryView";
 import { SyncBanner } from "../../components/SyncBanner";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useUser } from "../../hooks/useSession";
 import { useTripProgress } from "../../hooks/useTripProgress";
 import { useTrips } from "../../hooks/useTrips";
 import { refreshAllTrips, type Trip } from "../../sync";
@@ -23,6 +24,7 @@ import {
 } from "../../ui";
 import { InboxButton } from "./InboxButton";
 import { NoTrips } from "./NoTrips";
+import { PlannerInboxLink } from "./PlannerInboxLink";
 import { TripCard } from "./TripCard";
 
 type SectionName = "current" | "upcoming" | "past";
@@ -31,6 +33,7 @@ export function MyTripsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useTrips();
+  const isPlanner = useUser()?.isPlanner;
   return (
     <Screen>
       <TabHeader
@@ -46,6 +49,7 @@ export function MyTripsScreen() {
           </>
         }
       />
+      {isPlanner && <PlannerInboxLink />}
       {query.data?.length ? (
         <TripList trips={query.data} />
       ) : (

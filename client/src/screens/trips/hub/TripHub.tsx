@@ -1,3 +1,4 @@
+import { canOpenChat } from "../../../hooks/useChat";
 import { canEditTrip, type Trip } from "../../../sync";
 import { ListCard } from "../../../ui";
 import { BookingsTile } from "./BookingsTile";
@@ -7,6 +8,7 @@ import { EurailTile } from "./EurailTile";
 import { HubTileGrid } from "./HubTile";
 import { ItineraryTile } from "./ItineraryTile";
 import { OnTripRow } from "./OnTripRow";
+import { PlannerChatRow } from "./PlannerChatRow";
 import { PublishRow } from "./PublishRow";
 import { QuoteRow } from "./QuoteRow";
 import { ShareRow } from "./ShareRow";
@@ -26,6 +28,7 @@ export function TripHub({ trip }: { trip: Trip }) {
         <QuoteRow trip={trip} />
         <ChecklistLinkRow trip={trip} />
         <OnTripRow trip={trip} />
+        {canOpenChat(trip) && <PlannerChatRow trip={trip} />}
         <ShareRow trip={trip} />
         {trip.role === "owner" && <PublishRow trip={trip} />}
         {canEditTrip(trip) && <DatesRow trip={trip} />}
