@@ -9,6 +9,10 @@ import { cachedTripSchema } from "./trip";
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
+const MAX_INTERNAL_ERROR_COUNT = 5;
+
+/** The API's 500: a fault that an edit may cause on every attempt. An outage has another code. */
+export const INTERNAL_ERROR_CODE = "internal_server_error";
 
 /** `conflict`: the edit was applied over a companion's. `refusal`: it is now "Not synced". */
 export type SyncNotice = { type: "conflict" } | { type: "refusal"; error: ApiError };
@@ -16,6 +20,7 @@ export type SyncNotice = { type: "conflict" } | { type: "refusal"; error: ApiErr
 /** Sends the queued edits and refreshes the cache, one request at a time, so none can race. */
 export class SyncEngine {
   private readonly staleTripIds = new Set<string>();
+  private internalErrorCount = 0;
   private isListStale = false;
   private currentRun: Promise<void> | null = null;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -48,7 +53,7 @@ export class SyncEngine {
   private findNextTask(): (() => Promise<void>) | null {
     if (this.signal.aborted) return null;
     const edit = this.store.data.edits.find(({ refusalCode }) => !refusalCode);
-    if (edit) return () => this.sendEdit(edit);
+    if (edit) return () => this.syncEdit(edit);
     if (this.isListStale) return () => this.fetchTripList();
     const [tripId] = this.staleTripIds;
     return tripId ? () => this.fetchTrip(tripId) : null;
@@ -74,6 +79,18 @@ export class SyncEngine {
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
+  /** An edit that the server keeps failing on becomes "Not synced", so that the queue continues. */
+  private async syncEdit(edit: Edit): Promise<void> {
+    try {
+      await this.sendEdit(edit);
+    } catch (error) {
+      const isInternalError = error instanceof ApiError && error.code === INTERNAL_ERROR_CODE;
+      if (!isInternalError || ++this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT) throw error;
+      await this.refuseEdit(edit, error);
+    }
+    this.internalErrorCount = 0;
+  }
+
   /** The trip is stored before its edit leaves the queue, so a crash in between only replays. */
   private async sendEdit(edit: Edit): Promise<void> {
     const options = { headers: { "Idempotency-Key": edit.idempotencyKey }, signal: this.signal };
@@ -81,13 +98,14 @@ export class SyncEngine {
       .send(edit.payload, { tripId: edit.tripId, options })
       .catch((error) => (isRefusal(error) ? error : Promise.reject(error)));
     await this.fetchTrip(edit.tripId);
-    if (outcome instanceof ApiError) {
-      await this.store.saveEdit({ ...edit, refusalCode: outcome.code });
-      this.onNotice({ type: "refusal", error: outcome });
-    } else {
-      await this.store.removeEdit(edit.id);
-      if (outcome?.hasConflict) this.onNotice({ type: "conflict" });
-    }
+    if (outcome instanceof ApiError) return this.refuseEdit(edit, outcome);
+    await this.store.removeEdit(edit.id);
+    if (outcome?.hasConflict) this.onNotice({ type: "conflict" });
+  }
+
+  private async refuseEdit(edit: Edit, error: ApiError): Promise<void> {
+    await this.store.saveEdit({ ...edit, refusalCode: error.code });
+    this.onNotice({ type: "refusal", error });
   }
 
   private async fetchTripList(): Promise<void> {

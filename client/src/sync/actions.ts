@@ -2,7 +2,7 @@ import { getDefaultStore } from "jotai";
 import type { Schemas } from "../api/types";
 import { tripsByIdAtom } from "./atoms";
 import { type Edit, type EditKindName, type EditPayload, getEditKind } from "./edit";
-import { runInBackground } from "./SyncEngine";
+import { INTERNAL_ERROR_CODE, runInBackground } from "./SyncEngine";
 import { getSyncEngine } from "./session";
 import {
   type DayItem,
@@ -100,7 +100,9 @@ export async function redoEdit(editId: string, payload?: Edit["payload"]): Promi
   const engine = await getSyncEngine();
   const edit = engine.store.data.edits.find(({ id, refusalCode }) => id === editId && refusalCode);
   if (!edit) return;
-  await engine.store.appendEdit({ ...edit, payload: payload ?? edit.payload }, edit.id);
+  // After a 500 the edit may have been applied, and only its first key prevents a second write.
+  const key = edit.refusalCode === INTERNAL_ERROR_CODE ? edit.idempotencyKey : undefined;
+  await engine.store.appendEdit({ ...edit, payload: payload ?? edit.payload }, edit.id, key);
   runInBackground(engine.sync());
 }
 

@@ -191,6 +191,38 @@ describe("the queue", () => {
     expect(get(refusedEditsAtom).map(({ payload }) => payload.content.note)).toEqual(["Text b"]);
   });
 
+  async function queueFailingEdit(failure) {
+    await startSyncWithTrips([trip]);
+    fakeApi.refuse(SAVE_ROUTE, failure);
+    fakeApi.answer(getItemRoute("later"), {});
+    await updateTrip(trip, { title: "New" });
+    await createDayItem(trip.id, buildDayItem({ id: "later" }));
+    for (let attempt = 0; attempt < 6; attempt++) await waitUntilIdle();
+  }
+
+  it("continues past an edit that always gets a 500, and lists it as not synced", async () => {
+    await queueFailingEdit(refusals.serverError);
+
+    expect(get(pendingEditsAtom)).toEqual([]);
+    expect(get(refusedEditsAtom).map(({ kind }) => kind)).toEqual(["updateTrip"]);
+  });
+
+  it("redoes an edit that got a 500 with the same key", async () => {
+    await queueFailingEdit(refusals.serverError);
+    fakeApi.answer(SAVE_ROUTE, {});
+
+    await redoEdit(get(refusedEditsAtom)[0].id);
+    await flushEdits();
+
+    expect(new Set(listSentKeys(SAVE_ROUTE)).size).toBe(1);
+  });
+
+  it("keeps every edit waiting during an outage", async () => {
+    await queueFailingEdit({ status: 503, body: { code: "unavailable", message: "Down." } });
+
+    expect(get(pendingEditsAtom)).toHaveLength(2);
+  });
+
   it("redoes a refused edit with the same snapshot and a new key", async () => {
     await startSyncWithTrips([trip]);
     fakeApi.refuse(SAVE_ROUTE, refusals.conflict);
