@@ -1,10 +1,17 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { confirmAction } from "../ui";
 
+type Options = {
+  isDirty: boolean;
+  isSaved: boolean;
+  /** Leaves the screen once it is saved; by default, to the previous one. */
+  onExit?: () => void;
+};
+
 /** Closes a form's screen once it is saved, and asks before leaving it with unsaved changes. */
-export function useFormExit({ isDirty, isSaved }: { isDirty: boolean; isSaved: boolean }): void {
+export function useFormExit({ isDirty, isSaved, onExit }: Options): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -18,8 +25,9 @@ export function useFormExit({ isDirty, isSaved }: { isDirty: boolean; isSaved: b
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
+  const exitScreen = useEffectEvent(() => (onExit ? onExit() : navigation.goBack()));
   // In an effect, so that the guard above is off by then.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved) exitScreen();
+  }, [isSaved]);
 }

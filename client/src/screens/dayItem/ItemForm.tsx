@@ -1,16 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash";
-import { type ComponentProps, type ReactNode, useEffect } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { FormProvider, useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { useCities } from "../../hooks/useCatalog";
+import { useFormExit } from "../../hooks/useFormExit";
 import type { Trip } from "../../sync";
 import {
   Button,
   Card,
-  confirmAction,
   Footer,
   ListCard,
   ListRow,
@@ -44,7 +43,6 @@ type Props = {
 
 export function ItemForm({ trip, title, kind, initial, header, onSave, onRemove }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { getCity } = useCities();
   const form = useForm({
     resolver: zodResolver(createItemSchema(t, kind, initial)),
@@ -56,19 +54,7 @@ export function ItemForm({ trip, title, kind, initial, header, onSave, onRemove 
   const remove = useAction(async () => onRemove?.());
   const isDone = save.data === true || remove.isSuccess;
 
-  usePreventRemove(form.formState.isDirty && !isDone, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t("trips.settings.discardTitle"),
-      confirmLabel: t("sync.discard"),
-      cancelLabel: t("trips.settings.keepEditing"),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
-  // In an effect, so that the guard above is off by then.
-  useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+  useFormExit({ isDirty: form.formState.isDirty, isSaved: isDone });
 
   const noteField = (
     <Field

@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
+import { useFormExit } from "../../hooks/useFormExit";
 import { useOpenTrip } from "../../hooks/useOpenTrip";
 import { type Trip, updateTrip } from "../../sync";
-import { confirmAction, playSuccessHaptic, showToast } from "../../ui";
+import { playSuccessHaptic, showToast } from "../../ui";
 import type { RouteDraft } from "./useRouteDraft";
 import type { RoutePlan } from "./useRoutePlan";
 
@@ -15,7 +14,6 @@ export function useSaveRoute(
   plan: RoutePlan,
 ): { saveRoute: () => void; isSaving: boolean } {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openTrip = useOpenTrip();
   const save = useAction(async () => {
     const knownLegs = plan.legs.filter((leg) => leg !== null);
@@ -24,21 +22,7 @@ export function useSaveRoute(
     showToast({ message: t("studio.saved") });
   });
 
-  usePreventRemove(isDirty && !save.isSuccess, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t("trips.settings.discardTitle"),
-      confirmLabel: t("sync.discard"),
-      cancelLabel: t("trips.settings.keepEditing"),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
-
-  // In an effect, so that the guard above is off by then.
-  const closeStudio = useEffectEvent(() => openTrip(trip.id));
-  useEffect(() => {
-    if (save.isSuccess) closeStudio();
-  }, [save.isSuccess]);
+  useFormExit({ isDirty, isSaved: save.isSuccess, onExit: () => openTrip(trip.id) });
 
   return { saveRoute: save.mutate, isSaving: save.isPending || save.isSuccess };
 }
