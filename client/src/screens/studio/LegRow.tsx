@@ -7,13 +7,28 @@ import { formatLeg } from "../../components/route/formatLeg";
 import { travelModeIcons } from "../../components/route/travelModeIcons";
 import { useFormat } from "../../hooks/useFormat";
 import { colors, getHitSlop, Icon, Row, Skeleton, Tag, Text, Touchable } from "../../ui";
+import { memoDeep } from "../../utils/memoDeep";
 import { formatLegDetail } from "./formatLegDetail";
 
 export const LEG_ROW_HEIGHT = 28;
 
-type Props = { leg: Leg | null; options: Leg[]; isLoading: boolean; onOpenOptions: () => void };
+type Props = {
+  /** The stop that the leg leaves. */
+  stopId: string;
+  leg: Leg | null;
+  options: Leg[];
+  /** True while an unknown `leg` is being fetched. */
+  isLoading: boolean;
+  onOpenOptions: (stopId: string) => void;
+};
 
-export function LegRow({ leg, options, isLoading, onOpenOptions }: Props) {
+export const LegRow = memoDeep(function LegRow({
+  stopId,
+  leg,
+  options,
+  isLoading,
+  onOpenOptions,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const hasChoice = options.length > 1;
@@ -35,7 +50,7 @@ export function LegRow({ leg, options, isLoading, onOpenOptions }: Props) {
     <Row gap={6} style={styles.row}>
       <View style={styles.connector} />
       {leg && !isSameCity && <Icon icon={travelModeIcons[leg.mode]} size={14} color="muted" />}
-      {!leg && isLoading ? (
+      {isLoading ? (
         <Skeleton width={140} />
       ) : (
         <Text variant="caption" color="muted" numberOfLines={1}>
@@ -53,12 +68,12 @@ export function LegRow({ leg, options, isLoading, onOpenOptions }: Props) {
     <Touchable
       accessibilityLabel={getText()}
       hitSlop={getHitSlop(LEG_ROW_HEIGHT)}
-      onPress={onOpenOptions}
+      onPress={() => onOpenOptions(stopId)}
     >
       {content}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: LEG_ROW_HEIGHT, paddingLeft: 72, paddingRight: 8 },

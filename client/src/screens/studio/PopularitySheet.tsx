@@ -22,17 +22,27 @@ import {
   Text,
   useBottomPadding,
 } from "../../ui";
+import { memoDeep } from "../../utils/memoDeep";
 import { POPULARITY_ROW_HEIGHT, PopularityRow } from "./PopularityRow";
-import type { RoutePlan } from "./useRoutePlan";
 import type { StopActions } from "./useStopActions";
 
 export const POPULARITY_HEADING_HEIGHT = 36;
 const EXPANDED_SNAP_POINT = "70%";
 
-type Props = { plan: RoutePlan; actions: StopActions; collapsedHeight: number };
+type Props = {
+  cityIds: string[];
+  selectedIndex: number;
+  onAddCity: StopActions["addCity"];
+  collapsedHeight: number;
+};
 
 /** Where other travellers went after the selected stop, and the cities that they chose most. */
-export function PopularitySheet({ plan: { stops }, actions, collapsedHeight }: Props) {
+export const PopularitySheet = memoDeep(function PopularitySheet({
+  cityIds,
+  selectedIndex,
+  onAddCity,
+  collapsedHeight,
+}: Props) {
   const { t } = useTranslation();
   const { getCity, getCityName, getCountryName } = useCities();
   const getErrorMessage = useErrorMessage();
@@ -40,7 +50,7 @@ export function PopularitySheet({ plan: { stops }, actions, collapsedHeight }: P
   const paddingBottom = useBottomPadding();
   const sheet = useRef<MapSheetHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const cityId = stops[actions.selectedIndex]?.cityId ?? "";
+  const cityId = cityIds[selectedIndex] ?? "";
   const { data: next, error, isFetching, refetch } = useQuery(getCityPopularityQuery(cityId));
   const { data: popular } = useQuery(popularCitiesQuery);
 
@@ -56,11 +66,11 @@ export function PopularitySheet({ plan: { stops }, actions, collapsedHeight }: P
           city={city}
           share={share}
           caption={isNextStop ? t("studio.popularity.classic") : getCountryName(city.country)}
-          isInRoute={stops.some((stop) => stop.cityId === city.id)}
+          isInRoute={cityIds.includes(city.id)}
           addLabel={isNextStop ? t("studio.popularity.addNext", name) : t("studio.add", name)}
           onAdd={() => {
             sheet.current?.snapToIndex(0);
-            actions.addCity(city, insertionIndex);
+            onAddCity(city, insertionIndex);
           }}
         />
       );
@@ -92,7 +102,7 @@ export function PopularitySheet({ plan: { stops }, actions, collapsedHeight }: P
             />
           </Row>
           <Column style={{ minHeight: 2 * POPULARITY_ROW_HEIGHT + paddingBottom }}>
-            {next && renderRows(next.nextStops, actions.selectedIndex + 1)}
+            {next && renderRows(next.nextStops, selectedIndex + 1)}
             {next?.nextStops.length === 0 && (
               <Text color="muted">{t("studio.popularity.noNextStops")}</Text>
             )}
@@ -126,7 +136,7 @@ export function PopularitySheet({ plan: { stops }, actions, collapsedHeight }: P
       <View style={[styles.bottomInset, { height: bottom }]} />
     </>
   );
-}
+});
 
 function Heading({ title, travellerCount }: { title: string; travellerCount?: number | null }) {
   const { t } = useTranslation();

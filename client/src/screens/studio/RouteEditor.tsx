@@ -23,12 +23,14 @@ export function RouteEditor({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const draft = useRouteDraft(trip.stops);
   const plan = useRoutePlan(trip, draft.changes);
-  const actions = useStopActions(trip, draft, plan);
+  const { actions, selectedIndex } = useStopActions(trip, draft, plan);
   const { saveRoute, isSaving } = useSaveRoute(trip, draft, plan);
   const layout = useStudioLayout();
   const routeSheet = useRef<MapSheetHandle>(null);
   const [openSheet, setOpenSheet] = useState<"search" | "optimization">();
   const isListExpanded = layout.snapIndex === SNAP_INDEX.list;
+  const cityIds = plan.stops.map((stop) => stop.cityId);
+  const path = cityIds.flatMap((id, index) => [id, ...(plan.legs[index]?.enRouteCityIds ?? [])]);
 
   const banners = (
     <>
@@ -46,7 +48,13 @@ export function RouteEditor({ trip }: { trip: Trip }) {
 
   return (
     <View style={styles.screen} onLayout={layout.onLayout}>
-      <StudioMap plan={plan} actions={actions} insets={layout.mapInsets} />
+      <StudioMap
+        stops={plan.stops.map(({ id, cityId }) => ({ id, cityId }))}
+        path={path}
+        selectedIndex={selectedIndex}
+        actions={actions}
+        insets={layout.mapInsets}
+      />
       <StudioHeader
         canSave={plan.excessNights === 0 && !isSaving}
         canUndo={draft.canUndo}
@@ -71,6 +79,7 @@ export function RouteEditor({ trip }: { trip: Trip }) {
           <RouteTotals plan={plan} onOptimize={() => setOpenSheet("optimization")} />
           <StopList
             plan={plan}
+            selectedIndex={selectedIndex}
             actions={actions}
             header={banners}
             onAddCity={() => setOpenSheet("search")}
@@ -81,7 +90,12 @@ export function RouteEditor({ trip }: { trip: Trip }) {
       {plan.excessNights > 0 && (
         <NightsWarning plan={plan} bottom={layout.warningBottom} onExtend={draft.setDays} />
       )}
-      <PopularitySheet plan={plan} actions={actions} collapsedHeight={layout.popularityHeight} />
+      <PopularitySheet
+        cityIds={cityIds}
+        selectedIndex={selectedIndex}
+        onAddCity={actions.addCity}
+        collapsedHeight={layout.popularityHeight}
+      />
       {openSheet === "search" && (
         <CitySearchSheet
           title={t("studio.addCity")}

@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
@@ -15,13 +15,14 @@ import type { StopActions } from "./useStopActions";
 
 type Props = {
   plan: RoutePlan;
+  selectedIndex: number;
   actions: StopActions;
   header: ReactNode;
   onAddCity: () => void;
   onRefresh: () => Promise<void>;
 };
 
-export function StopList({ plan, actions, header, onAddCity, onRefresh }: Props) {
+export function StopList({ plan, selectedIndex, actions, header, onAddCity, onRefresh }: Props) {
   const { t } = useTranslation();
   const scrollView = useAnimatedRef<Animated.ScrollView>();
   const pullToRefresh = usePullToRefresh(onRefresh);
@@ -30,10 +31,12 @@ export function StopList({ plan, actions, header, onAddCity, onRefresh }: Props)
   const sheetIndex = plan.stops.findIndex(({ id }) => id === openSheet?.stopId);
   const SheetComponent = openSheet?.kind === "leg" ? LegSheet : StopSheet;
   const measuredStopCount = useRef(plan.stops.length);
+  const openStopSheet = useCallback((stopId: string) => setOpenSheet({ kind: "stop", stopId }), []);
+  const openLegSheet = useCallback((stopId: string) => setOpenSheet({ kind: "leg", stopId }), []);
 
   function scrollToAddedStop(): void {
     if (plan.stops.length > measuredStopCount.current) {
-      const y = (actions.selectedIndex - 1) * (STOP_ROW_HEIGHT + LEG_ROW_HEIGHT);
+      const y = (selectedIndex - 1) * (STOP_ROW_HEIGHT + LEG_ROW_HEIGHT);
       scrollView.current?.scrollTo({ y: Math.max(0, y) });
     }
     measuredStopCount.current = plan.stops.length;
@@ -71,17 +74,20 @@ export function StopList({ plan, actions, header, onAddCity, onRefresh }: Props)
                 <StopRow
                   stop={stop}
                   index={index}
-                  plan={plan}
+                  stopCount={plan.stops.length}
+                  isSelected={index === selectedIndex}
+                  arrivalAirportId={plan.arrivalAirportId}
                   actions={actions}
-                  onOpenOptions={() => setOpenSheet({ kind: "stop", stopId: stop.id })}
+                  onOpenOptions={openStopSheet}
                 />
                 <View style={styles.leg}>
                   {index < plan.legs.length && !isDragging && (
                     <LegRow
+                      stopId={stop.id}
                       leg={plan.legs[index] ?? null}
                       options={plan.legOptions[index] ?? []}
-                      isLoading={plan.isLoadingLegs}
-                      onOpenOptions={() => setOpenSheet({ kind: "leg", stopId: stop.id })}
+                      isLoading={plan.isLoadingLegs && !plan.legs[index]}
+                      onOpenOptions={openLegSheet}
                     />
                   )}
                 </View>

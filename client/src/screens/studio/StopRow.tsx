@@ -9,8 +9,8 @@ import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import type { Trip } from "../../sync";
 import { Column, colors, Icon, Row, radii, Stepper, Text, Touchable } from "../../ui";
+import { memoDeep } from "../../utils/memoDeep";
 import { getNightsLimit, MAX_DAYS } from "../../utils/tripLimits";
-import type { RoutePlan } from "./useRoutePlan";
 import type { StopActions } from "./useStopActions";
 
 export const STOP_ROW_HEIGHT = 60;
@@ -18,21 +18,30 @@ export const STOP_ROW_HEIGHT = 60;
 type Props = {
   stop: Trip["stops"][number];
   index: number;
-  plan: RoutePlan;
+  stopCount: number;
+  isSelected: boolean;
+  arrivalAirportId: string | undefined;
   actions: StopActions;
-  onOpenOptions: () => void;
+  onOpenOptions: (stopId: string) => void;
 };
 
 /** A tap selects the stop; a tap on the selected stop opens its options. */
-export function StopRow({ stop, index, plan, actions, onOpenOptions }: Props) {
+export const StopRow = memoDeep(function StopRow({
+  stop,
+  index,
+  stopCount,
+  isSelected,
+  arrivalAirportId,
+  actions,
+  onOpenOptions,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { getCity, getCityName } = useCities();
   const city = getCityName(stop.cityId);
-  const isSelected = index === actions.selectedIndex;
   const isFirst = index === 0;
-  const isLast = index === plan.stops.length - 1;
-  const airport = isFirst ? plan.arrivalAirportId : undefined;
+  const isLast = index === stopCount - 1;
+  const airport = isFirst ? arrivalAirportId : undefined;
   const details = [
     format.dateRange(stop.arrivalDate, stop.departureDate),
     stop.nights === 0 && t("route.dayVisit"),
@@ -44,16 +53,12 @@ export function StopRow({ stop, index, plan, actions, onOpenOptions }: Props) {
   const accessibilityActions = [
     { name: "moveUp", isAvailable: !isFirst, run: () => actions.moveStop(stop, index - 1) },
     { name: "moveDown", isAvailable: !isLast, run: () => actions.moveStop(stop, index + 1) },
-    { name: "remove", isAvailable: plan.stops.length > 1, run: () => actions.removeStop(stop) },
+    { name: "remove", isAvailable: stopCount > 1, run: () => actions.removeStop(stop.id) },
   ] as const;
 
   return (
     <Row role="listitem" style={[styles.card, isSelected && styles.selectedCard]}>
-      <Sortable.Handle style={styles.handleArea}>
-        <Column flex align="center" justify="center" testID="drag-handle">
-          <Icon icon={GripVertical} color="muted" />
-        </Column>
-      </Sortable.Handle>
+      <DragHandle />
       <Touchable
         accessibilityLabel={`${t("studio.stop.label", { number: index + 1, city })}, ${detail}`}
         accessibilityHint={isSelected ? t("studio.stop.optionsHint") : undefined}
@@ -64,10 +69,10 @@ export function StopRow({ stop, index, plan, actions, onOpenOptions }: Props) {
         onAccessibilityAction={({ nativeEvent }) =>
           accessibilityActions.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
-        onPress={isSelected ? onOpenOptions : () => actions.selectStop(stop)}
+        onPress={() => (isSelected ? onOpenOptions(stop.id) : actions.selectStop(stop))}
         style={styles.body}
       >
-        <RemoteImage path={getCity(stop.cityId)?.imagePath} style={styles.thumbnail} />
+        <Thumbnail path={getCity(stop.cityId)?.imagePath} style={styles.thumbnail} />
         <Column flex>
           <Row gap={6}>
             <Text variant="headline" numberOfLines={1}>
@@ -88,7 +93,21 @@ export function StopRow({ stop, index, plan, actions, onOpenOptions }: Props) {
       />
     </Row>
   );
-}
+});
+
+// The parts below are memoised too, because one more night changes the dates of every later row.
+
+const Thumbnail = memo(RemoteImage);
+
+const DragHandle = memo(function DragHandle() {
+  return (
+    <Sortable.Handle style={styles.handleArea}>
+      <Column flex align="center" justify="center" testID="drag-handle">
+        <Icon icon={GripVertical} color="muted" />
+      </Column>
+    </Sortable.Handle>
+  );
+});
 
 type NightsStepperProps = {
   stopId: string;
@@ -97,7 +116,6 @@ type NightsStepperProps = {
   onChange: StopActions["changeStop"];
 };
 
-// Memoised, because one more night changes the dates of every later row.
 const NightsStepper = memo(function NightsStepper({
   stopId,
   city,

@@ -48,7 +48,7 @@ export function StopSheet({ index, plan: { stops }, actions, onClose }: StopShee
       isAvailable: stops.at(-1)?.cityId !== stop.cityId,
       run: () => city && actions.addCity(city),
     },
-    { name: "remove", icon: Trash, isAvailable: true, run: () => actions.removeStop(stop) },
+    { name: "remove", icon: Trash, isAvailable: true, run: () => actions.removeStop(stop.id) },
   ] as const;
 
   return (

@@ -8,12 +8,26 @@ import { useCatalog, useCities } from "../../hooks/useCatalog";
 import { COUNTRY_ZOOM, useFittedCamera } from "../../hooks/useFittedCamera";
 import { useFormat } from "../../hooks/useFormat";
 import { MAX_FONT_SCALE } from "../../ui";
-import type { RoutePlan } from "./useRoutePlan";
+import { memoDeep } from "../../utils/memoDeep";
+import type { Stop } from "./stopEdits";
 import type { StopActions } from "./useStopActions";
 
-type Props = { plan: RoutePlan; actions: StopActions; insets: MapViewProps["insets"] };
+type Props = {
+  stops: Pick<Stop, "id" | "cityId">[];
+  /** The ids of the cities that the route's line passes. */
+  path: string[];
+  selectedIndex: number;
+  actions: StopActions;
+  insets: MapViewProps["insets"];
+};
 
-export function StudioMap({ plan: { stops, legs }, actions, insets }: Props) {
+export const StudioMap = memoDeep(function StudioMap({
+  stops,
+  path,
+  selectedIndex,
+  actions,
+  insets,
+}: Props) {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
   const format = useFormat();
@@ -44,8 +58,8 @@ export function StudioMap({ plan: { stops, legs }, actions, insets }: Props) {
   // A city that is visited twice has one pin: that of its selected visit, or else of its first.
   const stopPins = stops.flatMap((stop, index): MapPin[] => {
     const city = getCity(stop.cityId);
-    const isCitySelected = cityIds[actions.selectedIndex] === stop.cityId;
-    const pinnedIndex = isCitySelected ? actions.selectedIndex : cityIds.indexOf(stop.cityId);
+    const isCitySelected = cityIds[selectedIndex] === stop.cityId;
+    const pinnedIndex = isCitySelected ? selectedIndex : cityIds.indexOf(stop.cityId);
     if (!city || index !== pinnedIndex) return [];
     const number = index + 1;
     return [
@@ -55,12 +69,11 @@ export function StudioMap({ plan: { stops, legs }, actions, insets }: Props) {
         appearance: { kind: "number", number },
         label: format.name(city),
         accessibilityLabel: t("studio.stop.pin", { number, city: format.name(city) }),
-        onPress: () => actions.removeStop(stop),
+        onPress: () => actions.removeStop(stop.id),
       },
     ];
   });
 
-  const path = cityIds.flatMap((cityId, index) => [cityId, ...(legs[index]?.enRouteCityIds ?? [])]);
   return (
     <MapView
       camera={camera}
@@ -70,7 +83,7 @@ export function StudioMap({ plan: { stops, legs }, actions, insets }: Props) {
       onViewportChange={setViewport}
     />
   );
-}
+});
 
 /** The cities that the camera fits. They change only when a new stop lies outside the viewport. */
 function useFramedCities(cityIds: string[], viewport: Viewport | undefined): Coordinate[] {

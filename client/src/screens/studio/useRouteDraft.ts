@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { areStopsEqual, type Stop } from "./stopEdits";
 
 /** `days` is set only once the user has extended the trip. */
@@ -29,19 +29,14 @@ export function useRouteDraft(savedStops: Stop[]): RouteDraft {
   const hasRemoteChange = !areStopsEqual(draft.baseStops, savedStops);
   if (!isDirty && hasRemoteChange) setDraft({ baseStops: savedStops, history: [] });
 
-  const editStops = useCallback<RouteDraft["editStops"]>(
-    (edit) =>
-      setDraft((current) => appendChanges(current, { stops: edit(getChanges(current).stops) })),
-    [],
-  );
-
   return {
     baseStops: draft.baseStops,
     changes,
     isDirty,
     hasRemoteChange,
     canUndo: draft.history.length > 0,
-    editStops,
+    editStops: (edit) =>
+      setDraft((current) => appendChanges(current, { stops: edit(getChanges(current).stops) })),
     amendStops: (expected, stops) =>
       setDraft((current) => {
         const last = current.history.at(-1);

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import useLatestCallback from "use-latest-callback";
 import type { City } from "../../api/catalog";
 import { fetchInsertion } from "../../api/studio";
 import { useCities } from "../../hooks/useCatalog";
@@ -13,19 +14,22 @@ import { changeStop, findLeastDetourIndex, insertStop, removeStop, type Stop } f
 import type { RouteDraft } from "./useRouteDraft";
 import type { RoutePlan } from "./useRoutePlan";
 
+/** Each function keeps its identity, so that an edit re-renders only what it changes. */
 export type StopActions = {
-  /** The last stop's index until the user selects one. */
-  selectedIndex: number;
   selectStop: (stop: Stop) => void;
   /** Without `index`, the city goes where it adds the least travel. */
   addCity: (city: City, index?: number) => void;
-  removeStop: (stop: Stop) => void;
+  removeStop: (stopId: string) => void;
   moveStop: (stop: Stop, index: number) => void;
-  /** Keeps its identity between renders. */
   changeStop: (stopId: string, changes: Partial<Stop>) => void;
 };
 
-export function useStopActions(trip: Trip, draft: RouteDraft, plan: RoutePlan): StopActions {
+/** `selectedIndex` is the last stop's until the user selects one. */
+export function useStopActions(
+  trip: Trip,
+  draft: RouteDraft,
+  plan: RoutePlan,
+): { actions: StopActions; selectedIndex: number } {
   const { t } = useTranslation();
   const { getCities, getCityName } = useCities();
   const isOnline = useIsOnline();
@@ -71,14 +75,16 @@ export function useStopActions(trip: Trip, draft: RouteDraft, plan: RoutePlan): 
     );
   }
 
-  function removeStopWithUndo(stop: Stop): void {
+  function removeStopWithUndo(stopId: string): void {
+    const stop = stops.find(({ id }) => id === stopId);
+    if (!stop) return;
     if (stops.length === 1) {
       showToast({ message: t("studio.lastStop") });
       return;
     }
-    const index = stops.findIndex(({ id }) => id === stop.id);
+    const index = stops.indexOf(stop);
     const city = getCityName(stop.cityId);
-    const count = trip.dayItems.filter(({ stopId }) => stopId === stop.id).length;
+    const count = trip.dayItems.filter((item) => item.stopId === stopId).length;
     draft.editStops((current) => removeStop(current, stop.id));
     announceEdit(
       count > 0 ? t("studio.removedWithItems", { city, count }) : t("studio.removed", { city }),
@@ -86,18 +92,17 @@ export function useStopActions(trip: Trip, draft: RouteDraft, plan: RoutePlan): 
     );
   }
 
-  const changeStopById = useCallback<StopActions["changeStop"]>(
-    (stopId, changes) => draft.editStops((current) => changeStop(current, stopId, changes)),
-    [draft.editStops],
-  );
-
-  const selectedIndex = stops.findIndex(({ id }) => id === selectedStopId);
-  return {
-    selectedIndex: selectedIndex < 0 ? stops.length - 1 : selectedIndex,
-    selectStop: (stop) => setSelectedStopId(stop.id),
-    addCity,
-    removeStop: removeStopWithUndo,
-    moveStop: (stop, index) => draft.editStops((current) => insertStop(current, stop, index)),
-    changeStop: changeStopById,
+  const actions: StopActions = {
+    selectStop: useLatestCallback((stop: Stop) => setSelectedStopId(stop.id)),
+    addCity: useLatestCallback(addCity),
+    removeStop: useLatestCallback(removeStopWithUndo),
+    moveStop: useLatestCallback((stop: Stop, index: number) =>
+      draft.editStops((current) => insertStop(current, stop, index)),
+    ),
+    changeStop: useLatestCallback((stopId: string, changes: Partial<Stop>) =>
+      draft.editStops((current) => changeStop(current, stopId, changes)),
+    ),
   };
+  const selectedIndex = stops.findIndex(({ id }) => id === selectedStopId);
+  return { actions, selectedIndex: selectedIndex < 0 ? stops.length - 1 : selectedIndex };
 }
