@@ -1,4 +1,4 @@
-import { signInPhone } from "../support/accounts";
+import { createAccount, signInPhone, submitCode, submitEmail } from "../support/accounts";
 import { API_URL } from "../support/addresses";
 import { expect, pressButton, test } from "../support/test";
 import { createTrip } from "../support/trips";
@@ -15,6 +15,21 @@ test("a traveller finds a place in a guide and adds it to a day", async ({ page,
   await pressButton(page, /^Day 2 /);
 
   await expect(page.getByRole("button", { name: "On day 2: Eiffel Tower" })).toBeVisible();
+  await expect
+    .poll(async () => (await account.callApi("GET", `/trips/${trip.id}`)).dayItems)
+    .toMatchObject([{ placeId: "paris.eiffel-tower", dayOffset: 1 }]);
+});
+
+test("a guest's Add to day resumes after signing in", async ({ page, t }) => {
+  const account = await createAccount();
+  const trip = await createTrip(account);
+  await page.goto("/guides/paris");
+  await page.getByRole("textbox", { name: "Search in Paris" }).fill("eiffel");
+
+  await pressButton(page, "Add to day: Eiffel Tower");
+  await submitCode(page, t, await submitEmail(page, t, account.user.email));
+  await pressButton(page, /^Day 2 /);
+
   await expect
     .poll(async () => (await account.callApi("GET", `/trips/${trip.id}`)).dayItems)
     .toMatchObject([{ placeId: "paris.eiffel-tower", dayOffset: 1 }]);
