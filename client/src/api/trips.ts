@@ -6,6 +6,7 @@ export type TripMember = Schemas["TripMember"];
 export type TripStatus = TripDetail["status"];
 export type TripStop = Schemas["TripStop"];
 export type ShareLink = Schemas["ShareLink"];
+export type ShareLinkChanges = Schemas["ShareLinkChanges"];
 
 export function copyTrip(tripId: string, copy: Schemas["CopyTripRequest"]): Promise<TripDetail> {
   return sendRequest("post", "/trips/{tripId}/copies", {
@@ -19,8 +20,8 @@ export function getShareLink(tripId: string): Promise<ShareLink> {
   return sendRequest("post", "/trips/{tripId}/share", { path: { tripId } });
 }
 
-export function setShareRole(tripId: string, role: ShareLink["role"]): Promise<ShareLink> {
-  return sendRequest("put", "/trips/{tripId}/share", { path: { tripId }, body: { role } });
+export function updateShareLink(tripId: string, changes: ShareLinkChanges): Promise<ShareLink> {
+  return sendRequest("put", "/trips/{tripId}/share", { path: { tripId }, body: changes });
 }
 
 export function resetShareLink(tripId: string): Promise<void> {

@@ -5,8 +5,9 @@ import {
   removeMember,
   resetShareLink,
   type ShareLink,
-  setShareRole,
+  type ShareLinkChanges,
   type TripMember,
+  updateShareLink,
 } from "../api/trips";
 import { flushEdits, refreshTrip } from "../sync";
 import { confirmAction, showToast } from "../ui";
@@ -25,10 +26,10 @@ export function useShareLink(tripId: string): UseQueryResult<ShareLink> {
   });
 }
 
-export function useSetShareRole(tripId: string): (role: ShareLink["role"]) => void {
+export function useUpdateShareLink(tripId: string): (changes: ShareLinkChanges) => void {
   const queryClient = useQueryClient();
-  return useAction(async (role: ShareLink["role"]) => {
-    queryClient.setQueryData(getLinkKey(tripId), await setShareRole(tripId, role));
+  return useAction(async (changes: ShareLinkChanges) => {
+    queryClient.setQueryData(getLinkKey(tripId), await updateShareLink(tripId, changes));
   }).mutate;
 }
 

@@ -8,8 +8,11 @@ from duru.catalog.presenters import get_country_name
 from duru.catalog.service import get_catalog
 from duru.core.schemas import Language
 from duru.core.translations import render_localized
+from duru.itinerary.schemas import DayItem
 from duru.itinerary.service import list_day_items
+from duru.routing.schemas import RouteSchedule
 from duru.routing.service import get_schedule
+from duru.sharing.repository import get_link
 from duru.trips.content import Trip
 from duru.trips.status import get_end_date
 
@@ -32,9 +35,17 @@ def render_share_page(trip: Trip | None, token: str, language: Language) -> str:
         end_date=get_end_date(trip),
         schedule=schedule,
         cities=[cities[stop.city_id] for stop in trip.stops],
-        day_items=list_day_items(trip, schedule),
+        day_items=_list_visible_items(trip, schedule),
         app_url=f"{APP_URL_SCHEME}://share/{token}",
         format_date=partial(format_skeleton, locale=LOCALES[language]),
         format_dates=partial(format_interval, locale=LOCALES[language]),
         get_country_name=get_country_name,
     )
+
+
+def _list_visible_items(trip: Trip, schedule: RouteSchedule) -> list[DayItem]:
+    """Notes can hold door codes, so they are omitted unless the owner chose to show them."""
+    items = list_day_items(trip, schedule)
+    if get_link(trip.id).share_page_shows_notes:
+        return items
+    return [item.model_copy(update={"note": ""}) for item in items if item.place or item.own_place]

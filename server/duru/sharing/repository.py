@@ -7,9 +7,9 @@ from duru.trips.models import TripRow
 from duru.trips.permissions import ShareRole
 
 
-def get_link(trip_id: UUID) -> Row[str | None, ShareRole]:
-    query = select(TripRow.share_token, TripRow.share_role).where(TripRow.id == trip_id)
-    return db.session.execute(query).one()
+def get_link(trip_id: UUID) -> Row[str | None, ShareRole, bool]:
+    query = select(TripRow.share_token, TripRow.share_role, TripRow.share_page_shows_notes)
+    return db.session.execute(query.where(TripRow.id == trip_id)).one()
 
 
 def find_link_target(token: str, *, lock: bool) -> Row[UUID, ShareRole] | None:

@@ -17,8 +17,8 @@ from duru.sharing.schemas import (
     FontPath,
     MemberPath,
     ShareLink,
+    ShareLinkChanges,
     SharePageQuery,
-    ShareRoleRequest,
     ShareTokenPath,
 )
 from duru.trip_details.schemas import TripDetail
@@ -48,8 +48,8 @@ def share_trip(path: TripPath) -> Response:
 
 
 @blueprint.put("/trips/<tripId>/share", responses={200: ShareLink})
-def set_link_role(path: TripPath, body: ShareRoleRequest) -> Response:
-    return make_json_response(service.set_link_role(path.trip_id, get_current_user().id, body.role))
+def update_link(path: TripPath, body: ShareLinkChanges) -> Response:
+    return make_json_response(service.update_link(path.trip_id, get_current_user().id, body))
 
 
 @blueprint.delete("/trips/<tripId>/share", responses={204: None})

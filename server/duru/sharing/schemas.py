@@ -22,8 +22,11 @@ class MemberPath(TripPath):
     user_id: UUID
 
 
-class ShareRoleRequest(ApiModel):
-    role: ShareRole
+class ShareLinkChanges(ApiModel):
+    """An omitted field is kept."""
+
+    role: ShareRole | None = None
+    shows_notes: bool | None = None
 
 
 class ShareLink(ApiModel):
@@ -31,3 +34,5 @@ class ShareLink(ApiModel):
     url: str
     # The role of whoever opens the link in the app.
     role: ShareRole
+    # Whether the web page, which needs no account, shows the notes of day items.
+    shows_notes: bool

@@ -7,11 +7,10 @@ from duru.core.errors import ForbiddenError, NotFoundError
 from duru.core.settings import get_settings
 from duru.notifications.service import create_notification
 from duru.sharing import repository
-from duru.sharing.schemas import ShareLink
+from duru.sharing.schemas import ShareLink, ShareLinkChanges
 from duru.trips import repository as trip_repository
 from duru.trips.access import change_trip, get_trip
 from duru.trips.content import Trip
-from duru.trips.permissions import ShareRole
 from duru.trips.service import add_member
 
 TOKEN_BYTE_COUNT = 16
@@ -24,20 +23,24 @@ class ShareLinkNotFoundError(NotFoundError):
 def get_or_create_link(trip_id: UUID, user_id: UUID) -> ShareLink:
     trip_repository.lock_trip(trip_id)
     get_trip(trip_id, user_id, "manage")
-    token, role = repository.get_link(trip_id)
+    token, role, shows_notes = repository.get_link(trip_id)
     if token is None:
         # Hexadecimal, because messengers drop a trailing "-" or "_" from a link.
         token = secrets.token_hex(TOKEN_BYTE_COUNT)
         trip_repository.update_trip(trip_id, share_token=token)
     url = f"{get_settings().public_url.rstrip('/')}/share/{token}"
-    return ShareLink(token=token, url=url, role=role)
+    return ShareLink(token=token, url=url, role=role, shows_notes=shows_notes)
 
 
-def set_link_role(trip_id: UUID, user_id: UUID, role: ShareRole) -> ShareLink:
+def update_link(trip_id: UUID, user_id: UUID, changes: ShareLinkChanges) -> ShareLink:
     """Current members keep their roles."""
-    link = get_or_create_link(trip_id, user_id)
-    trip_repository.update_trip(trip_id, share_role=role)
-    return link.model_copy(update={"role": role})
+    link = get_or_create_link(trip_id, user_id).model_copy(
+        update=changes.model_dump(exclude_none=True, by_alias=False)
+    )
+    trip_repository.update_trip(
+        trip_id, share_role=link.role, share_page_shows_notes=link.shows_notes
+    )
+    return link
 
 
 def reset_link(trip_id: UUID, user_id: UUID) -> None:

@@ -34,6 +34,7 @@ class TripRow(Base):
     kind: Mapped[TripKind] = mapped_column(Text, server_default="self")
     share_token: Mapped[str | None] = mapped_column(unique=True)
     share_role: Mapped[ShareRole] = mapped_column(Text, server_default="editor")
+    share_page_shows_notes: Mapped[bool] = mapped_column(server_default="false")
     # Grows with every change of the trip or its contents.
     version: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

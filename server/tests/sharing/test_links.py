@@ -38,6 +38,14 @@ def test_view_only_link_does_not_demote_an_editor(user, trip, token, editor):
     assert editor.client.post(f"/share/{token}").json["role"] == "editor"
 
 
+def test_changing_one_link_setting_keeps_the_other(user, trip):
+    user.client.put(f"/trips/{trip['id']}/share", json={"role": "viewer"})
+
+    link = user.client.put(f"/trips/{trip['id']}/share", json={"showsNotes": True}).json
+
+    assert (link["role"], link["showsNotes"]) == ("viewer", True)
+
+
 def test_editable_link_promotes_a_viewer(user, trip, token, add_member):
     viewer = add_member(user, trip, "viewer")
     user.client.put(f"/trips/{trip['id']}/share", json={"role": "editor"})

@@ -39,7 +39,7 @@ def test_users_text_stays_text(client, create_user, create_trip, create_day_item
     owner = create_user(display_name=markup)
     trip = create_trip(owner, title=markup)
     create_day_item(owner, trip, note=markup, ownPlace={"name": markup, "lat": 48, "lng": 2})
-    token = owner.client.post(f"/trips/{trip['id']}/share").json["token"]
+    token = owner.client.put(f"/trips/{trip['id']}/share", json={"showsNotes": True}).json["token"]
 
     page = client.get(f"/share/{token}").text
 
@@ -47,10 +47,25 @@ def test_users_text_stays_text(client, create_user, create_trip, create_day_item
     assert page.count("&lt;script&gt;{{ 7 * 7 }}{name}") == 6
 
 
-def test_unscheduled_items_are_listed(client, user, trip, page_path, create_day_item):
-    create_day_item(user, trip, dayOffset=9, note="Maybe Versailles")
+@pytest.mark.parametrize("own_place", [None, {"name": "Our flat", "lat": 48, "lng": 2}])
+def test_notes_are_hidden_by_default(client, user, trip, page_path, create_day_item, own_place):
+    create_day_item(user, trip, note="Door code 4821", ownPlace=own_place)
 
-    assert "Maybe Versailles" in client.get(page_path).text.partition("Unscheduled")[2]
+    assert "Door code" not in client.get(page_path).text
+
+
+def test_owner_can_show_the_notes(client, user, trip, page_path, create_day_item):
+    create_day_item(user, trip, note="Dinner with Sumin")
+
+    user.client.put(f"/trips/{trip['id']}/share", json={"showsNotes": True})
+
+    assert "Dinner with Sumin" in client.get(page_path).text
+
+
+def test_unscheduled_items_are_listed(client, user, trip, page_path, create_day_item):
+    create_day_item(user, trip, dayOffset=9, ownPlace={"name": "Versailles", "lat": 48, "lng": 2})
+
+    assert "Versailles" in client.get(page_path).text.partition("Unscheduled")[2]
 
 
 def test_page_is_not_indexed_and_sends_no_referrer(client, page_path):

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native";
 import { useAdapters } from "../../adapters";
 import type { ShareLink } from "../../api/trips";
 import { TripCover } from "../../components/trip/TripCover";
-import { useSetShareRole } from "../../hooks/useSharing";
+import { useUpdateShareLink } from "../../hooks/useSharing";
 import type { Trip } from "../../sync";
 import {
   Button,
@@ -27,7 +27,7 @@ import {
 export function LinkCard({ trip, link }: { trip: Trip; link: ShareLink }) {
   const { t } = useTranslation();
   const { shareText } = useAdapters();
-  const setRole = useSetShareRole(trip.id);
+  const updateLink = useUpdateShareLink(trip.id);
 
   async function copyLink(): Promise<void> {
     await setStringAsync(link.url);
@@ -48,7 +48,7 @@ export function LinkCard({ trip, link }: { trip: Trip; link: ShareLink }) {
         </Column>
         <SegmentedControl
           value={link.role}
-          onChange={setRole}
+          onChange={(role) => updateLink({ role })}
           options={[
             { value: "editor", label: t("share.roles.editor"), icon: Pencil },
             { value: "viewer", label: t("share.roles.viewer"), icon: Eye },

@@ -1,10 +1,11 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import LogOut from "lucide-react-native/icons/log-out";
+import NotebookText from "lucide-react-native/icons/notebook-text";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/QueryView";
 import { TripView } from "../../components/trip/TripView";
-import { useResetShareLink, useShareLink } from "../../hooks/useSharing";
+import { useResetShareLink, useShareLink, useUpdateShareLink } from "../../hooks/useSharing";
 import { useLeaveTrip } from "../../hooks/useTripRemoval";
 import type { Trip } from "../../sync";
 import {
@@ -15,6 +16,7 @@ import {
   ScrollBody,
   Skeleton,
   SkeletonGroup,
+  Switch,
   Text,
 } from "../../ui";
 import { LinkCard } from "./LinkCard";
@@ -40,6 +42,7 @@ function OwnerView({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const query = useShareLink(trip.id);
   const resetLink = useResetShareLink(trip.id);
+  const updateLink = useUpdateShareLink(trip.id);
   const skeleton = (
     <SkeletonGroup>
       <Skeleton height={420} radius="sheet" />
@@ -52,7 +55,19 @@ function OwnerView({ trip }: { trip: Trip }) {
       </QueryView>
       {trip.members.length > 0 && <MemberList trip={trip} />}
       {query.data && (
-        <ListCard>
+        <ListCard inset={48}>
+          <ListRow
+            icon={NotebookText}
+            title={t("share.showNotes")}
+            subtitle={t("share.showNotesHint")}
+            trailing={
+              <Switch
+                accessibilityLabel={t("share.showNotes")}
+                isOn={query.data.showsNotes}
+                onChange={(showsNotes) => updateLink({ showsNotes })}
+              />
+            }
+          />
           <ListRow
             icon={RotateCcw}
             title={t("share.reset")}
