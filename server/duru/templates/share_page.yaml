@@ -13,7 +13,7 @@ nights: {en: "{count} nights", ko: "{count}박"}
 oneNight: {en: 1 night, ko: 1박}
 dayVisit: {en: Day visit, ko: 당일 방문}
 day: {en: "Day {number}", ko: "{number}일차"}
-noPlans: {en: Nothing planned here yet., ko: 아직 정해진 일정이 없어요.}
+noPlans: {en: No places planned here yet., ko: 아직 정해진 장소가 없어요.}
 unscheduled: {en: Unscheduled, ko: 날짜 미정}
 flightOut: {en: Flight from Incheon, ko: 인천 출발 항공편}
 flightHome: {en: Flight to Incheon, ko: 인천 도착 항공편}

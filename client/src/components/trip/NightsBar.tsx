@@ -15,12 +15,14 @@ import {
   SCREEN_MARGIN,
   Text,
 } from "../../ui";
+import { memoDeep } from "../../utils/memoDeep";
 import { getNightsLimit, getRecommendedNights } from "../../utils/tripLimits";
 
 /** Past this many nights, one segment a night would be thinner than the gaps. */
 const MAX_SEGMENTED_NIGHTS = 24;
 /** With a narrower group, the labels share one caption instead of standing under their groups. */
 const MIN_LABEL_WIDTH = 56;
+const NO_BREAK_SPACE = "\u00a0";
 
 type Props = {
   stops: readonly { id: string; cityId: string; nights: number }[];
@@ -32,7 +34,7 @@ type Props = {
 type Group = { key: string; nights: number; color: string; label?: string; icon?: LucideIcon };
 
 /** One segment a night: at each stop, on overnight legs, still open, and on the flight home. */
-export function NightsBar({ stops, legs, days }: Props) {
+export const NightsBar = memoDeep(function NightsBar({ stops, legs, days }: Props) {
   const { t } = useTranslation();
   const { getCityName } = useCities();
   // The width inside a card, until it is measured.
@@ -69,7 +71,8 @@ export function NightsBar({ stops, legs, days }: Props) {
   const isSegmented = totalNights <= MAX_SEGMENTED_NIGHTS;
   const gap = isSegmented ? 6 : 2;
   const nightWidth = (width - gap * (groups.length - 1)) / totalNights;
-  const labels = groups.flatMap((group) => group.label ?? []).join(" · ");
+  const labels = groups.flatMap((group) => group.label ?? []);
+  const caption = labels.map((label) => label.replaceAll(" ", NO_BREAK_SPACE)).join(" · ");
   const hasOwnLabels = groups.every(
     ({ label, nights }) => !label || nights * nightWidth >= MIN_LABEL_WIDTH,
   );
@@ -78,7 +81,7 @@ export function NightsBar({ stops, legs, days }: Props) {
     <Column
       accessible
       role="img"
-      accessibilityLabel={labels}
+      accessibilityLabel={labels.join(" · ")}
       gap={6}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
@@ -92,12 +95,12 @@ export function NightsBar({ stops, legs, days }: Props) {
       </Row>
       {!hasOwnLabels && (
         <Text variant="captionStrong" numberOfLines={2}>
-          {labels}
+          {caption}
         </Text>
       )}
     </Column>
   );
-}
+});
 
 function Segments({ count, color }: { count: number; color: string }) {
   const keys = Array.from({ length: count }, (_, index) => `night-${index}`);

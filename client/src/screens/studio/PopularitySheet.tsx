@@ -26,7 +26,7 @@ import { memoDeep } from "../../utils/memoDeep";
 import { POPULARITY_ROW_HEIGHT, PopularityRow } from "./PopularityRow";
 import type { StopActions } from "./useStopActions";
 
-export const POPULARITY_HEADING_HEIGHT = 36;
+export const POPULARITY_HEADING_HEIGHT = 44;
 const EXPANDED_SNAP_POINT = "70%";
 
 type Props = {
