@@ -69,6 +69,7 @@ test("share", async ({ page, t, capture, language, openPhone }) => {
     note: "Terrace",
   });
   await createDayItem(account, trip, { dayOffset: 1, note: "Seine walk" });
+  await account.callApi("PUT", `/trips/${trip.id}/share`, { showsNotes: true });
   await addCompanion(account, trip);
   await openTripDetail(page, trip);
   await pressButton(page, new RegExp(`^${t("share.title")}`));

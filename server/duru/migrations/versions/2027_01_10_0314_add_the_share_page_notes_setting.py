@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "cdc2d6b2fc3d"
-down_revision = "1588d4f793bb"
+down_revision = "0e539a437d50"
 
 
 def upgrade() -> None:
