@@ -48,7 +48,7 @@ export function LinkCard({ trip, link }: { trip: Trip; link: ShareLink }) {
         </Column>
         <SegmentedControl
           value={link.role}
-          onChange={(role) => updateLink({ role })}
+          onChange={(role: ShareLink["role"]) => updateLink({ role })}
           options={[
             { value: "editor", label: t("share.roles.editor"), icon: Pencil },
             { value: "viewer", label: t("share.roles.viewer"), icon: Eye },
