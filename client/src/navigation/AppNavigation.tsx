@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "../adapters";
 import { GuidePrefetcher } from "../components/guide/GuidePrefetcher";
+import { useGuidebookCleanup } from "../hooks/useGuidebook";
 import { useInboxSync } from "../hooks/useInbox";
 import { usePurchaseRecovery } from "../hooks/usePacks";
 import { useUserSync } from "../hooks/useSession";
@@ -28,6 +29,7 @@ export function AppNavigation() {
   useUserSync();
   useInboxSync();
   usePurchaseRecovery();
+  useGuidebookCleanup();
   const [isReady, setIsReady] = useState(false);
   return (
     <>

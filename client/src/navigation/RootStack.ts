@@ -17,6 +17,7 @@ import { BlockedUsersScreen } from "../screens/explore/BlockedUsersScreen";
 import { PublicTripScreen } from "../screens/explore/PublicTripScreen";
 import { PublishScreen } from "../screens/explore/PublishScreen";
 import { ReportQueueScreen } from "../screens/explore/ReportQueueScreen";
+import { GuidebookScreen } from "../screens/guidebook/GuidebookScreen";
 import { AddFromGuideScreen } from "../screens/guides/AddFromGuideScreen";
 import { ItineraryScreen } from "../screens/itinerary/ItineraryScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
@@ -58,6 +59,7 @@ export const RootStack = createStackNavigator({
       screen: AddFromGuideScreen,
       linking: { path: "trips/:tripId/add-from-guide", parse: { dayOffset: Number } },
     },
+    Guidebook: { screen: GuidebookScreen, linking: "trips/:tripId/guidebook" },
     Share: ShareScreen,
     Publish: PublishScreen,
     PublicTrip: { screen: PublicTripScreen, linking: "explore/:tripId" },

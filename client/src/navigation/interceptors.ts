@@ -11,7 +11,7 @@ import { paywallPrompt, signInPrompt } from "./prompts";
 const FEATURE_BY_PATH_SUFFIX: Record<string, Feature> = {
   "/quotes": "quotes",
   "/eurail-comparison": "eurail",
-  "/guidebook.pdf": "guidebook",
+  "/guidebooks": "guidebook",
   "/ai/itinerary": "aiItinerary",
   "/chat": "assistant",
 };

@@ -8,6 +8,7 @@ export type SocketEvents = {
   chatMessage: ChatMessage;
   chatRead: { tripId: string; sequence: number };
   userChanged: Record<string, never>;
+  guidebookChanged: { tripId: string };
   quoteChanged: { tripId: string; quoteId: string };
   tripChanged: { tripId: string; version: number };
 };

@@ -11,6 +11,7 @@ export { eurail } from "./eurail";
 export { explore } from "./explore";
 export { files } from "./files";
 export { format } from "./format";
+export { guidebook } from "./guidebook";
 export { guides } from "./guides";
 export { inbox } from "./inbox";
 export { itinerary } from "./itinerary";

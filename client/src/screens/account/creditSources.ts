@@ -21,7 +21,7 @@ export const CREDITS_BY_SECTION = {
     { name: "nardi/btt, chansoondae/swisstripplanner, Jonty/airline-route-data" },
   ],
   design: [
-    { name: "Pretendard, Montserrat", licence: "OFL 1.1" },
+    { name: "Pretendard, Montserrat, Noto Emoji", licence: "OFL 1.1" },
     { name: "Lucide", licence: "ISC" },
     { name: "circle-flags", licence: "MIT" },
   ],

@@ -43,11 +43,11 @@
       {% for area in city.nearby[:4] %}
         <p class="place"><b>{{ formatter.get_name(area) }}</b> <span class="detail">{{ formatter.format_duration(area.travel_minutes) }}</span></p>
       {% endfor %}
-      {{ render_places(city, "shop", 3) }}
     </div>
     <div class="city-places">
-      {{ render_places(city, "sight", 7) }}
-      {{ render_places(city, "food", 4) }}
+      {{ render_places(city, "sight", 6) }}
+      {{ render_places(city, "food", 3) }}
+      {{ render_places(city, "shop", 3) }}
     </div>
   </section>
 {% endfor %}

@@ -5,6 +5,7 @@ import { BookingsTile } from "./BookingsTile";
 import { ChecklistLinkRow } from "./ChecklistLinkRow";
 import { DatesRow } from "./DatesRow";
 import { EurailTile } from "./EurailTile";
+import { GuidebookRow } from "./GuidebookRow";
 import { HubTileGrid } from "./HubTile";
 import { ItineraryTile } from "./ItineraryTile";
 import { OnTripRow } from "./OnTripRow";
@@ -29,6 +30,7 @@ export function TripHub({ trip }: { trip: Trip }) {
         <ChecklistLinkRow trip={trip} />
         <OnTripRow trip={trip} />
         {canOpenChat(trip) && <PlannerChatRow trip={trip} />}
+        <GuidebookRow trip={trip} />
         <ShareRow trip={trip} />
         {trip.role === "owner" && <PublishRow trip={trip} />}
         {canEditTrip(trip) && <DatesRow trip={trip} />}
