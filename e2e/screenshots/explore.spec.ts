@@ -79,12 +79,13 @@ test("publishing and the inbox", async ({ page, t, capture, language }) => {
   await expect(page.getByText(t("publish.done.public"))).toBeVisible();
   await pressButton(page, t("common.back"));
   await pressButton(page, t("inbox.title"));
+  await expect(page.getByText(t("publish.done.public"))).toBeHidden();
   await capture("inbox-empty");
 
   const reader = await addCompanion(owner, trip, "Hyun");
   await reader.callApi("PUT", `/trips/${trip.id}/like`);
   const deleted = await postComment(reader, trip, "Sorry, wrong trip");
-  await postComment(owner, trip, "🙂", deleted.id);
+  await postComment(owner, trip, "No problem!", deleted.id);
   await reader.callApi("DELETE", `/trips/${trip.id}/comments/${deleted.id}`);
   await postComment(reader, trip, TEXTS[language].question);
   await expect(page.getByText(TEXTS[language].question)).toBeVisible();
