@@ -77,7 +77,7 @@ test("family quote and calculator", async ({ page, t, capture }) => {
   await correctFare(page, t, 0, "900,000");
   await expect(page.getByText(t("eurail.verdict.paysOff"))).toBeVisible();
   await capture("eurail-calculator");
-  await scrollToText(page, t("eurail.info.title"));
+  await scrollToText(page, t("eurail.cityInfo"));
   await capture("eurail-passes");
   await pressButton(page, t("eurail.dayTrip.add"));
   await page.getByRole("dialog").getByRole("button").nth(4).click();

@@ -25,17 +25,25 @@ class AppStore:
         """`purchase_id` is any transaction id of the purchase. The answer names the product."""
         if not purchase_id.isdigit():
             raise UnknownPurchaseError
-        # Apple's documented order: an id that production lacks may be a sandbox one.
-        for base_url in (self._settings.api_url, self._settings.sandbox_api_url):
-            response = self._send_request(f"{base_url}/inApps/v1/transactions/{purchase_id}")
-            if response.status_code in (400, 404):
-                continue
-            transaction = decode_jws(response.raise_for_status().json()["signedTransactionInfo"])
-            if transaction["type"] == "Auto-Renewable Subscription":
-                return self._fetch_subscription(base_url, transaction["originalTransactionId"])
-            ends_at = _parse_time(transaction["purchaseDate"]) + PASS_DURATION
-            return _build_purchase(transaction, transaction["transactionId"], ends_at)
-        raise UnknownPurchaseError
+        base_url, response = self._request_transaction(purchase_id)
+        if response.status_code in (400, 404):
+            raise UnknownPurchaseError
+        transaction = decode_jws(response.raise_for_status().json()["signedTransactionInfo"])
+        if transaction["type"] == "Auto-Renewable Subscription":
+            return self._fetch_subscription(base_url, transaction["originalTransactionId"])
+        ends_at = _parse_time(transaction["purchaseDate"]) + PASS_DURATION
+        return _build_purchase(transaction, transaction["transactionId"], ends_at)
+
+    def _request_transaction(self, transaction_id: str) -> tuple[str, httpx.Response]:
+        """The base URL and response of production or, if it holds the id instead, the sandbox."""
+        path = f"/inApps/v1/transactions/{transaction_id}"
+        production_response = self._send_request(self._settings.api_url + path)
+        # Production answers 401 until the app's first release, so also during its first App Review.
+        if production_response.status_code in (401, 404):
+            sandbox_response = self._send_request(self._settings.sandbox_api_url + path)
+            if sandbox_response.status_code != 404:
+                return self._settings.sandbox_api_url, sandbox_response
+        return self._settings.api_url, production_response
 
     def _fetch_subscription(self, base_url: str, original_id: str) -> StorePurchase:
         response = self._send_request(f"{base_url}/inApps/v1/subscriptions/{original_id}")

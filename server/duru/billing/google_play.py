@@ -96,7 +96,8 @@ def _parse_pass(body: dict[str, Any], product_id: str, purchase_token: str) -> S
     if body["purchaseState"] == PRODUCT_STATE_PENDING:
         raise PendingPurchaseError("Google Play is waiting for the payment.")
     starts_at = datetime.fromtimestamp(int(body["purchaseTimeMillis"]) / 1000, UTC)
-    is_paid = body["purchaseState"] == PRODUCT_STATE_PURCHASED
+    is_refunded = body.get("refundableQuantity") == 0
+    is_paid = body["purchaseState"] == PRODUCT_STATE_PURCHASED and not is_refunded
     return StorePurchase(
         purchase_id=purchase_token,
         product_id=body.get("productId", product_id),

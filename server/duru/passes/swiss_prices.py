@@ -135,7 +135,8 @@ class _SwissPricer:
 
     def price_excursion(self, reachable: ReachableExcursion) -> ExcursionPrice:
         excursion = reachable.excursion
-        mountain_krw = self._convert_francs(excursion.fare)
+        fares = excursion.get_fares(reachable.dates[0].month)
+        mountain_krw = self._convert_francs(fares.fare)
         fare_krw = mountain_krw + self.rates.convert_to_won(reachable.access_fare_eur, "EUR")
         parking = self.table.car.excursion_parking if reachable.access_straight_km else Decimal(0)
         return ExcursionPrice(
@@ -146,7 +147,7 @@ class _SwissPricer:
             single_krw=round_won(fare_krw * self.full_fare_count),
             with_pass_krw={
                 "halfFare": round_won(fare_krw * self.half_fare_count),
-                "travelPass": self._convert_francs(excursion.travel_pass_fare) * self.paying_count,
+                "travelPass": self._convert_francs(fares.travel_pass_fare) * self.paying_count,
             },
             mountain_krw=round_won(mountain_krw * self.full_fare_count),
             fuel_krw=self._price_fuel(reachable.access_straight_km),

@@ -39,6 +39,7 @@ class EurailTable(AgeGroupTable):
     countries: frozenset[str]
     min_companion_age: int
     free_children_per_companion: int
+    booking_fee_eur: Decimal
     passes: tuple[EurailProduct, ...]
 
 
@@ -54,12 +55,23 @@ class SwissTravelPass(TableRecord):
     youth: Decimal
 
 
-class Excursion(TableRecord):
+class MountainFares(TableRecord):
+    fare: Decimal
+    travel_pass_fare: Decimal
+
+
+class PeakFares(MountainFares):
+    months: frozenset[int]
+
+
+class Excursion(MountainFares):
     id: str
     name: LocalizedText
     city_id: str
-    fare: Decimal
-    travel_pass_fare: Decimal
+    peak: PeakFares | None = None
+
+    def get_fares(self, month: int) -> MountainFares:
+        return self.peak if self.peak and month in self.peak.months else self
 
 
 class BorderStation(TableRecord):
@@ -98,6 +110,7 @@ class SwissTable(AgeGroupTable):
     travel_passes: tuple[SwissTravelPass, ...]
     excursions: tuple[Excursion, ...]
     fare_per_straight_km: Decimal
+    foreign_fare_per_straight_km: Decimal
     border_stations: tuple[BorderStation, ...]
     car: CarTable
 

@@ -66,7 +66,7 @@ class TransportLink(RideLink):
     minutes: int
     is_overnight: bool
     adult_krw: int
-    # Of `total_krw`; None for a fixed fare.
+    # Of `total_krw`; None for a fixed fare in some stored quotes.
     range: PriceRange | None
     total_krw: int
 

@@ -21,12 +21,14 @@ from duru.quotes.tables import get_transport_table
 from duru.quotes.transport import (
     DatedRide,
     get_countries,
+    has_national_tariff,
     list_leg_rides,
     list_route_rides,
     price_ride,
 )
 from duru.routing.graph import get_graph
 from duru.routing.legs import find_leg
+from duru.routing.schemas import Ride
 from duru.routing.service import check_city_ids
 from duru.trips.access import get_trip
 from duru.trips.content import TripContent
@@ -79,7 +81,7 @@ def _list_segments(
         is_covered = (
             ride.is_pass_covered and get_countries(context.catalog, ride) <= table.countries
         )
-        reservation_krw = context.rates.convert_to_won(ride.reservation_eur, "EUR") * holder_count
+        reservation_krw = _price_reservation(context, table, ride) * holder_count
         yield EurailSegment(
             id=segment_id,
             departure_date=dated.travel_date,
@@ -96,6 +98,13 @@ def _list_segments(
             is_corrected=segment_id in request.corrected_fares_krw,
             estimate_krw=estimate_krw,
         )
+
+
+def _price_reservation(context: PricingContext, table: EurailTable, ride: Ride) -> int:
+    """For one pass holder. An international train's fee does not apply under a national tariff."""
+    if not ride.reservation_eur or has_national_tariff(context.catalog, ride):
+        return 0
+    return context.rates.convert_to_won(ride.reservation_eur + table.booking_fee_eur, "EUR")
 
 
 def _list_day_rides(context: PricingContext, day_trip: EurailDayTrip) -> list[DatedRide]:

@@ -8,7 +8,7 @@ from duru.passes.swiss_prices import ReachableExcursion, SwissRide, SwissRoute
 from duru.passes.tables import Excursion, get_swiss_table
 from duru.quotes.context import PricingContext
 from duru.quotes.stays import list_nights
-from duru.quotes.transport import DatedRide, is_swiss_ride, list_route_rides
+from duru.quotes.transport import DatedRide, estimate_fare_eur, is_swiss_ride, list_route_rides
 from duru.routing.graph import get_graph
 from duru.routing.legs import find_leg
 from duru.routing.schemas import Leg, StopDates
@@ -54,11 +54,21 @@ def _find_swiss_part(context: PricingContext, dated: DatedRide) -> SwissRide | N
             get_distance_km(origin, station) + get_distance_km(station, destination)
         ),
     )
-    straight_km = get_distance_km(origin if origin.country == "CH" else destination, border)
-    if straight_km < MIN_BORDER_DISTANCE_KM:
+    swiss_city, foreign_city = (
+        (origin, destination) if origin.country == "CH" else (destination, origin)
+    )
+    swiss_km = get_distance_km(swiss_city, border)
+    if swiss_km < MIN_BORDER_DISTANCE_KM:
         return None
-    fare_eur = Decimal(straight_km) * table.fare_per_straight_km * rates["CHF"] / rates["EUR"]
-    return SwissRide(dated.travel_date, min(fare_eur, ride.fare_eur), straight_km)
+    swiss_tariff = Decimal(swiss_km) * table.fare_per_straight_km
+    foreign_tariff = (
+        Decimal(get_distance_km(foreign_city, border)) * table.foreign_fare_per_straight_km
+    )
+    # A through ticket is cheaper than the two tariffs, and a pass saves only its Swiss share.
+    through_fare_eur = estimate_fare_eur(context.catalog, dated, context.today)
+    share_eur = through_fare_eur * swiss_tariff / (swiss_tariff + foreign_tariff)
+    tariff_eur = swiss_tariff * rates["CHF"] / rates["EUR"]
+    return SwissRide(dated.travel_date, min(share_eur, tariff_eur), swiss_km)
 
 
 def _list_days(dates: StopDates) -> list[date]:

@@ -78,6 +78,7 @@ class TransportTable(PriceTable):
     factors: DateFactors
     first_class_factor: Decimal
     range: RangeFactors
+    fixed_fare_range: RangeFactors
     age_shares: dict[TravelMode, StepFunction]
 
 

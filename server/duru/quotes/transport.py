@@ -11,7 +11,8 @@ from duru.passes.tables import get_swiss_table
 from duru.quotes.content import TransportLink
 from duru.quotes.context import PricingContext
 from duru.quotes.links import build_ride_link
-from duru.quotes.tables import get_step, get_transport_table
+from duru.quotes.tables import RangeFactors, get_step, get_transport_table
+from duru.routing.rides import get_duration_minutes
 from duru.routing.schemas import Leg, Ride
 
 FARE_PRECISION_EUR = Decimal("0.1")
@@ -60,12 +61,24 @@ def is_swiss_ride(catalog: Catalog, ride: Ride) -> bool:
     return ride.mode != "flight" and get_countries(catalog, ride) == {"CH"}
 
 
-def has_fixed_fare(catalog: Catalog, ride: Ride) -> bool:
-    table = get_transport_table()
+def has_national_tariff(catalog: Catalog, ride: Ride) -> bool:
+    """Whether `ride` stays in a country whose tickets have one price and need no reservation."""
     countries = get_countries(catalog, ride)
-    is_domestic_tariff = len(countries) == 1 and countries <= table.fixed_fare_countries
-    is_regional = ride.minutes <= table.max_fixed_fare_minutes and not ride.reservation_eur
-    return ride.mode != "flight" and (is_domestic_tariff or is_regional)
+    is_domestic = len(countries) == 1 and ride.mode != "flight"
+    return is_domestic and countries <= get_transport_table().fixed_fare_countries
+
+
+def has_fixed_fare(catalog: Catalog, ride: Ride) -> bool:
+    # A short part of a long-distance service is priced by demand, like the whole.
+    service_minutes = get_duration_minutes(catalog.connections[ride.connection_id])
+    is_short = service_minutes <= get_transport_table().max_fixed_fare_minutes
+    is_regional = is_short and ride.mode != "flight" and not ride.reservation_eur
+    return is_regional or has_national_tariff(catalog, ride)
+
+
+def get_range_factors(catalog: Catalog, ride: Ride) -> RangeFactors:
+    table = get_transport_table()
+    return table.fixed_fare_range if has_fixed_fare(catalog, ride) else table.range
 
 
 def estimate_fare_eur(catalog: Catalog, dated: DatedRide, today: date) -> Decimal:
@@ -100,13 +113,12 @@ def build_transport_links(
 
 def _build_transport_link(context: PricingContext, dated: DatedRide) -> TransportLink:
     adult_krw, total_krw = price_ride(context, dated)
-    is_fixed = has_fixed_fare(context.catalog, dated.ride)
     link = build_ride_link(context.catalog, dated.ride, dated.travel_date, context.route.party)
     return TransportLink(
         **dict(dated.ride),
         **dict(link),
         travel_date=dated.travel_date,
         adult_krw=adult_krw,
-        range=None if is_fixed else get_transport_table().range.build_range(total_krw),
+        range=get_range_factors(context.catalog, dated.ride).build_range(total_krw),
         total_krw=total_krw,
     )

@@ -19,6 +19,7 @@ GOOGLE_STATUS_BY_STATE = {
     "refunded": "EXPIRED",
     "pending": "PENDING",
 }
+GOOGLE_PRODUCT_STATE_BY_STATE = {"active": 0, "fully_refunded": 0, "refunded": 1, "pending": 2}
 JWS_KEY = jwt.Key.load("stands-in-for-the-certificate-chain-of-apple", "HS256")
 
 
@@ -39,6 +40,7 @@ class MockStores:
     def __init__(self, apple_public_key, google_public_key):
         self.purchases = {}
         self.is_down = False
+        self.is_app_released = True
         self.app = Flask(__name__)
         self._apple_key = jwt.Key.load(apple_public_key, "ES256")
         self._google_key = jwt.Key.load(google_public_key, "RS256")
@@ -59,6 +61,8 @@ class MockStores:
         )
         assert claims["bid"] == APPLICATION_ID
         assert jwt.get_unverified_header(request.authorization.token)["kid"]
+        if environment != "sandbox" and not self.is_app_released:
+            abort(401)
         purchase = self.purchases.get(token)
         if purchase is None or purchase.is_sandbox != (environment == "sandbox"):
             abort(404)
@@ -95,7 +99,8 @@ class MockStores:
         if purchase.product_id != product_id:
             abort(400)
         return omit_nulls(
-            purchaseState={"active": 0, "refunded": 1, "pending": 2}[purchase.state],
+            purchaseState=GOOGLE_PRODUCT_STATE_BY_STATE[purchase.state],
+            refundableQuantity=int(purchase.state != "fully_refunded"),
             purchaseTimeMillis=str(get_milliseconds(purchase.purchased_at)),
             obfuscatedExternalAccountId=purchase.account_id,
             purchaseType=0 if purchase.is_sandbox else None,

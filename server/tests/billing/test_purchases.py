@@ -188,6 +188,31 @@ def test_listed_tester_may_use_a_sandbox_purchase(user, settings, buy_product, s
     assert submit_purchase(buy_product(is_sandbox=True)).status_code == 200
 
 
+@only_app_store
+@pytest.mark.parametrize("product_id", PRODUCT_IDS)
+def test_sandbox_purchase_is_verified_before_the_first_release(
+    user, settings, mock_stores, buy_product, submit_purchase, product_id
+):
+    settings.sandbox_tester_emails = [user.email]
+    mock_stores.is_app_released = False
+
+    assert submit_purchase(buy_product(product_id, is_sandbox=True)).status_code == 200
+
+
+@only_app_store
+def test_production_401_is_a_retryable_error(mock_stores, buy_product, submit_purchase):
+    mock_stores.is_app_released = False
+
+    assert submit_purchase(buy_product()).json["code"] == "store_unavailable"
+
+
+@only_google_play
+def test_pass_without_a_refundable_quantity_is_expired(user, buy_product, submit_purchase):
+    submit_purchase(buy_product("duru.self.year", state="fully_refunded"))
+
+    assert list_entitlements(user, "status") == [("expired",)]
+
+
 def test_purchase_that_the_store_lacks_is_refused(buy_product, submit_purchase):
     assert submit_purchase(replace(buy_product(), id="999")).json["code"] == "unknown_purchase"
 

@@ -69,6 +69,22 @@ def test_free_child_pays_reservations_and_an_infant_does_not(holder, create_trip
     assert get_reservation_krw([41, 39, 66, 13, 9, 3]) == 5 * get_reservation_krw([41]) > 0
 
 
+def test_swiss_part_of_an_international_train_needs_no_reservation(holder, create_trip):
+    trip = create_trip(holder, stops=[build_stop("zurich", 2), build_stop("lugano", 2)])
+
+    assert calculate(holder, trip).json["segments"][0]["reservationKrw"] == 0
+
+
+def test_reservation_includes_the_booking_fee(holder, create_trip):
+    stops = [build_stop("milan", 2), build_stop("rome", 2)]
+    trip = create_trip(holder, stops=stops, party={"ages": [30], "roomCount": 1})
+
+    result = calculate(holder, trip).json
+
+    fee_eur = result["segments"][0]["reservationKrw"] / float(result["rates"]["wonPerEuro"])
+    assert fee_eur == pytest.approx(13 + 2, abs=0.01)
+
+
 def test_day_trip_adds_a_travel_day_there_and_back(holder, trip):
     day = date.fromisoformat(trip["startDate"]) + timedelta(days=4)
 

@@ -128,6 +128,30 @@ def test_swiss_comparison_counts_the_swiss_part_of_border_trains(price_stops):
     assert [ride.travel_date.day for ride in price_stops(*HONEYMOON).swiss_prices.rides] == [12, 14]
 
 
+def test_swiss_part_of_the_train_from_paris_is_about_half_of_its_fare(price_stops):
+    content = price_stops(("paris", 3), ("interlaken", 2), ("milan", 2))
+
+    share = content.swiss_prices.rides[0].single_krw / content.leg_links[0].total_krw
+
+    assert share == pytest.approx(0.5, abs=0.1)
+
+
+def test_short_part_of_a_long_distance_train_varies_with_the_lead_time(price_stops):
+    early_krw, late_krw = (
+        price_stops(("munich", 2), ("salzburg", 2), today=today).leg_links[0].total_krw
+        for today in (date(2027, 1, 10), date(2027, 5, 8))
+    )
+
+    assert early_krw < late_krw
+
+
+def test_fixed_fare_has_a_narrower_range_than_a_demand_priced_one(price_stops):
+    fixed, demand_priced = price_stops(("lucerne", 2), ("interlaken", 2), ("paris", 2)).leg_links
+
+    assert 1 < fixed.range.high_krw / fixed.total_krw < 1.5
+    assert demand_priced.range.high_krw / demand_priced.total_krw > 1.5
+
+
 def test_only_excursions_near_a_stop_are_offered(price_stops):
     prices = price_stops(("zermatt", 2)).swiss_prices
 

@@ -77,19 +77,7 @@ export const eurail = defineMessages({
       child: "Free child pass",
       infant: "Under 4, no pass needed",
     },
-    info: {
-      title: "Pass information by city",
-      station: "Main station",
-      passes: "Passes valid here",
-      benefits: "Extras",
-      kinds: {
-        eurailGlobal: "Eurail Global Pass",
-        eurailOneCountry: "Eurail One Country Pass",
-        swissTravel: "Swiss Travel Pass",
-        germanRail: "German Rail Pass",
-        britRail: "BritRail Pass",
-      },
-    },
+    cityInfo: "Pass information by city",
     basis:
       "Pass prices are from the {{year}} list. Fares and seat fees are estimates: tap a fare to enter the one you found. One Country passes are not compared.",
     site: "See this pass on eurail.com",
@@ -167,19 +155,7 @@ export const eurail = defineMessages({
       child: "어린이 무료 패스",
       infant: "만 4세 미만, 패스 불필요",
     },
-    info: {
-      title: "도시별 패스 정보",
-      station: "중앙역",
-      passes: "쓸 수 있는 패스",
-      benefits: "추가 혜택",
-      kinds: {
-        eurailGlobal: "유레일 글로벌 패스",
-        eurailOneCountry: "유레일 1개국 패스",
-        swissTravel: "스위스 트래블 패스",
-        germanRail: "독일 철도 패스",
-        britRail: "영국 철도 패스",
-      },
-    },
+    cityInfo: "도시별 패스 정보",
     basis:
       "패스는 {{year}}년 정가 기준이에요. 구간 요금과 예약비는 예상가이니, 요금을 눌러 직접 확인한 금액을 넣어 보세요. 1개국 패스는 비교하지 않아요.",
     site: "eurail.com에서 패스 보기",

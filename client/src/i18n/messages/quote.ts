@@ -140,7 +140,7 @@ export const quote = defineMessages({
       tick: "tick to compare · full fares",
       from: "Return from {{city}}",
       basis:
-        "{{year}} prices, 2nd class. Trains that cross the border count from the border station. The quote’s total uses single tickets and leaves out mountain trips.",
+        "{{year}} prices, 2nd class. A train across the border counts only with the Swiss share of its fare. The quote’s total uses single tickets and leaves out mountain trips.",
       familyCard: "With a parent’s pass, children under 16 ride free on the Swiss Family Card.",
       site: "Check passes on SBB",
     },
@@ -280,7 +280,7 @@ export const quote = defineMessages({
       tick: "골라서 비교해요 · 정상 요금",
       from: "{{city}} 왕복",
       basis:
-        "{{year}}년 2등석 요금 기준이고, 국경을 넘는 열차는 국경역부터 계산해요. 견적 총액은 구간권 기준이며 산악 여행은 빠져 있어요.",
+        "{{year}}년 2등석 요금 기준이고, 국경을 넘는 열차는 스위스 구간만큼만 계산해요. 견적 총액은 구간권 기준이며 산악 여행은 빠져 있어요.",
       familyCard: "부모가 패스를 사면 만 16세 미만 자녀는 패밀리 카드로 무료예요.",
       site: "SBB에서 패스 확인하기",
     },

@@ -9,6 +9,8 @@ countries: [AT, BE, BA, BG, HR, CZ, DK, EE, FI, FR, DE, GR, HU, IE, IT, LV, LT, 
 minAges: {child: 4, youth: 12, adult: 28, senior: 60}
 minCompanionAge: 18
 freeChildrenPerCompanion: 2
+# Added to each reservation of each traveller.
+bookingFeeEur: 2
 passes:
   - id: flexi-4-days
     validity: {months: 1, travelDays: 4}

@@ -20,7 +20,12 @@ travelPasses:
 
 # Return fares from the valley station, 2025 and 2026. `cityId` is the nearest catalog city.
 excursions:
-  - {id: jungfraujoch, name: {en: Jungfraujoch, ko: 융프라우요흐}, cityId: grindelwald, fare: 201.20, travelPassFare: 148.60}
+  - id: jungfraujoch
+    name: {en: Jungfraujoch, ko: 융프라우요흐}
+    cityId: grindelwald
+    fare: 201.20
+    travelPassFare: 148.60
+    peak: {months: [5, 6, 7, 8, 9, 10], fare: 239.20, travelPassFare: 179.40}
   - {id: first, name: {en: Grindelwald-First, ko: 피르스트}, cityId: grindelwald, fare: 72, travelPassFare: 36}
   - {id: harder-kulm, name: {en: Harder Kulm, ko: 하더 쿨름}, cityId: interlaken, fare: 38, travelPassFare: 19}
   - {id: gornergrat, name: {en: Gornergrat, ko: 고르너그라트}, cityId: zermatt, fare: 132, travelPassFare: 66}
@@ -29,9 +34,10 @@ excursions:
   - {id: titlis, name: {en: Titlis, ko: 티틀리스}, cityId: engelberg, fare: 102, travelPassFare: 51}
   - {id: stanserhorn, name: {en: Stanserhorn, ko: 슈탄저호른}, cityId: lucerne, fare: 82, travelPassFare: 0}
 
-# The Swiss part of a ride across the border is estimated from its straight distance to the border
-# station that makes the smallest detour.
+# A ride across the border is split at the border station that makes the smallest detour. Its fare
+# is shared between the two parts by straight distance at these tariffs.
 farePerStraightKm: 0.65
+foreignFarePerStraightKm: 0.2
 borderStations:
   - {name: Basel, lat: 47.547, lng: 7.590}
   - {name: Geneva, lat: 46.210, lng: 6.142}

@@ -4,7 +4,7 @@ cities:
   paris:
     budget: {name: Generator Paris, kind: hostel}
     midRange: {name: Hôtel des Grandes Écoles}
-    upscale: {name: Hôtel Regina Louvre}
+    upscale: {name: Hôtel Le Littré}
   london:
     budget: {name: Generator London, kind: hostel}
     midRange: {name: Premier Inn London County Hall}
@@ -80,7 +80,7 @@ cities:
   salzburg:
     budget: {name: Yoho International Youth Hostel, kind: hostel}
     midRange: {name: Altstadthotel Wolf-Dietrich}
-    upscale: {name: Hotel Goldener Hirsch}
+    upscale: {name: Sheraton Grand Salzburg}
   hallstatt:
     budget: {name: Gasthof Simony}
     midRange: {name: Bräugasthof Hallstatt}
@@ -178,7 +178,7 @@ cities:
     midRange: {name: Hotel Sonne}
     upscale: {name: Hotel Schlosskrone}
   heidelberg:
-    budget: {name: Steffis Hostel, kind: hostel}
+    budget: {name: Jugendherberge Heidelberg International, kind: hostel}
     midRange: {name: Hotel am Kornmarkt}
     upscale: {name: Der Europäische Hof}
   dresden:
@@ -200,7 +200,7 @@ cities:
   helsinki:
     budget: {name: Eurohostel, kind: hostel}
     midRange: {name: Hotel Arthur}
-    upscale: {name: Hotel Kämp}
+    upscale: {name: Klaus K Hotel}
   oslo:
     budget: {name: Anker Hostel, kind: hostel}
     midRange: {name: Thon Hotel Spectrum}
@@ -212,7 +212,7 @@ cities:
   cappadocia:
     budget: {name: Shoestring Cave House}
     midRange: {name: Kelebek Special Cave Hotel}
-    upscale: {name: Museum Hotel}
+    upscale: {name: Sultan Cave Suites}
   palma:
     budget: {name: Hostal Apuntadores}
     midRange: {name: Hotel Born}
@@ -238,7 +238,7 @@ cities:
     midRange: {name: Hotel Metropol}
     upscale: {name: Hotel Bristol}
   avignon:
-    budget: {name: Pop' Hostel, kind: hostel}
+    budget: {name: ibis budget Avignon Centre}
     midRange: {name: Hôtel Boquier}
     upscale: {name: Hôtel d'Europe}
   plitvice-lakes:
@@ -290,7 +290,7 @@ cities:
     midRange: {name: Hotel Athena}
     upscale: {name: Grand Hotel Continental}
   assisi:
-    budget: {name: Ostello della Pace, kind: hostel}
+    budget: {name: Hotel Pallotta}
     midRange: {name: Hotel Umbra}
     upscale: {name: Nun Assisi Relais}
   como:
@@ -330,7 +330,7 @@ cities:
     midRange: {name: Hotel Kolpinghaus}
     upscale: {name: Parkhotel Laurin}
   lyon:
-    budget: {name: Auberge de Jeunesse HI Lyon, kind: hostel}
+    budget: {name: ibis budget Lyon Centre Gare Part-Dieu}
     midRange: {name: Hôtel des Célestins}
     upscale: {name: Hôtel Le Royal}
   marseille:
@@ -364,7 +364,7 @@ cities:
   montreux:
     budget: {name: Youth Hostel Montreux, kind: hostel}
     midRange: {name: Hotel Helvétie}
-    upscale: {name: Fairmont Le Montreux Palace}
+    upscale: {name: Grand Hôtel Suisse Majestic}
   lausanne:
     budget: {name: Youth Hostel Lausanne Jeunotel, kind: hostel}
     midRange: {name: Hôtel des Voyageurs}
@@ -386,7 +386,7 @@ cities:
     midRange: {name: Hotel Mondschein}
     upscale: {name: Hotel Schwarzer Adler}
   bratislava:
-    budget: {name: Hostel Blues, kind: hostel}
+    budget: {name: Patio Hostel, kind: hostel}
     midRange: {name: ibis Bratislava Centrum}
     upscale: {name: Radisson Blu Carlton}
   cologne:
