@@ -14,7 +14,7 @@ test("the first quote is free, and a purchase returns to the second", async ({ p
   await pressButton(page, t("quote.confirm.buttons.free"));
 
   await expect(page.getByRole("radio", { name: / out, .* back/ })).toHaveCount(3);
-  await expect(page.getByText("ICN → CDG, FCO → ICN")).toBeVisible();
+  await expect(page.getByText("ICN → Paris, Rome → ICN")).toBeVisible();
   const [{ totalKrw }] = await listQuotes();
   await expect(page.getByText(`₩${totalKrw.toLocaleString("en")}`, { exact: true })).toBeVisible();
 

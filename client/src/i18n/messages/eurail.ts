@@ -91,7 +91,7 @@ export const eurail = defineMessages({
     },
     locked: {
       title: "패스가 이득일까요?",
-      message: "셀프 팩으로 내 루트의 구간권과 유레일 패스를 비교할 수 있어요.",
+      message: "셀프팩으로 내 루트의 구간권과 유레일 패스를 비교할 수 있어요.",
     },
     offline: "다시 계산하려면 인터넷 연결이 필요해요.",
     classTitle: "좌석 등급과 인원",

@@ -179,7 +179,7 @@ export const quote = defineMessages({
       notes: {
         free: "무료 견적은 한 번이에요. 실패하면 차감되지 않아요.",
         pack: "이용 중인 팩에 포함돼 있어요.",
-        locked: "무료 견적을 사용했어요. 셀프 팩으로 더 받을 수 있어요.",
+        locked: "무료 견적을 사용했어요. 셀프팩으로 더 받을 수 있어요.",
       },
     },
     blocked: {

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { EstimateTag } from "../../components/prices/EstimateTag";
+import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import {
   Column,
@@ -21,16 +22,20 @@ const LABEL_TONES = { balanced: "accent", fastest: "teal", cheapest: "green" } a
 
 export function FlightSection({ quote, onChange }: SectionProps) {
   const { t } = useTranslation();
+  const { getCityName } = useCities();
   const selected = quote.flights.find(({ id }) => id === quote.selection.flightId);
   const isAllEstimated = quote.flights.every(({ site }) => site === null);
   return (
     <>
       <SectionHeader
         title={t("quote.sections.flights")}
-        subtitle={t("quote.flights.subtitle", {
-          dest: selected?.dest,
-          returnFrom: selected?.inbound.airportId,
-        })}
+        subtitle={
+          selected &&
+          t("quote.flights.subtitle", {
+            dest: getCityName(selected.outbound.airportCityId),
+            returnFrom: getCityName(selected.inbound.airportCityId),
+          })
+        }
         trailing={isAllEstimated && <EstimateTag />}
       />
       <ListCard inset={50}>
