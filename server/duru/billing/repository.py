@@ -97,6 +97,14 @@ def increment_counter(user_id: UUID, day: date, counter: Counter, limit: int) ->
     return db.session.scalar(statement.returning(column)) is not None
 
 
+def decrement_ai_calls(user_id: UUID, day: date) -> None:
+    db.session.execute(
+        update(UsageCounterRow)
+        .filter_by(user_id=user_id, date=day)
+        .values(ai_calls=UsageCounterRow.ai_calls - 1)
+    )
+
+
 def insert_reservation(user_id: UUID, quote_id: UUID, expires_at: datetime) -> bool:
     """Return False if `user_id` holds a reservation that has not expired."""
     values = {"quote_id": quote_id, "expires_at": expires_at}

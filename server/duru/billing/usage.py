@@ -51,6 +51,11 @@ def reserve_ai_call(user_id: UUID) -> None:
     _count_attempt(user_id, "ai_calls", DAILY_AI_CALLS)
 
 
+def refund_ai_call(user_id: UUID, reserved_at: datetime) -> None:
+    """Take a failed call off the count of the day on which it was reserved."""
+    repository.decrement_ai_calls(user_id, reserved_at.astimezone(SEOUL).date())
+
+
 def _count_attempt(user_id: UUID, counter: repository.Counter, limit: int) -> None:
     today = get_today()
     if not repository.increment_counter(user_id, today, counter, limit):

@@ -58,6 +58,13 @@ class Settings(BaseSettings):
     android_package_name: str | None = None
     android_certificate_fingerprints: list[str] = []
 
+    # A chat-completions server for the assistant. While it is unset, the built-in matcher answers.
+    llm_base_url: str | None = None
+    llm_model: str = "default"
+    llm_api_key: SecretStr | None = None
+    # For a whole reply. It stays below the time limit of a job.
+    llm_timeout_seconds: float = Field(default=45, gt=0, le=80)
+
     trusted_proxy_count: int = Field(default=0, ge=0)
     guest_rate_limit: str = "120/minute"
     sign_in_rate_limit: str = "20/minute;200/hour"

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, column, select, table
 
 from duru.accounts.models import UserRow
 from duru.billing.models import UsageCounterRow
@@ -13,6 +13,11 @@ from duru.itinerary.models import DayItemRow
 from duru.notifications.models import NotificationRow
 from duru.quotes.models import QuoteRow
 from duru.trips.models import MemberRow, StopRow, TripRow
+
+# The assistant shares this package's layer, so its model cannot be imported.
+AI_CALLS = table(
+    "ai_calls", *map(column, ["user_id", "trip_id", "kind", "created_at", "request", "result"])
+)
 
 
 def build_export_queries(user_id: UUID) -> dict[str, Select]:
@@ -103,6 +108,9 @@ def build_export_queries(user_id: UUID) -> dict[str, Select]:
         )
         .where(NotificationRow.user_id == user_id)
         .order_by(NotificationRow.created_at),
+        "aiCalls": select(AI_CALLS)
+        .where(AI_CALLS.c.user_id == user_id)
+        .order_by(AI_CALLS.c.created_at),
         "usage": select(UsageCounterRow.date, UsageCounterRow.quotes, UsageCounterRow.ai_calls)
         .where(UsageCounterRow.user_id == user_id)
         .order_by(UsageCounterRow.date),

@@ -1,0 +1,1 @@
+"""The AI itinerary and the assistant chat."""

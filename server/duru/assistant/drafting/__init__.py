@@ -1,0 +1,1 @@
+"""The itinerary generator: pure functions from a trip to a draft."""

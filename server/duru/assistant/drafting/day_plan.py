@@ -1,0 +1,172 @@
+"""One day under construction: its limits, its cost and where a visit fits best."""
+
+from dataclasses import dataclass, replace
+from functools import cached_property
+from itertools import accumulate
+from math import hypot
+
+from duru.assistant.drafting.hours import MEAL_STARTS
+from duru.assistant.drafting.profile import MUSEUM_KINDS, PaceLimits
+from duru.assistant.drafting.visits import (
+    DayWindow,
+    GetTravelMinutes,
+    PlannedVisit,
+    Timetable,
+    build_timetable,
+)
+from duru.assistant.schemas import Meal
+from duru.catalog.place import Place
+from duru.core.geo import Located
+
+# A meal and the walk to it, before its restaurant is chosen.
+MEAL_SLOT_MINUTES = 70
+MAX_SAME_KIND_COUNT = 3
+MAX_COUNT_BY_THEME = {"food": 1, "shop": 2}
+# Of sights, on the evening after the flight from Incheon.
+LANDING_DAY_VISIT_COUNT = 1
+# In minutes of travel, for each minute by which a visit starts later. It fills mornings first.
+DELAY_COST = 0.005
+MEAL_DELAY_COST = 0.04
+# The cost of a day at its limit, as a share of that limit. It spreads visits over the days.
+LOAD_COST = 0.12
+KM_PER_DEGREE = 111
+# The length of a degree of longitude in central Europe, against one of latitude.
+LONGITUDE_SCALE = 0.67
+WALK_MINUTES_PER_KM = 15
+RIDE_BASE_MINUTES = 10
+RIDE_MINUTES_PER_KM = 3.5
+
+
+@dataclass(frozen=True, eq=False)
+class DayPlan:
+    window: DayWindow
+    limits: PaceLimits
+    get_travel_minutes: GetTravelMinutes
+    visits: tuple[PlannedVisit, ...] = ()
+    cost: float = 0
+    # The minutes of sightseeing and local travel.
+    load: int = 0
+
+    @property
+    def start_minute(self) -> int:
+        return max(self.limits.start_minute, self.window.free_from or 0)
+
+    @property
+    def end_minute(self) -> int:
+        free_until = self.window.free_until
+        return min(self.limits.end_minute, 24 * 60 if free_until is None else free_until)
+
+    def build_timetable(self) -> Timetable | None:
+        return build_timetable(self.visits, self.get_travel_minutes, self.limits.rest_minutes)
+
+    def replace_visits(self, visits: tuple[PlannedVisit, ...]) -> "DayPlan | None":
+        """None if `visits` cannot all start in time."""
+        timetable = build_timetable(visits, self.get_travel_minutes, self.limits.rest_minutes)
+        if timetable is None:
+            return None
+        travel_minutes = sum(timetable.travel_minutes)
+        load = travel_minutes + _sum_sight_minutes(visits)
+        limit = self.limits.sightseeing_minutes
+        if load > limit and any(visit.value for visit in visits):
+            return None
+        cost = travel_minutes + LOAD_COST * load**2 / limit
+        for minute, visit in zip(timetable.start_minutes, visits, strict=True):
+            if visit.value:
+                cost += DELAY_COST * (minute - self.limits.start_minute)
+            elif visit.meal:
+                cost += MEAL_DELAY_COST * (minute - visit.earliest_start)
+        return DayPlan(self.window, self.limits, self.get_travel_minutes, visits, cost, load)
+
+    @cached_property
+    def sights(self) -> list[Located]:
+        return [visit.place for visit in self.visits if visit.place and not visit.meal]
+
+    @cached_property
+    def neighbours(self) -> list[tuple[Located | None, Located | None]]:
+        """The nearest locations before and after each index at which a visit can be inserted."""
+        locations = [visit.location for visit in self.visits]
+        before, after = (
+            list(accumulate([None, *sequence], lambda last, location: location or last))
+            for sequence in (locations, locations[::-1])
+        )
+        return list(zip(before, after[::-1], strict=True))
+
+    def _has_capacity(self, place: Place) -> bool:
+        if len(self.sights) >= self.limits.visit_count:
+            return False
+        if self.load + place.visit_minutes > self.limits.sightseeing_minutes:
+            return False
+        others = [sight for sight in self.sights if isinstance(sight, Place)]
+        if place.theme != "sight":
+            return sum(o.theme == place.theme for o in others) < MAX_COUNT_BY_THEME[place.theme]
+        if place.kind in MUSEUM_KINDS:
+            return sum(other.kind in MUSEUM_KINDS for other in others) < self.limits.museum_count
+        return sum(other.kind == place.kind for other in others) < MAX_SAME_KIND_COUNT
+
+    def list_detours(self, place: Place) -> list[tuple[float, int]]:
+        """The estimated travel minutes that `place` adds, at each index with room for them."""
+        if place.id not in self._detours_by_place:
+            self._detours_by_place[place.id] = self._compute_detours(place)
+        return self._detours_by_place[place.id]
+
+    @cached_property
+    def _detours_by_place(self) -> dict[str, list[tuple[float, int]]]:
+        return {}
+
+    def _compute_detours(self, place: Place) -> list[tuple[float, int]]:
+        if not self._has_capacity(place):
+            return []
+        spare_minutes = self.limits.sightseeing_minutes - self.load - place.visit_minutes
+        detours = [
+            _estimate_minutes(before, place)
+            + _estimate_minutes(place, after)
+            - _estimate_minutes(before, after)
+            for before, after in self.neighbours
+        ]
+        return [(detour, index) for index, detour in enumerate(detours) if detour <= spare_minutes]
+
+    def insert_visit(self, index: int, visit: PlannedVisit) -> "DayPlan | None":
+        return self.replace_visits((*self.visits[:index], visit, *self.visits[index:]))
+
+    def add_meal_slot(self, meal: Meal) -> "DayPlan":
+        """Unchanged if the day has that meal already, or no time for it."""
+        earliest, latest = MEAL_STARTS[meal]
+        earliest = max(earliest, self.start_minute)
+        if self.window.free_until is not None:
+            latest = min(latest, self.window.free_until - MEAL_SLOT_MINUTES)
+        if earliest > latest or any(visit.meal == meal for visit in self.visits):
+            return self
+        slot = PlannedVisit(MEAL_SLOT_MINUTES, earliest, latest, meal=meal)
+        # From the last index, so that the meal does not delay untimed items without need.
+        for index in range(len(self.visits), -1, -1):
+            if plan := self.insert_visit(index, slot):
+                return plan
+        return self
+
+
+def start_day_plan(
+    window: DayWindow, limits: PaceLimits, get_travel_minutes: GetTravelMinutes
+) -> DayPlan:
+    """A plan that holds only the fixed visits. Untimed ones wait for the arrival."""
+    visits = tuple(
+        replace(visit, earliest_start=min(window.free_from, visit.latest_start))
+        if window.free_from and visit.duration_minutes and visit.earliest_start < window.free_from
+        else visit
+        for visit in window.fixed_visits
+    )
+    if window.is_landing_day:
+        limits = limits._replace(visit_count=LANDING_DAY_VISIT_COUNT)
+    plan = DayPlan(window, limits, get_travel_minutes, visits)
+    return plan.replace_visits(visits) or plan
+
+
+def _estimate_minutes(start: Located | None, end: Located | None) -> float:
+    """From the straight line. It ranks positions, so that few need the transit router."""
+    if start is None or end is None:
+        return 0
+    km = hypot(start.lat - end.lat, (start.lng - end.lng) * LONGITUDE_SCALE) * KM_PER_DEGREE
+    return min(km * WALK_MINUTES_PER_KM, RIDE_BASE_MINUTES + km * RIDE_MINUTES_PER_KM)
+
+
+def _sum_sight_minutes(visits: tuple[PlannedVisit, ...]) -> int:
+    return sum([visit.duration_minutes for visit in visits if not visit.meal])

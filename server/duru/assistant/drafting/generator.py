@@ -1,0 +1,129 @@
+"""Drafts a trip's days from its guide places."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import date
+from itertools import groupby
+from random import Random
+
+from duru.assistant.drafting.day_plan import start_day_plan
+from duru.assistant.drafting.day_trips import add_day_trips, count_day_trips, list_day_trips
+from duru.assistant.drafting.fixed_visits import list_booked_tickets
+from duru.assistant.drafting.hours import MEAL_KINDS
+from duru.assistant.drafting.meals import choose_restaurants
+from duru.assistant.drafting.presenters import build_draft_day
+from duru.assistant.drafting.profile import build_profile
+from duru.assistant.drafting.search import fill_days
+from duru.assistant.drafting.visits import DayWindow, GetTravelMinutes
+from duru.assistant.drafting.windows import list_day_windows
+from duru.assistant.schemas import DraftDay, DraftPreferences
+from duru.assistant.wording import Wording
+from duru.catalog.snapshot import Catalog
+from duru.core.geo import Located
+from duru.core.schemas import Language
+from duru.itinerary.durations import estimate_leg_minutes
+from duru.transit.schemas import TransitLeg
+from duru.trip_details.schemas import TripDetail
+
+FindLeg = Callable[[str, Located, Located], TransitLeg]
+
+# Multiply the appeal of a place that the redrafted day had, and of one that was asked for.
+REJECTED_FACTOR = 0.2
+REQUESTED_FACTOR = 1000
+
+
+@dataclass(frozen=True)
+class DraftOptions:
+    preferences: DraftPreferences
+    language: Language
+    seed: int = 0
+    # Drafts only this date. The other dates of `base_days` are returned unchanged.
+    only_date: date | None = None
+    base_days: Sequence[DraftDay] = ()
+    requested_place_ids: frozenset[str] = frozenset()
+
+
+def draft_itinerary(
+    catalog: Catalog, trip: TripDetail, options: DraftOptions, find_leg: FindLeg
+) -> list[DraftDay]:
+    """One entry for each day of each stop, in travel order."""
+    other_days = [day for day in options.base_days if day.date != options.only_date]
+    windows = [
+        window
+        for window in list_day_windows(trip, catalog.places)
+        if options.only_date in (None, window.date)
+    ]
+    days = list(other_days)
+    for _, stop_windows in groupby(windows, key=lambda window: window.stop_id):
+        days += _draft_stop(catalog, trip, options, list(stop_windows), days, find_leg)
+    stop_indexes = {stop.id: index for index, stop in enumerate(trip.stops)}
+    return sorted(days, key=lambda day: (day.date, stop_indexes.get(day.stop_id, 0)))
+
+
+def _draft_stop(
+    catalog: Catalog,
+    trip: TripDetail,
+    options: DraftOptions,
+    windows: Sequence[DayWindow],
+    drafted_days: Sequence[DraftDay],
+    find_leg: FindLeg,
+) -> list[DraftDay]:
+    city = catalog.cities[windows[0].city_id]
+    profile = build_profile(options.preferences, trip.party)
+    items = [*trip.day_items, *(item for day in drafted_days for item in day.items)]
+    used_ids = {item.place.id for item in items if item.place}
+    used_ids |= {ticket.place_id for ticket in list_booked_tickets(trip.segments)}
+    # Neighbouring towns list some of the same sights under their own ids.
+    used_names = {item.place.name for item in items if item.place and item.place.is_excursion}
+    places = [
+        place
+        for place in catalog.places_by_city[city.id]
+        if place.id not in used_ids and place.name not in used_names
+    ]
+    rejected = [i for day in options.base_days if day.date == options.only_date for i in day.items]
+    factors = {item.place.id: REJECTED_FACTOR for item in rejected if item.place}
+    factors |= dict.fromkeys(options.requested_place_ids, REQUESTED_FACTOR)
+    suitable = [p for p in places if profile.is_suitable(p) or p.id in options.requested_place_ids]
+    appeals = {
+        place: profile.get_appeal(place) * factors.get(place.id, 1)
+        for place in suitable
+        if not place.is_excursion and place.kind not in MEAL_KINDS
+    }
+
+    get_travel_minutes = _cache_travel_minutes(city.id, find_leg)
+    plans = [start_day_plan(window, profile.limits, get_travel_minutes) for window in windows]
+    visited: list[Located] = [catalog.cities[s.city_id] for s in trip.stops if s.city_id != city.id]
+    visited += [place for item in [*items, *rejected] if (place := item.place or item.own_place)]
+    excursions = [p for p in suitable if p.is_excursion and factors.get(p.id, 1) >= 1]
+    requested = [place for place in excursions if place.id in options.requested_place_ids]
+    day_trips = requested or list_day_trips(city, excursions, visited, options.language)
+    full_day_count = sum(window.is_full_day for window in windows)
+    count = len(requested) or count_day_trips(full_day_count, day_trips, appeals)
+    plans = add_day_trips(plans, day_trips, count, city)
+
+    plans = [plan.add_meal_slot("lunch").add_meal_slot("dinner") for plan in plans]
+    plans = fill_days(plans, appeals, city, Random(options.seed))
+    restaurants = [place for place in places if place.kind in MEAL_KINDS]
+    days = []
+    for plan in plans:
+        finished = choose_restaurants(plan, restaurants, city)
+        restaurants = [p for p in restaurants if all(v.place is not p for v in finished.visits)]
+        days.append(build_draft_day(finished, city, Wording(options.language)))
+    return days
+
+
+def _cache_travel_minutes(city_id: str, find_leg: FindLeg) -> GetTravelMinutes:
+    """A leg takes about as long in both directions, which halves the searches."""
+    minutes_by_ends: dict[tuple[float, ...], int] = {}
+
+    def get_travel_minutes(start: Located, end: Located) -> int:
+        key = (start.lat, start.lng, end.lat, end.lng)
+        minutes = minutes_by_ends.get(key)
+        if minutes is None:
+            is_same_point = key[:2] == key[2:]
+            leg = find_leg(city_id, start, end)
+            minutes = 0 if is_same_point else estimate_leg_minutes(leg, start, end)
+            minutes_by_ends[key] = minutes_by_ends[key[2:] + key[:2]] = minutes
+        return minutes
+
+    return get_travel_minutes

@@ -1,0 +1,54 @@
+"""Chooses a restaurant near the day's path for each meal slot."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from duru.assistant.drafting.day_plan import MEAL_SLOT_MINUTES, DayPlan
+from duru.assistant.drafting.hours import is_closed
+from duru.catalog.city import City
+from duru.catalog.place import Place
+from duru.core.geo import get_distance_km
+
+MAX_DETOUR_MINUTES = {"lunch": 15, "dinner": 45}
+NEAREST_COUNT = 4
+# In minutes of detour.
+RANK_COST = 0.3
+MIN_DINNER_MINUTES = 45
+
+
+def choose_restaurants(plan: DayPlan, restaurants: Sequence[Place], city: City) -> DayPlan:
+    """A slot without an open restaurant nearby stays a slot, and becomes a note."""
+    available = [p for p in restaurants if not is_closed(p, plan.window.date, city.country)]
+    for index, visit in enumerate(plan.visits):
+        if visit.meal and not visit.place and not visit.kept_item:
+            plan = _fill_slot(plan, index, available, city)
+            available = [place for place in available if place is not plan.visits[index].place]
+    return plan
+
+
+def _fill_slot(plan: DayPlan, index: int, restaurants: Sequence[Place], city: City) -> DayPlan:
+    before, slot, after = plan.visits[:index], plan.visits[index], plan.visits[index + 1 :]
+    neighbours = [
+        location
+        for visits in (before[::-1], after)
+        if (location := next((visit.location for visit in visits if visit.location), None))
+    ] or [city]
+    direct_minutes = plan.get_travel_minutes(neighbours[0], neighbours[-1])
+    if slot.meal == "dinner":
+        restaurants = [
+            place
+            for place in restaurants
+            if place.kind != "foodMarket" and place.visit_minutes >= MIN_DINNER_MINUTES
+        ]
+    nearest = sorted(restaurants, key=lambda p: sum(get_distance_km(p, n) for n in neighbours))
+    # The walk to a meal is not sightseeing, so the pace's limit does not apply to it.
+    unlimited = replace(plan, limits=plan.limits._replace(sightseeing_minutes=24 * 60))
+    options = []
+    for place in nearest[:NEAREST_COUNT]:
+        detour = sum(plan.get_travel_minutes(n, place) for n in neighbours) - direct_minutes
+        minutes = min(place.visit_minutes, MEAL_SLOT_MINUTES)
+        meal = replace(slot, location=place, place=place, duration_minutes=minutes)
+        filled = unlimited.replace_visits((*before, meal, *after))
+        if filled and detour <= MAX_DETOUR_MINUTES[slot.meal or "lunch"]:
+            options.append((detour + RANK_COST * place.rank, filled))
+    return min(options, key=lambda option: option[0])[1] if options else plan

@@ -1,0 +1,1 @@
+"""The built-in back end: chooses a tool by weighted keyword rules."""

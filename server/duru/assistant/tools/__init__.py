@@ -1,0 +1,1 @@
+"""What the assistant can look up and propose. No tool writes."""

@@ -1,0 +1,170 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.fixtures.assistant import ask, count_ai_calls, export_records
+
+
+def get_history(user, trip, **query):
+    return user.client.get(f"/trips/{trip['id']}/assistant-chat", query_string=query).json
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_text"),
+    [
+        ("What should we see in Rome?", "top picks in Rome"),
+        ("로마 맛집 알려줘", "로마에서 먹고"),
+        ("Any cafes near the Louvre?", "nearest to Louvre Museum"),
+        ("How do I get to Interlaken from Paris?", "From Paris to Interlaken"),
+        ("How do we get to Rome?", "From Interlaken to Rome"),
+        ("루브르에서 에펠탑까지 어떻게 가?", "루브르 박물관에서 에펠탑까지 약"),
+        ("How do I get from the airport to Paris?", "Between the airport and"),
+        ("Is a Eurail pass worth it?", "Eurail pass"),
+        ("뭐부터 예약해야 해?", "인천 → 파리"),
+        ("How much will this trip cost?", "Where to save"),
+        ("비자 필요해?", "180일 중 90일"),
+        ("Is this too rushed?", "In all: 8 nights"),
+        ("Plan day 2 for us", "Here's a plan"),
+        ("Plan day 30", "Pick a day"),
+        ("Remove Berlin", "Berlin isn't on this route"),
+        ("Spend 900 nights in Rome", "exceed the limit"),
+        ("What's the weather like in Paris?", "I don't have an answer"),
+        ("{text} <b>%s</b>", "I don't have an answer"),
+    ],
+)
+def test_question_is_answered_from_the_trip(ai_user, trip, question, expected_text):
+    assert expected_text in ask(ai_user, trip, question)["reply"]["text"]
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_route"),
+    [
+        ("Add Florence for 2 nights", "paris 3, interlaken 2, florence 2, rome 3"),
+        ("피렌체 1박 추가해줘", "paris 3, interlaken 2, florence 1, rome 3"),
+        ("Replace Interlaken with Lucerne", "paris 3, lucerne 2, rome 3"),
+        ("인터라켄은 빼줘", "paris 3, rome 3"),
+        ("One more night in Rome", "paris 3, interlaken 2, rome 4"),
+        ("Cut Paris from 3 nights to 2", "paris 2, interlaken 2, rome 3"),
+        ("파리를 4박으로 늘려줘", "paris 4, interlaken 2, rome 3"),
+        ("로마 하루 줄여줘", "paris 3, interlaken 2, rome 2"),
+        ("Move one night from Paris to Rome", "paris 2, interlaken 2, rome 4"),
+        ("파리 하루 줄이고 로마 하루 늘려줘", "paris 2, interlaken 2, rome 4"),
+        ("Reverse the route", "rome 3, interlaken 2, paris 3"),
+        ("로마를 먼저 가고 싶어", "rome 3, interlaken 2, paris 3"),
+        ("Swap Paris and Interlaken", "interlaken 2, paris 3, rome 3"),
+        ("Put Rome before Interlaken", "paris 3, rome 3, interlaken 2"),
+    ],
+)
+def test_change_is_proposed_as_a_route(ai_user, trip, question, expected_route):
+    [proposal] = ask(ai_user, trip, question)["reply"]["proposals"]
+
+    stops = proposal["after"]["stops"]
+    assert ", ".join(f"{stop['cityId']} {stop['nights']}" for stop in stops) == expected_route
+
+
+@pytest.mark.parametrize(
+    ("question", "day_index"),
+    [
+        ("Plan day 3", 2),
+        ("둘째 날 일정 짜줘", 1),
+        ("Draft a day in Rome", 6),
+        ("Plan the last day", 8),
+    ],
+)
+def test_requested_day_is_drafted(ai_user, trip, question, day_index):
+    [proposal] = ask(ai_user, trip, question)["reply"]["proposals"]
+
+    assert proposal["days"][0]["date"] == trip["itineraryDays"][day_index]["date"]
+
+
+def test_follow_up_repeats_the_question_for_another_city(ai_user, trip):
+    ask(ai_user, trip, "Where can we eat in Paris?")
+
+    places = ask(ai_user, trip, "And Rome?")["reply"]["places"]
+
+    assert {(place["cityId"], place["theme"]) for place in places} == {("rome", "food")}
+
+
+def test_proposal_changes_nothing_until_it_is_saved(ai_user, trip):
+    [proposal] = ask(ai_user, trip, "Add Florence")["reply"]["proposals"]
+    path = f"/trips/{trip['id']}"
+
+    assert ai_user.client.get(path).json["version"] == trip["version"]
+    assert ai_user.client.put(path, json=trip | proposal["after"]).status_code == 200
+
+
+def test_viewer_gets_no_proposal(user, trip, add_member, grant_pack):
+    viewer = add_member(user, trip, "viewer")
+    grant_pack(viewer, "aiSelf")
+
+    assert ask(viewer, trip, "Add Florence")["reply"]["proposals"] == []
+
+
+def test_owners_pack_does_not_unlock_a_companion(ai_user, trip, editor):
+    assert editor.client.post("/chat", json={"tripId": trip["id"], "text": "Hi"}).status_code == 402
+
+
+def test_chat_is_hidden_from_other_members(ai_user, trip, editor, connect_socket):
+    socket = connect_socket(editor.token)
+
+    ask(ai_user, trip, "Do I need a visa?")
+
+    assert get_history(editor, trip)["exchanges"] == []
+    assert export_records(editor)["aiCalls"] == []
+    assert socket.get_received() == []
+
+
+def test_id_of_another_users_question_is_refused(ai_user, trip, editor, grant_pack):
+    grant_pack(editor, "aiSelf")
+    body = {"tripId": trip["id"], "text": "Hi", "id": ask(ai_user, trip, "Visa?")["id"]}
+
+    assert editor.client.post("/chat", json=body).status_code == 409
+
+
+def test_repeated_id_makes_one_call(ai_user, trip):
+    call_id = str(uuid4())
+
+    assert ask(ai_user, trip, "Visa?", id=call_id) == ask(ai_user, trip, "Visa?", id=call_id)
+    assert count_ai_calls(ai_user) == 1
+
+
+def test_daily_limit_refuses_the_next_question(ai_user, trip, monkeypatch):
+    monkeypatch.setattr("duru.billing.usage.DAILY_AI_CALLS", 1)
+    ask(ai_user, trip, "Visa?")
+
+    response = ai_user.client.post("/chat", json={"tripId": trip["id"], "text": "Visa?"})
+
+    assert (response.status_code, response.json["code"]) == (429, "daily_limit_reached")
+
+
+@pytest.mark.parametrize("text", [" ", "가" * 1001, "a\x00"], ids=["blank", "long", "nul"])
+def test_invalid_text_is_refused(ai_user, trip, text):
+    response = ai_user.client.post("/chat", json={"tripId": trip["id"], "text": text})
+
+    assert list(response.json["fields"]) == ["text"]
+
+
+def test_history_pages_from_the_newest(ai_user, trip, monkeypatch):
+    monkeypatch.setattr("duru.assistant.service.PAGE_SIZE", 2)
+    for text in "123":
+        ask(ai_user, trip, text)
+
+    first = get_history(ai_user, trip)
+    second = get_history(ai_user, trip, cursor=first["nextCursor"])
+
+    assert [item["text"] for item in first["exchanges"] + second["exchanges"]] == ["3", "2", "1"]
+    assert second["nextCursor"] is None
+
+
+def test_cleared_chat_is_empty(ai_user, trip):
+    ask(ai_user, trip, "Visa?")
+
+    ai_user.client.delete(f"/trips/{trip['id']}/assistant-chat")
+
+    assert get_history(ai_user, trip)["exchanges"] == []
+
+
+def test_export_holds_the_users_questions(ai_user, trip):
+    ask(ai_user, trip, "Visa?")
+
+    assert [call["request"]["text"] for call in export_records(ai_user)["aiCalls"]] == ["Visa?"]
