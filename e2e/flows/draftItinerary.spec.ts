@@ -7,7 +7,8 @@ test("a draft is previewed, redrafted, applied and undone", async ({ page, t }) 
   const account = await signInPhone(page, { pack: "aiSelf" });
   const trip = await createTrip(account, { days: 4, stops: buildStops({ paris: 2 }) });
   await createDayItem(account, trip, { dayOffset: 1, note: "Call home", startTime: "16:00" });
-  const countItems = async () => (await account.callApi("GET", `/trips/${trip.id}`)).dayItems.length;
+  const countItems = async () =>
+    (await account.callApi("GET", `/trips/${trip.id}`)).dayItems.length;
   const getDraftId = async () =>
     (await account.callApi("GET", `/trips/${trip.id}/itinerary-draft`)).draft.id;
   await page.goto(`/trips/${trip.id}/itinerary`);

@@ -3,6 +3,8 @@ import { CreditsScreen } from "../screens/account/CreditsScreen";
 import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { LegalScreen } from "../screens/account/LegalScreen";
 import { NotificationSettingsScreen } from "../screens/account/NotificationSettingsScreen";
+import { AiDraftScreen } from "../screens/aiDraft/AiDraftScreen";
+import { AssistantScreen } from "../screens/assistant/AssistantScreen";
 import { BookingFormScreen } from "../screens/bookingForm/BookingFormScreen";
 import { BookingScreen } from "../screens/bookings/BookingScreen";
 import { BookingsScreen } from "../screens/bookings/BookingsScreen";
@@ -60,6 +62,8 @@ export const RootStack = createStackNavigator({
       linking: { path: "trips/:tripId/add-from-guide", parse: { dayOffset: Number } },
     },
     Guidebook: { screen: GuidebookScreen, linking: "trips/:tripId/guidebook" },
+    AiDraft: { screen: AiDraftScreen, linking: "trips/:tripId/ai-draft" },
+    Assistant: { screen: AssistantScreen, linking: "trips/:tripId/assistant" },
     Share: ShareScreen,
     Publish: PublishScreen,
     PublicTrip: { screen: PublicTripScreen, linking: "explore/:tripId" },

@@ -7,6 +7,7 @@ export type SocketEvents = {
   inboxChanged: Record<string, never>;
   chatMessage: ChatMessage;
   chatRead: { tripId: string; sequence: number };
+  aiCallFinished: { tripId: string; callId: string };
   userChanged: Record<string, never>;
   guidebookChanged: { tripId: string };
   quoteChanged: { tripId: string; quoteId: string };

@@ -49,7 +49,8 @@ export function getDraftState(trip: Trip, days: DraftDay[]): ProposalState {
   const stopDays = listStopDays(trip);
   const isCurrent = days.every((day) =>
     stopDays.some(
-      (other) => isSameStopDay(day, other) && day.date === other.date && day.cityId === other.cityId,
+      (other) =>
+        isSameStopDay(day, other) && day.date === other.date && day.cityId === other.cityId,
     ),
   );
   return isCurrent ? "open" : "outdated";

@@ -9,7 +9,11 @@ export const aiDraft = defineMessages({
     },
     paceTitle: "Pace",
     paces: { relaxed: "Relaxed", balanced: "Balanced", packed: "Packed" },
-    paceDetails: { relaxed: "Up to 4 sights", balanced: "Up to 6 sights", packed: "Up to 9 sights" },
+    paceDetails: {
+      relaxed: "Up to 4 sights",
+      balanced: "Up to 6 sights",
+      packed: "Up to 9 sights",
+    },
     interestsTitle: "More of",
     interests: {
       art: "Art",
@@ -74,7 +78,10 @@ export const aiDraft = defineMessages({
     submit: "초안 만들기",
     unlock: "AI 셀프팩으로 이용하기",
     offline: "초안을 만들려면 인터넷 연결이 필요해요.",
-    pending: { title: "일정을 짜고 있어요", message: "휴무일을 확인하고 짧은 동선을 찾는 중이에요." },
+    pending: {
+      title: "일정을 짜고 있어요",
+      message: "휴무일을 확인하고 짧은 동선을 찾는 중이에요.",
+    },
     changeOptions: "속도와 관심사 바꾸기",
     states: {
       open: { title: "초안이 준비됐어요", message: "추가하기 전에는 일정이 바뀌지 않아요." },
@@ -90,7 +97,6 @@ export const aiDraft = defineMessages({
     kept: "내 일정",
     ticket: "입장권",
     redraft: "다시 짜기",
-    apply_one: "일정 {{count}}개 추가하기",
     apply_other: "일정 {{count}}개 추가하기",
     nothingToAdd: "모두 이미 일정에 있는 장소예요.",
     viewItinerary: "일정 보기",

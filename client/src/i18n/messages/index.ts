@@ -1,5 +1,7 @@
 export { account } from "./account";
+export { aiDraft } from "./aiDraft";
 export { alerts } from "./alerts";
+export { assistant } from "./assistant";
 export { bookings } from "./bookings";
 export { chat } from "./chat";
 export { checklist } from "./checklist";

@@ -82,7 +82,9 @@ function AiDraft({ trip }: { trip: Trip }) {
     if (order || latest.isLoading) {
       return (
         <ScrollBody>
-          {order && <AiIntro title={t("aiDraft.pending.title")} message={t("aiDraft.pending.message")} />}
+          {order && (
+            <AiIntro title={t("aiDraft.pending.title")} message={t("aiDraft.pending.message")} />
+          )}
           <SkeletonRows rowCount={5} />
         </ScrollBody>
       );

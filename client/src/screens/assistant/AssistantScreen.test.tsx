@@ -26,7 +26,9 @@ function typeQuestion(text) {
 async function pressSend(expectedRequestCount) {
   const button = screen.getByRole("button", { name: "Send" });
   fireEvent.press(button);
-  await waitFor(() => expect(fakeApi.listRequests("POST /chat")).toHaveLength(expectedRequestCount));
+  await waitFor(() =>
+    expect(fakeApi.listRequests("POST /chat")).toHaveLength(expectedRequestCount),
+  );
   await waitFor(() => expect(button).toBeEnabled());
 }
 

@@ -42,7 +42,15 @@ export function RouteProposalCard({ trip, proposal }: Props<Schemas["RoutePropos
   );
 }
 
-function StopRow({ stop, earlier, isRemoved }: { stop: Stop; earlier?: Stop; isRemoved?: boolean }) {
+function StopRow({
+  stop,
+  earlier,
+  isRemoved,
+}: {
+  stop: Stop;
+  earlier?: Stop;
+  isRemoved?: boolean;
+}) {
   const { t } = useTranslation();
   const { getCity, getCityName } = useCities();
   const country = getCity(stop.cityId)?.country;

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DraftWithAiButton } from "../../components/ai/DraftWithAiButton";
 import { SyncBanner } from "../../components/SyncBanner";
 import { MemberAvatars } from "../../components/trip/TripHeading";
 import { TripView } from "../../components/trip/TripView";
@@ -118,6 +119,7 @@ function Itinerary({ trip, initialDate }: { trip: Trip; initialDate?: string }) 
       </Animated.ScrollView>
       {canAdd && (
         <Footer>
+          <DraftWithAiButton tripId={trip.id} />
           <Button
             flex
             label={t("itinerary.add.guide")}

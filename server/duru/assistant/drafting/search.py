@@ -11,6 +11,7 @@ from typing import NamedTuple
 
 from duru.assistant.drafting.day_plan import DayPlan
 from duru.assistant.drafting.hours import get_hours, is_closed
+from duru.assistant.drafting.profile import MUST_SEE_RANK
 from duru.assistant.drafting.visits import CENTRE_RADIUS_KM, PlannedVisit
 from duru.catalog.city import City
 from duru.catalog.place import Place
@@ -22,6 +23,8 @@ MAX_ITERATION_COUNT = 60
 MAX_REMOVED_COUNT = 8
 # Being at a place at all is worth this many minutes there.
 VISIT_BONUS_MINUTES = 30
+# A must-see is worth this many minutes whatever its length, so that only its rank counts.
+MUST_SEE_MINUTES = 240
 APPEAL_NOISE = 0.4
 COMPARED_POSITION_COUNT = 3
 # More candidates than the days hold, so that the search has a choice.
@@ -67,7 +70,9 @@ def _build_visit(place: Place, appeal: float, plan: DayPlan, city: City) -> Plan
     latest = min(closes, plan.end_minute - way_minutes) - place.visit_minutes
     if earliest > latest or is_closed(place, plan.window.date, city.country):
         return None
-    value = appeal * (place.visit_minutes + VISIT_BONUS_MINUTES)
+    is_must_see = place.theme == "sight" and place.rank <= MUST_SEE_RANK
+    minutes = MUST_SEE_MINUTES if is_must_see else place.visit_minutes + VISIT_BONUS_MINUTES
+    value = appeal * minutes
     return PlannedVisit(place.visit_minutes, earliest, latest, place, place, value=value)
 
 

@@ -56,6 +56,7 @@ tools:
     - [5.5, '\b(remove|drop|skip(ping)?|delete|cut|ditch|scrap|exclude|omit|cancel|axe|forget|lose|get rid of|leave out|take out|without|no more|scratch)\b.{0,25}(<town>)|(<town>).{0,25}\b(out|off|removed|dropped|anymore|any more|after all)\b(?! (to|from) @)|\b(dont|do not|no longer|not) (really )?(want|need|going|interested|feel|keen)\b.*@stop',
        '(<town>).{0,16}(빼|뺄|뺀|뺐|제외|삭제|지워|지우|없애|생략|건너 ?[뛰뛸]|스킵|취소|포기|제거|패스[하해할]|안 ?[가갈갔]|가지 ?(말|않)|가기 싫|그만)']
     - [3, '\b(remove|drop|skip|cut)\b.*\b(city|stop|destination)', '도시.{0,8}(빼|뺄|삭제|제외)']
+    - [-1, '(<count>) (nights?|days?)\b', '<nights>']
   add_city:
     - [6, '\b(add|adding|include|including|insert|squeeze|fit|throw in|put|tack|append|slot|work in|incorporate|stop (in|at|by|over|off)|swing by|detour|stopover|pass through)\b.*@city|@city.{0,30}\b(too|as well|also|added|included|(in|on)?to (the|my|our) (trip|route|itinerary|plan))\b|\balso\b.*@city|\b(replace|swap)\b.*@city|@city instead',
        '@city.{0,22}(추가|넣|포함|끼워|끼우|껴|들르|들러|들렀|들를|들리|들릴|경유|거쳐|더해|붙여)|@city도 ?.{0,8}(가|갈|보고|방문)|대신 ?@city|빼고 ?@city']

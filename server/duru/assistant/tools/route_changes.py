@@ -49,16 +49,20 @@ def add_city(context: ToolContext, addition: CityAddition) -> AssistantReply:
     city, stops = context.get_city(addition.city), list(context.trip.stops)
     if city.id in context.city_ids:
         raise context.build_error("alreadyInTrip", city=city)
-    nights = city.nights.usual
     if addition.replaced_city:
-        nights = stops.pop(context.get_stop_index(addition.replaced_city)).nights
-    nights = nights if addition.nights is None else addition.nights
-    if nights >= MAX_DAYS or len(stops) >= MAX_STOP_COUNT:
+        index = context.get_stop_index(addition.replaced_city)
+        nights = stops.pop(index).nights
+    elif len(stops) < MAX_STOP_COUNT:
+        request = InsertionRequest(
+            stops=_build_inputs(stops), start_date=context.trip.start_date, city_id=city.id
+        )
+        index, nights = find_insertion(request).index, city.nights.usual
+    else:
         raise context.build_error("tooLong", days=MAX_DAYS)
-    request = InsertionRequest(
-        stops=_build_inputs(stops), start_date=context.trip.start_date, city_id=city.id
-    )
-    stops.insert(find_insertion(request).index, Stop(id=uuid4(), city_id=city.id, nights=nights))
+    nights = nights if addition.nights is None else addition.nights
+    if nights >= MAX_DAYS:
+        raise context.build_error("tooLong", days=MAX_DAYS)
+    stops.insert(index, Stop(id=uuid4(), city_id=city.id, nights=nights))
     nights_text = context.wording.format_nights(nights)
     title = context.wording.translate("addCity", city=city, nights=nights_text)
     return _propose_route(context, title, stops)

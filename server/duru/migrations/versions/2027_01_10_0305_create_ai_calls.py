@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "c7117b478bae"
-down_revision = "1588d4f793bb"
+down_revision = "cdc2d6b2fc3d"
 
 
 def upgrade() -> None:

@@ -1,6 +1,7 @@
 import { canOpenChat } from "../../../hooks/useChat";
 import { canEditTrip, type Trip } from "../../../sync";
 import { ListCard } from "../../../ui";
+import { AssistantRow } from "./AssistantRow";
 import { BookingsTile } from "./BookingsTile";
 import { ChecklistLinkRow } from "./ChecklistLinkRow";
 import { DatesRow } from "./DatesRow";
@@ -27,6 +28,7 @@ export function TripHub({ trip }: { trip: Trip }) {
       </HubTileGrid>
       <ListCard inset={48}>
         <QuoteRow trip={trip} />
+        <AssistantRow trip={trip} />
         <ChecklistLinkRow trip={trip} />
         <OnTripRow trip={trip} />
         {canOpenChat(trip) && <PlannerChatRow trip={trip} />}
