@@ -38,6 +38,10 @@ def list_places(days):
     return [item.place for day in days for item in day.items if item.place]
 
 
+def is_day_trip(day):
+    return any(item.own_place or (item.place and item.place.is_excursion) for item in day.items)
+
+
 def get_end_minute(item):
     return parse_time(item.start_time) + item.visit_minutes
 
@@ -90,12 +94,13 @@ def test_each_full_day_has_lunch_and_dinner(full_days):
         assert any(item.meal == "dinner" for item in day.items), day
 
 
-def test_two_top_sights_are_covered_for_each_full_day_up_to_five(drafts, catalog):
+def test_two_top_sights_are_covered_for_each_full_city_day_up_to_five(drafts, catalog):
     missing_ids = []
     for trip, days in drafts:
         for stop in trip.stops:
             country = catalog.cities[stop.city_id].country
-            dates = [day.date for day in days if day.stop_id == stop.id][1:-1]
+            stop_days = [day for day in days if day.stop_id == stop.id]
+            dates = [day.date for day in stop_days[1:-1] if not is_day_trip(day)]
             missing_ids += [
                 (place.id, place.rank, stop.nights)
                 for place in catalog.places_by_city[stop.city_id]
@@ -104,7 +109,7 @@ def test_two_top_sights_are_covered_for_each_full_day_up_to_five(drafts, catalog
                 if not any(is_closed(place, date, country) for date in dates)
             ]
 
-    assert missing_ids == []
+    assert not missing_ids, missing_ids
 
 
 def test_local_travel_is_30_percent_below_rank_order(shared_app, drafts):

@@ -9,6 +9,7 @@ from typing import NamedTuple
 
 from duru.catalog.city import City
 from duru.catalog.place import Place
+from duru.catalog.presenters import get_country_name
 from duru.catalog.snapshot import Catalog
 
 Location = City | Place
@@ -60,6 +61,7 @@ COMMON_WORDS = frozenset(
         "캉",
         "칸",
         "바스",
+        "코스",
         "바리",
         "투르",
         "릴",
@@ -73,6 +75,7 @@ INTRODUCING_WORDS = frozenset(
 )
 GENERIC_NAMES = frozenset(
     [
+        "first",
         "old town",
         "market",
         "market square",
@@ -162,6 +165,8 @@ def _match_name(
             continue
         joined = "".join(filter(str.isalnum, words[index : index + count]))
         for name, particle in _split_particles(joined):
+            if city := _find_only_stop(catalog, trip_city_ids, name):
+                return city, count, particle
             is_introduced = len(particle) > 1 or (index and words[index - 1] in INTRODUCING_WORDS)
             options = _index_names(catalog).get(name, [])
             for location in sorted(options, key=lambda o: not _is_in_trip(o, trip_city_ids)):
@@ -171,6 +176,23 @@ def _match_name(
                 ):
                     return _prefer_city(location, options), count, particle
     return None
+
+
+def _find_only_stop(catalog: Catalog, trip_city_ids: Collection[str], name: str) -> City | None:
+    """A country's name stands for the trip's city there, if it has exactly one."""
+    country = _index_countries(catalog).get(name)
+    cities = [catalog.cities[key] for key in trip_city_ids if country]
+    matches = [city for city in cities if city.country == country]
+    return matches[0] if len(matches) == 1 else None
+
+
+@lru_cache(maxsize=1)
+def _index_countries(catalog: Catalog) -> dict[str, str]:
+    return {
+        normalize_text(name).replace(" ", ""): country
+        for country in {city.country for city in catalog.cities.values()}
+        for name in get_country_name(country).model_dump().values()
+    }
 
 
 def _prefer_city(location: Location, options: list[Location]) -> Location:
