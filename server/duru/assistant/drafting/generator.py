@@ -29,7 +29,7 @@ FindLeg = Callable[[str, Located, Located], TransitLeg]
 
 # Multiply the appeal of a place that the redrafted day had, and of one that was asked for.
 REJECTED_FACTOR = 0.2
-REQUESTED_FACTOR = 1000
+REQUESTED_FACTOR = 100_000
 
 
 @dataclass(frozen=True)

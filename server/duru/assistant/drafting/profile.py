@@ -74,7 +74,8 @@ class Profile:
             rank = offset + 3 * rank
         appeal = TOP_APPEAL / rank**APPEAL_DECAY
         if rank <= MUST_SEE_RANK:
-            return appeal * MUST_SEE_FACTOR
+            # Doubling makes each must-see outweigh all the lower ones together.
+            return appeal * MUST_SEE_FACTOR * 2 ** (MUST_SEE_RANK - rank)
         if is_preferred:
             appeal *= INTEREST_FACTOR
         return appeal * (CHILD_FACTOR_BY_KIND.get(place.kind, 1) if self.has_children else 1)

@@ -74,7 +74,7 @@ tools:
   remove_city:
     - [5.5, '\b(remove|drop|skip(ping)?|delete|cut|ditch|scrap|exclude|omit|cancel|axe|forget|lose|get rid of|leave out|take out|without|no more|scratch)\b.{0,25}(<town>)|(<town>).{0,25}\b(out|off|removed|dropped|anymore|any more|after all)\b(?! (to|from) @)|\b(dont|do not|no longer|not) (really )?(want|need|going|interested|feel|keen)\b.*@stop',
        '(<town>).{0,16}(빼|뺄|뺀|뺐|제외|삭제|지워|지우|없애|생략|건너 ?[뛰뛸]|스킵|취소|포기|제거|패스[하해할]|안 ?[가갈갔]|가지 ?(말|않)|가기 싫|그만)']
-    - [3, '\b(remove|drop|skip|cut)\b.*\b(city|stop|destination)', '도시.{0,8}(빼|뺄|삭제|제외)']
+    - [3, '\b(remove|drop|skip|cut)\b.* (city|stop|destination)', '도시.{0,8}(빼|뺄|삭제|제외)']
     - [4, '\b(decided against|not (go|visit|bother|do)|bin|pass on|give up|miss out|dont (go|visit)|do without)\b.*@stop|@stop.*\b(bin|drop|skip|remove|cut|scrap|ditch) it',
        '@stop.{0,6}(없이|다음에 ?[가갈]|다음 ?기회|말자|필요 ?없|별로)']
     - [-3, '(<count>) (nights?|days?)\b', '<nights>']
