@@ -24,7 +24,6 @@ test("a guest's Add to day resumes after signing in", async ({ page, t }) => {
   const account = await createAccount();
   const trip = await createTrip(account);
   await page.goto("/guides/paris");
-  await page.getByRole("textbox", { name: "Search in Paris" }).fill("eiffel");
 
   await pressButton(page, "Add to day: Eiffel Tower");
   await submitCode(page, t, await submitEmail(page, t, account.user.email));
