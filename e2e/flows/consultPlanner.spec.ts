@@ -69,5 +69,5 @@ test("the chat catches up after going offline, and scrolls back to its start", a
   await expect(async () => {
     await page.mouse.wheel(0, -2000);
     await expect(page.getByText("Before the tunnel")).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
 });

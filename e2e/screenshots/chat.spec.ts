@@ -66,7 +66,8 @@ test("traveller's chat", async ({ page, t, capture, language }) => {
   await expect(page.getByText(t("common.errorTitle"))).toBeVisible();
   await capture("chat-error");
   await page.unroute(messagesUrl);
-  await pressButton(page, t("common.retry"));
+  await openTripDetail(page, trip);
+  await pressButton(page, new RegExp(`^${t("chat.title")},`));
   await capture("chat-empty");
 
   await sendMessage(page, t, texts.question);
@@ -110,7 +111,7 @@ test("traveller's chat", async ({ page, t, capture, language }) => {
   await capture("chat-offline");
   await page.context().setOffline(false);
 
-  await openTripDetail(page, trip);
+  await pressButton(page, t("common.back"));
   await postMessage(planner, trip, texts.answer);
   const row = page.getByRole("button", { name: t("chat.newMessages", { count: 1 }) });
   await row.scrollIntoViewIfNeeded();
@@ -133,7 +134,8 @@ test("planner's inbox", async ({ page, t, capture, language }) => {
     const unreadCount = consultations.reduce((sum, entry) => sum + entry.unreadCount, 0);
     await route.fulfill({ json: { consultations, unreadCount, nextCursor: null } });
   });
-  await page.goto("/consultations");
+  await page.goto("/trips");
+  await pressButton(page, new RegExp(`^${t("chat.inbox.title")}`));
   await expect(page.getByText(t("chat.inbox.emptyTitle"))).toBeVisible();
   await capture("planner-inbox-empty");
 
@@ -150,7 +152,7 @@ test("planner's inbox", async ({ page, t, capture, language }) => {
   await pressButton(page, t("common.back"));
   await capture("planner-trips");
   await pressButton(page, new RegExp(`^${t("chat.inbox.title")}`));
-  await page.getByText(texts.question).click();
+  await pressButton(page, new RegExp(`^${texts.names[0]},`));
   await capture("planner-chat");
   await pressButton(page, t("chat.openTrip"));
   await capture("planner-trip-detail");

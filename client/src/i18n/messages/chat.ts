@@ -13,7 +13,7 @@ export const chat = defineMessages({
     openTrip: "View trip",
     request: {
       title: "Ask a planner",
-      heading: "Plan it with someone who knows Europe",
+      heading: "Get a second opinion",
       message: "A Duru planner joins this trip and answers your questions in chat.",
       advice: "Advice on your own route",
       adviceDetail: "The planner reads your days, notes and bookings, and can’t change them.",
@@ -81,7 +81,7 @@ export const chat = defineMessages({
     openTrip: "여행 보기",
     request: {
       title: "플래너에게 물어보기",
-      heading: "유럽을 잘 아는 플래너와 함께 준비해요",
+      heading: "플래너와 함께 준비해요",
       message: "두루 플래너가 이 여행에 참여해 채팅으로 답해 드려요.",
       advice: "내 일정에 맞춘 조언",
       adviceDetail: "플래너는 일정, 메모, 예약을 볼 수 있고 수정하지는 못해요.",

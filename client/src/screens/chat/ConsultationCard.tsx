@@ -4,7 +4,7 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import type { ChatMessage, Consultation } from "../../api/chat";
 import { isIncoming } from "../../api/chatCache";
-import { UnreadBadge } from "../../components/chat/UnreadBadge";
+import { UnreadCountTag } from "../../components/chat/UnreadCountTag";
 import { useFormat } from "../../hooks/useFormat";
 import { Avatar, Column, Row, Text, TouchableCard } from "../../ui";
 import { addCalendarDays } from "../../utils/dates";
@@ -43,7 +43,7 @@ export function ConsultationCard({ consultation }: { consultation: Consultation 
             <Text color={lastMessage ? previewColor : "accent"} numberOfLines={1} flex>
               {preview}
             </Text>
-            <UnreadBadge count={count} />
+            <UnreadCountTag count={count} />
           </Row>
         </Column>
       </Row>

@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { type Ref, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { listMessages } from "../../api/chatCache";
@@ -27,6 +27,7 @@ export function MessageList({ trip, ref }: { trip: Trip; ref: Ref<FlatList> }) {
   const query = useChat(trip);
   const messages = listMessages(query.data);
   const unsentMessages = useUnsentMessages(trip.id, messages);
+  const requestOlderPage = useOlderPageRequest(query, messages.at(-1)?.sequence);
   useReadMarker(trip.id, messages, query.data?.pages[0]?.unreadCount ?? 0);
 
   if (!query.data && unsentMessages.length === 0) {
@@ -58,9 +59,8 @@ export function MessageList({ trip, ref }: { trip: Trip; ref: Ref<FlatList> }) {
       }
       ListFooterComponent={<HistoryStart trip={trip} query={query} />}
       ListFooterComponentStyle={styles.start}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
-      }}
+      onEndReached={requestOlderPage}
+      onEndReachedThreshold={1}
       initialNumToRender={20}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -68,6 +68,20 @@ export function MessageList({ trip, ref }: { trip: Trip; ref: Ref<FlatList> }) {
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** The list reports its end once, so the request is kept until a refetch no longer displaces it. */
+function useOlderPageRequest(query: ReturnType<typeof useChat>, oldestSequence?: number) {
+  const [reachedSequence, setReachedSequence] = useState<number>();
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const isRequested = reachedSequence !== undefined && (oldestSequence ?? 0) >= reachedSequence;
+  const shouldFetch = isRequested && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (shouldFetch) void fetchNextPage();
+  }, [shouldFetch, fetchNextPage]);
+
+  return () => setReachedSequence(oldestSequence);
 }
 
 /** Above the oldest loaded message: the state of the next page, or the chat's introduction. */

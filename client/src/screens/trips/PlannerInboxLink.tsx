@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Inbox from "lucide-react-native/icons/inbox";
 import { useTranslation } from "react-i18next";
-import { UnreadBadge } from "../../components/chat/UnreadBadge";
+import { UnreadCountTag } from "../../components/chat/UnreadCountTag";
 import { usePlannerInbox } from "../../hooks/useChat";
 import { Column, IconTile, ListCard, ListRow } from "../../ui";
 
@@ -17,7 +17,7 @@ export function PlannerInboxLink() {
           leading={<IconTile icon={Inbox} tone="teal" />}
           title={t("chat.inbox.title")}
           subtitle={count === undefined ? undefined : summary}
-          trailing={count ? <UnreadBadge count={count} /> : undefined}
+          trailing={count ? <UnreadCountTag count={count} /> : undefined}
           onPress={() =>
             navigation.navigate("Main", { screen: "Trips", params: { screen: "PlannerInbox" } })
           }

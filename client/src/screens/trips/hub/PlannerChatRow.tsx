@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useTranslation } from "react-i18next";
-import { UnreadBadge } from "../../../components/chat/UnreadBadge";
+import { UnreadCountTag } from "../../../components/chat/UnreadCountTag";
 import { findPlanner, useChat } from "../../../hooks/useChat";
 import type { Trip } from "../../../sync";
 import { ListRow } from "../../../ui";
@@ -16,7 +16,7 @@ export function PlannerChatRow({ trip }: { trip: Trip }) {
       icon={MessagesSquare}
       title={t(trip.kind === "consultation" ? "chat.title" : "chat.request.title")}
       value={count > 0 ? t("chat.newMessages", { count }) : contact?.displayName}
-      trailing={count > 0 ? <UnreadBadge count={count} /> : undefined}
+      trailing={count > 0 ? <UnreadCountTag count={count} /> : undefined}
       onPress={() => navigation.navigate("Chat", { tripId: trip.id })}
     />
   );
