@@ -81,6 +81,8 @@ class CityTransit(Record):
     main_station: MainStation
     # Airport name to the name of its station.
     airports: dict[str, str] = Field(default_factory=dict)
+    # The city's ticket is not valid for a ride that starts or ends at one of these stations.
+    separate_fare_stations: tuple[str, ...] = ()
     # Street distance divided by straight distance, where it differs from the usual.
     detour_factor: float | None = Field(default=None, ge=1, le=2)
     # Outlines, by name, of the areas that no walk enters or leaves.

@@ -48,6 +48,10 @@ def check_transit(transit: CityTransit, source: Source, city: City) -> Iterator[
         if name not in transit.stations:
             yield source.describe_problem(["airports", airport_name], f"unknown station {name!r}")
 
+    for name in transit.separate_fare_stations:
+        if name not in transit.stations:
+            yield source.describe_problem(["separateFareStations"], f"unknown station {name!r}")
+
     for index, line in enumerate(transit.lines):
         line_source = source.get_child(["lines", index])
         unknown_names = [name for name in line.stops if name not in transit.stations]

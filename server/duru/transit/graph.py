@@ -56,6 +56,7 @@ class TransitGraph:
     def __init__(self, transit: CityTransit, stations: StationIndex, walk_model: WalkModel) -> None:
         self._stations = stations
         self._walk_model = walk_model
+        self._separate_fare_stations = frozenset(transit.separate_fare_stations)
         self._station_count = station_count = len(stations.names)
         self._hops: dict[int, Hop] = {}
         for line in transit.lines:
@@ -84,7 +85,8 @@ class TransitGraph:
         steps = []
         for is_ride, group in groupby(nodes[1:-1], self._hops.__contains__):
             if is_ride:
-                steps.append(_build_ride_step([self._hops[node] for node in group]))
+                hops = [self._hops[node] for node in group]
+                steps.append(_build_ride_step(hops, self._separate_fare_stations))
             else:
                 exit_node, entrance_node = group
                 steps += self._list_transfer_steps(exit_node - self._station_count, entrance_node)
@@ -137,8 +139,9 @@ def _get_boarding_cost(line: TransitLine) -> float:
     return _get_wait_minutes(line) + BOARDING_PENALTY + fare_penalty
 
 
-def _build_ride_step(hops: list[Hop]) -> TransitStep:
+def _build_ride_step(hops: list[Hop], separate_fare_stations: frozenset[str]) -> TransitStep:
     line = hops[0].line
+    end_stations = {hops[0].from_station, hops[-1].to_station}
     wait_minutes = round(_get_wait_minutes(line))
     ride_minutes = max(1, round(sum(hop.minutes for hop in hops)))
     return TransitStep(
@@ -151,6 +154,6 @@ def _build_ride_step(hops: list[Hop]) -> TransitStep:
         direction=hops[0].direction,
         stop_count=None if line.is_approximate else len(hops),
         wait_minutes=wait_minutes,
-        has_separate_fare=line.has_separate_fare,
+        has_separate_fare=line.has_separate_fare or bool(end_stations & separate_fare_stations),
         is_approximate=line.is_approximate,
     )

@@ -1,3 +1,5 @@
+import pytest
+
 from duru.catalog.transit import CityTransit
 from duru.transit.router import TransitRouter, WalkRouter
 from duru.transit.walking import WalkModel
@@ -92,6 +94,13 @@ def test_city_ticket_beats_an_equal_line_with_a_separate_fare():
     lines = [build_line("express", "AD", hasSeparateFare=True), build_line("1", "AD")]
 
     assert list_line_names(find_leg(lines, (0, 0), (6, 0))) == ["1"]
+
+
+@pytest.mark.parametrize(("destination", "expected"), [((6, 0), True), ((4, 0), False)])
+def test_only_a_ride_to_a_separate_fare_station_has_a_separate_fare(destination, expected):
+    leg = find_leg([build_line("1", "ABCD")], (0, 0), destination, separateFareStations=["D"])
+
+    assert leg.steps[0].has_separate_fare is expected
 
 
 def test_walk_beats_a_slow_infrequent_line():

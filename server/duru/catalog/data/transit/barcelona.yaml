@@ -3,6 +3,7 @@ ticket: {price: 2.65, currency: EUR, year: 2025}
 mainStation: {name: Barcelona Sants, lat: 41.3807, lng: 2.1407}
 airports:
   El Prat: Aeroport T1
+separateFareStations: [Aeroport T1, Aeroport T2]
 lines:
   - name: L1
     mode: metro

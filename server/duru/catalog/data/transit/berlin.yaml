@@ -3,6 +3,7 @@ ticket: {price: 4.00, currency: EUR, year: 2026}
 mainStation: {name: Berlin Hauptbahnhof, lat: 52.5254, lng: 13.3698}
 airports:
   Brandenburg: Flughafen BER
+separateFareStations: [Flughafen BER]
 lines:
   - name: U1
     mode: metro

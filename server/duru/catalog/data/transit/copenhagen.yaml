@@ -3,6 +3,7 @@ ticket: {price: 24, currency: DKK, year: 2025}
 mainStation: {name: København H, lat: 55.6719, lng: 12.5643}
 airports:
   Kastrup: Lufthavnen
+separateFareStations: [Lufthavnen]
 lines:
   - name: M2
     mode: metro

@@ -3,6 +3,7 @@ ticket: {price: 2.20, currency: GBP, year: 2025}
 mainStation: {name: Edinburgh Waverley, lat: 55.9524, lng: -3.1882}
 airports:
   Edinburgh: Edinburgh Airport
+separateFareStations: [Edinburgh Airport]
 lines:
   - name: Tram
     mode: tram

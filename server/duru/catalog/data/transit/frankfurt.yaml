@@ -3,6 +3,7 @@ ticket: {price: 3.80, currency: EUR, year: 2025}
 mainStation: {name: Frankfurt (Main) Hauptbahnhof, lat: 50.1073, lng: 8.6630}
 airports:
   Frankfurt: Flughafen Regionalbahnhof
+separateFareStations: [Flughafen Regionalbahnhof]
 lines:
   - name: S8 / S9
     mode: train

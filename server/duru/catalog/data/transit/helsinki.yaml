@@ -7,6 +7,7 @@ islands:
   Suomenlinna: [
     [60.1510, 24.9700], [60.1510, 24.9990], [60.1370, 24.9990], [60.1370, 24.9700],
   ]
+separateFareStations: [Lentoasema]
 lines:
   - name: M1
     mode: metro

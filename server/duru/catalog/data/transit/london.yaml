@@ -4,6 +4,7 @@ mainStation: {name: St Pancras International, lat: 51.5306, lng: -0.1235}
 airports:
   Heathrow: Heathrow Terminals 2 & 3
   Gatwick: Gatwick Airport
+separateFareStations: [Heathrow Terminals 2 & 3, Heathrow Terminal 5]
 lines:
   - name: Bakerloo
     mode: metro

@@ -3,6 +3,7 @@ ticket: {price: 1.50, currency: EUR, year: 2025}
 mainStation: {name: Madrid Puerta de Atocha, lat: 40.4070, lng: -3.6886}
 airports:
   Barajas: Aeropuerto T1-T2-T3
+separateFareStations: [Aeropuerto T1-T2-T3, Aeropuerto T4]
 lines:
   - name: L1
     mode: metro

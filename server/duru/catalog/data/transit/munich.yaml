@@ -3,6 +3,7 @@ ticket: {price: 4.10, currency: EUR, year: 2025}
 mainStation: {name: München Hauptbahnhof, lat: 48.1403, lng: 11.5603}
 airports:
   Munich: Flughafen München
+separateFareStations: [Flughafen München]
 lines:
   - name: U1
     mode: metro

@@ -4,6 +4,7 @@ mainStation: {name: Gare de Lyon, lat: 48.8447, lng: 2.3736}
 airports:
   Charles de Gaulle: Aéroport Charles de Gaulle 2 TGV
   Orly: Aéroport d'Orly
+separateFareStations: [Aéroport Charles de Gaulle 1, Aéroport Charles de Gaulle 2 TGV, Aéroport d'Orly]
 lines:
   - name: "1"
     mode: metro

@@ -3,6 +3,7 @@ ticket: {price: 1.40, currency: EUR, year: 2026}
 mainStation: {name: Porto Campanhã, lat: 41.1507, lng: -8.5856}
 airports:
   Francisco Sá Carneiro: Aeroporto
+separateFareStations: [Aeroporto]
 lines:
   - name: A
     mode: metro

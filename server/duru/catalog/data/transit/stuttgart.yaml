@@ -3,6 +3,7 @@ ticket: {price: 3.50, currency: EUR, year: 2025}
 mainStation: {name: Stuttgart Hauptbahnhof, lat: 48.7834, lng: 9.1807}
 airports:
   Stuttgart: Flughafen/Messe
+separateFareStations: [Flughafen/Messe]
 lines:
   - name: U1
     mode: metro

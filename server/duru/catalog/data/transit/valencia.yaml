@@ -3,6 +3,7 @@ ticket: {price: 1.50, currency: EUR, year: 2025}
 mainStation: {name: València Nord, lat: 39.4676, lng: -0.3774}
 airports:
   Manises: Aeroport
+separateFareStations: [Aeroport]
 lines:
   - name: "3"
     mode: metro

@@ -3,6 +3,7 @@ ticket: {price: 4.60, currency: CHF, year: 2025}
 mainStation: {name: Zürich HB, lat: 47.3782, lng: 8.5402}
 airports:
   Zurich: Zürich Flughafen
+separateFareStations: [Zürich Flughafen]
 lines:
   - name: "2"
     mode: tram
