@@ -70,6 +70,9 @@ def check_sources(sources: CatalogSources) -> Iterator[str]:
     for item in connections:
         yield from _check_references(item.source, ["calls"], item.record.calls, cities)
         yield from _check_references(
+            item.source, ["passesThrough"], item.record.passes_through, cities
+        )
+        yield from _check_references(
             item.source, ["operatorId"], [item.record.operator_id], operator_ids
         )
         yield from _check_speeds(item.record, item.source, cities)

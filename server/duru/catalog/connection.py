@@ -2,9 +2,9 @@
 
 from decimal import Decimal
 from itertools import pairwise
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, StringConstraints, field_validator
+from pydantic import Field, StringConstraints, field_validator, model_validator
 
 from duru.catalog.record import Minutes, Month, Record
 from duru.core.schemas import Slug
@@ -35,6 +35,8 @@ class Connection(Record):
     reservation_eur: Euros = Decimal(0)
     # Stations where a timed connection changes vehicle; `calls` includes the wait.
     change_at: tuple[str, ...] = ()
+    # The cities between the two ends, in order, where `calls` has no times for them.
+    passes_through: tuple[Slug, ...] = ()
     is_overnight: bool = False
     # Empty when the service runs all year.
     months: tuple[Month, ...] = ()
@@ -47,6 +49,12 @@ class Connection(Record):
         if minutes[0] != 0 or any(earlier >= later for earlier, later in pairwise(minutes)):
             raise ValueError(f"minutes must start at 0 and increase, got {minutes}")
         return calls
+
+    @model_validator(mode="after")
+    def check_passes_through(self) -> Self:
+        if self.passes_through and len(self.calls) > 2:
+            raise ValueError(f"passesThrough requires exactly 2 calls, got {len(self.calls)}")
+        return self
 
 
 class IncheonFlight(Record):

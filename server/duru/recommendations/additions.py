@@ -14,6 +14,7 @@ SUGGESTED_CITY_COUNT = 3
 # A detour of this length cancels an appeal of 1.
 DETOUR_SCALE_MINUTES = 360
 MAX_DETOUR_MINUTES = 420
+MAX_DETOUR_MINUTES_PER_NIGHT = 240
 
 
 def suggest_additions(
@@ -34,7 +35,8 @@ def suggest_additions(
     scores = get_appeals(profile) + next_stop_shares - detour_minutes / DETOUR_SCALE_MINUTES
 
     suggestions = []
-    reachable_indexes = np.flatnonzero(detour_minutes <= MAX_DETOUR_MINUTES)
+    max_minutes = min(MAX_DETOUR_MINUTES, MAX_DETOUR_MINUTES_PER_NIGHT * spare_nights)
+    reachable_indexes = np.flatnonzero(detour_minutes <= max_minutes)
     for index in reachable_indexes[np.argsort(-scores[reachable_indexes], kind="stable")]:
         city_id = graph.city_ids[index]
         if city_id not in picks.city_ids and profile.get_min_nights(city_id) <= spare_nights:

@@ -63,7 +63,7 @@ def list_stays(
 
 def build_return_stay(profile: TravellerProfile) -> Stay:
     """The second visit of a city, made to catch the flight home."""
-    nights = 2 if profile.is_family else 1
+    nights = profile.shortest_stay_nights
     return Stay(min_nights=nights, usual_nights=nights, max_nights=nights)
 
 

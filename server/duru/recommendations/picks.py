@@ -15,6 +15,8 @@ class Picks:
 
     city_ids: list[str]
     required_city_ids: set[str]
+    # The fixed first and last cities that were not picked: they are stops only for their flights.
+    flight_only_city_ids: frozenset[str]
     is_first_fixed: bool
     is_last_fixed: bool
 
@@ -32,9 +34,11 @@ def resolve_picks(catalog: Catalog, request: RecommendationRequest) -> Picks:
         cause = f"{len(city_ids)} cities with regions expanded, limit {MAX_PICKED_CITY_COUNT}"
         raise InvalidInputError({"cities": cause})
     inner_ids = [city_id for city_id in city_ids if city_id not in (first_id, last_id)]
+    end_ids = frozenset(city_id for city_id in (first_id, last_id) if city_id)
     return Picks(
         city_ids=[city_id for city_id in (first_id, *inner_ids, last_id) if city_id],
-        required_city_ids={city_id for city_id in (first_id, *required_ids, last_id) if city_id},
+        required_city_ids={*end_ids, *required_ids},
+        flight_only_city_ids=end_ids.difference(city_ids),
         is_first_fixed=first_id is not None,
         is_last_fixed=last_id is not None,
     )

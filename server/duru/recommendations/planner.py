@@ -17,7 +17,7 @@ from duru.routing.solver.solve import solve_path
 # What keeping a city is worth, in minutes of travel: once, per night, and per night and appeal.
 CITY_VALUE_MINUTES = 120
 NIGHT_VALUE_MINUTES = 600
-APPEAL_VALUE_MINUTES = 240
+APPEAL_VALUE_MINUTES = 900
 # Longer minimum stays are cut to this if all picked cities then fit, and on a short trip.
 SHORT_STAY_NIGHTS = 2
 MAX_SHORT_TRIP_NIGHTS = 6

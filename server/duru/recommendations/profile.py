@@ -27,10 +27,18 @@ class TravellerProfile:
     companions: Companions
     month: int
     is_family: bool
+    flight_only_city_ids: frozenset[str] = frozenset()
+
+    @property
+    def shortest_stay_nights(self) -> int:
+        """Families avoid one-night stops."""
+        return 2 if self.is_family else 1
 
     def get_min_nights(self, city_id: str) -> int:
-        """The shortest overnight stay. Families avoid one-night stops."""
-        return max(self.catalog.cities[city_id].nights.min, 2 if self.is_family else 1)
+        """The shortest overnight stay in the city."""
+        if city_id in self.flight_only_city_ids:
+            return self.shortest_stay_nights
+        return max(self.catalog.cities[city_id].nights.min, self.shortest_stay_nights)
 
     def get_usual_nights(self, city_id: str) -> float:
         nights = self.catalog.cities[city_id].nights.usual

@@ -1,8 +1,7 @@
 """Builds the recommendation for a request: the planned route, with what to do along it."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import timedelta
-from itertools import zip_longest
 
 from duru.catalog.city import City, NearbyArea
 from duru.catalog.snapshot import Catalog
@@ -36,23 +35,30 @@ def build_recommendation(
     party = request.party or DEFAULT_PARTIES[request.companions]
     is_family = request.companions == "family" or min(party.ages) <= MAX_CHILD_AGE
     profile = TravellerProfile(
-        catalog, popularity, request.companions, period.graph.month, is_family
+        catalog,
+        popularity,
+        request.companions,
+        period.graph.month,
+        is_family,
+        picks.flight_only_city_ids,
     )
 
     plan = plan_route(profile, period, picks)
     city_ids = [stop.city_id for stop in plan.stops]
     schedule = build_schedule(catalog, plan.stops, start_date)
+    flights = build_flights(
+        catalog, city_ids[0], city_ids[-1], start_date, schedule.stop_dates[-1].departure_date
+    )
+    en_route_ids = _list_en_route_ids(catalog, schedule.legs, city_ids)
     return Recommendation(
         stops=[
-            _build_stop(catalog, city_ids, stop, dates, leg)
-            for (stop, dates), leg in zip_longest(
-                zip(plan.stops, schedule.stop_dates, strict=True), schedule.legs
+            _build_stop(catalog, city_ids, stop, dates, en_route)
+            for stop, dates, en_route in zip(
+                plan.stops, schedule.stop_dates, [*en_route_ids, []], strict=True
             )
         ],
         legs=schedule.legs,
-        flights=build_flights(
-            catalog, city_ids[0], city_ids[-1], start_date, schedule.stop_dates[-1].departure_date
-        ),
+        flights=flights,
         omitted_city_ids=[city_id for city_id in picks.city_ids if city_id not in city_ids],
         total_nights=schedule.total_nights,
         total_minutes=sum(leg.door_to_door_minutes for leg in schedule.legs),
@@ -62,7 +68,7 @@ def build_recommendation(
         ),
         is_too_short=request.days <= MAX_TOO_SHORT_DAYS,
         is_optimal=plan.is_optimal,
-        reason=find_reason(period, picks, city_ids),
+        reason=find_reason(period, picks, city_ids, flights),
     )
 
 
@@ -71,7 +77,7 @@ def _build_stop(
     route_city_ids: Collection[str],
     stop: RouteStopInput,
     dates: StopDates,
-    leg: Leg | None,
+    en_route: list[str],
 ) -> RecommendedStop:
     city = catalog.cities[stop.city_id]
     other_cities = [catalog.cities[city_id] for city_id in route_city_ids if city_id != city.id]
@@ -83,7 +89,7 @@ def _build_stop(
         outbound_connection_id=stop.outbound_connection_id,
         activities=city.activities,
         nearby=[area for area in city.nearby if not _is_among(area, other_cities)],
-        en_route=_select_en_route_ids(catalog, leg, route_city_ids) if leg else [],
+        en_route=en_route,
     )
 
 
@@ -94,9 +100,16 @@ def _is_among(area: NearbyArea, cities: Collection[City]) -> bool:
     )
 
 
-def _select_en_route_ids(catalog: Catalog, leg: Leg, route_city_ids: Collection[str]) -> list[str]:
-    if leg.is_overnight:
-        return []
-    city_ids = [city_id for city_id in leg.en_route_city_ids if city_id not in route_city_ids]
-    best_ids = sorted(city_ids, key=lambda city_id: catalog.cities[city_id].rank)
-    return sorted(best_ids[:EN_ROUTE_CITY_COUNT], key=city_ids.index)
+def _list_en_route_ids(
+    catalog: Catalog, legs: Sequence[Leg], route_city_ids: Collection[str]
+) -> list[list[str]]:
+    """For each leg, the best-known cities on it that are neither stops nor on an earlier leg."""
+    used_ids = set(route_city_ids)
+    ids_by_leg = []
+    for leg in legs:
+        passed_ids = () if leg.is_overnight else leg.en_route_city_ids
+        city_ids = [city_id for city_id in passed_ids if city_id not in used_ids]
+        best_ids = sorted(city_ids, key=lambda city_id: catalog.cities[city_id].rank)
+        ids_by_leg.append(sorted(best_ids[:EN_ROUTE_CITY_COUNT], key=city_ids.index))
+        used_ids.update(ids_by_leg[-1])
+    return ids_by_leg

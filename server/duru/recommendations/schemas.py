@@ -48,7 +48,7 @@ class SuggestedCity(ApiModel):
 class RouteReason(ApiModel):
     """Why the route is as it is.
 
-    `openJaw`: flying home from `city_id` saves a leg by `mode` back to the first stop.
+    `openJaw`: flying home from `city_id` saves a leg by `mode` back to the arrival airport.
     `reordered`: starting in `city_id`, this order is faster than the order picked.
     `fastestOrder`: starting in `city_id`, no order is faster; `minutes_saved` is 0.
     """

@@ -15,10 +15,12 @@ TASTE_WEIGHT = 1.2
 # A city's first taste is what it is known for; each later one counts for this much of the last.
 TASTE_DECAY = 0.85
 OFF_SEASON_PENALTY = 0.25
+# Outside these months and a city's best months, its beach does not match the taste.
+BEACH_MONTHS = range(5, 11)
 # A leg of this cost cancels a score of 1.
 LEG_SCALE_MINUTES = 480
 # A closer city is a day trip from the stop already chosen.
-MIN_LEG_MINUTES = 100
+MIN_LEG_MINUTES = 115
 
 
 def suggest_cities(
@@ -35,7 +37,12 @@ def suggest_cities(
 
 
 def _score_match(city: City, tastes: Collection[Taste], month: int) -> float:
-    matches = [TASTE_DECAY**index for index, taste in enumerate(city.tastes) if taste in tastes]
+    has_beach_weather = month in BEACH_MONTHS or month in city.best_months
+    matches = [
+        TASTE_DECAY**index
+        for index, taste in enumerate(city.tastes)
+        if taste in tastes and (taste != "beach" or has_beach_weather)
+    ]
     taste_score = TASTE_WEIGHT * sum(matches) / max(len(tastes), 1)
     return taste_score - OFF_SEASON_PENALTY * (month not in city.best_months)
 
@@ -62,4 +69,7 @@ def _grow_set(
         index = int(np.where(is_eligible, scores - leg_scores, -np.inf).argmax())
         indexes.append(index)
         total_score += scores[index] * nights[index] - leg_scores[index]
+    # One night left over lengthens the stay in the seed, so it does not count against the set.
+    if nights[indexes].sum() < night_count:
+        total_score += scores[seed]
     return float(total_score), indexes

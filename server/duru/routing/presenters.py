@@ -20,7 +20,7 @@ def build_leg(graph: TravelGraph, path: Sequence[RideEdge]) -> Leg:
     )
     rides = tuple(_build_ride(graph.catalog, edge) for edge in path)
     total_minutes = sum(edge.total_minutes for edge in path)
-    visited_city_ids = [city_id for edge in path for city_id in _list_calls(edge)[1:]]
+    visited_city_ids = [city_id for edge in path for city_id in _list_city_ids(edge)[1:]]
     return Leg(
         from_city_id=path[0].from_city_id,
         to_city_id=path[-1].to_city_id,
@@ -77,9 +77,10 @@ def _build_ride(catalog: Catalog, edge: RideEdge) -> Ride:
     )
 
 
-def _list_calls(edge: RideEdge) -> list[str]:
+def _list_city_ids(edge: RideEdge) -> list[str]:
     """The city ids of the ride in travel order, both ends included."""
-    city_ids = list(edge.connection.calls)
+    first_id, *later_ids = edge.connection.calls
+    city_ids = [first_id, *edge.connection.passes_through, *later_ids]
     if not _is_forward(edge):
         city_ids.reverse()
     return city_ids[city_ids.index(edge.from_city_id) : city_ids.index(edge.to_city_id) + 1]

@@ -50,6 +50,12 @@ def test_fixed_end_that_was_not_picked_becomes_a_stop():
     assert list_city_ids(recommend(build_line_catalog(), "b", 6, last_city_id="d")) == ["b", "d"]
 
 
+def test_fixed_end_that_was_not_picked_is_shortened_before_a_picked_city_is_omitted():
+    catalog = build_line_catalog(build_city("b", (2, 2, 3)), build_city("d", (2, 3, 4)))
+
+    assert list_stays(recommend(catalog, "b", 5, last_city_id="d")) == [("b", 2), ("d", 1)]
+
+
 def test_round_trip_flight_returns_to_the_first_city_for_one_night():
     result = recommend(build_line_catalog(), "ab", 7, first_city_id="a", last_city_id="a")
 
@@ -135,6 +141,14 @@ def test_spare_nights_suggest_the_classic_next_stop_first():
     assert [city.city_id for city in result.suggested_cities] == ["c", "b"]
 
 
+def test_one_spare_night_does_not_suggest_a_five_hour_detour():
+    catalog = build_catalog([build_connection({"a": 0, "b": 250})], [build_city("a", (1, 2, 3))])
+
+    result = recommend(catalog, "a", 5)
+
+    assert (result.spare_nights, result.suggested_cities) == (1, [])
+
+
 def test_full_route_suggests_nothing():
     assert recommend(build_line_catalog(), "ad", 6).suggested_cities == []
 
@@ -143,6 +157,20 @@ def test_en_route_leaves_out_the_other_stops():
     result = recommend(build_line_catalog(), "abd", 8, first_city_id="a", last_city_id="b")
 
     assert result.stops[0].en_route == ["c"]
+
+
+def test_en_route_names_a_city_on_one_leg_only():
+    result = recommend(build_line_catalog(), "acd", 8, first_city_id="c", last_city_id="d")
+
+    assert [stop.en_route for stop in result.stops] == [["b"], [], []]
+
+
+def test_en_route_includes_the_cities_that_a_connection_passes_through():
+    express = build_connection({"a": 0, "d": 200}, passesThrough=["b", "c"])
+
+    result = recommend(build_catalog([LINE, express]), "ad", 8, first_city_id="d")
+
+    assert result.stops[0].en_route == ["c", "b"]
 
 
 def test_nearby_leaves_out_the_other_stops():
@@ -161,6 +189,16 @@ def test_reason_is_the_return_leg_that_an_open_jaw_saves():
     reason = recommend(build_line_catalog(), "ad", 6).reason
 
     assert (reason.kind, reason.city_id, reason.minutes_saved) == ("openJaw", "d", 350 + 50)
+
+
+def test_reason_is_not_an_open_jaw_when_both_flights_use_one_airport():
+    catalog = build_catalog([LINE], [], [build_airport("AAA", "a")])
+
+    assert recommend(catalog, "ad", 6).reason.kind != "openJaw"
+
+
+def test_reason_names_the_airport_city_when_the_last_stop_has_no_airport():
+    assert recommend(build_line_catalog(), "ac", 6).reason.city_id == "d"
 
 
 def test_reason_with_fixed_ends_is_the_saving_over_the_picked_order():
@@ -187,3 +225,18 @@ def test_unavoidable_overnight_ferry_takes_one_of_the_nights():
     result = recommend(catalog, "ab", 7)
 
     assert (sum(stop.nights for stop in result.stops), result.total_nights) == (4, 5)
+
+
+@pytest.mark.parametrize("month", range(1, 13))
+def test_interlaken_lies_between_paris_and_rome_in_every_month(catalog, month):
+    city_ids = ["rome", "paris", "interlaken"]
+
+    result = recommend(catalog, city_ids, 10, start_date=date(2027, month, 9))
+
+    assert list_city_ids(result)[1] == "interlaken"
+
+
+def test_family_in_croatia_keeps_the_best_known_city(catalog):
+    city_ids = ["zagreb", "plitvice-lakes", "split", "dubrovnik"]
+
+    assert "dubrovnik" in list_city_ids(recommend(catalog, city_ids, 9, companions="family"))

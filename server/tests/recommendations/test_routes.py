@@ -120,6 +120,12 @@ def test_suggestion_starts_with_a_city_of_the_chosen_taste(client, catalog, tast
     assert taste in catalog.cities[get_suggested_ids(client, tastes=[taste])[0]].tastes
 
 
+def test_beach_suggestion_in_january_starts_with_a_winter_resort(client, catalog):
+    city = catalog.cities[get_suggested_ids(client, tastes=["beach"], month=1)[0]]
+
+    assert 1 in city.best_months
+
+
 @pytest.mark.parametrize("days", [1, 5, 10, 30, 60])
 @pytest.mark.parametrize("companions", ["solo", "family"])
 def test_suggested_cities_all_fit_the_days(client, companions, days):

@@ -765,12 +765,16 @@
   nameKo: 산토리니 공항
   cityId: santorini
   transferMinutes: 20
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 1060, returnMinutes: 935, months: [5, 6, 7, 8, 9, 10]}
 
 - id: JMK
   name: Mykonos
   nameKo: 미코노스 공항
   cityId: mykonos
   transferMinutes: 15
+  incheonFlights:
+    - {airline: LH, via: MUC, outboundMinutes: 1060, returnMinutes: 935, months: [5, 6, 7, 8, 9, 10]}
 
 - id: HER
   name: Heraklion

@@ -59,6 +59,7 @@
   operatorId: oebb
   service: Railjet and Regionalexpress
   calls: {salzburg: 0, hallstatt: 145}
+  passesThrough: [gmunden, bad-ischl]
   fareEur: 32
   isPassCovered: true
   changeAt: [Attnang-Puchheim, Hallstatt Bahnhof (ferry)]
@@ -69,6 +70,7 @@
   operatorId: oebb
   service: Railjet and Regionalexpress
   calls: {vienna: 0, hallstatt: 220}
+  passesThrough: [linz, gmunden, bad-ischl]
   fareEur: 52
   isPassCovered: true
   changeAt: [Attnang-Puchheim, Hallstatt Bahnhof (ferry)]
@@ -131,6 +133,7 @@
   operatorId: cd
   service: EuroCity and Railjet
   calls: {prague: 0, salzburg: 325}
+  passesThrough: [ceske-budejovice, linz]
   fareEur: 45
   isPassCovered: true
   changeAt: [Linz]
@@ -390,6 +393,7 @@
   operatorId: oebb
   service: Railjet
   calls: {salzburg: 0, venice: 365}
+  passesThrough: [bad-gastein, treviso]
   fareEur: 60
   isPassCovered: true
   reservationEur: 10

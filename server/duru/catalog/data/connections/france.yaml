@@ -241,6 +241,7 @@
   operatorId: sncf
   service: TGV INOUI and coach
   calls: {paris: 0, mont-saint-michel: 185}
+  passesThrough: [rennes]
   fareEur: 80
   changeAt: [Rennes]
   isApproximate: true
@@ -343,6 +344,7 @@
   operatorId: tgv-lyria
   service: TGV Lyria and InterCity
   calls: {paris: 0, interlaken: 320}
+  passesThrough: [basel, bern, thun, spiez]
   fareEur: 135
   isPassCovered: true
   reservationEur: 29

@@ -189,6 +189,7 @@
   operatorId: db
   service: ICE
   calls: {dresden: 0, munich: 270}
+  passesThrough: [leipzig, erfurt, nuremberg]
   fareEur: 70
   isPassCovered: true
   changeAt: [Leipzig]
@@ -333,6 +334,7 @@
   operatorId: db
   service: ICE and EuroCity
   calls: {berlin: 0, copenhagen: 430}
+  passesThrough: [hamburg, odense]
   fareEur: 80
   isPassCovered: true
   reservationEur: 5.5
@@ -400,6 +402,7 @@
   operatorId: db
   service: Regionalbahn and EuroCity
   calls: {fussen: 0, zurich: 265}
+  passesThrough: [lindau, bregenz, st-gallen]
   fareEur: 60
   isPassCovered: true
   changeAt: [Buchloe]

@@ -102,6 +102,7 @@
   operatorId: trenitalia
   service: Intercity and TER
   calls: {milan: 0, nice: 305}
+  passesThrough: [genoa, sanremo, menton, monaco]
   fareEur: 45
   isPassCovered: true
   reservationEur: 3
@@ -133,6 +134,7 @@
   operatorId: trenitalia
   service: Intercity and TER
   calls: {cinque-terre: 0, nice: 300}
+  passesThrough: [genoa, sanremo, menton, monaco]
   fareEur: 42
   isPassCovered: true
   reservationEur: 3
@@ -183,6 +185,7 @@
   operatorId: trenitalia
   service: Regionale
   calls: {florence: 0, cinque-terre: 150}
+  passesThrough: [pisa, la-spezia]
   fareEur: 21
   isPassCovered: true
   changeAt: [La Spezia Centrale]
@@ -193,6 +196,7 @@
   operatorId: trenitalia
   service: Frecciabianca and Regionale
   calls: {rome: 0, cinque-terre: 245}
+  passesThrough: [pisa, la-spezia]
   fareEur: 50
   isPassCovered: true
   reservationEur: 10
@@ -339,6 +343,7 @@
   operatorId: trenitalia
   service: Regionale and EuroCity
   calls: {venice: 0, ljubljana: 315}
+  passesThrough: [trieste, postojna]
   fareEur: 26
   isPassCovered: true
   changeAt: [Trieste Centrale]

@@ -23,6 +23,7 @@
   operatorId: vy
   service: Regiontog and Öresundståg
   calls: {oslo: 0, copenhagen: 460}
+  passesThrough: [gothenburg, helsingborg, lund, malmo]
   fareEur: 85
   isPassCovered: true
   changeAt: [Göteborg Central]

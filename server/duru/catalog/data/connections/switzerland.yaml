@@ -90,6 +90,7 @@
   operatorId: sbb
   service: InterCity
   calls: {interlaken: 0, geneva: 175}
+  passesThrough: [spiez, thun, bern, fribourg, lausanne]
   fareEur: 80
   isPassCovered: true
   changeAt: [Bern]
@@ -160,6 +161,7 @@
   operatorId: sbb
   service: InterCity and Berner Oberland-Bahn
   calls: {zurich: 0, grindelwald: 158}
+  passesThrough: [bern, thun, spiez, interlaken]
   fareEur: 92
   isPassCovered: true
   changeAt: [Interlaken Ost]
@@ -187,6 +189,7 @@
   operatorId: zentralbahn
   service: Luzern-Interlaken Express
   calls: {lucerne: 0, grindelwald: 154}
+  passesThrough: [lungern, brienz, interlaken]
   fareEur: 50
   isPassCovered: true
   changeAt: [Interlaken Ost]
@@ -205,6 +208,7 @@
   operatorId: sbb
   service: InterCity
   calls: {interlaken: 0, zermatt: 135}
+  passesThrough: [spiez]
   fareEur: 93
   isPassCovered: true
   changeAt: [Spiez, Visp]
@@ -214,6 +218,7 @@
   operatorId: sbb
   service: InterCity
   calls: {grindelwald: 0, zermatt: 180}
+  passesThrough: [interlaken, spiez]
   fareEur: 106
   isPassCovered: true
   changeAt: [Interlaken Ost, Spiez, Visp]
@@ -232,6 +237,7 @@
   operatorId: sbb
   service: InterCity
   calls: {bern: 0, zermatt: 128}
+  passesThrough: [thun, spiez]
   fareEur: 100
   isPassCovered: true
   changeAt: [Visp]
@@ -241,6 +247,7 @@
   operatorId: sbb
   service: InterCity
   calls: {zurich: 0, zermatt: 193}
+  passesThrough: [bern, thun, spiez]
   fareEur: 141
   isPassCovered: true
   changeAt: [Visp]
@@ -250,6 +257,7 @@
   operatorId: sbb
   service: InterCity
   calls: {lucerne: 0, zermatt: 196}
+  passesThrough: [bern, thun, spiez]
   fareEur: 132
   isPassCovered: true
   changeAt: [Bern, Visp]
@@ -286,6 +294,7 @@
   operatorId: sbb
   service: InterRegio
   calls: {geneva: 0, zermatt: 222}
+  passesThrough: [lausanne, vevey, montreux]
   fareEur: 108
   isPassCovered: true
   changeAt: [Visp]
@@ -398,6 +407,7 @@
   operatorId: sbb
   service: InterCity and EuroCity
   calls: {interlaken: 0, milan: 200}
+  passesThrough: [spiez, stresa]
   fareEur: 64
   isPassCovered: true
   reservationEur: 13
@@ -409,6 +419,7 @@
   operatorId: sbb
   service: EuroCity
   calls: {zermatt: 0, milan: 220}
+  passesThrough: [stresa]
   fareEur: 85
   isPassCovered: true
   reservationEur: 13
