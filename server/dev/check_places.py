@@ -32,7 +32,7 @@ SAME_POINT_DECIMALS = 5
 SEARCH_RADIUS_KM = 10
 # At least SEARCH_RADIUS_KM wide up to 72 degrees north.
 CELL_DEGREES = 0.3
-MIN_CONFIRMED_SIGHT_SHARE = 0.9
+MIN_SAME_NAME_SIGHT_SHARE = 0.9
 STOP_WORDS = frozenset(
     ["the", "of", "and", "s", "d", "l", "de", "du", "des", "di", "del", "della", "da", "do", "la",
      "le", "les", "el", "il"]
@@ -115,7 +115,7 @@ def is_similar_name(words: frozenset[str], other_words: frozenset[str]) -> bool:
 def compare_place(place: Place, city: City, index: ReferenceIndex) -> Comparison:
     """A similar name confirms a position; only the same name, elsewhere, contradicts it."""
     city_words = split_words(f"{city.name} {city.local_name} {city.name_ko}")
-    names = [split_words(name) for name in (place.name, place.name_ko) if name]
+    names = [split_words(name) for name in (place.name, place.name_ko, place.local_name) if name]
     # The city's name is in too many rows to identify a place.
     own_names = [words - city_words or words for words in names]
     for distance_km, row in index.find_rows(place, frozenset[str]().union(*own_names)):
@@ -181,8 +181,9 @@ def main() -> None:
     reviewed_ids = read_reviewed_place_ids()
     print_report(comparisons, reviewed_ids)
 
-    if get_confirmed_share(count_verdicts(comparisons, "sight")) < MIN_CONFIRMED_SIGHT_SHARE:
-        raise SystemExit(f"expected at least {MIN_CONFIRMED_SIGHT_SHARE:.0%} of sights confirmed")
+    sight_counts = count_verdicts(comparisons, "sight")
+    if sight_counts["sameName"] < MIN_SAME_NAME_SIGHT_SHARE * sight_counts.total():
+        raise SystemExit(f"expected {MIN_SAME_NAME_SIGHT_SHARE:.0%} of sights to match by name")
     mismatch_ids = {item.place.id for item in comparisons if item.verdict == "mismatch"}
     if unresolved_ids := mismatch_ids - reviewed_ids:
         raise SystemExit(f"{len(unresolved_ids)} mismatches are not in {REVIEWED_MISMATCHES_PATH}")

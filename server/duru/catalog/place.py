@@ -29,6 +29,8 @@ class PlaceRecord(Record):
     id: Slug
     name: str
     name_ko: str | None = None
+    # The name on local signs, where `name` is a translation.
+    local_name: str | None = None
     kind: PlaceKind
     lat: Latitude
     lng: Longitude
@@ -50,6 +52,7 @@ class Place(Record):
     city_id: str
     name: str
     name_ko: str | None
+    local_name: str | None = None
     theme: Theme
     kind: PlaceKind
     rank: int

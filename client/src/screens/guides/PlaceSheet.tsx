@@ -20,6 +20,7 @@ export function PlaceSheet({ place, addLabel, dayNumber, onAdd, onShowOnMap, onC
   const { openPlace } = useMapsApp();
   const facts = usePlaceFacts(place);
   const name = format.name(place);
+  const signName = place.localName ?? place.name;
 
   return (
     <Sheet title={name} onClose={onClose}>
@@ -28,7 +29,7 @@ export function PlaceSheet({ place, addLabel, dayNumber, onAdd, onShowOnMap, onC
         <Column flex gap={2}>
           {place.description && <Text>{format.text(place.description)}</Text>}
           <Text variant="bodySmall" color="muted" selectable>
-            {t(`guides.kinds.${place.kind}`)} · {name === place.name ? cityName : place.name}
+            {t(`guides.kinds.${place.kind}`)} · {signName === name ? cityName : signName}
           </Text>
         </Column>
       </Row>

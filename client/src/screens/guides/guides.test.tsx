@@ -19,7 +19,11 @@ function buildPlace(name, fields = {}) {
   };
 }
 
-const louvre = buildPlace("Louvre", { nameKo: "루브르 박물관", closedOn: ["tue"] });
+const louvre = buildPlace("Louvre", {
+  nameKo: "루브르 박물관",
+  localName: "Musée du Louvre",
+  closedOn: ["tue"],
+});
 const flore = buildPlace("Flore", { theme: "food", kind: "cafe", lat: 48.854, lng: 2.333 });
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
@@ -43,14 +47,22 @@ describe("City Guide", () => {
     expect(screen.getByText("Flore")).toBeTruthy();
   });
 
-  it("finds a place by its Korean name", async () => {
+  it.each(["루브", "musee du"])("finds a place by its Korean or local name: %s", async (text) => {
     renderGuide();
     await screen.findByText("Flore");
 
-    fireEvent.changeText(await screen.findByLabelText("Search in Paris"), "루브");
+    fireEvent.changeText(await screen.findByLabelText("Search in Paris"), text);
 
     expect(screen.queryByText("Flore")).toBeNull();
     expect(screen.getByText("Louvre")).toBeTruthy();
+  });
+
+  it("shows the local name on the place sheet", async () => {
+    renderGuide();
+
+    await pressButton(/^Louvre,/);
+
+    expect(await screen.findByText(/Musée du Louvre/)).toBeTruthy();
   });
 
   it("opens a place in the maps app", async () => {

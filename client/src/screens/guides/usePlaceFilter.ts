@@ -25,6 +25,7 @@ export function usePlaceFilter(allPlaces: Place[] | undefined): FilteredPlaces {
       createSearch([...(allPlaces ?? [])].sort(comparePlaces), (place) => [
         place.name,
         place.nameKo ?? "",
+        place.localName ?? "",
         t(`guides.kinds.${place.kind}`),
         ...Object.values(place.description ?? {}),
       ]),

@@ -36,6 +36,7 @@ places:
   - id: gastein-waterfall
     name: Gastein Waterfall
     nameKo: 가슈타인 폭포
+    localName: Gasteiner Wasserfall
     kind: nature
     lat: 47.1143
     lng: 13.1364

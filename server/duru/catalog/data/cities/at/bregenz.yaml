@@ -51,6 +51,7 @@ places:
   - id: lake-stage
     name: Lake Stage
     nameKo: 호수 위 무대
+    localName: Seebühne
     kind: theatre
     lat: 47.50486
     lng: 9.73778

@@ -36,6 +36,7 @@ places:
   - id: durnstein-abbey
     name: Dürnstein Abbey
     nameKo: 뒤른슈타인 수도원
+    localName: Stift Dürnstein
     kind: church
     lat: 48.39534
     lng: 15.51939

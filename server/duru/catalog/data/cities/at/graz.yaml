@@ -117,6 +117,7 @@ places:
   - id: double-spiral-staircase
     name: Double Spiral Staircase
     nameKo: 이중 나선 계단
+    localName: Doppelwendeltreppe
     kind: landmark
     lat: 47.0724
     lng: 15.4425
@@ -199,6 +200,7 @@ places:
   - id: painted-house
     name: Painted House
     nameKo: 벽화의 집
+    localName: Gemaltes Haus
     kind: landmark
     lat: 47.0708
     lng: 15.43926

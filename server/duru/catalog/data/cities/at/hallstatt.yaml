@@ -46,6 +46,7 @@ places:
   - id: market-square
     name: Market Square
     nameKo: 마르크트 광장
+    localName: Marktplatz
     kind: square
     lat: 47.56242
     lng: 13.64935
@@ -62,6 +63,7 @@ places:
   - id: salt-mine
     name: Salt Mine
     nameKo: 할슈타트 소금 광산
+    localName: Salzwelten Hallstatt
     kind: museum
     lat: 47.56217
     lng: 13.63925
@@ -80,6 +82,7 @@ places:
   - id: lake-hallstatt
     name: Lake Hallstatt
     nameKo: 할슈타트 호수
+    localName: Hallstätter See
     kind: nature
     lat: 47.57861
     lng: 13.66056
@@ -88,6 +91,7 @@ places:
   - id: bone-house
     name: Bone House
     nameKo: 납골당
+    localName: Beinhaus
     kind: church
     lat: 47.5634
     lng: 13.6488

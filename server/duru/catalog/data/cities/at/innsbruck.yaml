@@ -85,6 +85,7 @@ places:
   - id: inn-bridge
     name: Inn Bridge
     nameKo: 인 다리
+    localName: Innbrücke
     kind: viewpoint
     lat: 47.26861
     lng: 11.39083
@@ -133,6 +134,7 @@ places:
   - id: alpine-zoo
     name: Alpine Zoo
     nameKo: 알펜 동물원
+    localName: Alpenzoo
     kind: amusement
     lat: 47.2806
     lng: 11.3981
@@ -200,6 +202,7 @@ places:
   - id: hungerburg-funicular
     name: Hungerburg Funicular
     nameKo: 훙거부르크 푸니쿨라
+    localName: Hungerburgbahn
     kind: ride
     lat: 47.283
     lng: 11.401

@@ -46,6 +46,7 @@ places:
   - id: lindwurm-fountain
     name: Lindwurm Fountain
     nameKo: 린트부름 분수
+    localName: Lindwurmbrunnen
     kind: landmark
     lat: 46.62389
     lng: 14.30778

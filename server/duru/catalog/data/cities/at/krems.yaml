@@ -73,6 +73,7 @@ places:
   - id: caricature-museum
     name: Caricature Museum
     nameKo: 캐리커처 박물관
+    localName: Karikaturmuseum
     kind: museum
     lat: 48.40452
     lng: 15.58854

@@ -198,6 +198,7 @@ places:
   - id: great-festival-hall
     name: Great Festival Hall
     nameKo: 대축제 극장
+    localName: Großes Festspielhaus
     kind: theatre
     lat: 47.7986
     lng: 13.0411

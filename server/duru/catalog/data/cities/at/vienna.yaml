@@ -39,6 +39,7 @@ places:
   - id: schonbrunn-palace
     name: Schönbrunn Palace
     nameKo: 쇤브룬 궁전
+    localName: Schloss Schönbrunn
     kind: palace
     lat: 48.18479
     lng: 16.31227
@@ -49,6 +50,7 @@ places:
   - id: st-stephens-cathedral
     name: St Stephen's Cathedral
     nameKo: 슈테판 대성당
+    localName: Stephansdom
     kind: church
     lat: 48.20843
     lng: 16.37326
@@ -57,6 +59,7 @@ places:
   - id: upper-belvedere
     name: Upper Belvedere
     nameKo: 벨베데레 상궁
+    localName: Oberes Belvedere
     kind: gallery
     lat: 48.1934
     lng: 16.38052
@@ -82,6 +85,7 @@ places:
   - id: vienna-state-opera
     name: Vienna State Opera
     nameKo: 빈 국립 오페라 극장
+    localName: Wiener Staatsoper
     kind: theatre
     lat: 48.20333
     lng: 16.36917
@@ -115,6 +119,7 @@ places:
   - id: city-hall
     name: City Hall
     nameKo: 빈 시청사
+    localName: Rathaus
     kind: landmark
     lat: 48.2108
     lng: 16.3574
@@ -123,6 +128,7 @@ places:
   - id: state-hall-of-the-national-library
     name: State Hall of the National Library
     nameKo: 국립 도서관 프룽크잘
+    localName: Prunksaal
     kind: museum
     lat: 48.20616
     lng: 16.36678
@@ -148,6 +154,7 @@ places:
   - id: giant-ferris-wheel
     name: Giant Ferris Wheel
     nameKo: 프라터 대관람차
+    localName: Wiener Riesenrad
     kind: ride
     lat: 48.21683
     lng: 16.39592
@@ -156,6 +163,7 @@ places:
   - id: st-peters-church
     name: St Peter's Church
     nameKo: 성 페터 성당
+    localName: Peterskirche
     kind: church
     lat: 48.20944
     lng: 16.37
@@ -172,6 +180,7 @@ places:
   - id: natural-history-museum
     name: Natural History Museum
     nameKo: 빈 자연사 박물관
+    localName: Naturhistorisches Museum
     kind: museum
     lat: 48.20513
     lng: 16.35993
@@ -206,6 +215,7 @@ places:
   - id: imperial-treasury
     name: Imperial Treasury
     nameKo: 황실 보물관
+    localName: Kaiserliche Schatzkammer
     kind: museum
     lat: 48.20657
     lng: 16.36542
@@ -215,6 +225,7 @@ places:
   - id: spanish-riding-school
     name: Spanish Riding School
     nameKo: 스페인 승마 학교
+    localName: Spanische Hofreitschule
     kind: theatre
     lat: 48.20759
     lng: 16.36674
@@ -224,6 +235,7 @@ places:
   - id: austrian-parliament
     name: Austrian Parliament
     nameKo: 국회의사당
+    localName: Parlament
     kind: landmark
     lat: 48.20805
     lng: 16.3587

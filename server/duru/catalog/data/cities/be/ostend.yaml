@@ -61,6 +61,7 @@ places:
   - id: st-peter-and-st-paul
     name: St Peter and St Paul
     nameKo: 성 베드로와 바울 성당
+    localName: Sint-Petrus-en-Pauluskerk
     kind: church
     lat: 51.22972
     lng: 2.92167

@@ -138,6 +138,7 @@ places:
   - id: three-countries-corner
     name: Three Countries Corner
     nameKo: 삼국 국경 지점
+    localName: Dreiländereck
     kind: landmark
     lat: 47.5885
     lng: 7.58977

@@ -179,6 +179,7 @@ places:
   - id: dahlholzli-zoo
     name: Dählhölzli Zoo
     nameKo: 델횔츨리 동물원
+    localName: Tierpark Bern
     kind: amusement
     lat: 46.9344
     lng: 7.44972

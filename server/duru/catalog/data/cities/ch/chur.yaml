@@ -91,6 +91,7 @@ places:
   - id: rhine-gorge
     name: Rhine Gorge
     nameKo: 라인 협곡
+    localName: Ruinaulta
     kind: nature
     lat: 46.8081
     lng: 9.31495

@@ -70,6 +70,7 @@ places:
   - id: valley-museum
     name: Valley Museum
     nameKo: 계곡 박물관
+    localName: Tal Museum
     kind: museum
     lat: 46.82144
     lng: 8.40754

@@ -61,6 +61,7 @@ places:
   - id: museum-of-art-and-history
     name: Museum of Art and History
     nameKo: 미술 역사 박물관
+    localName: Musée d'art et d'histoire
     kind: museum
     lat: 46.80777
     lng: 7.15956

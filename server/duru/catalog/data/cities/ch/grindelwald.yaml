@@ -115,6 +115,7 @@ places:
   - id: grindelwald-museum
     name: Grindelwald Museum
     nameKo: 그린델발트 박물관
+    localName: Heimatmuseum Grindelwald
     kind: museum
     lat: 46.62497
     lng: 8.04623

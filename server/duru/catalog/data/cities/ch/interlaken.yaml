@@ -65,6 +65,7 @@ places:
   - id: lake-brienz
     name: Lake Brienz
     nameKo: 브리엔츠 호수
+    localName: Brienzersee
     kind: nature
     lat: 46.71667
     lng: 7.95
@@ -73,6 +74,7 @@ places:
   - id: lake-thun
     name: Lake Thun
     nameKo: 툰 호수
+    localName: Thunersee
     kind: nature
     lat: 46.68333
     lng: 7.71667
@@ -107,6 +109,7 @@ places:
   - id: st-beatus-caves
     name: St Beatus Caves
     nameKo: 성 베아투스 동굴
+    localName: St. Beatus-Höhlen
     kind: nature
     lat: 46.68465
     lng: 7.7823
@@ -124,6 +127,7 @@ places:
   - id: interlaken-castle
     name: Interlaken Castle
     nameKo: 인터라켄성
+    localName: Schloss Interlaken
     kind: landmark
     lat: 46.68725
     lng: 7.86373
@@ -132,6 +136,7 @@ places:
   - id: unspunnen-castle
     name: Unspunnen Castle
     nameKo: 운슈푸넨 성터
+    localName: Ruine Unspunnen
     kind: ruins
     lat: 46.66868
     lng: 7.85729

@@ -164,6 +164,7 @@ places:
   - id: st-francis-church
     name: St Francis Church
     nameKo: 생프랑수아 교회
+    localName: Église Saint-François
     kind: church
     lat: 46.51971
     lng: 6.63335
@@ -197,6 +198,7 @@ places:
   - id: roman-museum-of-vidy
     name: Roman Museum of Vidy
     nameKo: 비디 로마 박물관
+    localName: Musée romain de Lausanne-Vidy
     kind: museum
     lat: 46.517
     lng: 6.601

@@ -89,6 +89,7 @@ places:
   - id: murrenbach-falls
     name: Mürrenbach Falls
     nameKo: 뮈렌바흐 폭포
+    localName: Mürrenbachfall
     kind: nature
     lat: 46.5552
     lng: 7.89711
@@ -106,6 +107,7 @@ places:
   - id: valley-museum
     name: Valley Museum
     nameKo: 계곡 박물관
+    localName: Talmuseum
     kind: museum
     lat: 46.59337
     lng: 7.9091

@@ -68,6 +68,7 @@ places:
   - id: visconti-castle
     name: Visconti Castle
     nameKo: 비스콘티성
+    localName: Castello Visconteo
     kind: castle
     lat: 46.168
     lng: 8.79338

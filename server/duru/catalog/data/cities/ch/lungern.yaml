@@ -43,6 +43,7 @@ places:
   - id: lake-lungern
     name: Lake Lungern
     nameKo: 룽게른 호수
+    localName: Lungerersee
     kind: nature
     lat: 46.8025
     lng: 8.16333

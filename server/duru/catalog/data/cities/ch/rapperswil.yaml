@@ -58,6 +58,7 @@ places:
   - id: wooden-bridge
     name: Wooden Bridge
     nameKo: 라퍼스빌 나무다리
+    localName: Holzbrücke
     kind: landmark
     lat: 47.222
     lng: 8.81488

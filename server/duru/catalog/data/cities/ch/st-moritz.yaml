@@ -96,6 +96,7 @@ places:
   - id: leaning-tower
     name: Leaning Tower
     nameKo: 생모리츠 사탑
+    localName: Schiefer Turm
     kind: landmark
     lat: 46.49984
     lng: 9.84126

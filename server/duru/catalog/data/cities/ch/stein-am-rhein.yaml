@@ -77,6 +77,7 @@ places:
   - id: st-georges-abbey
     name: St George's Abbey
     nameKo: 성 게오르크 수도원
+    localName: Kloster St. Georgen
     kind: museum
     lat: 47.66
     lng: 8.86

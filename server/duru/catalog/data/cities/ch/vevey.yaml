@@ -73,6 +73,7 @@ places:
   - id: swiss-camera-museum
     name: Swiss Camera Museum
     nameKo: 스위스 카메라 박물관
+    localName: Musée suisse de l'appareil photographique
     kind: museum
     lat: 46.45935
     lng: 6.84296

@@ -57,6 +57,7 @@ places:
   - id: aphrodite-s-rock
     name: Aphrodite's Rock
     nameKo: 아프로디테 바위
+    localName: Petra tou Romiou
     kind: nature
     lat: 34.66352
     lng: 32.62697

@@ -49,6 +49,7 @@ places:
   - id: town-hall
     name: Town Hall
     nameKo: 리베레츠 시청
+    localName: Liberecká radnice
     kind: landmark
     lat: 50.7698
     lng: 15.0583
@@ -65,6 +66,7 @@ places:
   - id: wallenstein-houses
     name: Wallenstein Houses
     nameKo: 발트슈타인 가옥
+    localName: Valdštejnské domky
     kind: landmark
     lat: 50.77097
     lng: 15.05441

@@ -51,6 +51,7 @@ places:
   - id: holy-hill
     name: Holy Hill
     nameKo: 성스러운 언덕
+    localName: Svatý kopeček
     kind: viewpoint
     lat: 48.807
     lng: 16.64819

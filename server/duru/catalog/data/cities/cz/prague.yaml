@@ -35,6 +35,7 @@ places:
   - id: charles-bridge
     name: Charles Bridge
     nameKo: 카를교
+    localName: Karlův most
     kind: landmark
     lat: 50.08639
     lng: 14.41194
@@ -43,6 +44,7 @@ places:
   - id: prague-castle
     name: Prague Castle
     nameKo: 프라하성
+    localName: Pražský hrad
     kind: castle
     lat: 50.09
     lng: 14.4
@@ -51,6 +53,7 @@ places:
   - id: old-town-square
     name: Old Town Square
     nameKo: 구시가 광장
+    localName: Staroměstské náměstí
     kind: square
     lat: 50.0875
     lng: 14.42139
@@ -59,6 +62,7 @@ places:
   - id: astronomical-clock
     name: Astronomical Clock
     nameKo: 천문 시계
+    localName: Pražský orloj
     kind: landmark
     lat: 50.08699
     lng: 14.4207
@@ -67,6 +71,7 @@ places:
   - id: st-vitus-cathedral
     name: St Vitus Cathedral
     nameKo: 성 비투스 대성당
+    localName: Katedrála svatého Víta
     kind: church
     lat: 50.09083
     lng: 14.40056
@@ -75,6 +80,7 @@ places:
   - id: golden-lane
     name: Golden Lane
     nameKo: 황금 소로
+    localName: Zlatá ulička
     kind: district
     lat: 50.09204
     lng: 14.40418
@@ -83,6 +89,7 @@ places:
   - id: old-town-bridge-tower
     name: Old Town Bridge Tower
     nameKo: 구시가 교탑
+    localName: Staroměstská mostecká věž
     kind: viewpoint
     lat: 50.08629
     lng: 14.41366
@@ -91,6 +98,7 @@ places:
   - id: strahov-monastery
     name: Strahov Monastery
     nameKo: 스트라호프 수도원
+    localName: Strahovský klášter
     kind: church
     lat: 50.08596
     lng: 14.38928
@@ -99,6 +107,7 @@ places:
   - id: wenceslas-square
     name: Wenceslas Square
     nameKo: 바츨라프 광장
+    localName: Václavské náměstí
     kind: square
     lat: 50.08231
     lng: 14.42614
@@ -107,6 +116,7 @@ places:
   - id: petrin-lookout-tower
     name: Petřín Lookout Tower
     nameKo: 페트르진 전망대
+    localName: Petřínská rozhledna
     kind: viewpoint
     lat: 50.08354
     lng: 14.39505
@@ -115,6 +125,7 @@ places:
   - id: tyn-church
     name: Týn Church
     nameKo: 틴 성당
+    localName: Týnský chrám
     kind: church
     lat: 50.08771
     lng: 14.4227
@@ -124,6 +135,7 @@ places:
   - id: lennon-wall
     name: Lennon Wall
     nameKo: 존 레논 벽
+    localName: Lennonova zeď
     kind: landmark
     lat: 50.08624
     lng: 14.40682
@@ -140,6 +152,7 @@ places:
   - id: letna-park
     name: Letná Park
     nameKo: 레트나 공원
+    localName: Letenské sady
     kind: park
     lat: 50.09374
     lng: 14.41253
@@ -157,6 +170,7 @@ places:
   - id: st-nicholas-church
     name: St Nicholas Church
     nameKo: 성 미쿨라셰 성당
+    localName: Kostel svatého Mikuláše
     kind: church
     lat: 50.08778
     lng: 14.40361
@@ -165,6 +179,7 @@ places:
   - id: powder-tower
     name: Powder Tower
     nameKo: 화약탑
+    localName: Prašná brána
     kind: landmark
     lat: 50.08722
     lng: 14.42778
@@ -173,6 +188,7 @@ places:
   - id: municipal-house
     name: Municipal House
     nameKo: 시민 회관
+    localName: Obecní dům
     kind: theatre
     lat: 50.08762
     lng: 14.42824
@@ -181,6 +197,7 @@ places:
   - id: dancing-house
     name: Dancing House
     nameKo: 댄싱 하우스
+    localName: Tančící dům
     kind: landmark
     lat: 50.07556
     lng: 14.41417
@@ -189,6 +206,7 @@ places:
   - id: national-museum
     name: National Museum
     nameKo: 국립 박물관
+    localName: Národní muzeum
     kind: museum
     lat: 50.07984
     lng: 14.43042
@@ -197,6 +215,7 @@ places:
   - id: old-jewish-cemetery
     name: Old Jewish Cemetery
     nameKo: 구 유대인 묘지
+    localName: Starý židovský hřbitov
     kind: landmark
     lat: 50.08972
     lng: 14.41722
@@ -206,6 +225,7 @@ places:
   - id: spanish-synagogue
     name: Spanish Synagogue
     nameKo: 스페인 시나고그
+    localName: Španělská synagoga
     kind: church
     lat: 50.09036
     lng: 14.42083
@@ -223,6 +243,7 @@ places:
   - id: wallenstein-garden
     name: Wallenstein Garden
     nameKo: 발트슈타인 정원
+    localName: Valdštejnská zahrada
     kind: park
     lat: 50.09
     lng: 14.40667

@@ -59,6 +59,7 @@ places:
   - id: little-venice
     name: Little Venice
     nameKo: 작은 베네치아
+    localName: Klein Venedig
     kind: viewpoint
     lat: 49.89302
     lng: 10.8844

@@ -69,6 +69,7 @@ places:
   - id: eagles-nest
     name: Eagle's Nest
     nameKo: 켈슈타인하우스
+    localName: Kehlsteinhaus
     kind: viewpoint
     lat: 47.61111
     lng: 13.04167
@@ -78,6 +79,7 @@ places:
   - id: salt-mine
     name: Salt Mine
     nameKo: 베르히테스가덴 소금 광산
+    localName: Salzbergwerk
     kind: museum
     lat: 47.63812
     lng: 13.01775
@@ -86,6 +88,7 @@ places:
   - id: royal-palace
     name: Royal Palace
     nameKo: 베르히테스가덴 왕궁
+    localName: Königliches Schloss
     kind: palace
     lat: 47.6333
     lng: 13.0031

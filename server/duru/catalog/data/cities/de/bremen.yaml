@@ -51,6 +51,7 @@ places:
   - id: market-square
     name: Market Square
     nameKo: 마르크트 광장
+    localName: Marktplatz
     kind: square
     lat: 53.0756
     lng: 8.80694

@@ -155,6 +155,7 @@ places:
   - id: belgian-quarter
     name: Belgian Quarter
     nameKo: 벨기에 지구
+    localName: Belgisches Viertel
     kind: district
     lat: 50.9385
     lng: 6.9349
@@ -206,6 +207,7 @@ places:
   - id: hahnen-gate
     name: Hahnen Gate
     nameKo: 하넨 성문
+    localName: Hahnentorburg
     kind: landmark
     lat: 50.9364
     lng: 6.94016

@@ -62,6 +62,7 @@ places:
   - id: procession-of-princes
     name: Procession of Princes
     nameKo: 군주의 행렬
+    localName: Fürstenzug
     kind: landmark
     lat: 51.0527
     lng: 13.7392
@@ -198,6 +199,7 @@ places:
   - id: blue-wonder
     name: Blue Wonder
     nameKo: 블라우에스 분더 다리
+    localName: Blaues Wunder
     kind: landmark
     lat: 51.05361
     lng: 13.81083

@@ -49,6 +49,7 @@ places:
   - id: luther-house
     name: Luther House
     nameKo: 루터 하우스
+    localName: Lutherhaus
     kind: museum
     lat: 50.9731
     lng: 10.3203
@@ -58,6 +59,7 @@ places:
   - id: st-georges-church
     name: St George's Church
     nameKo: 성 게오르크 교회
+    localName: Georgenkirche
     kind: church
     lat: 50.9744
     lng: 10.3196

@@ -67,6 +67,7 @@ places:
   - id: merchants-bridge
     name: Merchants' Bridge
     nameKo: 크레머 다리
+    localName: Krämerbrücke
     kind: landmark
     lat: 50.9787
     lng: 11.0308

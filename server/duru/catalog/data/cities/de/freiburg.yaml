@@ -78,6 +78,7 @@ places:
   - id: historical-merchants-hall
     name: Historical Merchants' Hall
     nameKo: 옛 상인 회관
+    localName: Historisches Kaufhaus
     kind: landmark
     lat: 47.995
     lng: 7.85267

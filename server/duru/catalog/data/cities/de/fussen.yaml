@@ -89,6 +89,7 @@ places:
   - id: lech-falls
     name: Lech Falls
     nameKo: 레히 폭포
+    localName: Lechfall
     kind: nature
     lat: 47.56175
     lng: 10.69478
@@ -114,6 +115,7 @@ places:
   - id: museum-of-the-bavarian-kings
     name: Museum of the Bavarian Kings
     nameKo: 바이에른 왕가 박물관
+    localName: Museum der Bayerischen Könige
     kind: museum
     lat: 47.5534
     lng: 10.7362

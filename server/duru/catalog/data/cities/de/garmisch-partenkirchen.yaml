@@ -60,6 +60,7 @@ places:
   - id: olympic-ski-jump
     name: Olympic Ski Jump
     nameKo: 올림픽 스키 점프대
+    localName: Große Olympiaschanze
     kind: landmark
     lat: 47.48139
     lng: 11.11778

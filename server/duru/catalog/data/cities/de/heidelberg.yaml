@@ -51,6 +51,7 @@ places:
   - id: philosophers-walk
     name: Philosophers' Walk
     nameKo: 철학자의 길
+    localName: Philosophenweg
     kind: viewpoint
     lat: 49.415
     lng: 8.70028
@@ -67,6 +68,7 @@ places:
   - id: student-prison
     name: Student Prison
     nameKo: 학생 감옥
+    localName: Studentenkarzer
     kind: museum
     lat: 49.41111
     lng: 8.70667
@@ -140,6 +142,7 @@ places:
   - id: castle-gardens
     name: Castle Gardens
     nameKo: 성 정원
+    localName: Schlossgarten
     kind: park
     lat: 49.4107
     lng: 8.71876

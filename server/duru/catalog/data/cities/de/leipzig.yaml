@@ -78,6 +78,7 @@ places:
   - id: museum-of-fine-arts
     name: Museum of Fine Arts
     nameKo: 조형 예술 박물관
+    localName: Museum der bildenden Künste
     kind: gallery
     lat: 51.34245
     lng: 12.37566

@@ -57,6 +57,7 @@ places:
   - id: st-marys-church
     name: St Mary's Church
     nameKo: 성 마리엔 교회
+    localName: Pfarrkirche St. Marien
     kind: viewpoint
     lat: 50.80897
     lng: 8.76776
@@ -65,6 +66,7 @@ places:
   - id: house-of-romanticism
     name: House of Romanticism
     nameKo: 낭만주의의 집
+    localName: Haus der Romantik
     kind: museum
     lat: 50.80938
     lng: 8.77015

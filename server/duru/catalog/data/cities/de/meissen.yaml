@@ -42,6 +42,7 @@ places:
   - id: meissen-porcelain-manufactory
     name: Meissen Porcelain Manufactory
     nameKo: 마이센 도자기 공방
+    localName: Porzellan-Manufaktur Meissen
     kind: museum
     lat: 51.15682
     lng: 13.46526

@@ -47,6 +47,7 @@ places:
   - id: new-town-hall
     name: New Town Hall
     nameKo: 신시청사
+    localName: Neues Rathaus
     kind: landmark
     lat: 48.13778
     lng: 11.57583
@@ -63,6 +64,7 @@ places:
   - id: nymphenburg-palace
     name: Nymphenburg Palace
     nameKo: 님펜부르크 궁전
+    localName: Schloss Nymphenburg
     kind: palace
     lat: 48.15806
     lng: 11.50361
@@ -71,6 +73,7 @@ places:
   - id: english-garden
     name: English Garden
     nameKo: 영국 정원
+    localName: Englischer Garten
     kind: park
     lat: 48.15278
     lng: 11.59194
@@ -104,6 +107,7 @@ places:
   - id: st-peters-church
     name: St Peter's Church
     nameKo: 성 페터 교회
+    localName: Peterskirche
     kind: viewpoint
     lat: 48.13647
     lng: 11.57601
@@ -138,6 +142,7 @@ places:
   - id: asam-church
     name: Asam Church
     nameKo: 아잠 교회
+    localName: Asamkirche
     kind: church
     lat: 48.13521
     lng: 11.56951
@@ -154,6 +159,7 @@ places:
   - id: eisbach-wave
     name: Eisbach Wave
     nameKo: 아이스바흐 파도
+    localName: Eisbachwelle
     kind: landmark
     lat: 48.14349
     lng: 11.58776
@@ -188,6 +194,7 @@ places:
   - id: dachau-memorial
     name: Dachau Memorial
     nameKo: 다하우 수용소 추모관
+    localName: KZ-Gedenkstätte Dachau
     kind: museum
     lat: 48.2703
     lng: 11.4683
@@ -197,6 +204,7 @@ places:
   - id: theatine-church
     name: Theatine Church
     nameKo: 테아티너 교회
+    localName: Theatinerkirche
     kind: church
     lat: 48.14194
     lng: 11.57639
@@ -213,6 +221,7 @@ places:
   - id: st-michaels-church
     name: St Michael's Church
     nameKo: 성 미하엘 교회
+    localName: Michaelskirche
     kind: church
     lat: 48.13884
     lng: 11.57038
@@ -229,6 +238,7 @@ places:
   - id: national-theatre
     name: National Theatre
     nameKo: 바이에른 국립 오페라 극장
+    localName: Nationaltheater
     kind: theatre
     lat: 48.13972
     lng: 11.57889
@@ -288,6 +298,7 @@ places:
   - id: nazi-documentation-centre
     name: Nazi Documentation Centre
     nameKo: 나치 기록 센터
+    localName: NS-Dokumentationszentrum
     kind: museum
     lat: 48.14528
     lng: 11.5675

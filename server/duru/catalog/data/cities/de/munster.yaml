@@ -59,6 +59,7 @@ places:
   - id: munster-palace
     name: Münster Palace
     nameKo: 뮌스터 궁전
+    localName: Schloss Münster
     kind: palace
     lat: 51.9637
     lng: 7.61306

@@ -130,6 +130,7 @@ places:
   - id: hangmans-bridge
     name: Hangman's Bridge
     nameKo: 사형 집행인의 다리
+    localName: Henkersteg
     kind: landmark
     lat: 49.45338
     lng: 11.07333
@@ -138,6 +139,7 @@ places:
   - id: holy-spirit-hospital
     name: Holy Spirit Hospital
     nameKo: 성령 양로원
+    localName: Heilig-Geist-Spital
     kind: landmark
     lat: 49.45278
     lng: 11.07917
@@ -164,6 +166,7 @@ places:
   - id: rock-cut-cellars
     name: Rock-Cut Cellars
     nameKo: 암반 맥주 저장고
+    localName: Historische Felsengänge
     kind: landmark
     lat: 49.45626
     lng: 11.07579
@@ -190,6 +193,7 @@ places:
   - id: marriage-carousel
     name: Marriage Carousel
     nameKo: 결혼 회전목마 분수
+    localName: Ehekarussell
     kind: landmark
     lat: 49.4506
     lng: 11.071
@@ -198,6 +202,7 @@ places:
   - id: st-johns-cemetery
     name: St John's Cemetery
     nameKo: 성 요하네스 묘지
+    localName: Johannisfriedhof
     kind: park
     lat: 49.45859
     lng: 11.06121

@@ -47,6 +47,7 @@ places:
   - id: half-timbering-museum
     name: Half-Timbering Museum
     nameKo: 목조 가옥 박물관
+    localName: Fachwerkmuseum
     kind: museum
     lat: 51.7883
     lng: 11.14057
@@ -63,6 +64,7 @@ places:
   - id: railway-and-toy-museum
     name: Railway and Toy Museum
     nameKo: 철도·장난감 박물관
+    localName: Eisenbahn- und Spielzeugmuseum
     kind: museum
     lat: 51.78862
     lng: 11.13979

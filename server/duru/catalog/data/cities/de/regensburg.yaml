@@ -59,6 +59,7 @@ places:
   - id: old-town-hall
     name: Old Town Hall
     nameKo: 구시청사
+    localName: Altes Rathaus
     kind: museum
     lat: 49.02034
     lng: 12.09504

@@ -67,6 +67,7 @@ places:
   - id: castle-garden
     name: Castle Garden
     nameKo: 부르크 정원
+    localName: Burggarten
     kind: park
     lat: 49.37622
     lng: 10.1742
@@ -83,6 +84,7 @@ places:
   - id: markus-tower
     name: Markus Tower
     nameKo: 마르쿠스 탑
+    localName: Markusturm
     kind: landmark
     lat: 49.37706
     lng: 10.18309

@@ -35,6 +35,7 @@ places:
   - id: niederwald-monument
     name: Niederwald Monument
     nameKo: 니더발트 기념비
+    localName: Niederwalddenkmal
     kind: viewpoint
     lat: 49.98103
     lng: 7.89983

@@ -68,6 +68,7 @@ places:
   - id: memorial-church
     name: Memorial Church
     nameKo: 프로테스탄트 기념 교회
+    localName: Gedächtniskirche
     kind: church
     lat: 49.31484
     lng: 8.43004

@@ -83,6 +83,7 @@ places:
   - id: tv-tower
     name: TV Tower
     nameKo: 슈투트가르트 TV 타워
+    localName: Fernsehturm
     kind: viewpoint
     lat: 48.75575
     lng: 9.19017

@@ -44,6 +44,7 @@ places:
   - id: holderlin-tower
     name: Hölderlin Tower
     nameKo: 횔덜린 탑
+    localName: Hölderlinturm
     kind: landmark
     lat: 48.51934
     lng: 9.05573

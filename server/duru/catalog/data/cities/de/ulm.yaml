@@ -75,6 +75,7 @@ places:
   - id: museum-of-bread-and-art
     name: Museum of Bread and Art
     nameKo: 빵과 예술 박물관
+    localName: Museum Brot und Kunst
     kind: museum
     lat: 48.40083
     lng: 9.99

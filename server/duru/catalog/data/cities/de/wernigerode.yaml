@@ -54,6 +54,7 @@ places:
   - id: town-hall
     name: Town Hall
     nameKo: 베르니게로데 시청
+    localName: Rathaus
     kind: landmark
     lat: 51.83314
     lng: 10.78438
@@ -71,6 +72,7 @@ places:
   - id: crooked-house
     name: Crooked House
     nameKo: 기울어진 집
+    localName: Schiefes Haus
     kind: museum
     lat: 51.83259
     lng: 10.78439

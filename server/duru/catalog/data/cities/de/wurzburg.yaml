@@ -61,6 +61,7 @@ places:
   - id: old-main-bridge
     name: Old Main Bridge
     nameKo: 알테 마인교
+    localName: Alte Mainbrücke
     kind: landmark
     lat: 49.79303
     lng: 9.92619

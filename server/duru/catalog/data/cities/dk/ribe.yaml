@@ -44,6 +44,7 @@ places:
   - id: viking-museum
     name: Viking Museum
     nameKo: 리베 바이킹 박물관
+    localName: Museet Ribes Vikinger
     kind: museum
     lat: 55.32809
     lng: 8.76872

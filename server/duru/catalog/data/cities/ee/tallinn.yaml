@@ -108,6 +108,7 @@ places:
   - id: seaplane-harbour
     name: Seaplane Harbour
     nameKo: 수상 비행기 항구 박물관
+    localName: Lennusadam
     kind: museum
     lat: 59.4517
     lng: 24.73871

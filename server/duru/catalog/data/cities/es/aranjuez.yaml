@@ -43,6 +43,7 @@ places:
   - id: prince-s-garden
     name: Prince's Garden
     nameKo: 왕자의 정원
+    localName: Jardín del Príncipe
     kind: park
     lat: 40.0407
     lng: -3.59276
@@ -51,6 +52,7 @@ places:
   - id: island-garden
     name: Island Garden
     nameKo: 섬의 정원
+    localName: Jardín de la Isla
     kind: park
     lat: 40.03973
     lng: -3.61101
@@ -59,6 +61,7 @@ places:
   - id: royal-barge-museum
     name: Royal Barge Museum
     nameKo: 왕실 선박 박물관
+    localName: Museo de Falúas Reales
     kind: museum
     lat: 40.04299
     lng: -3.60202

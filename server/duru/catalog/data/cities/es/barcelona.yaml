@@ -71,6 +71,7 @@ places:
   - id: gothic-quarter
     name: Gothic Quarter
     nameKo: 고딕 지구
+    localName: Barri Gòtic
     kind: district
     lat: 41.38278
     lng: 2.17694
@@ -87,6 +88,7 @@ places:
   - id: barcelona-cathedral
     name: Barcelona Cathedral
     nameKo: 바르셀로나 대성당
+    localName: Catedral de Barcelona
     kind: church
     lat: 41.38389
     lng: 2.17639
@@ -104,6 +106,7 @@ places:
   - id: picasso-museum
     name: Picasso Museum
     nameKo: 피카소 미술관
+    localName: Museu Picasso
     kind: gallery
     lat: 41.38522
     lng: 2.18089
@@ -114,6 +117,7 @@ places:
   - id: barceloneta-beach
     name: Barceloneta Beach
     nameKo: 바르셀로네타 해변
+    localName: Platja de la Barceloneta
     kind: beach
     lat: 41.37842
     lng: 2.19242
@@ -122,6 +126,7 @@ places:
   - id: national-art-museum-of-catalonia
     name: National Art Museum of Catalonia
     nameKo: 카탈루냐 미술관
+    localName: Museu Nacional d'Art de Catalunya
     kind: gallery
     lat: 41.36833
     lng: 2.15331
@@ -155,6 +160,7 @@ places:
   - id: montjuic-castle
     name: Montjuïc Castle
     nameKo: 몬주익 성
+    localName: Castell de Montjuïc
     kind: castle
     lat: 41.36342
     lng: 2.16617
@@ -222,6 +228,7 @@ places:
   - id: magic-fountain
     name: Magic Fountain
     nameKo: 몬주익 마법의 분수
+    localName: Font Màgica
     kind: landmark
     lat: 41.37114
     lng: 2.15173

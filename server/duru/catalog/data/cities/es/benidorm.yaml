@@ -50,6 +50,7 @@ places:
   - id: poniente-beach
     name: Poniente Beach
     nameKo: 포니엔테 해변
+    localName: Platja de Ponent
     kind: beach
     lat: 38.5361
     lng: -0.1487
@@ -58,6 +59,7 @@ places:
   - id: penon-de-ifach
     name: Peñón de Ifach
     nameKo: 이파크 바위
+    localName: Penyal d'Ifac
     kind: nature
     lat: 38.63496
     lng: 0.07446

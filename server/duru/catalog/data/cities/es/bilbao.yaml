@@ -168,6 +168,7 @@ places:
   - id: algorta-old-port
     name: Algorta Old Port
     nameKo: 알고르타 옛 항구
+    localName: Portu Zaharra
     kind: district
     lat: 43.34951
     lng: -3.01484

@@ -43,6 +43,7 @@ places:
   - id: city-walls
     name: City Walls
     nameKo: 지로나 성벽
+    localName: Muralles de Girona
     kind: viewpoint
     lat: 41.9849
     lng: 2.82882
@@ -51,6 +52,7 @@ places:
   - id: jewish-history-museum
     name: Jewish History Museum
     nameKo: 유대인 역사 박물관
+    localName: Museu d'Història dels Jueus
     kind: museum
     lat: 41.98593
     lng: 2.82533

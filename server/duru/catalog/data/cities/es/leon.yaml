@@ -75,6 +75,7 @@ places:
   - id: musac
     name: MUSAC
     nameKo: 무삭 현대 미술관
+    localName: Museo de Arte Contemporáneo de Castilla y León
     kind: gallery
     lat: 42.60639
     lng: -5.58278

@@ -34,6 +34,7 @@ places:
   - id: prado-museum
     name: Prado Museum
     nameKo: 프라도 미술관
+    localName: Museo del Prado
     kind: gallery
     lat: 40.41389
     lng: -3.69222
@@ -43,6 +44,7 @@ places:
   - id: royal-palace
     name: Royal Palace
     nameKo: 마드리드 왕궁
+    localName: Palacio Real
     kind: palace
     lat: 40.41796
     lng: -3.71431
@@ -60,6 +62,7 @@ places:
   - id: retiro-park
     name: Retiro Park
     nameKo: 레티로 공원
+    localName: Parque del Retiro
     kind: park
     lat: 40.415
     lng: -3.68389
@@ -68,6 +71,7 @@ places:
   - id: reina-sofia-museum
     name: Reina Sofía Museum
     nameKo: 레이나 소피아 미술관
+    localName: Museo Reina Sofía
     kind: gallery
     lat: 40.40857
     lng: -3.694
@@ -85,6 +89,7 @@ places:
   - id: thyssen-bornemisza-museum
     name: Thyssen-Bornemisza Museum
     nameKo: 티센 보르네미사 미술관
+    localName: Museo Thyssen-Bornemisza
     kind: gallery
     lat: 40.41604
     lng: -3.69492
@@ -93,6 +98,7 @@ places:
   - id: temple-of-debod
     name: Temple of Debod
     nameKo: 데보드 신전
+    localName: Templo de Debod
     kind: viewpoint
     lat: 40.42405
     lng: -3.71778
@@ -110,6 +116,7 @@ places:
   - id: almudena-cathedral
     name: Almudena Cathedral
     nameKo: 알무데나 대성당
+    localName: Catedral de la Almudena
     kind: church
     lat: 40.41556
     lng: -3.71444
@@ -118,6 +125,7 @@ places:
   - id: cibeles-palace
     name: Cibeles Palace
     nameKo: 시벨레스 궁전
+    localName: Palacio de Cibeles
     kind: landmark
     lat: 40.41861
     lng: -3.69167
@@ -126,6 +134,7 @@ places:
   - id: crystal-palace
     name: Crystal Palace
     nameKo: 크리스털 궁전
+    localName: Palacio de Cristal
     kind: landmark
     lat: 40.41356
     lng: -3.68206
@@ -158,6 +167,7 @@ places:
   - id: royal-collections-gallery
     name: Royal Collections Gallery
     nameKo: 왕실 컬렉션 갤러리
+    localName: Galería de las Colecciones Reales
     kind: museum
     lat: 40.4157
     lng: -3.71545
@@ -166,6 +176,7 @@ places:
   - id: national-archaeological-museum
     name: National Archaeological Museum
     nameKo: 국립 고고학 박물관
+    localName: Museo Arqueológico Nacional
     kind: museum
     lat: 40.42365
     lng: -3.68942
@@ -183,6 +194,7 @@ places:
   - id: sabatini-gardens
     name: Sabatini Gardens
     nameKo: 사바티니 정원
+    localName: Jardines de Sabatini
     kind: park
     lat: 40.42021
     lng: -3.71394
@@ -225,6 +237,7 @@ places:
   - id: cerralbo-museum
     name: Cerralbo Museum
     nameKo: 세랄보 미술관
+    localName: Museo Cerralbo
     kind: museum
     lat: 40.42368
     lng: -3.71458

@@ -43,6 +43,7 @@ places:
   - id: seafront-promenade
     name: Seafront Promenade
     nameKo: 해변 산책로
+    localName: Paseo Marítimo
     kind: district
     lat: 36.50709
     lng: -4.88754

@@ -57,6 +57,7 @@ places:
   - id: nerja-cave
     name: Nerja Cave
     nameKo: 네르하 동굴
+    localName: Cueva de Nerja
     kind: nature
     lat: 36.762
     lng: -3.84486

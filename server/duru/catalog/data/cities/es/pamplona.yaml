@@ -73,6 +73,7 @@ places:
   - id: bullring
     name: Bullring
     nameKo: 팜플로나 투우장
+    localName: Plaza de Toros
     kind: landmark
     lat: 42.81587
     lng: -1.63955

@@ -53,6 +53,7 @@ places:
   - id: north-beach
     name: North Beach
     nameKo: 북쪽 해변
+    localName: Platja Nord
     kind: beach
     lat: 40.3679
     lng: 0.40461
@@ -69,6 +70,7 @@ places:
   - id: sea-museum
     name: Sea Museum
     nameKo: 바다 박물관
+    localName: Museu de la Mar
     kind: museum
     lat: 40.3573
     lng: 0.40819

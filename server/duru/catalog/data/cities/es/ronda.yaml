@@ -49,6 +49,7 @@ places:
   - id: bullring
     name: Bullring
     nameKo: 론다 투우장
+    localName: Plaza de Toros
     kind: landmark
     lat: 36.74237
     lng: -5.16707

@@ -126,6 +126,7 @@ places:
   - id: flamenco-dance-museum
     name: Flamenco Dance Museum
     nameKo: 플라멩코 박물관
+    localName: Museo del Baile Flamenco
     kind: theatre
     lat: 37.38905
     lng: -5.99123

@@ -84,6 +84,7 @@ places:
   - id: devil-s-bridge
     name: Devil's Bridge
     nameKo: 악마의 다리
+    localName: Aqüeducte de les Ferreres
     kind: landmark
     lat: 41.14556
     lng: 1.24389

@@ -86,6 +86,7 @@ places:
   - id: museum-of-nature-and-archaeology
     name: Museum of Nature and Archaeology
     nameKo: 자연 고고학 박물관
+    localName: Museo de Naturaleza y Arqueología
     kind: museum
     lat: 28.46395
     lng: -16.24947

@@ -69,6 +69,7 @@ places:
   - id: stone-bridge
     name: Stone Bridge
     nameKo: 피에드라 다리
+    localName: Puente de Piedra
     kind: viewpoint
     lat: 41.65722
     lng: -0.87528

@@ -60,6 +60,7 @@ places:
   - id: saint-salvi-cloister
     name: Saint-Salvi Cloister
     nameKo: 생살비 회랑
+    localName: Cloître Saint-Salvi
     kind: church
     lat: 43.92801
     lng: 2.1446

@@ -76,6 +76,7 @@ places:
   - id: museum-of-fine-arts
     name: Museum of Fine Arts
     nameKo: 앙제 미술관
+    localName: Musée des Beaux-Arts
     kind: gallery
     lat: 47.46889
     lng: -0.55472

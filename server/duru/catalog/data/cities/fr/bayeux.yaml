@@ -90,6 +90,7 @@ places:
   - id: battle-of-normandy-museum
     name: Battle of Normandy Museum
     nameKo: 노르망디 전투 박물관
+    localName: Musée Mémorial de la Bataille de Normandie
     kind: museum
     lat: 49.2735
     lng: -0.7115

@@ -109,6 +109,7 @@ places:
   - id: st-michaels-church
     name: St Michael's Church
     nameKo: 생미셸 성당
+    localName: Église Saint-Michel
     kind: church
     lat: 45.9239
     lng: 6.86814

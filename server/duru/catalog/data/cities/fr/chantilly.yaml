@@ -55,6 +55,7 @@ places:
   - id: great-stables
     name: Great Stables
     nameKo: 대마구간
+    localName: Grandes Écuries
     kind: museum
     lat: 49.19362
     lng: 2.47946

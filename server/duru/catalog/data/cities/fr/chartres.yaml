@@ -42,6 +42,7 @@ places:
   - id: chartres-cathedral
     name: Chartres Cathedral
     nameKo: 샤르트르 대성당
+    localName: Cathédrale Notre-Dame
     kind: church
     lat: 48.44778
     lng: 1.48778
@@ -59,6 +60,7 @@ places:
   - id: saint-pierre-church
     name: Saint-Pierre Church
     nameKo: 생피에르 성당
+    localName: Église Saint-Pierre
     kind: church
     lat: 48.4435
     lng: 1.49273

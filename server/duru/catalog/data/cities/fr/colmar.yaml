@@ -77,6 +77,7 @@ places:
   - id: toy-museum
     name: Toy Museum
     nameKo: 장난감 박물관
+    localName: Musée du Jouet
     kind: museum
     lat: 48.0792
     lng: 7.362

@@ -53,6 +53,7 @@ places:
   - id: deauville-beach
     name: Deauville Beach
     nameKo: 도빌 해변
+    localName: Plage de Deauville
     kind: beach
     lat: 49.362
     lng: 0.0673

@@ -78,6 +78,7 @@ places:
   - id: museum-of-fine-arts
     name: Museum of Fine Arts
     nameKo: 디종 미술관
+    localName: Musée des Beaux-Arts
     kind: gallery
     lat: 47.3216
     lng: 5.04267

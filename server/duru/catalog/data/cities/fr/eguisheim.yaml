@@ -51,6 +51,7 @@ places:
   - id: three-castles
     name: Three Castles
     nameKo: 세 개의 성
+    localName: Les Trois Châteaux
     kind: ruins
     lat: 48.03861
     lng: 7.27278

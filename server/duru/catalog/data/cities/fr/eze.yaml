@@ -41,6 +41,7 @@ places:
   - id: exotic-garden
     name: Exotic Garden
     nameKo: 에즈 열대 정원
+    localName: Jardin Exotique
     kind: park
     lat: 43.72806
     lng: 7.36111

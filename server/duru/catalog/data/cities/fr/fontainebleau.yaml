@@ -52,6 +52,7 @@ places:
   - id: forest-of-fontainebleau
     name: Forest of Fontainebleau
     nameKo: 퐁텐블로 숲
+    localName: Forêt de Fontainebleau
     kind: nature
     lat: 48.39704
     lng: 2.69236

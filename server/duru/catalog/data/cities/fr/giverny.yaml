@@ -53,6 +53,7 @@ places:
   - id: monets-house-and-gardens
     name: Monet's House and Gardens
     nameKo: 모네의 집과 정원
+    localName: Maison et jardins de Claude Monet
     kind: park
     lat: 49.0751
     lng: 1.5338

@@ -92,6 +92,7 @@ places:
   - id: old-bishops-palace
     name: Old Bishops' Palace
     nameKo: 옛 주교관 박물관
+    localName: Musée de l'Ancien Évêché
     kind: museum
     lat: 45.19302
     lng: 5.73214

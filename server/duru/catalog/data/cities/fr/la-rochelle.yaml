@@ -76,6 +76,7 @@ places:
   - id: town-hall
     name: Town Hall
     nameKo: 라로셸 시청
+    localName: Hôtel de Ville
     kind: landmark
     lat: 46.1596
     lng: -1.15125

@@ -78,6 +78,7 @@ places:
   - id: lourdes-castle
     name: Lourdes Castle
     nameKo: 루르드성
+    localName: Château fort de Lourdes
     kind: castle
     lat: 43.09667
     lng: -0.04917

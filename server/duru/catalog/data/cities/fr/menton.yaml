@@ -54,6 +54,7 @@ places:
   - id: basilica-of-st-michael
     name: Basilica of St Michael
     nameKo: 생미셸 성당
+    localName: Basilique Saint-Michel-Archange
     kind: church
     lat: 43.77699
     lng: 7.5071
@@ -62,6 +63,7 @@ places:
   - id: val-rahmeh-garden
     name: Val Rahmeh Garden
     nameKo: 발 라메 식물원
+    localName: Jardin botanique Val Rahmeh
     kind: park
     lat: 43.7847
     lng: 7.5112

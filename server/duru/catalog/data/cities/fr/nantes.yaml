@@ -42,6 +42,7 @@ places:
   - id: castle-of-the-dukes
     name: Castle of the Dukes
     nameKo: 브르타뉴 공작성
+    localName: Château des ducs de Bretagne
     kind: castle
     lat: 47.21614
     lng: -1.54914

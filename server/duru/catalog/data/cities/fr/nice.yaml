@@ -43,6 +43,7 @@ places:
   - id: castle-hill
     name: Castle Hill
     nameKo: 캐슬 힐
+    localName: Colline du Château
     kind: viewpoint
     lat: 43.696
     lng: 7.27968
@@ -51,6 +52,7 @@ places:
   - id: old-nice
     name: Old Nice
     nameKo: 니스 구시가
+    localName: Vieux-Nice
     kind: district
     lat: 43.69673
     lng: 7.27589

@@ -53,6 +53,7 @@ places:
   - id: arena-of-nimes
     name: Arena of Nîmes
     nameKo: 님 원형 경기장
+    localName: Arènes de Nîmes
     kind: ruins
     lat: 43.83489
     lng: 4.35963

@@ -35,6 +35,7 @@ places:
   - id: eiffel-tower
     name: Eiffel Tower
     nameKo: 에펠탑
+    localName: Tour Eiffel
     kind: landmark
     lat: 48.8583
     lng: 2.29448
@@ -44,6 +45,7 @@ places:
   - id: louvre
     name: Louvre Museum
     nameKo: 루브르 박물관
+    localName: Musée du Louvre
     kind: gallery
     lat: 48.86111
     lng: 2.33583
@@ -88,6 +90,7 @@ places:
   - id: palace-of-versailles
     name: Palace of Versailles
     nameKo: 베르사유 궁전
+    localName: Château de Versailles
     kind: palace
     lat: 48.80472
     lng: 2.12028
@@ -142,6 +145,7 @@ places:
   - id: luxembourg-gardens
     name: Luxembourg Gardens
     nameKo: 뤽상부르 공원
+    localName: Jardin du Luxembourg
     kind: park
     lat: 48.84694
     lng: 2.33722
@@ -167,6 +171,7 @@ places:
   - id: tuileries-garden
     name: Tuileries Garden
     nameKo: 튈르리 정원
+    localName: Jardin des Tuileries
     kind: park
     lat: 48.86389
     lng: 2.32611
@@ -311,6 +316,7 @@ places:
   - id: latin-quarter
     name: Latin Quarter
     nameKo: 라탱 지구
+    localName: Quartier latin
     kind: district
     lat: 48.84864
     lng: 2.34356

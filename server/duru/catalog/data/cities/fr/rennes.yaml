@@ -99,6 +99,7 @@ places:
   - id: museum-of-fine-arts
     name: Museum of Fine Arts
     nameKo: 렌 미술관
+    localName: Musée des Beaux-Arts
     kind: gallery
     lat: 48.10944
     lng: -1.675

@@ -67,6 +67,7 @@ places:
   - id: museum-of-fine-arts
     name: Museum of Fine Arts
     nameKo: 루앙 미술관
+    localName: Musée des Beaux-Arts
     kind: gallery
     lat: 49.44472
     lng: 1.09472
@@ -92,6 +93,7 @@ places:
   - id: joan-of-arc-tower
     name: Joan of Arc Tower
     nameKo: 잔 다르크 탑
+    localName: Tour Jeanne d'Arc
     kind: castle
     lat: 49.44639
     lng: 1.09444

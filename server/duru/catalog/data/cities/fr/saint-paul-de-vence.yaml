@@ -59,6 +59,7 @@ places:
   - id: rosary-chapel
     name: Rosary Chapel
     nameKo: 로사리오 예배당
+    localName: Chapelle du Rosaire
     kind: church
     lat: 43.7275
     lng: 7.11278

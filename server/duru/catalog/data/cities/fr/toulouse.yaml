@@ -111,6 +111,7 @@ places:
   - id: japanese-garden
     name: Japanese Garden
     nameKo: 일본 정원
+    localName: Jardin japonais
     kind: park
     lat: 43.61167
     lng: 1.43194

@@ -96,6 +96,7 @@ places:
   - id: museum-of-fine-arts
     name: Museum of Fine Arts
     nameKo: 투르 미술관
+    localName: Musée des Beaux-Arts
     kind: gallery
     lat: 47.3952
     lng: 0.6949

@@ -143,6 +143,7 @@ places:
   - id: bombed-out-church
     name: Bombed Out Church
     nameKo: 세인트 루크 교회
+    localName: St Luke's Church
     kind: ruins
     lat: 53.4017
     lng: -2.9752

@@ -44,6 +44,7 @@ places:
   - id: pakleni-islands
     name: Pakleni Islands
     nameKo: 파클레니 군도
+    localName: Paklinski otoci
     kind: beach
     lat: 43.16611
     lng: 16.375

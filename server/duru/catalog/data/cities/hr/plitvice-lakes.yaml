@@ -28,6 +28,7 @@ places:
   - id: great-waterfall
     name: Great Waterfall
     nameKo: 벨리키 폭포
+    localName: Veliki slap
     kind: nature
     lat: 44.90237
     lng: 15.60889
@@ -52,6 +53,7 @@ places:
   - id: lake-kozjak
     name: Lake Kozjak
     nameKo: 코자크 호수
+    localName: Jezero Kozjak
     kind: ride
     lat: 44.88045
     lng: 15.61604

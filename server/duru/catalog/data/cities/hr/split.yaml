@@ -52,6 +52,7 @@ places:
   - id: peristyle
     name: Peristyle
     nameKo: 열주 광장
+    localName: Peristil
     kind: square
     lat: 43.50819
     lng: 16.44014

@@ -35,6 +35,7 @@ places:
   - id: hungarian-parliament
     name: Hungarian Parliament
     nameKo: 국회의사당
+    localName: Országház
     kind: landmark
     lat: 47.50694
     lng: 19.04556
@@ -44,6 +45,7 @@ places:
   - id: fishermans-bastion
     name: Fisherman's Bastion
     nameKo: 어부의 요새
+    localName: Halászbástya
     kind: viewpoint
     lat: 47.50225
     lng: 19.0348
@@ -52,6 +54,7 @@ places:
   - id: buda-castle
     name: Buda Castle
     nameKo: 부다 왕궁
+    localName: Budavári Palota
     kind: palace
     lat: 47.49611
     lng: 19.03972
@@ -60,6 +63,7 @@ places:
   - id: szechenyi-thermal-bath
     name: Széchenyi Thermal Bath
     nameKo: 세체니 온천
+    localName: Széchenyi Gyógyfürdő
     kind: spa
     lat: 47.51833
     lng: 19.08222
@@ -68,6 +72,7 @@ places:
   - id: chain-bridge
     name: Chain Bridge
     nameKo: 세체니 다리
+    localName: Széchenyi lánchíd
     kind: landmark
     lat: 47.49891
     lng: 19.04353
@@ -76,6 +81,7 @@ places:
   - id: st-stephens-basilica
     name: St Stephen's Basilica
     nameKo: 성 이슈트반 대성당
+    localName: Szent István-bazilika
     kind: church
     lat: 47.50083
     lng: 19.05389
@@ -84,6 +90,7 @@ places:
   - id: matthias-church
     name: Matthias Church
     nameKo: 마차시 성당
+    localName: Mátyás-templom
     kind: church
     lat: 47.50194
     lng: 19.03417
@@ -92,6 +99,7 @@ places:
   - id: gellert-hill
     name: Gellért Hill
     nameKo: 겔레르트 언덕
+    localName: Gellért-hegy
     kind: viewpoint
     lat: 47.48639
     lng: 19.04583
@@ -100,6 +108,7 @@ places:
   - id: heroes-square
     name: Heroes' Square
     nameKo: 영웅 광장
+    localName: Hősök tere
     kind: square
     lat: 47.51528
     lng: 19.07806
@@ -108,6 +117,7 @@ places:
   - id: shoes-on-the-danube-bank
     name: Shoes on the Danube Bank
     nameKo: 다뉴브 강가의 신발
+    localName: Cipők a Duna-parton
     kind: landmark
     lat: 47.5039
     lng: 19.04478
@@ -116,6 +126,7 @@ places:
   - id: hungarian-state-opera
     name: Hungarian State Opera
     nameKo: 헝가리 국립 오페라 극장
+    localName: Magyar Állami Operaház
     kind: theatre
     lat: 47.50278
     lng: 19.05833
@@ -125,6 +136,7 @@ places:
   - id: dohany-street-synagogue
     name: Dohány Street Synagogue
     nameKo: 도하니 시나고그
+    localName: Dohány utcai zsinagóga
     kind: church
     lat: 47.4959
     lng: 19.0607
@@ -134,6 +146,7 @@ places:
   - id: vajdahunyad-castle
     name: Vajdahunyad Castle
     nameKo: 버이더후녀드성
+    localName: Vajdahunyad vára
     kind: castle
     lat: 47.51528
     lng: 19.08194
@@ -142,6 +155,7 @@ places:
   - id: rudas-baths
     name: Rudas Baths
     nameKo: 루다시 온천
+    localName: Rudas Gyógyfürdő
     kind: spa
     lat: 47.48909
     lng: 19.04787
@@ -150,6 +164,7 @@ places:
   - id: liberty-bridge
     name: Liberty Bridge
     nameKo: 자유의 다리
+    localName: Szabadság híd
     kind: landmark
     lat: 47.48556
     lng: 19.055
@@ -158,6 +173,7 @@ places:
   - id: margaret-island
     name: Margaret Island
     nameKo: 머르기트섬
+    localName: Margitsziget
     kind: park
     lat: 47.5275
     lng: 19.0475
@@ -166,6 +182,7 @@ places:
   - id: house-of-terror
     name: House of Terror
     nameKo: 테러 하우스
+    localName: Terror Háza
     kind: museum
     lat: 47.50683
     lng: 19.06514
@@ -175,6 +192,7 @@ places:
   - id: museum-of-fine-arts
     name: Museum of Fine Arts
     nameKo: 부다페스트 미술관
+    localName: Szépművészeti Múzeum
     kind: gallery
     lat: 47.51587
     lng: 19.07678
@@ -184,6 +202,7 @@ places:
   - id: hungarian-national-gallery
     name: Hungarian National Gallery
     nameKo: 헝가리 국립 미술관
+    localName: Magyar Nemzeti Galéria
     kind: gallery
     lat: 47.49623
     lng: 19.03977
@@ -193,6 +212,7 @@ places:
   - id: castle-hill-funicular
     name: Castle Hill Funicular
     nameKo: 부다 왕궁 푸니쿨라
+    localName: Budavári Sikló
     kind: ride
     lat: 47.49776
     lng: 19.03917
@@ -201,6 +221,7 @@ places:
   - id: andrassy-avenue
     name: Andrássy Avenue
     nameKo: 언드라시 거리
+    localName: Andrássy út
     kind: district
     lat: 47.50131
     lng: 19.05748
@@ -209,6 +230,7 @@ places:
   - id: hospital-in-the-rock
     name: Hospital in the Rock
     nameKo: 바위 속 병원
+    localName: Sziklakórház
     kind: museum
     lat: 47.50085
     lng: 19.03143
@@ -217,6 +239,7 @@ places:
   - id: hungarian-national-museum
     name: Hungarian National Museum
     nameKo: 헝가리 국립 박물관
+    localName: Magyar Nemzeti Múzeum
     kind: museum
     lat: 47.49111
     lng: 19.06278
@@ -226,6 +249,7 @@ places:
   - id: castle-garden-bazaar
     name: Castle Garden Bazaar
     nameKo: 바르케르트 바자르
+    localName: Várkert Bazár
     kind: park
     lat: 47.4948
     lng: 19.0419

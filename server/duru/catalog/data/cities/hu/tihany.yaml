@@ -44,6 +44,7 @@ places:
   - id: inner-lake
     name: Inner Lake
     nameKo: 벨쇠 호수
+    localName: Belső-tó
     kind: nature
     lat: 46.9081
     lng: 17.8813
@@ -52,6 +53,7 @@ places:
   - id: hermits-caves
     name: Hermits' Caves
     nameKo: 은수자 동굴
+    localName: Barátlakások
     kind: ruins
     lat: 46.9227
     lng: 17.8788

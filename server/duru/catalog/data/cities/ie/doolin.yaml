@@ -42,6 +42,7 @@ places:
   - id: doolin-cave
     name: Doolin Cave
     nameKo: 둘린 동굴
+    localName: Pol an Ionain
     kind: nature
     lat: 53.04194
     lng: -9.345

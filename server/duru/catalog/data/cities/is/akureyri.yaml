@@ -51,6 +51,7 @@ places:
   - id: akureyri-church
     name: Akureyri Church
     nameKo: 아쿠레이리 교회
+    localName: Akureyrarkirkja
     kind: church
     lat: 65.67984
     lng: -18.09097

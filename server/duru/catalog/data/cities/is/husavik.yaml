@@ -50,6 +50,7 @@ places:
   - id: husavik-church
     name: Húsavík Church
     nameKo: 후사비크 교회
+    localName: Húsavíkurkirkja
     kind: church
     lat: 66.04597
     lng: -17.34219

@@ -71,6 +71,7 @@ places:
   - id: lava-tunnel
     name: Lava Tunnel
     nameKo: 용암 동굴
+    localName: Raufarhólshellir
     kind: nature
     lat: 63.93977
     lng: -21.39562

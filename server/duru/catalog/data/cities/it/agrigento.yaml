@@ -48,6 +48,7 @@ places:
   - id: valley-of-the-temples
     name: Valley of the Temples
     nameKo: 신전의 계곡
+    localName: Valle dei Templi
     kind: ruins
     lat: 37.28972
     lng: 13.59

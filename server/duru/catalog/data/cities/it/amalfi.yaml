@@ -45,6 +45,7 @@ places:
   - id: paper-museum
     name: Paper Museum
     nameKo: 종이 박물관
+    localName: Museo della Carta
     kind: museum
     lat: 40.63971
     lng: 14.60014
@@ -53,6 +54,7 @@ places:
   - id: amalfi-harbour
     name: Amalfi Harbour
     nameKo: 아말피 항구
+    localName: Porto di Amalfi
     kind: viewpoint
     lat: 40.63172
     lng: 14.59706
@@ -70,6 +72,7 @@ places:
   - id: arsenal
     name: Arsenal
     nameKo: 아말피 조선소
+    localName: Arsenale di Amalfi
     kind: museum
     lat: 40.63381
     lng: 14.60205
@@ -86,6 +89,7 @@ places:
   - id: emerald-grotto
     name: Emerald Grotto
     nameKo: 에메랄드 동굴
+    localName: Grotta dello Smeraldo
     kind: nature
     lat: 40.615
     lng: 14.56694

@@ -53,6 +53,7 @@ places:
   - id: lake-carezza
     name: Lake Carezza
     nameKo: 카레차 호수
+    localName: Lago di Carezza / Karersee
     kind: nature
     lat: 46.40917
     lng: 11.575

@@ -49,6 +49,7 @@ places:
   - id: elephant-tower
     name: Elephant Tower
     nameKo: 코끼리 탑
+    localName: Torre dell'Elefante
     kind: landmark
     lat: 39.21796
     lng: 9.11494

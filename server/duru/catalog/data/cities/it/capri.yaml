@@ -61,6 +61,7 @@ places:
   - id: la-piazzetta
     name: La Piazzetta
     nameKo: 움베르토 1세 광장
+    localName: Piazza Umberto I
     kind: square
     lat: 40.55083
     lng: 14.2425

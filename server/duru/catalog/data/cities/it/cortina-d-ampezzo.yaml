@@ -82,6 +82,7 @@ places:
   - id: lake-braies
     name: Lake Braies
     nameKo: 브라이에스 호수
+    localName: Lago di Braies / Pragser Wildsee
     kind: nature
     lat: 46.69361
     lng: 12.085

@@ -27,6 +27,7 @@ places:
   - id: violin-museum
     name: Violin Museum
     nameKo: 바이올린 박물관
+    localName: Museo del Violino
     kind: museum
     lat: 45.13128
     lng: 10.02315

@@ -59,6 +59,7 @@ places:
   - id: lake-braies
     name: Lake Braies
     nameKo: 브라이에스 호수
+    localName: Lago di Braies / Pragser Wildsee
     kind: nature
     lat: 46.69361
     lng: 12.085
@@ -68,6 +69,7 @@ places:
   - id: lake-dobbiaco
     name: Lake Dobbiaco
     nameKo: 도비아코 호수
+    localName: Lago di Dobbiaco / Toblacher See
     kind: nature
     lat: 46.70306
     lng: 12.21917
@@ -76,6 +78,7 @@ places:
   - id: lake-landro
     name: Lake Landro
     nameKo: 란드로 호수
+    localName: Lago di Landro / Dürrensee
     kind: viewpoint
     lat: 46.63
     lng: 12.23194

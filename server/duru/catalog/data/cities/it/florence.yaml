@@ -36,6 +36,7 @@ places:
   - id: florence-cathedral
     name: Florence Cathedral
     nameKo: 피렌체 두오모
+    localName: Santa Maria del Fiore
     kind: church
     lat: 43.77306
     lng: 11.25694
@@ -45,6 +46,7 @@ places:
   - id: uffizi-gallery
     name: Uffizi Gallery
     nameKo: 우피치 미술관
+    localName: Galleria degli Uffizi
     kind: gallery
     lat: 43.76833
     lng: 11.25528
@@ -55,6 +57,7 @@ places:
   - id: brunelleschi-s-dome
     name: Brunelleschi's Dome
     nameKo: 두오모 쿠폴라
+    localName: Cupola del Brunelleschi
     kind: viewpoint
     lat: 43.7731
     lng: 11.257
@@ -98,6 +101,7 @@ places:
   - id: giotto-s-campanile
     name: Giotto's Campanile
     nameKo: 조토의 종탑
+    localName: Campanile di Giotto
     kind: viewpoint
     lat: 43.77307
     lng: 11.25579
@@ -132,6 +136,7 @@ places:
   - id: boboli-gardens
     name: Boboli Gardens
     nameKo: 보볼리 정원
+    localName: Giardino di Boboli
     kind: park
     lat: 43.76528
     lng: 11.24997
@@ -140,6 +145,7 @@ places:
   - id: baptistery
     name: Baptistery
     nameKo: 산 조반니 세례당
+    localName: Battistero di San Giovanni
     kind: church
     lat: 43.77306
     lng: 11.255
@@ -148,6 +154,7 @@ places:
   - id: medici-chapels
     name: Medici Chapels
     nameKo: 메디치 예배당
+    localName: Cappelle Medicee
     kind: church
     lat: 43.7752
     lng: 11.25312
@@ -173,6 +180,7 @@ places:
   - id: opera-del-duomo-museum
     name: Opera del Duomo Museum
     nameKo: 두오모 오페라 박물관
+    localName: Museo dell'Opera del Duomo
     kind: museum
     lat: 43.7731
     lng: 11.258
@@ -197,6 +205,7 @@ places:
   - id: san-marco-museum
     name: San Marco Museum
     nameKo: 산 마르코 미술관
+    localName: Museo di San Marco
     kind: museum
     lat: 43.7779
     lng: 11.25939
@@ -231,6 +240,7 @@ places:
   - id: brancacci-chapel
     name: Brancacci Chapel
     nameKo: 브란카치 예배당
+    localName: Cappella Brancacci
     kind: church
     lat: 43.76845
     lng: 11.24403
@@ -308,6 +318,7 @@ places:
   - id: laurentian-library
     name: Laurentian Library
     nameKo: 라우렌치아나 도서관
+    localName: Biblioteca Medicea Laurenziana
     kind: landmark
     lat: 43.77466
     lng: 11.25454

@@ -49,6 +49,7 @@ places:
   - id: gubbio-cathedral
     name: Gubbio Cathedral
     nameKo: 구비오 대성당
+    localName: Duomo di Gubbio
     kind: church
     lat: 43.35376
     lng: 12.57999

@@ -61,6 +61,7 @@ places:
   - id: naval-museum
     name: Naval Museum
     nameKo: 해군 박물관
+    localName: Museo Tecnico Navale
     kind: museum
     lat: 44.10174
     lng: 9.82041

@@ -57,6 +57,7 @@ places:
   - id: ducal-palace
     name: Ducal Palace
     nameKo: 두칼레 궁전
+    localName: Palazzo Ducale
     kind: palace
     lat: 45.15967
     lng: 10.79722

@@ -35,6 +35,7 @@ places:
   - id: milan-cathedral
     name: Milan Cathedral
     nameKo: 밀라노 두오모
+    localName: Duomo di Milano
     kind: church
     lat: 45.46397
     lng: 9.19058
@@ -44,6 +45,7 @@ places:
   - id: the-last-supper
     name: The Last Supper
     nameKo: 최후의 만찬
+    localName: Cenacolo Vinciano
     kind: gallery
     lat: 45.46601
     lng: 9.17041
@@ -62,6 +64,7 @@ places:
   - id: sforza-castle
     name: Sforza Castle
     nameKo: 스포르체스코 성
+    localName: Castello Sforzesco
     kind: castle
     lat: 45.47101
     lng: 9.17969
@@ -189,6 +192,7 @@ places:
   - id: monumental-cemetery
     name: Monumental Cemetery
     nameKo: 기념 묘지
+    localName: Cimitero Monumentale
     kind: park
     lat: 45.48577
     lng: 9.17907
@@ -232,6 +236,7 @@ places:
   - id: columns-of-san-lorenzo
     name: Columns of San Lorenzo
     nameKo: 산 로렌초 기둥
+    localName: Colonne di San Lorenzo
     kind: ruins
     lat: 45.45825
     lng: 9.18103

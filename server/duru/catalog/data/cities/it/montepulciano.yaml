@@ -66,6 +66,7 @@ places:
   - id: civic-museum
     name: Civic Museum
     nameKo: 시립 박물관
+    localName: Museo Civico
     kind: museum
     lat: 43.09348
     lng: 11.78095

@@ -50,6 +50,7 @@ places:
   - id: alpe-di-siusi
     name: Alpe di Siusi
     nameKo: 알페 디 시우시
+    localName: Seiser Alm
     kind: nature
     lat: 46.54111
     lng: 11.64472

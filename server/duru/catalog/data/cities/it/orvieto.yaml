@@ -41,6 +41,7 @@ places:
   - id: st-patrick-s-well
     name: St Patrick's Well
     nameKo: 성 파트리치오 우물
+    localName: Pozzo di San Patrizio
     kind: landmark
     lat: 42.72254
     lng: 12.12044

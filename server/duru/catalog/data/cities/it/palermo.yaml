@@ -100,6 +100,7 @@ places:
   - id: capuchin-catacombs
     name: Capuchin Catacombs
     nameKo: 카푸친 카타콤베
+    localName: Catacombe dei Cappuccini
     kind: landmark
     lat: 38.11167
     lng: 13.33917

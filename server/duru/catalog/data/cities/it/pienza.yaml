@@ -46,6 +46,7 @@ places:
   - id: pienza-cathedral
     name: Pienza Cathedral
     nameKo: 피엔차 대성당
+    localName: Duomo di Pienza
     kind: church
     lat: 43.07633
     lng: 11.67914

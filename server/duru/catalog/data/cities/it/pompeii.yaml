@@ -41,6 +41,7 @@ places:
   - id: pompeii-archaeological-park
     name: Pompeii Archaeological Park
     nameKo: 폼페이 유적
+    localName: Parco Archeologico di Pompei
     kind: ruins
     lat: 40.75056
     lng: 14.48972
@@ -84,6 +85,7 @@ places:
   - id: shrine-of-our-lady
     name: Shrine of Our Lady
     nameKo: 폼페이 성모 성지
+    localName: Santuario della Beata Vergine del Rosario
     kind: church
     lat: 40.75
     lng: 14.50056

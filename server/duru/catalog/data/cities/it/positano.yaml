@@ -62,6 +62,7 @@ places:
   - id: roman-villa-museum
     name: Roman Villa Museum
     nameKo: 로마 빌라 박물관
+    localName: Museo Archeologico Romano
     kind: museum
     lat: 40.6285
     lng: 14.48689
@@ -79,6 +80,7 @@ places:
   - id: emerald-grotto
     name: Emerald Grotto
     nameKo: 에메랄드 동굴
+    localName: Grotta dello Smeraldo
     kind: nature
     lat: 40.615
     lng: 14.56694

@@ -49,6 +49,7 @@ places:
   - id: ravello-cathedral
     name: Ravello Cathedral
     nameKo: 라벨로 대성당
+    localName: Duomo di Ravello
     kind: church
     lat: 40.6493
     lng: 14.612

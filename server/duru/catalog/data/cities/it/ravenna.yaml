@@ -67,6 +67,7 @@ places:
   - id: neonian-baptistery
     name: Neonian Baptistery
     nameKo: 네오니아노 세례당
+    localName: Battistero Neoniano
     kind: church
     lat: 44.41559
     lng: 12.19728

@@ -59,6 +59,7 @@ places:
   - id: tiberius-bridge
     name: Tiberius Bridge
     nameKo: 티베리우스 다리
+    localName: Ponte di Tiberio
     kind: landmark
     lat: 44.06367
     lng: 12.56383

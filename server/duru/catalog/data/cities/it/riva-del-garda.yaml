@@ -72,6 +72,7 @@ places:
   - id: malcesine-castle
     name: Malcesine Castle
     nameKo: 말체시네 성
+    localName: Castello Scaligero
     kind: castle
     lat: 45.76617
     lng: 10.80848

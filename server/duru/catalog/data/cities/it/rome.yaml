@@ -34,6 +34,7 @@ places:
   - id: colosseum
     name: Colosseum
     nameKo: 콜로세움
+    localName: Colosseo
     kind: ruins
     lat: 41.89028
     lng: 12.49222
@@ -43,6 +44,7 @@ places:
   - id: vatican-museums
     name: Vatican Museums
     nameKo: 바티칸 박물관
+    localName: Musei Vaticani
     kind: gallery
     lat: 41.90639
     lng: 12.45444
@@ -53,6 +55,7 @@ places:
   - id: st-peter-s-basilica
     name: St. Peter's Basilica
     nameKo: 성 베드로 대성당
+    localName: Basilica di San Pietro
     kind: church
     lat: 41.90222
     lng: 12.45342
@@ -61,6 +64,7 @@ places:
   - id: trevi-fountain
     name: Trevi Fountain
     nameKo: 트레비 분수
+    localName: Fontana di Trevi
     kind: landmark
     lat: 41.90083
     lng: 12.48306
@@ -77,6 +81,7 @@ places:
   - id: roman-forum
     name: Roman Forum
     nameKo: 포로 로마노
+    localName: Foro Romano
     kind: ruins
     lat: 41.8922
     lng: 12.4852
@@ -85,6 +90,7 @@ places:
   - id: spanish-steps
     name: Spanish Steps
     nameKo: 스페인 계단
+    localName: Scalinata di Trinità dei Monti
     kind: landmark
     lat: 41.90611
     lng: 12.48278
@@ -120,6 +126,7 @@ places:
   - id: palatine-hill
     name: Palatine Hill
     nameKo: 팔라티노 언덕
+    localName: Palatino
     kind: ruins
     lat: 41.88833
     lng: 12.48694
@@ -128,6 +135,7 @@ places:
   - id: st-peter-s-square
     name: St. Peter's Square
     nameKo: 성 베드로 광장
+    localName: Piazza San Pietro
     kind: square
     lat: 41.90218
     lng: 12.45724
@@ -152,6 +160,7 @@ places:
   - id: capitoline-museums
     name: Capitoline Museums
     nameKo: 카피톨리노 박물관
+    localName: Musei Capitolini
     kind: museum
     lat: 41.89306
     lng: 12.48278
@@ -160,6 +169,7 @@ places:
   - id: mouth-of-truth
     name: Mouth of Truth
     nameKo: 진실의 입
+    localName: Bocca della Verità
     kind: landmark
     lat: 41.8881
     lng: 12.4815
@@ -168,6 +178,7 @@ places:
   - id: pincio-terrace
     name: Pincio Terrace
     nameKo: 핀초 언덕
+    localName: Terrazza del Pincio
     kind: viewpoint
     lat: 41.91125
     lng: 12.47872
@@ -192,6 +203,7 @@ places:
   - id: orange-garden
     name: Orange Garden
     nameKo: 오렌지 정원
+    localName: Giardino degli Aranci
     kind: viewpoint
     lat: 41.88543
     lng: 12.47991
@@ -208,6 +220,7 @@ places:
   - id: st-john-lateran
     name: St John Lateran
     nameKo: 라테라노 대성당
+    localName: San Giovanni in Laterano
     kind: church
     lat: 41.88591
     lng: 12.50616
@@ -216,6 +229,7 @@ places:
   - id: baths-of-caracalla
     name: Baths of Caracalla
     nameKo: 카라칼라 욕장
+    localName: Terme di Caracalla
     kind: ruins
     lat: 41.88026
     lng: 12.49276
@@ -225,6 +239,7 @@ places:
   - id: arch-of-constantine
     name: Arch of Constantine
     nameKo: 콘스탄티누스 개선문
+    localName: Arco di Costantino
     kind: landmark
     lat: 41.88983
     lng: 12.49061
@@ -249,6 +264,7 @@ places:
   - id: janiculum
     name: Janiculum
     nameKo: 자니콜로 언덕
+    localName: Gianicolo
     kind: viewpoint
     lat: 41.89148
     lng: 12.46139

@@ -69,6 +69,7 @@ places:
   - id: russian-church
     name: Russian Church
     nameKo: 러시아 정교회
+    localName: Chiesa Russa
     kind: church
     lat: 43.81447
     lng: 7.77039

@@ -90,6 +90,7 @@ places:
   - id: medici-fortress
     name: Medici Fortress
     nameKo: 메디치 요새
+    localName: Fortezza Medicea
     kind: viewpoint
     lat: 43.32228
     lng: 11.32358

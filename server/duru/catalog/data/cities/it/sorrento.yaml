@@ -62,6 +62,7 @@ places:
   - id: valley-of-the-mills
     name: Valley of the Mills
     nameKo: 물레방아 계곡
+    localName: Vallone dei Mulini
     kind: viewpoint
     lat: 40.62508
     lng: 14.37632

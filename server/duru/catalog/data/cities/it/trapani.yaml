@@ -43,6 +43,7 @@ places:
   - id: trapani-salt-pans
     name: Trapani Salt Pans
     nameKo: 트라파니 염전
+    localName: Saline di Trapani e Paceco
     kind: nature
     lat: 37.98694
     lng: 12.51083

@@ -78,6 +78,7 @@ places:
   - id: neptune-fountain
     name: Neptune Fountain
     nameKo: 넵투누스 분수
+    localName: Fontana del Nettuno
     kind: landmark
     lat: 46.0675
     lng: 11.12139

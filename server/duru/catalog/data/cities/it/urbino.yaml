@@ -35,6 +35,7 @@ places:
   - id: ducal-palace
     name: Ducal Palace
     nameKo: 두칼레 궁전
+    localName: Palazzo Ducale
     kind: palace
     lat: 43.72424
     lng: 12.63599
@@ -44,6 +45,7 @@ places:
   - id: raphael-s-house
     name: Raphael's House
     nameKo: 라파엘로 생가
+    localName: Casa Natale di Raffaello
     kind: museum
     lat: 43.72705
     lng: 12.63536

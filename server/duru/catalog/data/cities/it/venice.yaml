@@ -36,6 +36,7 @@ places:
   - id: st-mark-s-basilica
     name: St Mark's Basilica
     nameKo: 산마르코 대성당
+    localName: Basilica di San Marco
     kind: church
     lat: 45.43444
     lng: 12.33972
@@ -45,6 +46,7 @@ places:
   - id: st-mark-s-square
     name: St Mark's Square
     nameKo: 산마르코 광장
+    localName: Piazza San Marco
     kind: square
     lat: 45.434
     lng: 12.338
@@ -53,6 +55,7 @@ places:
   - id: doge-s-palace
     name: Doge's Palace
     nameKo: 두칼레 궁전
+    localName: Palazzo Ducale
     kind: palace
     lat: 45.43367
     lng: 12.34042
@@ -62,6 +65,7 @@ places:
   - id: rialto-bridge
     name: Rialto Bridge
     nameKo: 리알토 다리
+    localName: Ponte di Rialto
     kind: landmark
     lat: 45.43801
     lng: 12.33564
@@ -86,6 +90,7 @@ places:
   - id: st-mark-s-campanile
     name: St Mark's Campanile
     nameKo: 산마르코 종탑
+    localName: Campanile di San Marco
     kind: viewpoint
     lat: 45.43403
     lng: 12.33903
@@ -94,6 +99,7 @@ places:
   - id: bridge-of-sighs
     name: Bridge of Sighs
     nameKo: 탄식의 다리
+    localName: Ponte dei Sospiri
     kind: landmark
     lat: 45.43406
     lng: 12.34086
@@ -135,6 +141,7 @@ places:
   - id: accademia-bridge
     name: Accademia Bridge
     nameKo: 아카데미아 다리
+    localName: Ponte dell'Accademia
     kind: viewpoint
     lat: 45.43166
     lng: 12.32899
@@ -151,6 +158,7 @@ places:
   - id: frari-basilica
     name: Frari Basilica
     nameKo: 프라리 성당
+    localName: Santa Maria Gloriosa dei Frari
     kind: church
     lat: 45.43693
     lng: 12.32649
@@ -217,6 +225,7 @@ places:
   - id: torcello-cathedral
     name: Torcello Cathedral
     nameKo: 토르첼로 대성당
+    localName: Basilica di Santa Maria Assunta
     kind: church
     lat: 45.4982
     lng: 12.4193

@@ -132,6 +132,7 @@ places:
   - id: bastion-hill
     name: Bastion Hill
     nameKo: 바스테이칼른스 공원
+    localName: Bastejkalns
     kind: park
     lat: 56.95189
     lng: 24.11042

@@ -99,6 +99,7 @@ places:
   - id: trophy-of-augustus
     name: Trophy of Augustus
     nameKo: 아우구스투스 전승비
+    localName: Trophée d'Auguste
     kind: ruins
     lat: 43.74478
     lng: 7.4018

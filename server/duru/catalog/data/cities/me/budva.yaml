@@ -44,6 +44,7 @@ places:
   - id: citadel
     name: Citadel
     nameKo: 시타델
+    localName: Citadela
     kind: castle
     lat: 42.27705
     lng: 18.83826

@@ -57,6 +57,7 @@ places:
   - id: st-george-island
     name: St George Island
     nameKo: 성 조르제섬
+    localName: Sveti Đorđe
     kind: viewpoint
     lat: 42.48556
     lng: 18.6907

@@ -54,6 +54,7 @@ places:
   - id: anne-frank-house
     name: Anne Frank House
     nameKo: 안네 프랑크의 집
+    localName: Anne Frank Huis
     kind: museum
     lat: 52.37534
     lng: 4.88426
@@ -79,6 +80,7 @@ places:
   - id: royal-palace
     name: Royal Palace
     nameKo: 암스테르담 왕궁
+    localName: Koninklijk Paleis
     kind: palace
     lat: 52.37317
     lng: 4.89136
@@ -128,6 +130,7 @@ places:
   - id: rembrandt-house
     name: Rembrandt House
     nameKo: 렘브란트의 집
+    localName: Museum Rembrandthuis
     kind: museum
     lat: 52.36944
     lng: 4.90139
@@ -217,6 +220,7 @@ places:
   - id: our-lord-in-the-attic
     name: Our Lord in the Attic
     nameKo: 다락방 교회 박물관
+    localName: Ons' Lieve Heer op Solder
     kind: museum
     lat: 52.37508
     lng: 4.89936

@@ -45,6 +45,7 @@ places:
   - id: town-hall
     name: Town Hall
     nameKo: 하우다 시청사
+    localName: Stadhuis
     kind: landmark
     lat: 52.01154
     lng: 4.71046

@@ -43,6 +43,7 @@ places:
   - id: erasmus-bridge
     name: Erasmus Bridge
     nameKo: 에라스무스 다리
+    localName: Erasmusbrug
     kind: landmark
     lat: 51.90864
     lng: 4.48654

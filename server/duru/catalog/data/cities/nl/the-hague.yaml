@@ -145,6 +145,7 @@ places:
   - id: prison-gate
     name: Prison Gate
     nameKo: 헤방언포르트 감옥
+    localName: Gevangenpoort
     kind: museum
     lat: 52.07967
     lng: 4.31028

@@ -63,6 +63,7 @@ places:
   - id: art-nouveau-centre
     name: Art Nouveau Centre
     nameKo: 아르누보 센터
+    localName: Jugendstilsenteret
     kind: museum
     lat: 62.47101
     lng: 6.15109

@@ -56,6 +56,7 @@ places:
   - id: alta-canyon
     name: Alta Canyon
     nameKo: 알타 협곡
+    localName: Sautso
     kind: nature
     lat: 69.75771
     lng: 23.72419

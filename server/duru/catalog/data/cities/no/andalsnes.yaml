@@ -79,6 +79,7 @@ places:
   - id: troll-wall
     name: Troll Wall
     nameKo: 트롤 벽
+    localName: Trollveggen
     kind: viewpoint
     lat: 62.48627
     lng: 7.71889

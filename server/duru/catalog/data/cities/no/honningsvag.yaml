@@ -67,6 +67,7 @@ places:
   - id: north-cape-museum
     name: North Cape Museum
     nameKo: 노르카프 박물관
+    localName: Nordkappmuseet
     kind: museum
     lat: 70.98257
     lng: 25.96782

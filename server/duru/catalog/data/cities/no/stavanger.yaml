@@ -101,6 +101,7 @@ places:
   - id: swords-in-rock
     name: Swords in Rock
     nameKo: 바위에 꽂힌 검
+    localName: Sverd i fjell
     kind: landmark
     lat: 58.9414
     lng: 5.67134

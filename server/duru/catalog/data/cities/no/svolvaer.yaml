@@ -64,6 +64,7 @@ places:
   - id: lofoten-cathedral
     name: Lofoten Cathedral
     nameKo: 로포텐 성당
+    localName: Vågan kirke
     kind: church
     lat: 68.2157
     lng: 14.4832

@@ -62,6 +62,7 @@ places:
   - id: town-hall
     name: Town Hall
     nameKo: 쳉스토호바 시청
+    localName: Ratusz
     kind: museum
     lat: 50.81124
     lng: 19.11319

@@ -78,6 +78,7 @@ places:
   - id: the-crane
     name: The Crane
     nameKo: 목조 크레인
+    localName: Żuraw
     kind: landmark
     lat: 54.35056
     lng: 18.6575

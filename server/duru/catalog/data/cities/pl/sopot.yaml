@@ -45,6 +45,7 @@ places:
   - id: crooked-house
     name: Crooked House
     nameKo: 크시비 도메크
+    localName: Krzywy Domek
     kind: landmark
     lat: 54.44434
     lng: 18.56661

@@ -51,6 +51,7 @@ places:
   - id: fishermen-s-beach
     name: Fishermen's Beach
     nameKo: 어부의 해변
+    localName: Praia dos Pescadores
     kind: beach
     lat: 37.0869
     lng: -8.24975

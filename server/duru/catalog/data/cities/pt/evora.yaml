@@ -49,6 +49,7 @@ places:
   - id: chapel-of-bones
     name: Chapel of Bones
     nameKo: 뼈 예배당
+    localName: Capela dos Ossos
     kind: church
     lat: 38.56889
     lng: -7.90833

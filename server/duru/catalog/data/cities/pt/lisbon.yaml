@@ -36,6 +36,7 @@ places:
   - id: jeronimos-monastery
     name: Jerónimos Monastery
     nameKo: 제로니무스 수도원
+    localName: Mosteiro dos Jerónimos
     kind: church
     lat: 38.69785
     lng: -9.2056
@@ -46,6 +47,7 @@ places:
   - id: belem-tower
     name: Belém Tower
     nameKo: 벨렝탑
+    localName: Torre de Belém
     kind: landmark
     lat: 38.69139
     lng: -9.21583
@@ -55,6 +57,7 @@ places:
   - id: sao-jorge-castle
     name: São Jorge Castle
     nameKo: 상 조르즈 성
+    localName: Castelo de São Jorge
     kind: castle
     lat: 38.71389
     lng: -9.13333
@@ -79,6 +82,7 @@ places:
   - id: santa-luzia-viewpoint
     name: Santa Luzia Viewpoint
     nameKo: 산타 루지아 전망대
+    localName: Miradouro de Santa Luzia
     kind: viewpoint
     lat: 38.71169
     lng: -9.13021
@@ -87,6 +91,7 @@ places:
   - id: senhora-do-monte-viewpoint
     name: Senhora do Monte Viewpoint
     nameKo: 세뇨라 두 몬트 전망대
+    localName: Miradouro da Senhora do Monte
     kind: viewpoint
     lat: 38.71889
     lng: -9.13278
@@ -95,6 +100,7 @@ places:
   - id: lisbon-cathedral
     name: Lisbon Cathedral
     nameKo: 리스본 대성당
+    localName: Sé de Lisboa
     kind: church
     lat: 38.70985
     lng: -9.13298
@@ -103,6 +109,7 @@ places:
   - id: santa-justa-lift
     name: Santa Justa Lift
     nameKo: 산타 주스타 엘리베이터
+    localName: Elevador de Santa Justa
     kind: landmark
     lat: 38.71194
     lng: -9.13917
@@ -111,6 +118,7 @@ places:
   - id: monument-to-the-discoveries
     name: Monument to the Discoveries
     nameKo: 발견 기념비
+    localName: Padrão dos Descobrimentos
     kind: landmark
     lat: 38.69368
     lng: -9.20569
@@ -119,6 +127,7 @@ places:
   - id: carmo-convent
     name: Carmo Convent
     nameKo: 카르무 수도원
+    localName: Convento do Carmo
     kind: ruins
     lat: 38.71222
     lng: -9.14
@@ -136,6 +145,7 @@ places:
   - id: sao-pedro-de-alcantara-viewpoint
     name: São Pedro de Alcântara Viewpoint
     nameKo: 상 페드루 드 알칸타라 전망대
+    localName: Miradouro de São Pedro de Alcântara
     kind: viewpoint
     lat: 38.71528
     lng: -9.14444
@@ -144,6 +154,7 @@ places:
   - id: rua-augusta-arch
     name: Rua Augusta Arch
     nameKo: 아우구스타 개선문
+    localName: Arco da Rua Augusta
     kind: viewpoint
     lat: 38.7084
     lng: -9.1368
@@ -177,6 +188,7 @@ places:
   - id: national-tile-museum
     name: National Tile Museum
     nameKo: 국립 아줄레주 박물관
+    localName: Museu Nacional do Azulejo
     kind: museum
     lat: 38.7244
     lng: -9.11389
@@ -194,6 +206,7 @@ places:
   - id: graca-viewpoint
     name: Graça Viewpoint
     nameKo: 그라사 전망대
+    localName: Miradouro da Graça
     kind: viewpoint
     lat: 38.71633
     lng: -9.1315
@@ -210,6 +223,7 @@ places:
   - id: national-pantheon
     name: National Pantheon
     nameKo: 국립 판테온
+    localName: Panteão Nacional
     kind: landmark
     lat: 38.715
     lng: -9.125

@@ -36,6 +36,7 @@ places:
   - id: dom-luis-i-bridge
     name: Dom Luís I Bridge
     nameKo: 동 루이스 1세 다리
+    localName: Ponte Dom Luís I
     kind: landmark
     lat: 41.13972
     lng: -8.60944
@@ -61,6 +62,7 @@ places:
   - id: sao-bento-station
     name: São Bento Station
     nameKo: 상 벤투역
+    localName: Estação de São Bento
     kind: landmark
     lat: 41.14542
     lng: -8.6104
@@ -69,6 +71,7 @@ places:
   - id: clerigos-tower
     name: Clérigos Tower
     nameKo: 클레리구스 탑
+    localName: Torre dos Clérigos
     kind: viewpoint
     lat: 41.14565
     lng: -8.61464
@@ -85,6 +88,7 @@ places:
   - id: porto-cathedral
     name: Porto Cathedral
     nameKo: 포르투 대성당
+    localName: Sé do Porto
     kind: church
     lat: 41.14282
     lng: -8.6112
@@ -110,6 +114,7 @@ places:
   - id: chapel-of-souls
     name: Chapel of Souls
     nameKo: 알마스 성당
+    localName: Capela das Almas
     kind: church
     lat: 41.14986
     lng: -8.60556
@@ -118,6 +123,7 @@ places:
   - id: carmo-church
     name: Carmo Church
     nameKo: 카르무 성당
+    localName: Igreja do Carmo
     kind: church
     lat: 41.14749
     lng: -8.61627
@@ -126,6 +132,7 @@ places:
   - id: sao-francisco-church
     name: São Francisco Church
     nameKo: 상 프란시스쿠 성당
+    localName: Igreja de São Francisco
     kind: church
     lat: 41.141
     lng: -8.616
@@ -134,6 +141,7 @@ places:
   - id: crystal-palace-gardens
     name: Crystal Palace Gardens
     nameKo: 수정궁 정원
+    localName: Jardins do Palácio de Cristal
     kind: park
     lat: 41.14706
     lng: -8.62646
@@ -208,6 +216,7 @@ places:
   - id: vitoria-viewpoint
     name: Vitória Viewpoint
     nameKo: 비토리아 전망대
+    localName: Miradouro da Vitória
     kind: viewpoint
     lat: 41.14312
     lng: -8.61577
@@ -323,6 +332,7 @@ places:
   - id: city-park
     name: City Park
     nameKo: 시립 공원
+    localName: Parque da Cidade
     kind: park
     lat: 41.16938
     lng: -8.67976
@@ -339,6 +349,7 @@ places:
   - id: botanical-garden
     name: Botanical Garden
     nameKo: 포르투 식물원
+    localName: Jardim Botânico do Porto
     kind: park
     lat: 41.15334
     lng: -8.64308

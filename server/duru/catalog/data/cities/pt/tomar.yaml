@@ -55,6 +55,7 @@ places:
   - id: pegoes-aqueduct
     name: Pegões Aqueduct
     nameKo: 페공이스 수도교
+    localName: Aqueduto dos Pegões
     kind: landmark
     lat: 39.60851
     lng: -8.44079

@@ -42,6 +42,7 @@ places:
   - id: viana-cathedral
     name: Viana Cathedral
     nameKo: 비아나 대성당
+    localName: Sé de Viana do Castelo
     kind: church
     lat: 41.69338
     lng: -8.82715

@@ -72,6 +72,7 @@ places:
   - id: bridge-of-lies
     name: Bridge of Lies
     nameKo: 거짓말쟁이 다리
+    localName: Podul Minciunilor
     kind: landmark
     lat: 45.79829
     lng: 24.15075

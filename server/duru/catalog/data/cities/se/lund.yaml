@@ -58,6 +58,7 @@ places:
   - id: botanical-garden
     name: Botanical Garden
     nameKo: 룬드 식물원
+    localName: Botaniska trädgården
     kind: park
     lat: 55.70389
     lng: 13.20278

@@ -36,6 +36,7 @@ places:
   - id: calvary
     name: Calvary
     nameKo: 칼바리아
+    localName: Kalvária
     kind: viewpoint
     lat: 48.45806
     lng: 18.89639
@@ -44,6 +45,7 @@ places:
   - id: old-castle
     name: Old Castle
     nameKo: 구성
+    localName: Starý zámok
     kind: castle
     lat: 48.45943
     lng: 18.89082
@@ -52,6 +54,7 @@ places:
   - id: new-castle
     name: New Castle
     nameKo: 신성
+    localName: Nový zámok
     kind: castle
     lat: 48.45577
     lng: 18.89616
@@ -60,6 +63,7 @@ places:
   - id: knocking-tower
     name: Knocking Tower
     nameKo: 클로파치카
+    localName: Klopačka
     kind: landmark
     lat: 48.45778
     lng: 18.89226

@@ -57,6 +57,7 @@ places:
   - id: travertine-terraces
     name: Travertine Terraces
     nameKo: 파묵칼레 석회층
+    localName: Pamukkale Travertenleri
     kind: nature
     lat: 37.9245
     lng: 29.12237
