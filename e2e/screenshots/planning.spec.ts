@@ -75,6 +75,11 @@ test("routes that need adjusting", async ({ page, t, capture }) => {
   await openRouteResult(page, t, { days: 2 });
   await page.getByText(t("plan.result.tooShortTitle")).waitFor();
   await capture("route-result-too-short");
+  await openRouteResult(page, t, { days: 1, firstCityId: "paris", lastCityId: "rome" });
+  await page.getByText(t("plan.result.refusals.flightCities.title")).waitFor();
+  await capture("route-result-refused");
+  await pressButton(page, t("plan.result.refusals.flightCities.action"));
+  await expect(page.getByRole("button", { name: t("plan.setup.submit") })).toBeVisible();
 });
 
 test("route loading, error and offline", async ({ page, t, capture }) => {

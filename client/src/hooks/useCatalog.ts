@@ -1,5 +1,5 @@
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
-import { type City, citiesQuery, type Region } from "../api/catalog";
+import { type City, citiesQuery, defaultPartiesQuery, type Region } from "../api/catalog";
 import type { Schemas } from "../api/types";
 import { useFormat } from "./useFormat";
 
@@ -23,6 +23,10 @@ function indexCatalog(list: Schemas["CityList"]): Catalog {
 
 export function useCatalog(): UseQueryResult<Catalog> {
   return useQuery({ ...citiesQuery, select: indexCatalog, structuralSharing: false });
+}
+
+export function useDefaultParties(): UseQueryResult<Schemas["DefaultParties"]> {
+  return useQuery(defaultPartiesQuery);
 }
 
 type CityLookup = {

@@ -35,10 +35,11 @@ export const updateDraftAtom = atom(null, (get, set, changes: Partial<Draft>) =>
 );
 
 export const togglePickedAtom = atom(null, (get, set, id: string) => {
-  const { pickedIds, requiredCityIds } = get(draftAtom);
+  const { pickedIds } = get(draftAtom);
   if (!pickedIds.includes(id)) return set(updateDraftAtom, { pickedIds: [...pickedIds, id] });
   return set(updateDraftAtom, {
     pickedIds: pickedIds.filter((pickedId) => pickedId !== id),
-    requiredCityIds: requiredCityIds.filter((requiredId) => requiredId !== id),
+    // A must-see may come from the removed region, and it would stay in the route.
+    requiredCityIds: [],
   });
 });

@@ -1,13 +1,12 @@
-import { useQuery } from "@tanstack/react-query";
 import Armchair from "lucide-react-native/icons/armchair";
 import Check from "lucide-react-native/icons/check";
 import Gift from "lucide-react-native/icons/gift";
 import TrainFront from "lucide-react-native/icons/train-front";
 import { useTranslation } from "react-i18next";
-import { getCityDetailQuery } from "../../api/catalog";
 import type { Schemas } from "../../api/types";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
+import { useCityDetail } from "../../hooks/useGuide";
 import { Card, ListCard, Row, Sheet, Tag, Text } from "../../ui";
 import { QueryView } from "../QueryView";
 import { GuideFact } from "./GuideFact";
@@ -16,7 +15,7 @@ import { GuideFact } from "./GuideFact";
 export function PassInfoSheet({ cityId, onClose }: { cityId: string; onClose: () => void }) {
   const { t } = useTranslation();
   const city = useCities().getCityName(cityId);
-  const query = useQuery(getCityDetailQuery(cityId));
+  const query = useCityDetail(cityId);
   return (
     <Sheet title={t("guides.pass.title", { city })} background="page" onClose={onClose}>
       <QueryView query={query}>

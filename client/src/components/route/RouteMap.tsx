@@ -7,9 +7,13 @@ import { COUNTRY_ZOOM, useFittedCamera } from "../../hooks/useFittedCamera";
 import { useFormat } from "../../hooks/useFormat";
 import { layOutPins, type Viewport } from "./pinLayout";
 
-type Props = { stops: { cityId: string; enRoute?: string[] }[]; insets: MapViewProps["insets"] };
+type Props = {
+  stops: { cityId: string; enRoute?: string[] }[];
+  height?: number;
+  insets: MapViewProps["insets"];
+};
 
-export function RouteMap({ stops, insets }: Props) {
+export function RouteMap({ stops, height, insets }: Props) {
   const { MapView } = useAdapters();
   const format = useFormat();
   const { getCities } = useCities();
@@ -17,7 +21,7 @@ export function RouteMap({ stops, insets }: Props) {
   const [viewport, setViewport] = useState<Viewport>();
   const cities = getCities(stops.map((stop) => stop.cityId));
   const path = getCities(stops.flatMap((stop) => [stop.cityId, ...(stop.enRoute ?? [])]));
-  const camera = useFittedCamera(path, insets, COUNTRY_ZOOM);
+  const camera = useFittedCamera(path, insets, COUNTRY_ZOOM, height);
 
   const stopPins = cities.map(
     (city, index): MapPin => ({

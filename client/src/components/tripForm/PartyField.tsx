@@ -1,12 +1,12 @@
-import { useQuery } from "@tanstack/react-query";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { type Companions, defaultPartiesQuery } from "../../api/catalog";
+import type { Companions } from "../../api/catalog";
 import type { Schemas } from "../../api/types";
+import { useDefaultParties } from "../../hooks/useCatalog";
 import {
   Button,
   colors,
@@ -37,7 +37,7 @@ type Props = {
 export function PartyField({ companions, value, onChange }: Props) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { data: defaultParties } = useQuery(defaultPartiesQuery);
+  const { data: defaultParties } = useDefaultParties();
   const party = value ?? defaultParties?.[companions];
   if (!party) return null;
   const travellers = t("tripForm.travellers", { count: party.ages.length });

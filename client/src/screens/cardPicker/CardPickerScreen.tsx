@@ -2,6 +2,8 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryView } from "../../components/QueryView";
 import { type Card, listCardCityIds, useCards } from "../../hooks/useCards";
@@ -61,9 +63,11 @@ function CardPicker({ catalog, suggestedIds }: { catalog: Catalog; suggestedIds:
     suggestedIds.length > 0 ? ["suggested", ...DECK_FILTERS] : DECK_FILTERS;
   const [filter, setFilter] = useState(filters[0] ?? "popular");
   const [query, setQuery] = useState("");
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const cards = useDeck(catalog, filter, query, suggestedIds);
 
   function toggleCard(card: Card): void {
+    Keyboard.dismiss();
     const cityCount = new Set([...pickedCards, card].flatMap(listCardCityIds)).size;
     if (!pickedIds.includes(card.id) && cityCount > MAX_PICKED_COUNT) {
       showToast({ message: t("plan.picker.limitReached", { limit: MAX_PICKED_COUNT }) });
@@ -74,23 +78,26 @@ function CardPicker({ catalog, suggestedIds }: { catalog: Catalog; suggestedIds:
   }
 
   return (
-    <>
-      <Column paddingX={16} style={{ paddingTop: 4, paddingBottom: 8 }}>
+    <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      <Column paddingX={16} style={styles.search}>
         <SearchField placeholder={t("plan.picker.search")} value={query} onChange={setQuery} />
       </Column>
-      <ChipRow>
-        {filters.map((option) => (
-          <Chip
-            key={option}
-            label={t(`plan.picker.filters.${option}`)}
-            isSelected={option === filter && !query}
-            onPress={() => {
-              setFilter(option);
-              setQuery("");
-            }}
-          />
-        ))}
-      </ChipRow>
+      {/* While the keyboard is open, the card and its buttons need the filters' and tray's room. */}
+      {!isKeyboardVisible && (
+        <ChipRow>
+          {filters.map((option) => (
+            <Chip
+              key={option}
+              label={t(`plan.picker.filters.${option}`)}
+              isSelected={option === filter && !query}
+              onPress={() => {
+                setFilter(option);
+                setQuery("");
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
       {cards.length > 0 ? (
         <PostcardCarousel
           key={`${filter}/${query}`}
@@ -111,12 +118,14 @@ function CardPicker({ catalog, suggestedIds }: { catalog: Catalog; suggestedIds:
           />
         </ScrollBody>
       )}
-      <SelectedTray
-        cards={pickedCards}
-        onRemove={toggleCard}
-        onContinue={() => navigation.navigate("TripSetup")}
-      />
-    </>
+      {!isKeyboardVisible && (
+        <SelectedTray
+          cards={pickedCards}
+          onRemove={toggleCard}
+          onContinue={() => navigation.navigate("TripSetup")}
+        />
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
@@ -131,3 +140,8 @@ function PickerSkeleton() {
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  search: { paddingTop: 4, paddingBottom: 8 },
+});

@@ -10,9 +10,15 @@ import { PostcardFront } from "./PostcardFront";
 
 const FLIP_DURATION_MS = 420;
 
-type Props = { card: Card; isPicked: boolean; isFlipped: boolean; onPress: () => void };
+type Props = {
+  card: Card;
+  isPicked: boolean;
+  isFlipped: boolean;
+  isCompact: boolean;
+  onPress: () => void;
+};
 
-export function Postcard({ card, isPicked, isFlipped, onPress }: Props) {
+export function Postcard({ card, isPicked, isFlipped, isCompact, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const angle = useSharedValue(0);
@@ -50,7 +56,7 @@ export function Postcard({ card, isPicked, isFlipped, onPress }: Props) {
           aria-hidden={!isFlipped}
           style={[styles.face, backStyle, !isFlipped && styles.inert]}
         >
-          <PostcardBack card={card} onPress={onPress} />
+          <PostcardBack card={card} isCompact={isCompact} onPress={onPress} />
         </Animated.View>
       )}
     </>

@@ -1,66 +1,55 @@
-import { useQuery } from "@tanstack/react-query";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Moon from "lucide-react-native/icons/moon";
 import Star from "lucide-react-native/icons/star";
 import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { type City, getCityDetailQuery, type Region } from "../../api/catalog";
+import type { City, Region } from "../../api/catalog";
 import { Flag } from "../../components/Flag";
 import { QueryView } from "../../components/QueryView";
 import { RemoteImage } from "../../components/RemoteImage";
-import { Stamp } from "../../components/Stamp";
 import { type Card, isRegion } from "../../hooks/useCards";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
+import { useCityDetail } from "../../hooks/useGuide";
 import { Column, colors, Icon, type LucideIcon, Row, radii, SkeletonRows, Text } from "../../ui";
 import { AirmailFrame } from "./AirmailFrame";
 import { groupMonths } from "./groupMonths";
-import { Postmark } from "./Postmark";
+import { PostcardHeading } from "./PostcardHeading";
 import { useCardCaption } from "./useCardCaption";
 
 const LOCATOR_SIZE = { width: 124, height: 90 };
 
-export function PostcardBack({ card, onPress }: { card: Card; onPress: () => void }) {
-  const { t } = useTranslation();
-  const { title, cities, countryNames } = useCardCaption(card);
+type Props = {
+  card: Card;
+  /** Leaves out the greeting, the stamp and the map, so that the facts fit a short card. */
+  isCompact: boolean;
+  onPress: () => void;
+};
+
+export function PostcardBack({ card, isCompact, onPress }: Props) {
   return (
     <AirmailFrame id={card.id}>
       <ScrollView nestedScrollEnabled contentContainerStyle={styles.scrollContent}>
         <Pressable accessible={false} onPress={onPress} style={styles.content}>
-          <Row gap={8} align="flex-start">
-            <Column flex gap={4}>
-              <Text variant="caption" color="muted">
-                {t("plan.picker.greeting")}
-              </Text>
-              <Text variant="postcardTitleBack" color="postmark">
-                {title}
-              </Text>
-              <Row gap={6} style={styles.country}>
-                <Flag country={cities[0]?.country} />
-                <Text variant="bodySmall" color="muted">
-                  {countryNames}
-                </Text>
-              </Row>
-            </Column>
-            <Stamp width={60} height={76}>
-              <RemoteImage path={card.imagePath} style={StyleSheet.absoluteFill} />
-            </Stamp>
-            <Postmark color="postmark" style={styles.postmark} />
-          </Row>
-          {isRegion(card) ? <RegionFacts region={card} /> : <CityFacts city={card} />}
+          <PostcardHeading card={card} isCompact={isCompact} />
+          {isRegion(card) ? (
+            <RegionFacts region={card} isCompact={isCompact} />
+          ) : (
+            <CityFacts city={card} isCompact={isCompact} />
+          )}
         </Pressable>
       </ScrollView>
     </AirmailFrame>
   );
 }
 
-function CityFacts({ city }: { city: City }) {
+function CityFacts({ city, isCompact }: { city: City; isCompact: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { getCities } = useCities();
   const { usualStay } = useCardCaption(city);
-  const query = useQuery(getCityDetailQuery(city.id));
+  const query = useCityDetail(city.id);
 
   function formatMonths(months: number[]): string {
     return groupMonths(months)
@@ -93,18 +82,20 @@ function CityFacts({ city }: { city: City }) {
               value={detail.activities.slice(0, 2).map(format.text).join(", ")}
             />
           </View>
-          <Locator
-            mapPath={`/maps/cities/${city.id}.svg`}
-            title={t("plan.picker.pairedWith")}
-            cities={getCities(detail.pairedCityIds)}
-          />
+          {!isCompact && (
+            <Locator
+              mapPath={`/maps/cities/${city.id}.svg`}
+              title={t("plan.picker.pairedWith")}
+              cities={getCities(detail.pairedCityIds)}
+            />
+          )}
         </>
       )}
     </QueryView>
   );
 }
 
-function RegionFacts({ region }: { region: Region }) {
+function RegionFacts({ region, isCompact }: { region: Region; isCompact: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { cities, usualStay } = useCardCaption(region);
@@ -120,11 +111,13 @@ function RegionFacts({ region }: { region: Region }) {
           value={t("plan.picker.cityCount", { count: cities.length })}
         />
       </View>
-      <Locator
-        mapPath={`/maps/route.svg?cityIds=${region.baseCityIds.join(",")}&width=${2 * width}&height=${2 * height}`}
-        title={t("plan.picker.staysIn")}
-        cities={cities}
-      />
+      {!isCompact && (
+        <Locator
+          mapPath={`/maps/route.svg?cityIds=${region.baseCityIds.join(",")}&width=${2 * width}&height=${2 * height}`}
+          title={t("plan.picker.staysIn")}
+          cities={cities}
+        />
+      )}
     </>
   );
 }
@@ -176,8 +169,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     paddingHorizontal: 16,
   },
-  country: { paddingRight: 44 },
-  postmark: { top: 44, right: 40 },
   fact: { minHeight: 32, borderBottomWidth: 1, borderBottomColor: colors.paperRule },
   factLabel: { flexShrink: 0 },
   locator: { ...LOCATOR_SIZE, borderRadius: radii.thumbnail },

@@ -17,6 +17,7 @@ import { Button, Row } from "../../ui";
 import { Postcard } from "./Postcard";
 
 export const POSTCARD_SIZE = { width: 299, height: 392 };
+const MIN_FULL_BACK_HEIGHT = 360;
 const NEIGHBOUR_SCALE = 0.9;
 /** A neighbour is scaled down, which opens the gap between cards. */
 const CARD_OVERLAP = 3;
@@ -75,6 +76,7 @@ export function PostcardCarousel({ cards, pickedIds, onToggle }: Props) {
               <Postcard
                 card={item}
                 isPicked={pickedIds.includes(item.id)}
+                isCompact={height < MIN_FULL_BACK_HEIGHT}
                 isFlipped={item.id === flippedId}
                 onPress={
                   index === currentIndex

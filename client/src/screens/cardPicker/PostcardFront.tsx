@@ -10,13 +10,20 @@ import { colors, gradients, radii, Tag, Text } from "../../ui";
 import { Postmark } from "./Postmark";
 import { useCardCaption } from "./useCardCaption";
 
+/** A short card crops mostly sky, and keeps the poster's dark ground behind the title. */
+const POSTER_POSITION = { top: "80%", left: "50%" } as const;
+
 export function PostcardFront({ card, isPicked }: { card: Card; isPicked: boolean }) {
   const { t } = useTranslation();
   const { title, cities, countryNames, usualStay } = useCardCaption(card);
   return (
     <View style={styles.card}>
       <View style={styles.poster}>
-        <RemoteImage path={card.imagePath} style={StyleSheet.absoluteFill} />
+        <RemoteImage
+          path={card.imagePath}
+          contentPosition={POSTER_POSITION}
+          style={StyleSheet.absoluteFill}
+        />
         <LinearGradient colors={gradients.titleScrim} style={styles.caption}>
           <Text variant="postcardTitle" color="onDark" numberOfLines={2}>
             {title}

@@ -1,12 +1,12 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useQuery } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { getPlacesQuery, type Place } from "../../api/guides";
+import type { Place } from "../../api/guides";
 import { QueryView } from "../../components/QueryView";
 import { useCities } from "../../hooks/useCatalog";
+import { usePlaces } from "../../hooks/useGuide";
 import {
   BackButton,
   Column,
@@ -42,7 +42,7 @@ export function CityGuide({ cityId, addLabel, dayNumbersByPlaceId, onAdd }: Prop
   const { t } = useTranslation();
   const { getCity, getCityName } = useCities();
   const city = getCity(cityId);
-  const query = useQuery(getPlacesQuery(cityId));
+  const query = usePlaces(cityId);
   const { filter, setFilter, places } = usePlaceFilter(query.data?.places);
   const [selectedPlace, setSelectedPlace] = useState<Place | null>(null);
   const [isPlaceSheetOpen, setIsPlaceSheetOpen] = useState(false);

@@ -1,11 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Footprints from "lucide-react-native/icons/footprints";
 import { useTranslation } from "react-i18next";
-import { type City, getCityDetailQuery } from "../../api/catalog";
-import { getTransitNetworkQuery } from "../../api/guides";
+import type { City } from "../../api/catalog";
 import { QueryView } from "../../components/QueryView";
 import { useFormat } from "../../hooks/useFormat";
+import { useCityDetail, useTransitNetwork } from "../../hooks/useGuide";
 import { useMapsApp } from "../../hooks/useMapsApp";
 import { IconTile, ListCard, ListRow, SectionHeader, Sheet, StateCard } from "../../ui";
 import { TransitNetworkView } from "./TransitNetworkView";
@@ -14,8 +13,8 @@ export function GettingAroundSheet({ city, onClose }: { city: City; onClose: () 
   const { t } = useTranslation();
   const format = useFormat();
   const { openPlace } = useMapsApp();
-  const networkQuery = useQuery({ ...getTransitNetworkQuery(city.id), enabled: city.hasTransit });
-  const nearbyAreas = useQuery(getCityDetailQuery(city.id)).data?.nearby ?? [];
+  const networkQuery = useTransitNetwork(city);
+  const nearbyAreas = useCityDetail(city.id).data?.nearby ?? [];
   return (
     <Sheet
       title={t("guides.transit.title", { city: format.name(city) })}

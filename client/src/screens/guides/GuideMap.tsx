@@ -1,7 +1,7 @@
 import Scan from "lucide-react-native/icons/scan";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useAdapters } from "../../adapters";
 import type { MapPin, MapViewProps } from "../../adapters/map";
 import type { City } from "../../api/catalog";
@@ -32,8 +32,7 @@ export function GuideMap(props: Props) {
   const format = useFormat();
   const [viewport, setViewport] = useState<Viewport>();
   const framedPoints = city && places.length === 0 ? [city] : listCentralPlaces(places);
-  const bottom = insets.bottom + useWindowDimensions().height - height;
-  const overview = useFittedCamera(framedPoints, { ...insets, bottom }, STREET_ZOOM);
+  const overview = useFittedCamera(framedPoints, insets, STREET_ZOOM, height);
   const camera = selectedPlace
     ? { center: selectedPlace, zoom: Math.max(overview.zoom, SELECTED_PLACE_ZOOM) }
     : overview;

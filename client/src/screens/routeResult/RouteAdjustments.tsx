@@ -8,7 +8,7 @@ import { RemoteImage } from "../../components/RemoteImage";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import { draftAtom, togglePickedAtom, updateDraftAtom } from "../../state/draft";
-import { Button, Column, colors, Row, radii, Text } from "../../ui";
+import { Button, Column, colors, Row, radii, showToast, Text } from "../../ui";
 
 /** The picked cities that did not fit, each of which the traveller can insist on. */
 export function OmittedCities({ cityIds }: { cityIds: string[] }) {
@@ -17,6 +17,15 @@ export function OmittedCities({ cityIds }: { cityIds: string[] }) {
   const { requiredCityIds, days } = useAtomValue(draftAtom);
   const updateDraft = useSetAtom(updateDraftAtom);
   if (cityIds.length === 0) return null;
+
+  function requireCity(cityId: string): void {
+    updateDraft({ requiredCityIds: [...new Set([...requiredCityIds, cityId])] });
+    showToast({
+      message: t("plan.result.mustSeeAdded", { city: getCityName(cityId) }),
+      action: { label: t("common.undo"), onPress: () => updateDraft({ requiredCityIds }) },
+    });
+  }
+
   return (
     <Panel
       title={t("plan.result.omittedTitle", { count: cityIds.length, days })}
@@ -29,9 +38,7 @@ export function OmittedCities({ cityIds }: { cityIds: string[] }) {
             accessibilityLabel={`${t("plan.result.mustSee")}: ${getCityName(cityId)}`}
             variant="secondary"
             size="small"
-            onPress={() =>
-              updateDraft({ requiredCityIds: [...new Set([...requiredCityIds, cityId])] })
-            }
+            onPress={() => requireCity(cityId)}
           />
         </CityOption>
       ))}

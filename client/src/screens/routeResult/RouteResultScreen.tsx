@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
@@ -13,23 +13,22 @@ import { QueryView } from "../../components/QueryView";
 import { RouteMap } from "../../components/route/RouteMap";
 import { RouteTimeline } from "../../components/route/RouteTimeline";
 import { useRecommendation } from "../../hooks/useRecommendation";
-import { type Draft, draftAtom, updateDraftAtom } from "../../state/draft";
+import { type Draft, draftAtom } from "../../state/draft";
 import {
   BackButton,
   Banner,
   FloatingHeader,
   HEADER_HEIGHT,
   IconButton,
-  IconTile,
   MapSheet,
   type MapSheetHandle,
   SCREEN_MARGIN,
   Screen,
   Skeleton,
   SkeletonRows,
-  StateCard,
 } from "../../ui";
 import { getNightsLimit } from "../../utils/tripLimits";
+import { RefusedRequestState } from "./RefusedRequestState";
 import { OmittedCities, SuggestedCities } from "./RouteAdjustments";
 import { RouteSummary } from "./RouteSummary";
 import { SaveRouteFooter } from "./SaveRouteFooter";
@@ -56,6 +55,7 @@ export function RouteResultScreen() {
         onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
       >
         <RouteMap
+          height={bodyHeight}
           stops={query.data?.stops ?? []}
           insets={{ top: top + 12, bottom: isMapExpanded ? COLLAPSED_SHEET_HEIGHT : sheetHeight }}
         />
@@ -75,8 +75,8 @@ export function RouteResultScreen() {
           onChange={(index) => setIsMapExpanded(index === 0)}
         >
           <BottomSheetScrollView contentContainerStyle={styles.content}>
-            {query.error instanceof ApiError && query.error.fields.requiredCityIds ? (
-              <TooManyRequiredState />
+            {query.error instanceof ApiError && query.error.status === 422 ? (
+              <RefusedRequestState fields={query.error.fields} />
             ) : (
               <QueryView query={query} skeleton={<RouteSkeleton />}>
                 {(route) => <RouteDetails route={route} draft={draft} />}
@@ -111,23 +111,6 @@ function RouteDetails({ route, draft }: { route: Recommendation; draft: Draft })
       <OmittedCities cityIds={route.omittedCityIds} />
       <SuggestedCities route={route} />
     </>
-  );
-}
-
-function TooManyRequiredState() {
-  const { t } = useTranslation();
-  const { requiredCityIds } = useAtomValue(draftAtom);
-  const updateDraft = useSetAtom(updateDraftAtom);
-  return (
-    <StateCard
-      illustration={<IconTile icon={CalendarX} tone="amber" size={64} isRound />}
-      title={t("plan.result.tooManyRequiredTitle")}
-      message={t("plan.result.tooManyRequiredMessage")}
-      action={{
-        label: t("common.undo"),
-        onPress: () => updateDraft({ requiredCityIds: requiredCityIds.slice(0, -1) }),
-      }}
-    />
   );
 }
 

@@ -1,14 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
-import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { fetchSuggestion } from "../../api/routes";
 import { CompanionsPicker } from "../../components/tripForm/CompanionsPicker";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormat } from "../../hooks/useFormat";
-import { draftAtom, EMPTY_DRAFT } from "../../state/draft";
+import { EMPTY_DRAFT } from "../../state/draft";
 import {
   Button,
   Card,
@@ -22,12 +17,12 @@ import {
   ScrollBody,
   SectionHeader,
   Stepper,
-  showToast,
   Text,
 } from "../../ui";
 import { addCalendarMonths, getToday } from "../../utils/dates";
 import { MAX_DAYS } from "../../utils/tripLimits";
 import { type Taste, TastePicker } from "./TastePicker";
+import { useSuggestion } from "./useSuggestion";
 
 /** The twelve months from this one on. */
 function listUpcomingMonths(): number[] {
@@ -38,24 +33,13 @@ function listUpcomingMonths(): number[] {
 
 export function TasteQuizScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
-  const setDraft = useSetAtom(draftAtom);
   const months = listUpcomingMonths();
   const [tastes, setTastes] = useState<Taste[]>([]);
   const [month, setMonth] = useState(months[2] ?? 1);
   const [companions, setCompanions] = useState(EMPTY_DRAFT.companions);
   const [days, setDays] = useState(EMPTY_DRAFT.days);
-
-  const suggestion = useMutation({
-    mutationFn: () => fetchSuggestion({ tastes, month, companions, days }),
-    onSuccess({ cityIds }) {
-      setDraft({ ...EMPTY_DRAFT, pickedIds: cityIds, preferredMonth: month, companions, days });
-      navigation.navigate("CardPicker", { suggestedIds: cityIds });
-    },
-    onError: (error) => showToast({ message: getErrorMessage(error) }),
-  });
+  const suggestion = useSuggestion();
 
   return (
     <Screen>
@@ -98,7 +82,7 @@ export function TasteQuizScreen() {
         <Button
           label={t("plan.quiz.submit")}
           isLoading={suggestion.isPending}
-          onPress={suggestion.mutate}
+          onPress={() => suggestion.mutate({ tastes, month, companions, days })}
           flex
         />
       </Footer>

@@ -1,15 +1,14 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { useQueries, useQuery } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { getCityDetailQuery, type Template } from "../../api/catalog";
-import { getRouteLegsQuery } from "../../api/routes";
+import type { Template } from "../../api/catalog";
 import { QueryView } from "../../components/QueryView";
 import { RemoteImage } from "../../components/RemoteImage";
 import { RouteTimeline } from "../../components/route/RouteTimeline";
 import { useFormat } from "../../hooks/useFormat";
-import { countTemplateNights, useTemplates } from "../../hooks/useTemplates";
+import { useCityDetails } from "../../hooks/useGuide";
+import { countTemplateNights, useTemplateLegs, useTemplates } from "../../hooks/useTemplates";
 import { draftAtom, EMPTY_DRAFT } from "../../state/draft";
 import {
   BackButton,
@@ -56,14 +55,14 @@ function TemplateDetail({ template }: { template: Template }) {
   const format = useFormat();
   const setDraft = useSetAtom(draftAtom);
   const cityIds = template.stops.map((stop) => stop.cityId);
-  const { data: route } = useQuery(getRouteLegsQuery({ stops: template.stops }));
-  const details = useQueries({ queries: cityIds.map(getCityDetailQuery) });
+  const { data: route } = useTemplateLegs(template);
+  const details = useCityDetails(cityIds);
   const nights = countTemplateNights(template);
   const days = getDaysForNights(nights);
   const stops = template.stops.map((stop, index) => ({
     ...stop,
-    activities: details[index]?.data?.activities,
-    nearby: details[index]?.data?.nearby,
+    activities: details[index]?.activities,
+    nearby: details[index]?.nearby,
   }));
 
   function changeCities(): void {
