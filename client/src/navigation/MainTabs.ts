@@ -17,6 +17,7 @@ export const MainTabs = createBottomTabNavigator({
   screenOptions: {
     headerShown: false,
     tabBarLabelPosition: "below-icon",
+    tabBarIconStyle: { height: 26 },
     tabBarStyle: { borderTopColor: colors.divider },
   },
   screens: {
@@ -26,8 +27,16 @@ export const MainTabs = createBottomTabNavigator({
       options: createTabOptions("explore", Compass),
       linking: "explore",
     },
-    Guides: { screen: GuidesStack, options: createTabOptions("guides", BookOpen) },
-    Trips: { screen: TripsStack, options: createTabOptions("trips", Luggage, UnreadBadge) },
+    Guides: {
+      screen: GuidesStack,
+      options: createTabOptions("guides", BookOpen),
+      linking: { initialRouteName: "GuideList" },
+    },
+    Trips: {
+      screen: TripsStack,
+      options: createTabOptions("trips", Luggage, UnreadBadge),
+      linking: { initialRouteName: "MyTrips" },
+    },
     Account: {
       screen: AccountScreen,
       options: createTabOptions("account", UserRound),

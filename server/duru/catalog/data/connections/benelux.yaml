@@ -169,7 +169,7 @@
 - id: rotterdam-cologne-train
   mode: train
   operatorId: db
-  service: ICE and Intercity
+  service: ICE + Intercity
   calls: {rotterdam: 0, cologne: 175}
   fareEur: 50
   isPassCovered: true
@@ -178,7 +178,7 @@
 - id: rotterdam-frankfurt-train
   mode: train
   operatorId: db
-  service: ICE and Intercity
+  service: ICE + Intercity
   calls: {rotterdam: 0, frankfurt: 246}
   fareEur: 70
   isPassCovered: true
@@ -211,7 +211,7 @@
 - id: luxembourg-frankfurt-train
   mode: train
   operatorId: db
-  service: Regional-Express and ICE
+  service: Regional-Express + ICE
   calls: {luxembourg: 0, frankfurt: 234}
   fareEur: 50
   isPassCovered: true
@@ -220,7 +220,7 @@
 - id: antwerp-cologne-train
   mode: train
   operatorId: db
-  service: InterCity and ICE
+  service: InterCity + ICE
   calls: {antwerp: 0, cologne: 155}
   fareEur: 45
   isPassCovered: true
@@ -229,7 +229,7 @@
 - id: rotterdam-hamburg-train
   mode: train
   operatorId: db
-  service: Intercity and ICE
+  service: Intercity + ICE
   calls: {rotterdam: 0, hamburg: 335}
   fareEur: 60
   isPassCovered: true
@@ -238,7 +238,7 @@
 - id: antwerp-the-hague-train
   mode: train
   operatorId: ns
-  service: Eurocity Direct and Intercity
+  service: Eurocity Direct + Intercity
   calls: {antwerp: 0, the-hague: 65}
   fareEur: 26
   isPassCovered: true
@@ -248,7 +248,7 @@
 - id: brussels-the-hague-train
   mode: train
   operatorId: ns
-  service: Eurocity Direct and Intercity
+  service: Eurocity Direct + Intercity
   calls: {brussels: 0, the-hague: 110}
   fareEur: 33
   isPassCovered: true

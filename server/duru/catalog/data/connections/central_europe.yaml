@@ -57,7 +57,7 @@
 - id: salzburg-hallstatt-train
   mode: train
   operatorId: oebb
-  service: Railjet and Regionalexpress
+  service: Railjet + Regionalexpress
   calls: {salzburg: 0, hallstatt: 145}
   passesThrough: [gmunden, bad-ischl]
   fareEur: 32
@@ -68,7 +68,7 @@
 - id: vienna-hallstatt-train
   mode: train
   operatorId: oebb
-  service: Railjet and Regionalexpress
+  service: Railjet + Regionalexpress
   calls: {vienna: 0, hallstatt: 220}
   passesThrough: [linz, gmunden, bad-ischl]
   fareEur: 52
@@ -79,7 +79,7 @@
 - id: linz-hallstatt-train
   mode: train
   operatorId: oebb
-  service: Railjet and Regionalexpress
+  service: Railjet + Regionalexpress
   calls: {linz: 0, hallstatt: 135}
   fareEur: 28
   isPassCovered: true
@@ -131,7 +131,7 @@
 - id: prague-salzburg-train
   mode: train
   operatorId: cd
-  service: EuroCity and Railjet
+  service: EuroCity + Railjet
   calls: {prague: 0, salzburg: 325}
   passesThrough: [ceske-budejovice, linz]
   fareEur: 45

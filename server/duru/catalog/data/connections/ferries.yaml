@@ -32,7 +32,7 @@
 - id: london-dublin-ferry
   mode: ferry
   operatorId: stena-line
-  service: Train and ferry
+  service: Train + ferry
   calls: {london: 0, dublin: 500}
   fareEur: 62
   changeAt: [Holyhead]
@@ -41,7 +41,7 @@
 - id: manchester-dublin-ferry
   mode: ferry
   operatorId: stena-line
-  service: Train and ferry
+  service: Train + ferry
   calls: {manchester: 0, dublin: 425}
   fareEur: 55
   changeAt: [Holyhead]
@@ -50,7 +50,7 @@
 - id: liverpool-dublin-ferry
   mode: ferry
   operatorId: stena-line
-  service: Train and ferry
+  service: Train + ferry
   calls: {liverpool: 0, dublin: 420}
   fareEur: 55
   changeAt: [Chester, Holyhead]
@@ -147,7 +147,7 @@
 - id: valletta-catania-ferry
   mode: ferry
   operatorId: virtu-ferries
-  service: Catamaran and coach
+  service: Catamaran + coach
   calls: {valletta: 0, catania: 255}
   fareEur: 90
   changeAt: [Pozzallo]

@@ -219,7 +219,7 @@
 - id: paris-chamonix-train
   mode: train
   operatorId: sncf
-  service: TGV INOUI and TER
+  service: TGV INOUI + TER
   calls: {paris: 0, chamonix: 345}
   fareEur: 90
   isPassCovered: true
@@ -239,7 +239,7 @@
 - id: paris-mont-saint-michel-train
   mode: train
   operatorId: sncf
-  service: TGV INOUI and coach
+  service: TGV INOUI + coach
   calls: {paris: 0, mont-saint-michel: 185}
   passesThrough: [rennes]
   fareEur: 80
@@ -342,7 +342,7 @@
 - id: paris-interlaken-train
   mode: train
   operatorId: tgv-lyria
-  service: TGV Lyria and InterCity
+  service: TGV Lyria + InterCity
   calls: {paris: 0, interlaken: 320}
   passesThrough: [basel, bern, thun, spiez]
   fareEur: 135
@@ -408,7 +408,7 @@
 - id: toulouse-barcelona-train
   mode: train
   operatorId: sncf
-  service: TER and AVE
+  service: TER + AVE
   calls: {toulouse: 0, barcelona: 219}
   fareEur: 65
   isPassCovered: true
@@ -418,7 +418,7 @@
 - id: bordeaux-san-sebastian-train
   mode: train
   operatorId: sncf
-  service: TER and Euskotren
+  service: TER + Euskotren
   calls: {bordeaux: 0, san-sebastian: 210}
   fareEur: 45
   changeAt: [Hendaye]
@@ -434,7 +434,7 @@
 - id: paris-frankfurt-train
   mode: train
   operatorId: db
-  service: ICE and TGV
+  service: ICE + TGV
   calls: {paris: 0, strasbourg: 106, frankfurt: 225}
   fareEur: 90
   isPassCovered: true
@@ -444,7 +444,7 @@
 - id: paris-munich-train
   mode: train
   operatorId: db
-  service: ICE and TGV
+  service: ICE + TGV
   calls: {paris: 0, strasbourg: 106, stuttgart: 190, ulm: 250, augsburg: 300, munich: 337}
   fareEur: 110
   isPassCovered: true
@@ -480,7 +480,7 @@
 - id: paris-heidelberg-train
   mode: train
   operatorId: db
-  service: ICE and S-Bahn
+  service: ICE + S-Bahn
   calls: {paris: 0, heidelberg: 205}
   fareEur: 90
   isPassCovered: true
@@ -519,7 +519,7 @@
 - id: bordeaux-barcelona-train
   mode: train
   operatorId: sncf
-  service: Intercités and AVE
+  service: Intercités + AVE
   calls: {bordeaux: 0, barcelona: 385}
   fareEur: 95
   isPassCovered: true
@@ -529,7 +529,7 @@
 - id: reims-nancy-train
   mode: train
   operatorId: sncf
-  service: TGV INOUI and TER
+  service: TGV INOUI + TER
   calls: {reims: 0, nancy: 95}
   fareEur: 40
   isPassCovered: true
@@ -540,7 +540,7 @@
 - id: annecy-turin-train
   mode: train
   operatorId: sncf
-  service: TER and TGV INOUI
+  service: TER + TGV INOUI
   calls: {annecy: 0, turin: 230}
   fareEur: 55
   isPassCovered: true

@@ -151,7 +151,7 @@
 - id: cologne-heidelberg-train
   mode: train
   operatorId: db
-  service: ICE and S-Bahn
+  service: ICE + S-Bahn
   calls: {cologne: 0, heidelberg: 118}
   fareEur: 55
   isPassCovered: true
@@ -215,7 +215,7 @@
 - id: stuttgart-fussen-train
   mode: train
   operatorId: db
-  service: ICE and Regionalbahn
+  service: ICE + Regionalbahn
   calls: {stuttgart: 0, fussen: 215}
   fareEur: 45
   isPassCovered: true
@@ -235,7 +235,7 @@
 - id: frankfurt-rothenburg-ob-der-tauber-train
   mode: train
   operatorId: db
-  service: ICE and Regionalbahn
+  service: ICE + Regionalbahn
   calls: {frankfurt: 0, rothenburg-ob-der-tauber: 150}
   fareEur: 45
   isPassCovered: true
@@ -245,7 +245,7 @@
 - id: munich-rothenburg-ob-der-tauber-train
   mode: train
   operatorId: db
-  service: ICE and Regionalbahn
+  service: ICE + Regionalbahn
   calls: {munich: 0, rothenburg-ob-der-tauber: 160}
   fareEur: 45
   isPassCovered: true
@@ -255,7 +255,7 @@
 - id: stuttgart-rothenburg-ob-der-tauber-train
   mode: train
   operatorId: db
-  service: InterCity and Regionalbahn
+  service: InterCity + Regionalbahn
   calls: {stuttgart: 0, rothenburg-ob-der-tauber: 155}
   fareEur: 38
   isPassCovered: true
@@ -265,7 +265,7 @@
 - id: fussen-innsbruck-train
   mode: train
   operatorId: db
-  service: Regionalbahn and bus
+  service: Regionalbahn + bus
   calls: {fussen: 0, innsbruck: 185}
   fareEur: 32
   changeAt: [Reutte, Garmisch-Partenkirchen]
@@ -274,7 +274,7 @@
 - id: heidelberg-strasbourg-train
   mode: train
   operatorId: db
-  service: ICE and S-Bahn
+  service: ICE + S-Bahn
   calls: {heidelberg: 0, strasbourg: 95}
   fareEur: 35
   isPassCovered: true
@@ -332,7 +332,7 @@
 - id: berlin-copenhagen-train
   mode: train
   operatorId: db
-  service: ICE and EuroCity
+  service: ICE + EuroCity
   calls: {berlin: 0, copenhagen: 430}
   passesThrough: [hamburg, odense]
   fareEur: 80
@@ -372,7 +372,7 @@
 - id: stuttgart-basel-train
   mode: train
   operatorId: db
-  service: InterCity and ICE
+  service: InterCity + ICE
   calls: {stuttgart: 0, basel: 160}
   fareEur: 50
   isPassCovered: true
@@ -382,7 +382,7 @@
 - id: frankfurt-bonn-train
   mode: train
   operatorId: db
-  service: ICE and tram
+  service: ICE + tram
   calls: {frankfurt: 0, bonn: 75}
   fareEur: 45
   changeAt: [Siegburg/Bonn]
@@ -400,7 +400,7 @@
 - id: fussen-zurich-train
   mode: train
   operatorId: db
-  service: Regionalbahn and EuroCity
+  service: Regionalbahn + EuroCity
   calls: {fussen: 0, zurich: 265}
   passesThrough: [lindau, bregenz, st-gallen]
   fareEur: 60
@@ -421,7 +421,7 @@
 - id: freiburg-colmar-train
   mode: train
   operatorId: db
-  service: S-Bahn and bus
+  service: S-Bahn + bus
   calls: {freiburg: 0, colmar: 75}
   fareEur: 12
   changeAt: [Breisach]

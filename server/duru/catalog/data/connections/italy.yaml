@@ -100,7 +100,7 @@
 - id: milan-nice-train
   mode: train
   operatorId: trenitalia
-  service: Intercity and TER
+  service: Intercity + TER
   calls: {milan: 0, nice: 305}
   passesThrough: [genoa, sanremo, menton, monaco]
   fareEur: 45
@@ -111,7 +111,7 @@
 - id: milan-monaco-train
   mode: train
   operatorId: trenitalia
-  service: Intercity and TER
+  service: Intercity + TER
   calls: {milan: 0, monaco: 280}
   fareEur: 42
   isPassCovered: true
@@ -122,7 +122,7 @@
 - id: genoa-nice-train
   mode: train
   operatorId: trenitalia
-  service: Regionale and TER
+  service: Regionale + TER
   calls: {genoa: 0, nice: 195}
   fareEur: 28
   isPassCovered: true
@@ -132,7 +132,7 @@
 - id: cinque-terre-nice-train
   mode: train
   operatorId: trenitalia
-  service: Intercity and TER
+  service: Intercity + TER
   calls: {cinque-terre: 0, nice: 300}
   passesThrough: [genoa, sanremo, menton, monaco]
   fareEur: 42
@@ -144,7 +144,7 @@
 - id: turin-nice-train
   mode: train
   operatorId: trenitalia
-  service: Regionale and TER
+  service: Regionale + TER
   calls: {turin: 0, nice: 295}
   fareEur: 32
   isPassCovered: true
@@ -194,7 +194,7 @@
 - id: rome-cinque-terre-train
   mode: train
   operatorId: trenitalia
-  service: Frecciabianca and Regionale
+  service: Frecciabianca + Regionale
   calls: {rome: 0, cinque-terre: 245}
   passesThrough: [pisa, la-spezia]
   fareEur: 50
@@ -275,7 +275,7 @@
 - id: bolzano-cortina-d-ampezzo-bus
   mode: bus
   operatorId: suedtirolmobil
-  service: Regional train and bus 445
+  service: Regional train + bus 445
   calls: {bolzano: 0, cortina-d-ampezzo: 185}
   fareEur: 20
   changeAt: [Fortezza, Dobbiaco]
@@ -284,7 +284,7 @@
 - id: innsbruck-cortina-d-ampezzo-bus
   mode: bus
   operatorId: suedtirolmobil
-  service: Regional train and bus 445
+  service: Regional train + bus 445
   calls: {innsbruck: 0, cortina-d-ampezzo: 205}
   fareEur: 30
   changeAt: [Fortezza, Dobbiaco]
@@ -307,7 +307,7 @@
 - id: rome-amalfi-train
   mode: train
   operatorId: trenitalia
-  service: Frecciarossa and SITA bus
+  service: Frecciarossa + SITA bus
   calls: {rome: 0, amalfi: 205}
   fareEur: 45
   changeAt: [Salerno]
@@ -341,7 +341,7 @@
 - id: venice-ljubljana-train
   mode: train
   operatorId: trenitalia
-  service: Regionale and EuroCity
+  service: Regionale + EuroCity
   calls: {venice: 0, ljubljana: 315}
   passesThrough: [trieste, postojna]
   fareEur: 26

@@ -21,7 +21,7 @@
 - id: oslo-copenhagen-train
   mode: train
   operatorId: vy
-  service: Regiontog and Öresundståg
+  service: Regiontog + Öresundståg
   calls: {oslo: 0, copenhagen: 460}
   passesThrough: [gothenburg, helsingborg, lund, malmo]
   fareEur: 85

@@ -141,7 +141,7 @@
 - id: bern-grindelwald-train
   mode: train
   operatorId: sbb
-  service: InterCity and Berner Oberland-Bahn
+  service: InterCity + Berner Oberland-Bahn
   calls: {bern: 0, grindelwald: 96}
   fareEur: 46
   isPassCovered: true
@@ -150,7 +150,7 @@
 - id: bern-lauterbrunnen-train
   mode: train
   operatorId: sbb
-  service: InterCity and Berner Oberland-Bahn
+  service: InterCity + Berner Oberland-Bahn
   calls: {bern: 0, lauterbrunnen: 82}
   fareEur: 41
   isPassCovered: true
@@ -159,7 +159,7 @@
 - id: zurich-grindelwald-train
   mode: train
   operatorId: sbb
-  service: InterCity and Berner Oberland-Bahn
+  service: InterCity + Berner Oberland-Bahn
   calls: {zurich: 0, grindelwald: 158}
   passesThrough: [bern, thun, spiez, interlaken]
   fareEur: 92
@@ -169,7 +169,7 @@
 - id: zurich-lauterbrunnen-train
   mode: train
   operatorId: sbb
-  service: InterCity and Berner Oberland-Bahn
+  service: InterCity + Berner Oberland-Bahn
   calls: {zurich: 0, lauterbrunnen: 144}
   fareEur: 88
   isPassCovered: true
@@ -178,7 +178,7 @@
 - id: basel-lauterbrunnen-train
   mode: train
   operatorId: sbb
-  service: InterCity and Berner Oberland-Bahn
+  service: InterCity + Berner Oberland-Bahn
   calls: {basel: 0, lauterbrunnen: 148}
   fareEur: 78
   isPassCovered: true
@@ -303,7 +303,7 @@
 - id: zurich-st-moritz-train
   mode: train
   operatorId: sbb
-  service: InterCity and Rhaetian Railway
+  service: InterCity + Rhaetian Railway
   calls: {zurich: 0, st-moritz: 190}
   fareEur: 87
   isPassCovered: true
@@ -312,7 +312,7 @@
 - id: lucerne-st-moritz-train
   mode: train
   operatorId: sbb
-  service: InterRegio and Rhaetian Railway
+  service: InterRegio + Rhaetian Railway
   calls: {lucerne: 0, st-moritz: 245}
   fareEur: 100
   isPassCovered: true
@@ -321,7 +321,7 @@
 - id: bern-st-moritz-train
   mode: train
   operatorId: sbb
-  service: InterCity and Rhaetian Railway
+  service: InterCity + Rhaetian Railway
   calls: {bern: 0, st-moritz: 255}
   fareEur: 123
   isPassCovered: true
@@ -339,7 +339,7 @@
 - id: st-moritz-milan-train
   mode: train
   operatorId: rhb
-  service: Bernina Line and Trenord
+  service: Bernina Line + Trenord
   calls: {st-moritz: 0, milan: 305}
   fareEur: 48
   isPassCovered: true
@@ -405,7 +405,7 @@
 - id: interlaken-milan-train
   mode: train
   operatorId: sbb
-  service: InterCity and EuroCity
+  service: InterCity + EuroCity
   calls: {interlaken: 0, milan: 200}
   passesThrough: [spiez, stresa]
   fareEur: 64
@@ -446,7 +446,7 @@
 - id: st-gallen-vaduz-train
   mode: train
   operatorId: sbb
-  service: InterRegio and bus
+  service: InterRegio + bus
   calls: {st-gallen: 0, vaduz: 80}
   fareEur: 26
   changeAt: [Buchs SG]
@@ -464,7 +464,7 @@
 - id: spiez-grindelwald-train
   mode: train
   operatorId: sbb
-  service: InterCity and Berner Oberland-Bahn
+  service: InterCity + Berner Oberland-Bahn
   calls: {spiez: 0, grindelwald: 66}
   fareEur: 26
   isPassCovered: true
@@ -473,7 +473,7 @@
 - id: spiez-lauterbrunnen-train
   mode: train
   operatorId: sbb
-  service: InterCity and Berner Oberland-Bahn
+  service: InterCity + Berner Oberland-Bahn
   calls: {spiez: 0, lauterbrunnen: 51}
   fareEur: 20
   isPassCovered: true
@@ -520,7 +520,7 @@
 - id: st-moritz-merano-train
   mode: train
   operatorId: rhb
-  service: Train and PostAuto
+  service: Train + PostAuto
   calls: {st-moritz: 0, merano: 220}
   fareEur: 55
   changeAt: [Zernez, Mals]
@@ -529,7 +529,7 @@
 - id: st-moritz-innsbruck-train
   mode: train
   operatorId: rhb
-  service: Train and bus
+  service: Train + bus
   calls: {st-moritz: 0, innsbruck: 255}
   fareEur: 55
   changeAt: [Scuol-Tarasp, Landeck-Zams]

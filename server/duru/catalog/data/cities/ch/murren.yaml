@@ -28,7 +28,7 @@ connections:
   - id: lauterbrunnen-murren-train
     mode: train
     operatorId: jungfrau-railways
-    service: Cable car and train
+    service: Cable car + train
     calls: {lauterbrunnen: 0, murren: 20}
     fareEur: 13
     changeAt: [Grütschalp]
