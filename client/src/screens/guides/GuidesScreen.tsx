@@ -139,6 +139,8 @@ function SearchResults({ searchText, onClear }: { searchText: string; onClear: (
   return (
     <Column flex style={styles.results}>
       <FlashList
+        // FlashList throws on a late layout event for a row past the end of shorter data.
+        key={cities.length}
         data={cities}
         ItemSeparatorComponent={ResultDivider}
         keyboardDismissMode="on-drag"

@@ -26,6 +26,8 @@ export function PlaceList({
   const { t } = useTranslation();
   return (
     <FlashList
+      // FlashList throws on a late layout event for a row past the end of shorter data.
+      key={places.length}
       ref={ref}
       contentContainerStyle={{ paddingBottom: hiddenHeight + 16 }}
       data={places}
