@@ -49,6 +49,14 @@ test("bookings", async ({ page, t, capture, language }) => {
   await capture("booking-due");
   await pressButton(page, t("bookings.markBooked"));
   await capture("booking-form");
+  const price = page.getByRole("textbox", { name: t("bookings.fields.price") });
+  await price.fill("£45");
+  await page.mouse.wheel(0, 200);
+  await capture("booking-form-price");
+  await pressButton(page, `${t("bookings.fields.currency")}, GBP`);
+  await capture("booking-form-currency");
+  await pressButton(page, /^KRW /);
+  await price.clear();
   await goBack();
   await goBack();
   await openRow(0);

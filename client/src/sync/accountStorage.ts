@@ -1,5 +1,5 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { ZodType } from "zod";
+import { listJsonKeys, readJson, removeByPrefix, removeJson, writeJson } from "./chunkedStorage";
 
 /** Part of every key. A format that defaults cannot upgrade gets a new number and a migration. */
 const FORMAT_VERSION = 1;
@@ -13,7 +13,6 @@ export type Collection<Value> = {
   remove: (id: string | number) => Promise<void>;
 };
 
-/** One storage key per value, because Android limits the size of a value. */
 export function createCollection<Value>(
   userId: string,
   name: string,
@@ -22,30 +21,25 @@ export function createCollection<Value>(
   const prefix = `${getAccountPrefix(userId)}v${FORMAT_VERSION}/${name}/`;
   return {
     async readAll() {
-      const keys = await listKeys(prefix);
+      const keys = await listJsonKeys(prefix);
       const results = await Promise.allSettled(
-        keys.map(async (key) => schema.parse(JSON.parse((await AsyncStorage.getItem(key)) ?? ""))),
+        keys.map(async (key) => schema.parse(await readJson(key))),
       );
       return results.flatMap((result) => (result.status === "fulfilled" ? [result.value] : []));
     },
     async read(id) {
-      const json = await AsyncStorage.getItem(`${prefix}${id}`);
-      return schema.safeParse(JSON.parse(json ?? "null")).data ?? null;
+      return schema.safeParse(await readJson(`${prefix}${id}`)).data ?? null;
     },
-    write: (id, value) => AsyncStorage.setItem(`${prefix}${id}`, JSON.stringify(value)),
-    remove: (id) => AsyncStorage.removeItem(`${prefix}${id}`),
+    write: (id, value) => writeJson(`${prefix}${id}`, value),
+    remove: (id) => removeJson(`${prefix}${id}`),
   };
 }
 
 /** Deletes the cached trips and the edits of `userId`. */
 export async function deleteAccountStorage(userId: string): Promise<void> {
-  await AsyncStorage.multiRemove(await listKeys(getAccountPrefix(userId)));
+  await removeByPrefix(getAccountPrefix(userId));
 }
 
 function getAccountPrefix(userId: string): string {
   return `sync/${userId}/`;
-}
-
-async function listKeys(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }

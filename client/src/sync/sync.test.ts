@@ -149,7 +149,7 @@ describe("pending edits", () => {
 
   it("are not shown if the phone cannot store them", async () => {
     await startSyncWithTrips([trip]);
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error("The disk is full."));
+    AsyncStorage.multiSet.mockRejectedValueOnce(new Error("The disk is full."));
 
     await expect(updateTrip(trip, { title: "Lost" })).rejects.toThrow("The disk is full.");
 

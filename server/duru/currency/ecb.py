@@ -1,6 +1,6 @@
 """Reads the European Central Bank's reference rates from its CSV or ZIP files."""
 
-from decimal import Decimal
+from decimal import Context
 from functools import cache
 from zipfile import BadZipFile
 
@@ -9,8 +9,9 @@ from currency_converter import SINGLE_DAY_CURRENCY_FILE, CurrencyConverter
 from duru.currency.money import ExchangeRates
 
 # The currencies that the price tables use.
-CURRENCIES = ("EUR", "CHF")
-RATE_PRECISION = Decimal("0.01")
+REQUIRED_CURRENCIES = ("KRW", "EUR", "CHF")
+# Significant digits instead of decimals, because one forint is worth about 4 won.
+RATE_CONTEXT = Context(prec=6)
 
 
 class RateSourceError(Exception):
@@ -21,10 +22,12 @@ def read_ecb_rates(source: str) -> ExchangeRates:
     """The latest day's rates in `source`, a path or an HTTP address."""
     try:
         converter = CurrencyConverter(source, decimal=True)
-        rate_date = min((converter.bounds or {})[code].last_date for code in ("KRW", *CURRENCIES))
+        bounds = converter.bounds or {}
+        rate_date = min(bounds[code].last_date for code in REQUIRED_CURRENCIES)
         won_per_unit = {
-            code: Decimal(converter.convert(1, code, "KRW", rate_date)).quantize(RATE_PRECISION)
-            for code in CURRENCIES
+            code: RATE_CONTEXT.create_decimal(converter.convert(1, code, "KRW", rate_date))
+            for code, (first_date, last_date) in bounds.items()
+            if code != "KRW" and first_date <= rate_date <= last_date
         }
     except (OSError, BadZipFile, ValueError, KeyError, ArithmeticError, StopIteration) as error:
         raise RateSourceError(

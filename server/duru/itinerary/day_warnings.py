@@ -5,13 +5,12 @@ from datetime import date
 from typing import get_args
 
 from duru.catalog.place import Weekday
-from duru.itinerary.public_holidays import find_holiday_name
+from duru.itinerary.public_holidays import find_holiday_warning
 from duru.itinerary.schemas import (
     ClosedWeekdayWarning,
     DayItem,
     DayWarning,
     FullDayWarning,
-    PublicHolidayWarning,
 )
 from duru.itinerary.waypoints import StopContext
 from duru.routing.schemas import Leg, RouteFlights
@@ -58,9 +57,9 @@ def list_warnings(
         if item.place and weekday in item.place.closed_on
     ]
     warnings += [
-        PublicHolidayWarning(country=country, name=name)
+        holiday
         for country in dict.fromkeys(countries)
-        if (name := find_holiday_name(country, day))
+        if (holiday := find_holiday_warning(country, day))
     ]
     if planned_minutes > available_minutes and any(item.location for item in items):
         warnings.append(

@@ -123,8 +123,8 @@ class ClosedWeekdayWarning(ApiModel):
 class PublicHolidayWarning(ApiModel):
     kind: Literal["publicHoliday"] = "publicHoliday"
     country: str
-    # In English.
     name: str
+    name_ko: str
 
 
 class FullDayWarning(ApiModel):

@@ -47,6 +47,13 @@ def test_foreign_price_is_converted_to_won(user, trip, ticket):
     assert saved["paidKrw"] == round(100 * get_bundled_rates().won_per_unit["EUR"])
 
 
+@pytest.mark.parametrize("currency", ["GBP", "CZK", "HUF", "USD"])
+def test_price_in_a_local_currency_is_converted(user, trip, ticket, currency):
+    saved = put_segment(user, trip, ticket, pricePaid={"amount": "100", "currency": currency}).json
+
+    assert saved["paidKrw"] == get_bundled_rates().convert_to_won(100, currency)
+
+
 def test_concurrent_edits_of_different_fields_both_stay(user, editor, trip, ticket):
     put_segment(editor, trip, ticket, reference="ABC123")
 

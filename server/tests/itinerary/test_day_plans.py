@@ -83,7 +83,7 @@ def test_public_holiday_has_a_warning(clock, user, create_trip):
     trip = create_trip(user, startDate="2027-12-24", days=4, stops=[build_stop("vienna", 2)])
 
     assert trip["itineraryDays"][1]["warnings"] == [
-        {"kind": "publicHoliday", "country": "AT", "name": "Christmas Day"}
+        {"kind": "publicHoliday", "country": "AT", "name": "Christmas Day", "nameKo": "성탄절"}
     ]
 
 

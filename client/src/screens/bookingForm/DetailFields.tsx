@@ -1,14 +1,15 @@
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Card, SegmentedControl } from "../../ui";
+import { Card } from "../../ui";
 import { INCHEON_ID, isTransport } from "../../utils/segments";
 import { FormTextField } from "./fields";
-import { type BookingFormValues, CURRENCIES } from "./schema";
+import { PriceFields } from "./PriceFields";
+import type { BookingFormValues } from "./schema";
 
 export function DetailFields() {
   const { t } = useTranslation();
-  const { watch, setValue, formState } = useFormContext<BookingFormValues>();
-  const [type, status, currency, fromCityId] = watch(["type", "status", "currency", "fromCityId"]);
+  const { watch, formState } = useFormContext<BookingFormValues>();
+  const [type, status, fromCityId] = watch(["type", "status", "fromCityId"]);
   const { errors } = formState;
   const isRoundTrip = type === "flight" && fromCityId === INCHEON_ID;
   // A field with an error stays visible, or the form could not be saved.
@@ -27,16 +28,8 @@ export function DetailFields() {
           {(isTransport({ type }) || errors.carrier) && (
             <FormTextField name="carrier" label={t("bookings.fields.carrier")} />
           )}
-          <FormTextField
-            name="amount"
-            label={t("bookings.fields.price")}
+          <PriceFields
             hint={t(isRoundTrip ? "bookings.fields.roundTripHint" : "bookings.fields.priceHint")}
-            keyboardType="decimal-pad"
-          />
-          <SegmentedControl
-            options={CURRENCIES.map((code) => ({ value: code, label: code }))}
-            value={currency}
-            onChange={(code) => setValue("currency", code, { shouldDirty: true })}
           />
         </Card>
       )}

@@ -1,4 +1,4 @@
-import { parseAmount, parseWebUrl } from "./parsers";
+import { parseAmount, parseCurrency, parseWebUrl } from "./parsers";
 import { createBookingSchema, getFormValues } from "./schema";
 
 const ZONES = { helsinki: "Europe/Helsinki", stockholm: "Europe/Stockholm" };
@@ -22,7 +22,9 @@ it.each([
   ["CHF 1'234.50", "1234.50"],
   ["１２００", "1200"],
   ["-5", null],
-  ["$40", null],
+  ["£45", "45"],
+  ["1 200 Kč", "1200"],
+  ["¥40", null],
   ["1,23,4", null],
   ["1000000000", null],
 ])("reads the amount %s as %s", (text, expected) => {
@@ -56,4 +58,22 @@ it("names an unreadable time without comparing it", () => {
 
 it("requires a night between check-in and check-out", () => {
   expect(listErrors({ type: "stay", fromCityId: "helsinki" })).toEqual(["endDate"]);
+});
+
+it.each([
+  ["€ 39.9", "EUR"],
+  ["£45", "GBP"],
+  ["10,000 huf", "HUF"],
+  ["12만 원", "KRW"],
+  ["45", undefined],
+])("reads the currency of %s as %s", (text, expected) => {
+  expect(parseCurrency(text)).toBe(expected);
+});
+
+it("refuses a price in won with decimals", () => {
+  const pricePaid = { amount: "39.90", currency: "KRW" };
+
+  expect(listErrors({ fromCityId: "helsinki", toCityId: "stockholm", pricePaid })).toEqual([
+    "amount",
+  ]);
 });

@@ -9,9 +9,6 @@ import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "../../utils/tripLimits";
 import { getZonedInstant } from "../../utils/zonedTime";
 import { parseAmount, parseWebUrl } from "./parsers";
 
-/** Those that the server converts to won. */
-export const CURRENCIES = ["KRW", "EUR", "CHF"];
-
 function createFieldsSchema(t: TFunction) {
   const createText = (max: number) =>
     z
@@ -56,6 +53,9 @@ export function createBookingSchema(t: TFunction, getTimeZone: (cityId: string) 
 
     if (isActivity(values) && !values.title) addIssue("title", t("bookings.invalid.titleRequired"));
     if (isTransport(values) && !toCityId) addIssue("toCityId", t("bookings.invalid.cityRequired"));
+    if (values.currency === "KRW" && values.amount?.includes(".")) {
+      addIssue("amount", t("bookings.invalid.wonDecimals"));
+    }
     if (values.type === "stay" && endDate <= startDate) {
       addIssue("endDate", t("bookings.invalid.checkOut"));
     } else if (startTime && endTime) {

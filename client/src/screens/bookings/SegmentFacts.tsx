@@ -70,8 +70,9 @@ export function SegmentFacts({ segment }: { segment: Segment }) {
   const openSite = useOpenSite();
   const { reference, pricePaid, paidKrw, quotedKrw, url } = segment;
   if (!reference && !pricePaid && !quotedKrw && !url) return null;
+  const amount = pricePaid?.amount.replace(/^\d+/, (whole) => format.number(Number(whole)));
   const foreignPrice =
-    pricePaid && pricePaid.currency !== "KRW" ? `${pricePaid.currency} ${pricePaid.amount}` : "";
+    pricePaid && pricePaid.currency !== "KRW" ? `${pricePaid.currency} ${amount}` : "";
 
   async function copyReference(): Promise<void> {
     await setStringAsync(reference);

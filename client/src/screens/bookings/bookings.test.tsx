@@ -28,6 +28,18 @@ it("counts a booking that is marked offline", async () => {
   expect(await screen.findByLabelText("1 of 1 booked")).toBeVisible();
 });
 
+it("totals prices paid in euros, francs and forints in won", async () => {
+  const segments = [
+    { pricePaid: { amount: "100", currency: "EUR" }, paidKrw: 150_000 },
+    { pricePaid: { amount: "100", currency: "CHF" }, paidKrw: 165_000 },
+    { pricePaid: { amount: "10000", currency: "HUF" }, paidKrw: 39_000 },
+  ].map((price, index) => buildSegment({ id: `segment-${index}`, status: "booked", ...price }));
+  await startWithSegment({}, { segments });
+  renderScreen(BookingsScreen, { params });
+
+  expect(await screen.findByText("₩354,000")).toBeVisible();
+});
+
 it("shows a viewer the booking window and no controls", async () => {
   await startWithSegment({}, { role: "viewer" });
   renderScreen(BookingsScreen, { params });

@@ -6,8 +6,8 @@ import type { Place } from "../../api/guides";
 import { useSignInGate } from "../../hooks/useSignInGate";
 import { useTripProgress } from "../../hooks/useTripProgress";
 import { tripsAtom } from "../../sync";
+import { AddPlaceSheet } from "./AddPlaceSheet";
 import { CityGuide } from "./CityGuide";
-import { DayPickerSheet } from "./DayPickerSheet";
 import { getDayNumbersByPlaceId } from "./plannedDays";
 
 export function CityGuideScreen({ route }: StaticScreenProps<{ cityId: string }>) {
@@ -28,7 +28,7 @@ export function CityGuideScreen({ route }: StaticScreenProps<{ cityId: string }>
           runSignedIn(() => setPlaceToAdd(place), { message: t("guides.signInToAdd") })
         }
       />
-      {placeToAdd && <DayPickerSheet place={placeToAdd} onClose={() => setPlaceToAdd(null)} />}
+      {placeToAdd && <AddPlaceSheet place={placeToAdd} onClose={() => setPlaceToAdd(null)} />}
     </>
   );
 }

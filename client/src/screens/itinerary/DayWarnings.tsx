@@ -36,12 +36,15 @@ export function DayWarnings({ plan }: { plan: DayPlan }) {
           message={t("itinerary.warnings.closedMessage")}
         />
       )}
-      {holidays.map(({ country, name }) => (
+      {holidays.map((holiday) => (
         <Banner
-          key={country}
+          key={holiday.country}
           icon={PartyPopper}
           tone="amber"
-          title={t("itinerary.warnings.holidayTitle", { country: getCountryName(country), name })}
+          title={t("itinerary.warnings.holidayTitle", {
+            country: getCountryName(holiday.country),
+            name: format.name(holiday),
+          })}
           message={t("itinerary.warnings.holidayMessage")}
         />
       ))}

@@ -2,11 +2,13 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Inbox from "lucide-react-native/icons/inbox";
 import Moon from "lucide-react-native/icons/moon";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { Flag } from "../../components/Flag";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
+import { useSegmentText } from "../../hooks/useSegmentText";
 import type { Trip } from "../../sync";
 import { Banner, Button, ListCard, ListRow, Sheet, Tag, Text } from "../../ui";
 import { getEndDate } from "../../utils/tripProgress";
@@ -23,7 +25,8 @@ type Props = {
 export function ChangePreviewSheet({ trip, preview, isSaving, onSave, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { changes, movedItemCount, unscheduledItemCount, openNights } = preview;
+  const { getTitle } = useSegmentText();
+  const { changes, movedItemCount, unscheduledItemCount, mismatchedSegments, openNights } = preview;
 
   const formatDates = (value: TripChange) =>
     format.dateRange(value.startDate, getEndDate(value), { hasYear: true });
@@ -45,6 +48,14 @@ export function ChangePreviewSheet({ trip, preview, isSaving, onSave, onClose }:
 
   return (
     <Sheet title={t("trips.settings.previewTitle")} background="page" onClose={onClose}>
+      {mismatchedSegments.length > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          tone="danger"
+          title={t("trips.settings.mismatchedBookings", { count: mismatchedSegments.length })}
+          message={mismatchedSegments.map((segment) => getTitle(segment)).join(", ")}
+        />
+      )}
       <ListCard inset={48}>
         {fields.map(({ icon, before, after }) => (
           <ListRow

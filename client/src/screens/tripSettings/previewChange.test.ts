@@ -1,3 +1,4 @@
+import { buildSegment } from "../../../test/fixtures/segments";
 import { buildDayItem, buildTrip } from "../../../test/fixtures/trips";
 import { getMinDays, previewChange } from "./previewChange";
 
@@ -28,4 +29,19 @@ it("leaves added days open", () => {
 
 it("keeps a night at every stop of the shortest trip", () => {
   expect(listNights(preview({ days: getMinDays(trip) }))).toEqual([1, 1, 1]);
+});
+
+describe("with a booked train from the first stop", () => {
+  const [{ id: stopId, departureDate: startDate }] = trip.stops;
+  const train = buildSegment({ status: "booked", stopId, startDate });
+  const listMismatches = (changes) =>
+    previewChange({ ...trip, segments: [train] }, { ...trip, ...changes }).mismatchedSegments;
+
+  it("lists the train when the trip moves by a week", () => {
+    expect(listMismatches({ startDate: "2027-05-16" })).toEqual([train]);
+  });
+
+  it("does not list the train when only a later stop gets shorter", () => {
+    expect(listMismatches({ days: 9 })).toEqual([]);
+  });
 });

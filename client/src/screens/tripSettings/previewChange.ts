@@ -1,4 +1,4 @@
-import { scheduleDayItems, scheduleStops, type Trip } from "../../sync";
+import { type Segment, scheduleDayItems, scheduleStops, type Trip } from "../../sync";
 import { getNightsLimit, getRecommendedNights } from "../../utils/tripLimits";
 import { countNights } from "../../utils/tripProgress";
 
@@ -8,6 +8,8 @@ export type ChangePreview = {
   changes: TripChange & Pick<Trip, "stops">;
   movedItemCount: number;
   unscheduledItemCount: number;
+  /** Booked segments that keep their dates while the route moves away from them. */
+  mismatchedSegments: Segment[];
   /** Nights without a stop, besides the one on the flight home. */
   openNights: number;
 };
@@ -37,8 +39,29 @@ export function previewChange(trip: Trip, change: TripChange): ChangePreview {
     changes: { ...change, stops },
     movedItemCount,
     unscheduledItemCount: changedItems.length - movedItemCount,
+    mismatchedSegments: trip.segments.filter((segment) =>
+      becomesMismatched(segment, trip.stops, stops),
+    ),
     openNights: Math.max(0, getRecommendedNights(change.days) - countNights({ ...change, stops })),
   };
+}
+
+function becomesMismatched(
+  segment: Segment,
+  oldStops: Trip["stops"],
+  newStops: Trip["stops"],
+): boolean {
+  const before = oldStops.find(({ id }) => id === segment.stopId);
+  const after = newStops.find(({ id }) => id === segment.stopId);
+  if (segment.status !== "booked" || segment.isSkipped || segment.flag || !before || !after)
+    return false;
+  if (!segment.isDerived) {
+    return segment.startDate < after.arrivalDate || segment.startDate > after.departureDate;
+  }
+  const hasArrivalMoved = before.arrivalDate !== after.arrivalDate;
+  const hasDepartureMoved = before.departureDate !== after.departureDate;
+  if (segment.type === "stay") return hasArrivalMoved || hasDepartureMoved;
+  return segment.startDate < before.departureDate ? hasArrivalMoved : hasDepartureMoved;
 }
 
 function removeNights(stops: Trip["stops"], nightCount: number): Trip["stops"] {

@@ -17,7 +17,7 @@
         </tr>
       </thead>
       {% for holiday in day.warnings if holiday.kind == "publicHoliday" %}
-        <tr><td colspan="3"><p class="notice">{{ t("holiday", name=holiday.name, country=formatter.get_country_name(holiday.country)) }}</p></td></tr>
+        <tr><td colspan="3"><p class="notice">{{ t("holiday", name=formatter.get_name(holiday), country=formatter.get_country_name(holiday.country)) }}</p></td></tr>
       {% endfor %}
       {% for entry in day.entries %}
         {% if entry.kind == "item" %}

@@ -30,7 +30,7 @@ import { isClosedOnDate } from "./weekdays";
 
 type Props = { place: Place; onClose: () => void };
 
-export function DayPickerSheet({ place, onClose }: Props) {
+export function AddPlaceSheet({ place, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useTrips();
