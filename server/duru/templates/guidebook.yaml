@@ -78,7 +78,7 @@ plugsDetail: {en: Korean plugs don’t fit some sockets on this route, ko: 한�
 
 # Days
 day: {en: "Day {number}", ko: "{number}일차"}
-travelDay: {en: On the way, ko: 이동하는 날}
+homeDay: {en: Home, ko: 귀국}
 openDay: {en: Open day, ko: 자유 일정}
 noPlans: {en: Nothing planned. The day is yours., ko: 정해 둔 일정이 없어요. 발길 닿는 대로 걸어 보세요.}
 unscheduled: {en: Unscheduled, ko: 날짜 미정}

@@ -50,6 +50,6 @@
   {% for city_id in day.city_ids -%}
     {{ formatter.get_city_name(city_id) }}{{ " → " if not loop.last }}
   {%- else -%}
-    {{ t("travelDay" if day.entries | selectattr("is_journey") | list else "openDay") }}
+    {{ t("homeDay" if day.entries | selectattr("is_journey") | list else "openDay") }}
   {%- endfor %}
 {%- endmacro %}
