@@ -27,7 +27,7 @@ export function DraftTimeline({ days }: { days: DraftDay[] }) {
           icon={PartyPopper}
           tone="amber"
           title={t("itinerary.warnings.holidayTitle", {
-            name: holiday.name,
+            name: format.name(holiday),
             country: getCountryName(holiday.country),
           })}
           message={t("itinerary.warnings.holidayMessage")}

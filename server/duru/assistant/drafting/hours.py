@@ -7,7 +7,7 @@ from typing import NamedTuple
 from duru.assistant.schemas import Meal
 from duru.catalog.place import Place
 from duru.itinerary.day_warnings import WEEKDAYS
-from duru.itinerary.public_holidays import find_holiday_name
+from duru.itinerary.public_holidays import find_holiday_warning
 
 
 class Hours(NamedTuple):
@@ -62,7 +62,7 @@ def get_hours(place: Place, day: date) -> Hours:
 def is_closed(place: Place, day: date, country: str) -> bool:
     if WEEKDAYS[day.weekday()] in place.closed_on:
         return True
-    if not find_holiday_name(country, day):
+    if not find_holiday_warning(country, day):
         return False
     if (day.month, day.day) in SHUTDOWN_DAYS and place.theme == "sight":
         return place.kind not in SHUTDOWN_OPEN_KINDS and not _is_open_air(place)

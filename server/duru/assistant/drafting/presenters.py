@@ -9,13 +9,12 @@ from duru.assistant.wording import Wording
 from duru.catalog.city import City
 from duru.catalog.place import Place
 from duru.core.geo import get_distance_km
-from duru.itinerary.public_holidays import find_holiday_name
-from duru.itinerary.schemas import OwnDayPlace, PublicHolidayWarning
+from duru.itinerary.public_holidays import find_holiday_warning
+from duru.itinerary.schemas import OwnDayPlace
 
 
 def build_draft_day(plan: DayPlan, city: City, wording: Wording) -> DraftDay:
     window = plan.window
-    holiday_name = find_holiday_name(city.country, window.date)
     return DraftDay(
         stop_id=window.stop_id,
         day_offset=window.day_offset,
@@ -23,9 +22,7 @@ def build_draft_day(plan: DayPlan, city: City, wording: Wording) -> DraftDay:
         date=window.date,
         free_from=None if window.free_from is None else format_time(window.free_from),
         free_until=None if window.free_until is None else format_time(window.free_until),
-        holiday=PublicHolidayWarning(country=city.country, name=holiday_name)
-        if holiday_name
-        else None,
+        holiday=find_holiday_warning(city.country, window.date),
         items=_build_items(plan, city, wording),
     )
 
