@@ -18,6 +18,7 @@ const TILE_SIZE = 36;
 /** The drafted items of one date. `days` has one entry for each stop of that date. */
 export function DraftTimeline({ days }: { days: DraftDay[] }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { getCityName, getCountryName } = useCities();
   const holiday = days.findLast((day) => day.holiday)?.holiday;
   return (
