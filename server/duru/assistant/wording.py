@@ -9,6 +9,7 @@ from duru.catalog.city import City
 from duru.catalog.place import Place
 from duru.core.schemas import Language, LocalizedText
 from duru.core.translations import translate_text
+from duru.itinerary.schemas import OwnDayPlace
 
 
 @dataclass(frozen=True)
@@ -23,6 +24,8 @@ class Wording:
     def format_value(self, value: object) -> str:
         if isinstance(value, City | Place):
             return (self.language == "ko" and value.name_ko) or value.name
+        if isinstance(value, OwnDayPlace):
+            return value.name
         if isinstance(value, LocalizedText):
             return getattr(value, self.language)
         if isinstance(value, date):

@@ -120,6 +120,14 @@ def test_long_stay_gets_a_day_trip(ai_user, create_trip):
     assert any(place["isExcursion"] for place in list_places(request_draft(ai_user, trip)))
 
 
+def test_dinner_in_spain_starts_at_eight_or_later(ai_user, create_trip):
+    trip = create_trip(ai_user, stops=[build_stop("seville", 2)])
+
+    items = list_items(request_draft(ai_user, trip))
+
+    assert min(item["startTime"] for item in items if item["meal"] == "dinner") >= "20:00"
+
+
 def test_relaxed_pace_has_fewer_places_than_packed(ai_user, paris_trip):
     relaxed, packed = (request_draft(ai_user, paris_trip, pace=p) for p in ("relaxed", "packed"))
 

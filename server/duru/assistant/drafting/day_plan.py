@@ -5,7 +5,7 @@ from functools import cached_property
 from itertools import accumulate
 from math import hypot
 
-from duru.assistant.drafting.hours import MEAL_STARTS
+from duru.assistant.drafting.hours import get_meal_starts
 from duru.assistant.drafting.profile import MUSEUM_KINDS, PaceLimits
 from duru.assistant.drafting.visits import (
     DayWindow,
@@ -128,9 +128,9 @@ class DayPlan:
     def insert_visit(self, index: int, visit: PlannedVisit) -> "DayPlan | None":
         return self.replace_visits((*self.visits[:index], visit, *self.visits[index:]))
 
-    def add_meal_slot(self, meal: Meal) -> "DayPlan":
+    def add_meal_slot(self, meal: Meal, country: str) -> "DayPlan":
         """Unchanged if the day has that meal already, or no time for it."""
-        earliest, latest = MEAL_STARTS[meal]
+        earliest, latest = get_meal_starts(meal, country)
         earliest = max(earliest, self.start_minute)
         if self.window.free_until is not None:
             latest = min(latest, self.window.free_until - MEAL_SLOT_MINUTES)

@@ -101,7 +101,8 @@ def _draft_stop(
     count = len(requested) or count_day_trips(full_day_count, day_trips, appeals)
     plans = add_day_trips(plans, day_trips, count, city)
 
-    plans = [plan.add_meal_slot("lunch").add_meal_slot("dinner") for plan in plans]
+    for meal in ("lunch", "dinner"):
+        plans = [plan.add_meal_slot(meal, city.country) for plan in plans]
     plans = fill_days(plans, appeals, city, Random(options.seed))
     restaurants = [place for place in places if place.kind in MEAL_KINDS]
     days = []

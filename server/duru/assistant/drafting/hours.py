@@ -37,6 +37,11 @@ HOURS_BY_KIND = {
 }
 # The earliest and latest start.
 MEAL_STARTS: dict[Meal, Hours] = {"lunch": _build_hours(12, 14), "dinner": _build_hours(18.5, 20)}
+# Where restaurants open later. These replace the entries of `MEAL_STARTS`.
+LATE_MEAL_STARTS_BY_COUNTRY: dict[str, dict[Meal, Hours]] = {
+    "ES": {"lunch": _build_hours(13, 14), "dinner": _build_hours(20, 21)},
+    **{country: {"dinner": _build_hours(19, 20.5)} for country in ("FR", "IT", "PT", "GR")},
+}
 MEAL_KINDS = frozenset({"restaurant", "foodMarket", "foodStreet"})
 DAYLIGHT_KINDS = frozenset({"park", "nature", "beach", "ruins"})
 WINTER_MONTHS = frozenset({11, 12, 1, 2})
@@ -57,6 +62,10 @@ def get_hours(place: Place, day: date) -> Hours:
     if _is_open_air(place) and UNGATED_NAME_PATTERN.search(place.name):
         return OPEN_AIR_HOURS
     return HOURS_BY_KIND.get(place.kind, INDOOR_HOURS)
+
+
+def get_meal_starts(meal: Meal, country: str) -> Hours:
+    return LATE_MEAL_STARTS_BY_COUNTRY.get(country, {}).get(meal, MEAL_STARTS[meal])
 
 
 def is_closed(place: Place, day: date, country: str) -> bool:

@@ -12,6 +12,9 @@ from duru.core.geo import get_distance_km
 from duru.itinerary.public_holidays import find_holiday_warning
 from duru.itinerary.schemas import OwnDayPlace
 
+# What a meal without a restaurant is named after.
+Area = Place | OwnDayPlace | City
+
 
 def build_draft_day(plan: DayPlan, city: City, wording: Wording) -> DraftDay:
     window = plan.window
@@ -32,11 +35,11 @@ def _build_items(plan: DayPlan, city: City, wording: Wording) -> list[DraftItem]
     if timetable is None:
         raise ValueError(f"The plan of {plan.window.date} in {city.id!r} has no timetable.")
     items: list[DraftItem] = []
-    area: Place | City = city
+    area: Area = city
     carried_minutes = 0
     for index, visit in enumerate(plan.visits):
         carried_minutes += timetable.travel_minutes[index]
-        if isinstance(visit.location, Place | City):
+        if isinstance(visit.location, Area):
             area = visit.location
         kept = visit.kept_item
         if not (kept or visit.place or visit.meal):
@@ -60,7 +63,7 @@ def _build_items(plan: DayPlan, city: City, wording: Wording) -> list[DraftItem]
 
 
 def _build_note(
-    plan: DayPlan, visit: PlannedVisit, area: Place | City, city: City, wording: Wording
+    plan: DayPlan, visit: PlannedVisit, area: Area, city: City, wording: Wording
 ) -> str:
     """Names a meal without a restaurant, and the lunch that a day trip spans."""
     if visit.meal and not visit.place:
