@@ -1,4 +1,4 @@
-"""`python -m dev.score_assistant FILE`: scores the built-in intent matcher on a file of questions.
+"""`python -m dev.score_assistant [FILE]`: scores the built-in matcher on a file of questions.
 
 FILE is a CSV with the columns `text` and `expected_tool`, which is a tool's name or `none`.
 """
@@ -14,6 +14,8 @@ from duru.assistant.matching.mentions import find_mentions
 from duru.assistant.tools.registry import TOOLS
 from duru.catalog.files import DATA_DIRECTORY, read_catalog
 from duru.catalog.snapshot import Catalog
+
+QUESTIONS_PATH = Path(__file__).with_name("assistant_questions.csv")
 
 
 class Question(NamedTuple):
@@ -45,7 +47,7 @@ def list_misses(
 
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev.score_assistant")
-    parser.add_argument("file", type=Path)
+    parser.add_argument("file", type=Path, nargs="?", default=QUESTIONS_PATH)
     parser.add_argument(
         "--cities", nargs="+", default=["paris", "interlaken", "rome"], help="the trip's city ids"
     )

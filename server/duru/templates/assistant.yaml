@@ -22,6 +22,7 @@ sightPlaces: {en: "The guide's top picks in {place}:", ko: "{place}에서 가 �
 foodPlaces: {en: "Good places to eat and drink in {place}:", ko: "{place}에서 먹고 마시기 좋은 곳이에요."}
 shopPlaces: {en: "Good places to shop in {place}:", ko: "{place}에서 쇼핑하기 좋은 곳이에요."}
 placesNear: {en: "The guide's picks nearest to {place}:", ko: "{place}에서 가까운 추천 장소예요."}
+assumedCity: {en: "I found no city that I know in your question, so I chose {city}.", ko: "질문에서 아는 도시를 찾지 못해 {city} 기준으로 답할게요."}
 otherPlaces: {en: "The guide has none of that kind for {place}, but it has these:", ko: "{place} 가이드에 딱 맞는 곳은 없지만 이런 곳이 있어요."}
 noPlaces: {en: "The guide has no such places for {place} yet.", ko: "{place} 가이드에는 아직 그런 장소가 없어요."}
 
@@ -65,9 +66,12 @@ noPastPrices: {en: "This trip has started, so I can't price it again.", ko: "이
 
 toBook: {en: "Still to book: {count}. Start with these:", ko: "예약할 것이 {count}개 남았어요. 이것부터 예약하세요."}
 allBooked: {en: "There's nothing left to book.", ko: "더 예약할 것이 없어요."}
+typeBooked: {en: "There's nothing of that kind left to book.", ko: "그 종류는 더 예약할 것이 없어요."}
 bookNow: {en: "{title}: book now", ko: "{title}: 지금 예약하세요"}
 bookBy: {en: "{title}: by {date}", ko: "{title}: {date}까지"}
 entryRules: {en: "For a Korean passport on this route:", ko: "한국 여권 기준, 이 루트의 입국 규정이에요."}
+countryEntryRules: {en: "{country} isn't on this route. For a Korean passport:", ko: "{country} 일정은 이 여행에 없어요. 한국 여권 기준 입국 규정은 이래요."}
+noEntryRules: {en: "I don't have the entry rules for {country}. Check them at 0404.go.kr.", ko: "{country} 입국 규정은 알지 못해요. 0404.go.kr에서 확인하세요."}
 schengenStay: {en: "No visa for the Schengen area, for up to 90 days in any 180.", ko: "솅겐 지역은 180일 중 90일까지 비자 없이 머물 수 있어요."}
 ees: {en: "The Schengen border records your photo and, from age 12, fingerprints (EES).", ko: "솅겐 국경에서 사진과 지문(12세 이상)을 등록해요(EES)."}
 passport: {en: "Your passport should be valid until at least {date} {year}.", ko: "여권 유효기간이 {year}년 {date} 이후까지 남아 있어야 해요."}
@@ -80,12 +84,15 @@ entryNote: {en: "Rules change, so confirm them at 0404.go.kr.", ko: "규정은 �
 paceSensible: {en: "Your pace looks sensible: every stay is within the usual range, and no day is overloaded.", ko: "무리 없는 일정이에요. 도시마다 머무는 기간이 적당하고, 너무 빡빡한 날도 없어요."}
 paceFindings: {en: "Here's what I'd look at:", ko: "이런 점을 살펴보세요."}
 paceSummary: {en: "In all: {nights}, with {duration} of travel between cities.", ko: "모두 {nights}이고, 도시 간 이동에 {duration} 걸려요."}
+usualStay: {en: "The usual stay in {city} is {usual}.", ko: "{city}에서는 보통 {usual} 머물러요."}
+sensibleStay: {en: "{city} works at {nights}; the usual stay is {usual}.", ko: "{city} {nights}이면 괜찮아요. 보통 {usual} 머물러요."}
 shortStay: {en: "{city} is short at {nights}; the usual stay is {usual}.", ko: "{city} {nights}은 짧아요. 보통 {usual} 머물러요."}
 longStay: {en: "{city} is long at {nights}; the usual stay is {usual}.", ko: "{city} {nights}은 긴 편이에요. 보통 {usual} 머물러요."}
 longLeg: {en: "{origin} to {destination} takes {duration}, most of a day.", ko: "{origin}에서 {destination}까지 {duration} 걸려서 하루를 거의 다 써요."}
 fullDay: {en: "{date} has more planned than fits.", ko: "{date}은 계획이 하루에 다 들어가지 않아요."}
 
 addCity: {en: "Add {city} for {nights}", ko: "{city} {nights} 추가"}
+replaceCity: {en: "Replace {replaced} with {city} for {nights}", ko: "{replaced} 대신 {city} {nights}"}
 removeCity: {en: "Remove {city}", ko: "{city} 빼기"}
 changeNights: {en: "{nights} in {city}", ko: "{city} {nights}으로 변경"}
 reorder: {en: "Change the order", ko: "순서 바꾸기"}

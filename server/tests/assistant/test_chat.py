@@ -1,3 +1,4 @@
+from datetime import date, timedelta
 from uuid import uuid4
 
 import pytest
@@ -24,6 +25,17 @@ def get_history(user, trip, **query):
         ("How much will this trip cost?", "Where to save"),
         ("비자 필요해?", "180일 중 90일"),
         ("Is this too rushed?", "In all: 8 nights"),
+        ("Are three nights enough for Rome?", "Rome works at 3 nights"),
+        ("파리 1박이면 충분해?", "파리 1박은 짧아요"),
+        ("How many nights are enough for Prague?", "The usual stay in Prague"),
+        ("영국 갈 때 ETA 신청해야 돼?", "영국은 ETA가 필요해요"),
+        ("Do I need a visa for London?", "The UK requires an ETA"),
+        ("Do I need a visa for Italy?", "on this route:"),
+        ("숙소는 언제까지 잡아야 하나요", "3개 남았어요"),
+        ("Best way into town from Fiumicino airport", "in Rome"),
+        ("피우미치노에서 시내 어떻게 가?", "로마 공항"),
+        ("Any gelato near the Pantheon?", "nearest to Pantheon"),
+        ("Any gelato near the Pantheon in Paris?", "nearest to Panthéon"),
         ("Plan day 2 for us", "Here's a plan"),
         ("Plan day 30", "Pick a day"),
         ("Remove Berlin", "Berlin isn't on this route"),
@@ -41,6 +53,9 @@ def test_question_is_answered_from_the_trip(ai_user, trip, question, expected_te
     [
         ("Add Florence for 2 nights", "paris 3, interlaken 2, florence 2, rome 3"),
         ("피렌체 1박 추가해줘", "paris 3, interlaken 2, florence 1, rome 3"),
+        ("Add Venice after Rome", "paris 3, interlaken 2, rome 3, venice 2"),
+        ("파리 가기 전에 런던 2박 추가", "london 2, paris 3, interlaken 2, rome 3"),
+        ("Cut a day from Interlaken", "paris 3, interlaken 1, rome 3"),
         ("Replace Interlaken with Lucerne", "paris 3, lucerne 2, rome 3"),
         ("인터라켄은 빼줘", "paris 3, rome 3"),
         ("One more night in Rome", "paris 3, interlaken 2, rome 4"),
@@ -75,6 +90,36 @@ def test_requested_day_is_drafted(ai_user, trip, question, day_index):
     [proposal] = ask(ai_user, trip, question)["reply"]["proposals"]
 
     assert proposal["days"][0]["date"] == trip["itineraryDays"][day_index]["date"]
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_text"),
+    [
+        ("Do I need a visa for Turkey?", "I don't have the entry rules"),
+        ("How do I get from Paris to Tokyo?", "I couldn't find"),
+        ("파리에서 도쿄까지 어떻게 가?", "찾지 못했어요: 도쿄"),
+        ("도쿄 맛집 알려줘", "아는 도시를 찾지 못해"),
+        ("Halal food in Interlaken?", "none of that kind"),
+        ("How much is the Louvre ticket?", "I don't have an answer"),
+        ("Don't remove Paris", "I don't have an answer"),
+    ],
+)
+def test_reply_admits_what_it_does_not_know(ai_user, trip, question, expected_text):
+    assert expected_text in ask(ai_user, trip, question)["reply"]["text"]
+
+
+def test_date_outside_the_trip_drafts_no_other_day(ai_user, trip):
+    day = date.fromisoformat(trip["startDate"]) + timedelta(days=40)
+
+    reply = ask(ai_user, trip, f"Make a schedule for {day.day} {day:%B}")["reply"]
+
+    assert "Pick a day" in reply["text"]
+
+
+def test_replacement_card_names_the_removed_city(ai_user, trip):
+    [proposal] = ask(ai_user, trip, "Swap Rome for Barcelona")["reply"]["proposals"]
+
+    assert proposal["title"] == "Replace Rome with Barcelona for 3 nights"
 
 
 def test_follow_up_repeats_the_question_for_another_city(ai_user, trip):
@@ -112,6 +157,13 @@ def test_chat_is_hidden_from_other_members(ai_user, trip, editor, connect_socket
     assert get_history(editor, trip)["exchanges"] == []
     assert export_records(editor)["aiCalls"] == []
     assert socket.get_received() == []
+
+
+def test_chat_is_hidden_from_the_planner(ai_user, trip, planner):
+    exchange = ask(ai_user, trip, "Do I need a visa?")
+
+    assert get_history(planner, trip)["exchanges"] == []
+    assert planner.client.get(f"/chat/{exchange['id']}").status_code == 404
 
 
 def test_id_of_another_users_question_is_refused(ai_user, trip, editor, grant_pack):

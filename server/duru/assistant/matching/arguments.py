@@ -6,6 +6,7 @@ from typing import Any
 
 from duru.assistant.matching.mentions import Mentions
 from duru.assistant.matching.quantities import find_date, find_day_number, find_night_counts
+from duru.assistant.matching.regions import find_airport, find_country
 from duru.assistant.tools.context import ToolContext
 from duru.catalog.city import City
 
@@ -19,7 +20,7 @@ KIND_PATTERNS = {
     "cafe": r"\b(cafe|coffee|brunch|breakfast)|카페|커피|브런치",
     "dessert bakery": r"\b(dessert|gelato|ice cream|baker|pastr|croissant)|디저트|젤라|빵|베이커리",
     "bar": r"\b(bars?|pubs?|drinks?|wine|beer)\b|술집|와인|맥주|한잔",
-    "restaurant foodStreet": r"\b(restaurant|din(ner|e|ing)|lunch|pizza)|맛집|식당|저녁|점심",
+    "restaurant foodStreet": r"\b(restaurant|din(ner|e|ing)|lunch|eat\b)|맛집|식당|저녁|점심|밥",
     "market foodMarket": r"\bmarket|시장|마켓",
     "gallery museum": r"\b(museum|galler|art\b)|박물관|미술관",
     "church": r"\b(church|cathedral)|성당|교회",
@@ -28,6 +29,29 @@ KIND_PATTERNS = {
     "amusement park ride": r"\b(kids?|child)|아이(랑|와|들)|애들",
     "park nature beach": r"\b(park|garden|nature|hik|beach)|공원|자연|산책|하이킹|해변",
 }
+CUISINE_PATTERNS = {
+    "Korean": r"\bkorean|한식|한국 ?(음식|식당)",
+    "Chinese": r"\bchinese|중식|중국 ?(음식|식당)",
+    "Japanese": r"\b(japanese|sushi|ramen)|일식|초밥|라멘",
+    "vegetarian": r"\b(vegetarian|vegan)|채식|비건",
+    "halal": r"\bhalal|할랄",
+    "seafood": r"\bseafood|해산물",
+    "pizza": r"\bpizza|피자",
+    "fondue": r"\bfondue|퐁[듀뒤]",
+    "steak": r"\bsteak|스테이크",
+}
+SEGMENT_TYPE_PATTERNS = {
+    "flight": r"\b(flight|plane)|항공|비행기",
+    "train": r"\btrain|기차|열차",
+    "bus": r"\bbus(es)?\b|버스",
+    "ferry": r"\bferr(y|ies)|페리",
+    "stay": r"\b(hotel|hostel|accommodation|stays\b)|숙소|호텔",
+}
+# The word in a destination's position, where no name was recognised.
+UNKNOWN_DESTINATION_PATTERN = (
+    r"(?:\b(?:get|go|travel)|@[a-z]+) to (?!(?:the|our|my|each|get|go|travel)\b)([a-z]+)"
+    r"|(?<!\w)(?!도시|곳|어디)([가-힣]+)까지"
+)
 INTEREST_PATTERNS = {
     "art": r"\b(art|museums?|galler\w+)\b|미술|박물관|예술",
     "history": r"\bhistor|역사|유적",
@@ -74,28 +98,51 @@ def _extract_place_search(_context: ToolContext, mentions: Mentions) -> Argument
         "location": next(iter(_list_place_ids(mentions) + _list_city_ids(mentions)), None),
         "theme": next(iter(_list_matches(THEME_PATTERNS, text)), "sight"),
         "kinds": next(iter(_list_matches(KIND_PATTERNS, text)), "").split(),
+        "cuisine": next(iter(_list_matches(CUISINE_PATTERNS, text)), None),
     }
 
 
-def _extract_journey(_context: ToolContext, mentions: Mentions) -> Arguments:
+def _extract_journey(context: ToolContext, mentions: Mentions) -> Arguments:
     text, place_ids = mentions.masked_text, _list_place_ids(mentions)
     ids = place_ids if len(place_ids) > 1 else [location.id for location in mentions.locations]
     if len(ids) < 2:
+        known_id = next(iter(ids), None)
+        airport = find_airport(context.catalog, context.city_ids, text)
+        if airport or re.search("airport|공항", text):
+            origin = known_id or (airport and airport.city_id)
+            return {"origin": origin, "is_airport_transfer": True}
+        if unknown := re.search(UNKNOWN_DESTINATION_PATTERN, text):
+            return {"origin": known_id, "destination": unknown[1] or unknown[2]}
         is_origin = re.search(r"from (the )?@|@\w+?(에서|부터)", text)
-        return {
-            "origin" if is_origin else "destination": next(iter(ids), None),
-            "is_airport_transfer": bool(re.search(r"airport|공항|\b(cdg|fco|lhr)\b", text)),
-        }
+        return {"origin" if is_origin else "destination": known_id}
     is_reversed = re.search(r"@.*\bfrom (the )?@|@\w+?까지.*@\w+?에서", text)
     origin, destination = ids[1::-1] if is_reversed else ids[:2]
     return {"origin": origin, "destination": destination}
+
+
+def _extract_booking_search(_context: ToolContext, mentions: Mentions) -> Arguments:
+    return {"types": _list_matches(SEGMENT_TYPE_PATTERNS, mentions.masked_text)}
+
+
+def _extract_entry_question(context: ToolContext, mentions: Mentions) -> Arguments:
+    countries = (context.catalog.cities[city_id].country for city_id in _list_city_ids(mentions))
+    return {"country": find_country(context.catalog, mentions.masked_text) or next(countries, None)}
+
+
+def _extract_pace_question(_context: ToolContext, mentions: Mentions) -> Arguments:
+    city_ids, counts = _list_city_ids(mentions), find_night_counts(mentions.masked_text)
+    return {"city": city_ids[0], "nights": next(iter(counts), None)} if len(city_ids) == 1 else {}
 
 
 def _extract_addition(context: ToolContext, mentions: Mentions) -> Arguments:
     text, city_ids = mentions.masked_text, _list_city_ids(mentions)
     stop_ids = [city_id for city_id in city_ids if city_id in context.city_ids]
     is_replacement = re.search(r"\b(instead|replace|swap)\b|대신|빼고|말고", text)
+    is_after = re.search(r"\bafter @stop|@stop ?(다음|뒤|이후|갔다가)", text)
+    is_before = re.search(r"\bbefore @stop|@stop ?(가기 )?(전에|앞)", text)
     return {
+        "previous_city": stop_ids[0] if is_after else None,
+        "next_city": stop_ids[0] if is_before else None,
         "city": min(city_ids, key=stop_ids.__contains__, default=None),
         "nights": next(iter(find_night_counts(text)), None),
         "replaced_city": stop_ids[0] if is_replacement and stop_ids else None,
@@ -161,6 +208,9 @@ def _extract_day_choice(context: ToolContext, mentions: Mentions) -> Arguments:
 EXTRACTORS: dict[str, Callable[[ToolContext, Mentions], Arguments]] = {
     "find_places": _extract_place_search,
     "find_directions": _extract_journey,
+    "list_next_bookings": _extract_booking_search,
+    "get_entry_rules": _extract_entry_question,
+    "check_pace": _extract_pace_question,
     "add_city": _extract_addition,
     "remove_city": _extract_removal,
     "change_nights": _extract_nights_change,

@@ -151,7 +151,18 @@ def find_mentions(catalog: Catalog, trip_city_ids: Collection[str], text: str) -
         locations.append(location)
         index += word_count
         copied_end = words[index - 1].end()
-    return Mentions(" ".join("".join([*parts, text[copied_end:]]).split()), locations)
+    masked_text = " ".join("".join([*parts, text[copied_end:]]).split())
+    cities = [location for location in locations if isinstance(location, City)]
+    return Mentions(masked_text, [_prefer_namesake(catalog, item, cities) for item in locations])
+
+
+def _prefer_namesake(catalog: Catalog, location: Location, cities: list[City]) -> Location:
+    """A city that is named beside a place selects its own place of that name."""
+    if isinstance(location, City):
+        return location
+    name = normalize_text(location.name)
+    places = (place for city in cities for place in catalog.places_by_city[city.id])
+    return next((place for place in places if normalize_text(place.name) == name), location)
 
 
 def _match_name(
@@ -219,7 +230,7 @@ def _is_well_known(catalog: Catalog, location: Location) -> bool:
 
 @lru_cache(maxsize=1)
 def _index_names(catalog: Catalog) -> dict[str, list[Location]]:
-    """Keyed by the name's letters and digits, cities first."""
+    """Keyed by the name's letters and digits: cities first, then places by rank."""
     index: dict[str, list[Location]] = defaultdict(list)
 
     def add_names(location: Location, names: set[str]) -> None:
@@ -229,7 +240,7 @@ def _index_names(catalog: Catalog) -> dict[str, list[Location]]:
     for city in catalog.cities.values():
         names = {city.name, city.name_ko, city.local_name, *city.aliases}
         add_names(city, set(map(normalize_text, names)))
-    for place in catalog.places.values():
+    for place in sorted(catalog.places.values(), key=lambda place: place.rank):
         names = {normalize_text(name) for name in (place.name, place.name_ko) if name}
         if place.theme == "sight" and place.rank <= 2 * FAMOUS_RANK:
             spaced = {normalize_text(place.name.replace("'", " ")), *names}

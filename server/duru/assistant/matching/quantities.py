@@ -4,6 +4,8 @@ import re
 from collections.abc import Sequence
 from datetime import date, timedelta
 
+from babel.dates import get_month_names
+
 NUMBER_WORDS = [
     "one first a an another 한 첫 첫째 하루 하룻밤",
     "two second couple 두 둘째 이틀 이튿",
@@ -29,7 +31,7 @@ DAY_NUMBER_PATTERN = re.compile(
     r"|\b(first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth) day"
     rf"|({NUMBER}) ?(?:일 ?차|일 ?째|번째 ?날|째 ?날|날)"
 )
-MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
+MONTH_NAMES = get_month_names("wide", locale="en")
 WEEKDAY_PATTERNS = [
     f"{english}day|{korean}요일"
     for english, korean in zip(
@@ -52,20 +54,28 @@ def find_day_number(text: str) -> int | None:
 
 
 def find_date(text: str, trip_dates: Sequence[date], today: date) -> date | None:
-    """A date without a year, or a weekday, is the first such date of the trip."""
+    """A day of the month, or a weekday, is the first such date of the trip.
+
+    A date with its month is returned even if it is not among `trip_dates`.
+    """
     for pattern, day_count in DAYS_AHEAD.items():
         if re.search(pattern, text):
             return today + timedelta(days=day_count)
+    for day in (trip_dates[0] + timedelta(days=offset) for offset in range(366)):
+        if str(day.day) in text and re.search(_build_date_pattern(day), text):
+            return day
     for day in trip_dates:
-        month, number = MONTHS[day.month - 1], rf"(?<!\d){day.day}(?:st|nd|rd|th)?(?!\d)"
-        pattern = (
-            rf"\b{month}[a-z]* {number}|{number} (of )?{month}|(?<!\d){day.month}(월 ?|/){number}"
-            rf"|\bthe {number}(?! day)\b|(?<![\d월])(?<!월 ){day.day}일(?! ?[차째])"
-        )
+        pattern = rf"\bthe {day.day}(st|nd|rd|th)?\b(?! day)|(?<!\d){day.day}일(?! ?[차째])"
         if re.search(pattern, text):
             return day
     upcoming = [day for day in trip_dates if day >= today]
     return next((d for d in upcoming if re.search(WEEKDAY_PATTERNS[d.weekday()], text)), None)
+
+
+def _build_date_pattern(day: date) -> str:
+    name = MONTH_NAMES[day.month].lower()
+    month, number = rf"(?:{name}|{name[:3]}|{name[:4]})\b", rf"(?<!\d){day.day}(st|nd|rd|th)?(?!\d)"
+    return rf"\b{month} {number}|{number} (of )?{month}|(?<!\d){day.month}(월 ?|/){number}"
 
 
 def _parse_number(match: re.Match[str]) -> int:

@@ -16,6 +16,9 @@ tools:
     - [6, '\b(lost|stolen|lose)\b.*\bpassport|\bpassport\b.*\b(lost|stolen)', '여권.*(분실|잃어|도난)']
     - [8, '\b(what time|when) (does|do|is)\b.*\b(open|close)|\bopening (hours|times)|\bwho (built|painted|designed)|\bexchange (money|cash|currency)|\bcredit card|\b(book|reserve) (me|us|a table)\b|\bhistory of\b',
        '몇 ?시.{0,4}(열|닫|문|오픈)|(영업|운영|개장) ?시간|누가 (지|만들|그)|(예약|결제)(해 ?줘|해 ?주세요)|카드 ?(결제|추천|돼)']
+    - [9, '\b(dont|do not|never) (remove|drop|skip|delete|cut|add)\b', '(빼|넣|지우|줄이|삭제하|추가하)지 ?(마|말아)']
+    - [8, '\b(how much|price|cost|fee)\b.*@place.*\b(tickets?|entry|admission)\b|\b(how much|price|cost|fee)\b.*\b(tickets?|entry|admission) (to|for) (the )?@place|@place (tickets?|entry|admission) (price|cost|fee)|\b(entrance|entry|admission) (fee|price)',
+       '입장료|@place ?(입장권|티켓|표).{0,4}(얼마|가격)']
   get_entry_rules:
     - [7, '\b(visas?|visa-free|etias|ees|eta|schengen|passports?|immigration|customs|border|entry (rules?|requirements?|permit|conditions?|form)|travel authori[sz]ation|fingerprints?|biometric)\b',
        '비자|여권|입국|[솅쉥셍]겐|에티아스|이티아스|국경|여행 ?허가|세관|지문|체류 ?(가능|기간|허용)']
@@ -27,13 +30,13 @@ tools:
     - [7, '\b(eurail|interrail|eurorail|rail ?pass|swiss (travel )?pass|half.fare|global pass|pass(es)?\b(?! (through|by)))', '유레일|패스(?!트|하|해|할)|하프 ?페어|반액 ?카드|정기권']
     - [5, '\b(point.to.point|(single|individual|separate) (train )?(tickets?|fares?)|tickets? (separately|individually))', '구간권|구간 ?별|(개별|낱개|따로따로|따로) ?(로 )?(발권|구매|티켓|표|끊|사는)']
     - [-6, '\b(museum|city|boarding|roma|navigo) pass', '뮤지엄 ?패스|시티 ?패스']
-    - [3, '\b(eurail|rail ?pass|swiss (travel )?pass|a pass)\b',
+    - [3, '\b(eurail|rail ?pass|swiss (travel )?pass|(a|the|global|flexi) pass)\b',
        '유레일|패스(?!트|하|해|할)']
     - [5, '\btickets as (we|i) go|\bpay as (we|you|i) go',
        '본전']
   list_next_bookings:
     - [4.5, '\b(book|booking|bookings|booked|unbooked|reserve|reserved|reservations?|pre-?book)\b', '예약|예매|발권|끊어야|잡아야']
-    - [3, '\b(deadlines?|sell out|sold out|sells out|overdue|urgent|to-?do|lock in|sort out|in advance|go on sale)\b|\bwhen\b.*\b(buy|purchase|get)\b.*\b(tickets?|flights?)|\b(buy|purchase)\b.*\b(next|first|now|early|yet)\b',
+    - [3, '\b(deadlines?|due(?! to)|sell out|sold out|sells out|overdue|urgent|to-?do|lock in|sort out|in advance|go on sale)\b|\bwhen\b.*\b(buy|purchase|get)\b.*\b(tickets?|flights?)|\b(buy|purchase)\b.*\b(next|first|now|early|yet)\b',
        '마감|매진|기한|데드라인|급한|언제.*(사야|사는|사면|살까|구매|끊|결제)|미리.*(사|해야|해 ?둬|준비)|(뭐|무엇|뭘) ?부터.*(사|준비|해야|결제)|해야 할 (일|것|게)']
     - [1, '\b(next|when|left|still|yet|first|already|remaining)\b', '다음|언제|남[은았]|아직|먼저|부터']
     - [4, '\b(checklist|outstanding|havent (we|i)\b|what(s| is) (left|next))|\bshould (i|we) (buy|get)\b.*\b(tickets?|flights?)|\b(buy|purchase)\b.*\b(tickets?|flights?)\b.*\b(now|yet|later|soon)|\bneed to (do|buy|arrange|prepare)\b.*\b(now|week|month|before|next)',

@@ -3,17 +3,29 @@
 from collections import Counter
 from collections.abc import Iterator
 
+from pydantic import BaseModel, Field
+
 from duru.assistant.schemas import AssistantReply
 from duru.assistant.tools.context import ToolContext
 from duru.assistant.wording import join_lines
+from duru.catalog.city import City
 
 LONG_LEG_MINUTES = 6 * 60
 MAX_FINDING_COUNT = 8
 
 
-def check_pace(context: ToolContext, _arguments: object) -> AssistantReply:
+class PaceQuestion(BaseModel):
+    city: str | None = Field(default=None, description="Judges only the stay in this city.")
+    nights: int | None = Field(default=None, ge=0, description="Default: those planned there.")
+
+
+def check_pace(context: ToolContext, question: PaceQuestion) -> AssistantReply:
     """Judge the nights in each city, the travel days and the planned days against usual ones."""
     wording, detail = context.wording, context.detail
+    if question.city:
+        city = context.get_city(question.city)
+        nights = _count_nights(context).get(city.id) if question.nights is None else question.nights
+        return AssistantReply(text=_describe_stay(context, city, nights))
     findings = list(_list_findings(context))
     heading = wording.translate("paceFindings" if findings else "paceSensible")
     summary = wording.translate(
@@ -24,20 +36,32 @@ def check_pace(context: ToolContext, _arguments: object) -> AssistantReply:
     return AssistantReply(text=join_lines(heading, findings[:MAX_FINDING_COUNT], summary))
 
 
-def _list_findings(context: ToolContext) -> Iterator[str]:
-    wording, cities = context.wording, context.catalog.cities
+def _count_nights(context: ToolContext) -> Counter[str]:
     nights_by_city: Counter[str] = Counter()
     for stop in context.trip.stops:
         nights_by_city[stop.city_id] += stop.nights
-    for city_id, nights in nights_by_city.items():
-        usual = cities[city_id].nights
-        if not usual.min <= nights <= usual.max:
-            yield wording.translate(
-                "shortStay" if nights < usual.min else "longStay",
-                city=cities[city_id],
-                nights=wording.format_nights(nights),
-                usual=wording.format_nights(usual.usual),
-            )
+    return nights_by_city
+
+
+def _describe_stay(context: ToolContext, city: City, nights: int | None) -> str:
+    wording = context.wording
+    usual = wording.format_nights(city.nights.usual)
+    if nights is None:
+        return wording.translate("usualStay", city=city, usual=usual)
+    key = "sensibleStay"
+    if nights < city.nights.min:
+        key = "shortStay"
+    elif nights > city.nights.max:
+        key = "longStay"
+    return wording.translate(key, city=city, nights=wording.format_nights(nights), usual=usual)
+
+
+def _list_findings(context: ToolContext) -> Iterator[str]:
+    wording, cities = context.wording, context.catalog.cities
+    for city_id, nights in _count_nights(context).items():
+        city = cities[city_id]
+        if not city.nights.min <= nights <= city.nights.max:
+            yield _describe_stay(context, city, nights)
     for leg in context.detail.legs:
         if leg.door_to_door_minutes >= LONG_LEG_MINUTES and not leg.is_overnight:
             yield wording.translate(

@@ -24,6 +24,8 @@ class CityAddition(BaseModel):
     city: str | None = None
     nights: int | None = Field(default=None, ge=0, description="Default: the city's usual stay.")
     replaced_city: str | None = Field(default=None, description="A stop that it replaces.")
+    previous_city: str | None = Field(default=None, description="The stop that it must follow.")
+    next_city: str | None = Field(default=None, description="The stop that it must precede.")
 
 
 class NightsChange(BaseModel):
@@ -43,28 +45,31 @@ class RouteOrder(BaseModel):
 
 
 def add_city(context: ToolContext, addition: CityAddition) -> AssistantReply:
-    """Propose adding a city where it costs the least travel time."""
+    """Propose adding a city, by default where it costs the least travel time."""
     if addition.city is None:
         raise context.build_error("whichCity")
     city, stops = context.get_city(addition.city), list(context.trip.stops)
     if city.id in context.city_ids:
         raise context.build_error("alreadyInTrip", city=city)
+    replaced_city = None
     if addition.replaced_city:
         index = context.get_stop_index(addition.replaced_city)
+        replaced_city = context.get_city(addition.replaced_city)
         nights = stops.pop(index).nights
     elif len(stops) < MAX_STOP_COUNT:
-        request = InsertionRequest(
-            stops=_build_inputs(stops), start_date=context.trip.start_date, city_id=city.id
-        )
-        index, nights = find_insertion(request).index, city.nights.usual
+        index, nights = _choose_insertion_index(context, addition, city.id), city.nights.usual
     else:
         raise context.build_error("tooLong", days=MAX_DAYS)
     nights = nights if addition.nights is None else addition.nights
     if nights >= MAX_DAYS:
         raise context.build_error("tooLong", days=MAX_DAYS)
     stops.insert(index, Stop(id=uuid4(), city_id=city.id, nights=nights))
-    nights_text = context.wording.format_nights(nights)
-    title = context.wording.translate("addCity", city=city, nights=nights_text)
+    title = context.wording.translate(
+        "replaceCity" if replaced_city else "addCity",
+        city=city,
+        replaced=replaced_city,
+        nights=context.wording.format_nights(nights),
+    )
     return _propose_route(context, title, stops)
 
 
@@ -116,6 +121,17 @@ def reorder_route(context: ToolContext, order: RouteOrder) -> AssistantReply:
         if tuple(stops) == context.trip.stops and not (order.first_city or order.last_city):
             return AssistantReply(text=context.wording.translate("alreadyFastest"))
     return _propose_route(context, context.wording.translate("reorder"), stops)
+
+
+def _choose_insertion_index(context: ToolContext, addition: CityAddition, city_id: str) -> int:
+    if addition.previous_city:
+        return context.get_stop_index(addition.previous_city) + 1
+    if addition.next_city:
+        return context.get_stop_index(addition.next_city)
+    request = InsertionRequest(
+        stops=_build_inputs(context.trip.stops), start_date=context.trip.start_date, city_id=city_id
+    )
+    return find_insertion(request).index
 
 
 def _optimize_stops(context: ToolContext, order: RouteOrder) -> list[Stop]:
