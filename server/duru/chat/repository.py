@@ -11,6 +11,7 @@ from duru.chat.models import ChatMessageRow, ChatReadMarkerRow
 from duru.core.database import db
 from duru.trips.models import MemberRow, TripRow
 
+MAX_UNREAD_COUNT = 999
 ASSIGNMENT_LOCK_NAME = "planner_assignment"
 MESSAGES_QUERY = select(ChatMessageRow.__table__, UserRow.display_name.label("sender_name")).join(
     UserRow, UserRow.id == ChatMessageRow.sender_id
@@ -81,7 +82,7 @@ def count_unread(trip_id: UUID, user_id: UUID) -> int:
 
 def count_planner_unread(planner_id: UUID) -> int:
     total = func.sum(_select_unread_count(MemberRow.trip_id, planner_id))
-    query = select(total).where(MemberRow.user_id == planner_id, MemberRow.role == "planner")
+    query = select(total).select_from(MemberRow).filter_by(user_id=planner_id, role="planner")
     return int(db.session.scalar(query) or 0)
 
 
@@ -143,9 +144,11 @@ def _select_unread_count(
         .where(ChatReadMarkerRow.trip_id == trip_id, ChatReadMarkerRow.user_id == user_id)
         .correlate(MemberRow)
     )
-    query = select(func.count()).where(
+    unread = select(ChatMessageRow.sequence).where(
         ChatMessageRow.trip_id == trip_id,
         ChatMessageRow.sequence > func.coalesce(read_sequence.scalar_subquery(), 0),
         ChatMessageRow.sender_id != user_id,
     )
-    return query.correlate(MemberRow).scalar_subquery()
+    # The order and the limit make PostgreSQL use the index, whatever the length of the chat.
+    unread = unread.order_by(ChatMessageRow.sequence).limit(MAX_UNREAD_COUNT).correlate(MemberRow)
+    return select(func.count()).select_from(unread.subquery()).scalar_subquery()

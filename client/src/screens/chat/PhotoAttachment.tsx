@@ -26,7 +26,7 @@ export function PhotoAttachment({ message, file, thumbnail }: Props) {
     <>
       <TouchableCard
         accessibilityLabel={isError ? `${t("chat.file.photoFailed")}, ${t("common.retry")}` : label}
-        onPress={() => (uri ? setIsOpen(true) : refetch())}
+        onPress={() => (isError && !uri ? refetch() : setIsOpen(true))}
         style={[styles.frame, { aspectRatio }]}
       >
         {uri && <Image accessibilityLabel="" source={{ uri }} style={StyleSheet.absoluteFill} />}
@@ -40,7 +40,7 @@ export function PhotoAttachment({ message, file, thumbnail }: Props) {
           </>
         )}
       </TouchableCard>
-      {isOpen && uri && (
+      {isOpen && (
         <PhotoViewer
           file={file}
           thumbnailUri={uri}

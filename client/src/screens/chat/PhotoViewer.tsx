@@ -10,7 +10,7 @@ import { colors, FloatingHeader, IconButton, Text } from "../../ui";
 
 const MAX_ZOOM_SCALE = 5;
 
-type Props = { file: RemoteFile; thumbnailUri: string; label: string; onClose: () => void };
+type Props = { file: RemoteFile; thumbnailUri?: string; label: string; onClose: () => void };
 
 /** Shows the thumbnail until the full photo is downloaded. */
 export function PhotoViewer({ file, thumbnailUri, label, onClose }: Props) {
@@ -25,7 +25,7 @@ export function PhotoViewer({ file, thumbnailUri, label, onClose }: Props) {
           <Image
             accessibilityLabel={label}
             contentFit="contain"
-            source={{ uri: uri ?? thumbnailUri }}
+            source={uri ?? thumbnailUri}
             style={styles.fill}
           />
         </ScrollView>
