@@ -108,7 +108,11 @@ function RegionFacts({ region, isCompact }: { region: Region; isCompact: boolean
         <FactRow
           icon={MapPin}
           label={t("plan.picker.bases")}
-          value={t("plan.picker.cityCount", { count: cities.length })}
+          value={
+            isCompact
+              ? cities.map(format.name).join(", ")
+              : t("plan.picker.cityCount", { count: cities.length })
+          }
         />
       </View>
       {!isCompact && (
