@@ -57,6 +57,7 @@ exports.createAppConfig = ({ name, applicationId, apiUrl, linkHost }) => ({
     },
   },
   plugins: [
+    path.join(__dirname, "withStorageLimit.js"),
     "expo-iap",
     ["expo-notifications", { icon: getAssetPath("notification-icon.png"), color: "#0066DD" }],
     [

@@ -28,7 +28,7 @@ export function TripHub({ trip }: { trip: Trip }) {
       </HubTileGrid>
       <ListCard inset={48}>
         <QuoteRow trip={trip} />
-        <AssistantRow trip={trip} />
+        {trip.role !== "planner" && <AssistantRow trip={trip} />}
         <ChecklistLinkRow trip={trip} />
         <OnTripRow trip={trip} />
         {canOpenChat(trip) && <PlannerChatRow trip={trip} />}
