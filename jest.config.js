@@ -28,4 +28,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  testTimeout: 60_000,
+  maxWorkers: "100%",
+};

@@ -32,8 +32,10 @@ it("turns the alerts switch back if the save fails", async () => {
   await signInTestUser();
   fakeApi.refuse("PATCH /me", refusals.offline);
   renderScreen(NotificationSettingsScreen);
-  fireEvent.press(screen.getByRole("switch"));
+  fireEvent.press(screen.getByRole("switch", { name: "Trip preparation alerts" }));
 
   await screen.findByText(/Check your connection/);
-  expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("switch", { name: "Trip preparation alerts", checked: true }),
+  ).toBeOnTheScreen();
 });
