@@ -1,7 +1,7 @@
 """Seeded trips, and measures of their drafts, for the tests and the benchmark."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import date, timedelta
 from itertools import groupby, pairwise
 from random import Random
 from typing import get_args
@@ -10,7 +10,7 @@ from uuid import UUID
 from duru.assistant.schemas import DraftDay, DraftPreferences, Interest, Pace
 from duru.catalog.place import Place
 from duru.catalog.snapshot import Catalog
-from duru.core.clock import get_now, get_today
+from duru.core.clock import get_now
 from duru.core.party import DEFAULT_PARTIES
 from duru.core.schemas import Companions
 from duru.itinerary.durations import estimate_leg_minutes
@@ -20,11 +20,13 @@ from duru.trip_details.service import build_trip_detail
 from duru.trips.content import Stop, Trip, TripMember
 
 USER_ID = UUID(int=1)
+# Fixed, so that a seed gives the same weekdays and holidays on every run.
+FIRST_START_DATE = date(2027, 1, 10)
 
 
 def build_trip(
     nights_by_city: Sequence[tuple[str, int]],
-    days_ahead: int = 120,
+    day_offset: int = 120,
     companions: Companions = "couple",
 ) -> TripDetail:
     """A trip that is not saved. Needs an application context."""
@@ -34,7 +36,7 @@ def build_trip(
         title="Sample",
         companions=companions,
         party=DEFAULT_PARTIES[companions],
-        start_date=get_today() + timedelta(days=days_ahead),
+        start_date=FIRST_START_DATE + timedelta(days=day_offset),
         days=sum(nights for _, nights in nights_by_city) + 2,
         stops=tuple(
             Stop(id=UUID(int=index), city_id=city_id, nights=nights)

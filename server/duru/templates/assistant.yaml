@@ -6,6 +6,8 @@ oneNight: {en: "1 night", ko: "1박"}
 nights: {en: "{count} nights", ko: "{count}박"}
 won: {en: "₩{amount}", ko: "{amount}원"}
 lunchNear: {en: "Lunch around {place}", ko: "{place} 근처에서 점심"}
+lunchIn: {en: "Lunch in {city}", ko: "{city}에서 점심"}
+dinnerIn: {en: "Dinner in {city}", ko: "{city}에서 저녁"}
 lunchThere: {en: "Have lunch there", ko: "점심은 현지에서"}
 dinnerNear: {en: "Dinner around {place}", ko: "{place} 근처에서 저녁"}
 

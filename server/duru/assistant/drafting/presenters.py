@@ -68,7 +68,9 @@ def _build_note(
     """Names a meal without a restaurant, and the lunch that a day trip spans."""
     if visit.meal and not visit.place:
         is_way_back = visit.meal == "dinner" and get_distance_km(area, city) > CENTRE_RADIUS_KM
-        return wording.translate(f"{visit.meal}Near", place=city if is_way_back else area)
+        if is_way_back or area is city:
+            return wording.translate(f"{visit.meal}In", city=city)
+        return wording.translate(f"{visit.meal}Near", place=area)
     is_day_trip = not (visit.meal or visit.value or visit.is_ticket)
     has_lunch = any(other.meal == "lunch" for other in plan.visits)
     return wording.translate("lunchThere") if is_day_trip and not has_lunch else ""

@@ -18,13 +18,15 @@ from duru.catalog.place import Place
 from duru.core.geo import get_distance_km
 from duru.itinerary.visit_order import Visit, VisitProblem, optimize_visit_order
 
-ITERATIONS_PER_DAY = 15
-MAX_ITERATION_COUNT = 60
+ITERATIONS_PER_DAY = 12
+MAX_ITERATION_COUNT = 45
 MAX_REMOVED_COUNT = 8
 # Being at a place at all is worth this many minutes there.
 VISIT_BONUS_MINUTES = 30
 # A must-see is worth this many minutes whatever its length, so that only its rank counts.
 MUST_SEE_MINUTES = 240
+# Must-sees are reinserted in any order, so that a long one can take a day before a short one.
+MAX_ORDERING_APPEAL = 6
 APPEAL_NOISE = 0.4
 COMPARED_POSITION_COUNT = 3
 # More candidates than the days hold, so that the search has a choice.
@@ -51,7 +53,7 @@ def fill_days(
         if any(visits := [_build_visit(place, appeal, plan, city) for plan in plans])
     ][: round(capacity * CANDIDATE_SURPLUS)]
 
-    appeal_order = [appeals[place] for place, _ in options]
+    appeal_order = [min(appeals[place], MAX_ORDERING_APPEAL) for place, _ in options]
     best = _insert_places(plans, options)
     for _ in range(min(ITERATIONS_PER_DAY * len(usable_plans), MAX_ITERATION_COUNT)):
         noisy = [-appeal * random.gauss(1, APPEAL_NOISE) for appeal in appeal_order]

@@ -4,7 +4,13 @@ from collections.abc import Mapping
 from datetime import date, timedelta
 
 from duru.assistant.drafting.fixed_visits import build_fixed_visits, list_booked_tickets
-from duru.assistant.drafting.visits import MIDNIGHT, DayWindow, PlannedVisit, parse_time
+from duru.assistant.drafting.visits import (
+    MIDNIGHT,
+    TIME_STEP_MINUTES,
+    DayWindow,
+    PlannedVisit,
+    parse_time,
+)
 from duru.bookings.schemas import Segment
 from duru.bookings.timing import INCHEON_ID, TRANSPORT_TYPES
 from duru.catalog.place import Place
@@ -37,6 +43,8 @@ def list_day_windows(trip: TripDetail, places: Mapping[str, Place]) -> list[DayW
             earliest = arrival_minute + DAY_VISIT_MINUTES if stop.nights == 0 else DAY_START_MINUTE
             earliest = _get_finish_minute(fixed[-1], earliest)
             departure_minute, next_arrival_minute = _get_leg_minutes(trip, index, earliest)
+        arrival_minute += -arrival_minute % TIME_STEP_MINUTES
+        departure_minute -= departure_minute % TIME_STEP_MINUTES
         windows += [
             DayWindow(
                 stop_id=stop.id,
