@@ -1,6 +1,7 @@
 """Builds the catalog's API responses from the snapshot."""
 
 from collections import Counter
+from functools import lru_cache
 from itertools import pairwise
 
 from babel import Locale
@@ -28,6 +29,7 @@ def get_image_path(city: City) -> str:
     return f"/photos/{city.photo}.jpg" if city.photo else f"/posters/{city.id}.svg"
 
 
+@lru_cache(maxsize=1)
 def build_city_list(catalog: Catalog) -> CityList:
     countries = sorted({city.country for city in catalog.cities.values()})
     return CityList(

@@ -5,7 +5,9 @@ import pytest
 from dev.check_places import ReferenceIndex, ReferenceRow, compare_place, split_words
 
 CITY = SimpleNamespace(name="Paris", local_name="Paris", name_ko="파리")
-PLACE = SimpleNamespace(name="Panthéon Paris", name_ko="팡테옹", lat=48.846, lng=2.346)
+PLACE = SimpleNamespace(
+    name="Panthéon Paris", name_ko="팡테옹", local_name=None, lat=48.846, lng=2.346
+)
 DEGREES_PER_KM = 1 / 111.2
 
 
