@@ -144,7 +144,7 @@ test("on-trip", async ({ page, t, capture, language }) => {
   await pressButton(page, t("onTrip.showDay"));
   await capture("on-trip");
   await page.context().setOffline(true);
-  await page.getByText(t("onTrip.now")).hover();
+  await page.getByText(t("onTrip.now")).last().hover();
   await page.mouse.down();
   await page.mouse.move(100, 60, { steps: 10 });
   await page.mouse.up();

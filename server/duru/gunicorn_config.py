@@ -9,6 +9,8 @@ wsgi_app = "duru.wsgi:app"
 # Threads and not gevent: the route solver would block a gevent worker's other requests.
 worker_class = "gthread"
 threads = 4
+# With one shared socket, one worker accepts most keep-alive connections and saturates.
+reuse_port = True
 # Above a proxy's usual 60 s idle timeout, so that the proxy is the one to close a connection.
 keepalive = 75
 # Above the app's 20 s request timeout, so that SIGTERM lets running requests finish.
