@@ -3,6 +3,9 @@ import { fillField, getItemCards, openItinerary, selectDay } from "../support/it
 import { expect, pressButton, test } from "../support/test";
 import { addCompanion, createDayItem, createTrip } from "../support/trips";
 
+/** A sortable row is lifted, and later reordered, on animation frames after the pointer event. */
+const DRAG_HOLD_MS = 600;
+
 test("a day note edited offline syncs and reaches a companion in Los Angeles", async ({
   page,
   t,
@@ -61,7 +64,9 @@ test("a traveller adds, optimises, drags, moves and removes places", async ({ pa
   await handles.last().hover();
   const target = (await handles.first().boundingBox()) ?? { x: 0, y: 0 };
   await page.mouse.down();
+  await page.waitForTimeout(DRAG_HOLD_MS);
   await page.mouse.move(target.x + 20, target.y, { steps: 30 });
+  await page.waitForTimeout(DRAG_HOLD_MS);
   await page.mouse.up();
   await expect(cards).toHaveText([/Picnic/, /Eiffel/, /Notre-Dame/]);
 
