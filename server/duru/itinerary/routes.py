@@ -8,7 +8,6 @@ from duru.itinerary.schemas import (
     SaveDayItemRequest,
     SavedDayItem,
 )
-from duru.routing.service import get_schedule
 from duru.trips.access import get_trip
 from duru.trips.schemas import EditHeader
 
@@ -21,8 +20,7 @@ def save_day_item(path: DayItemPath, header: EditHeader, body: SaveDayItemReques
     edit = header.get_edit()
     has_conflict = service.save_day_item(edit, path.trip_id, path.item_id, body)
     trip = get_trip(path.trip_id, edit.user_id)
-    items = service.list_day_items(trip, get_schedule(trip.stops, trip.start_date))
-    item = next((item for item in items if item.id == path.item_id), None)
+    item = service.find_day_item(trip, path.item_id)
     if item is None:
         return make_empty_response()
     return make_json_response(

@@ -1,6 +1,6 @@
 """Reads and edits day items."""
 
-from collections.abc import Collection
+from collections.abc import Mapping
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -9,9 +9,10 @@ from duru.catalog.service import find_places
 from duru.core.errors import InvalidInputError
 from duru.core.trip_limits import MAX_DAYS
 from duru.itinerary import repository
-from duru.itinerary.days import get_dates_by_day
+from duru.itinerary.days import Day, get_dates_by_day
 from duru.itinerary.errors import ItemDeletedError, TooManyItemsError
 from duru.itinerary.item_merging import check_note_unchanged, get_day, merge_item
+from duru.itinerary.repository import DayTotals
 from duru.itinerary.schemas import DayItem, DayItemContent, SaveDayItemRequest
 from duru.routing.schemas import RouteSchedule
 from duru.routing.service import get_schedule
@@ -28,7 +29,52 @@ DAY_ITEM_LIST = TypeAdapter(list[DayItem])
 
 def list_day_items(trip: Trip, schedule: RouteSchedule) -> list[DayItem]:
     """The items in travel order (stop, day, `order`), then the Unscheduled ones."""
-    rows = repository.list_items(trip.id)
+    return _build_day_items(trip, schedule, repository.list_items(trip.id))
+
+
+def find_day_item(trip: Trip, item_id: UUID) -> DayItem | None:
+    row = repository.find_item(trip.id, item_id)
+    schedule = get_schedule(trip.stops, trip.start_date)
+    return _build_day_items(trip, schedule, [row])[0] if row else None
+
+
+def get_item_contents(trip_id: UUID) -> dict[UUID, DayItemContent]:
+    return {row["id"]: DayItemContent.model_validate(row) for row in repository.list_items(trip_id)}
+
+
+def save_day_item(edit: Edit, trip_id: UUID, item_id: UUID, request: SaveDayItemRequest) -> bool:
+    """Create, merge or replace, as `request.base_snapshot` selects. Return `hasConflict`."""
+
+    def write(trip: Trip) -> bool:
+        if request.place_id and not find_places([request.place_id]):
+            raise InvalidInputError({"placeId": f"no place has id {request.place_id!r}"})
+        current = _find_item_content(trip.id, item_id)
+        item, has_conflict = _merge_request(request, current)
+        totals_by_day = repository.get_day_totals(trip.id, excluded_item_id=item_id)
+        if current is None or get_day(item) != get_day(current):
+            _check_item_limits(trip, get_day(item), totals_by_day)
+        if item.order is None:
+            totals = totals_by_day.get(get_day(item))
+            item = item.model_copy(update={"order": totals.max_order + 1 if totals else 1})
+        repository.save_items(trip.id, {item_id: item})
+        return has_conflict
+
+    return edit_trip(edit, trip_id, write)
+
+
+def delete_day_item(
+    edit: Edit, trip_id: UUID, item_id: UUID, snapshot: DayItemContent | None
+) -> None:
+    def write(trip: Trip) -> None:
+        current = _find_item_content(trip.id, item_id)
+        if current and snapshot:
+            check_note_unchanged(snapshot.note, current.note)
+        repository.delete_item(trip.id, item_id)
+
+    edit_trip(edit, trip_id, write)
+
+
+def _build_day_items(trip: Trip, schedule: RouteSchedule, rows: list[dict]) -> list[DayItem]:
     places = find_places(row["place_id"] for row in rows if row["place_id"])
     dates_by_day = get_dates_by_day(trip, schedule)
     rows_by_day: dict[object, list[dict]] = {day: [] for day in dates_by_day}
@@ -42,39 +88,9 @@ def list_day_items(trip: Trip, schedule: RouteSchedule) -> list[DayItem]:
     return DAY_ITEM_LIST.validate_python([row for group in groups for row in group])
 
 
-def get_item_contents(trip_id: UUID) -> dict[UUID, DayItemContent]:
-    return {row["id"]: DayItemContent.model_validate(row) for row in repository.list_items(trip_id)}
-
-
-def save_day_item(edit: Edit, trip_id: UUID, item_id: UUID, request: SaveDayItemRequest) -> bool:
-    """Create, merge or replace, as `request.base_snapshot` selects. Return `hasConflict`."""
-
-    def write(trip: Trip) -> bool:
-        if request.place_id and not find_places([request.place_id]):
-            raise InvalidInputError({"placeId": f"no place has id {request.place_id!r}"})
-        other_items = get_item_contents(trip.id)
-        current = other_items.pop(item_id, None)
-        item, has_conflict = _merge_request(request, current)
-        if current is None or get_day(item) != get_day(current):
-            _check_item_limits(trip, item, other_items.values())
-        if item.order is None:
-            item = item.model_copy(update={"order": _get_next_order(item, other_items.values())})
-        repository.save_items(trip.id, {item_id: item})
-        return has_conflict
-
-    return edit_trip(edit, trip_id, write)
-
-
-def delete_day_item(
-    edit: Edit, trip_id: UUID, item_id: UUID, snapshot: DayItemContent | None
-) -> None:
-    def write(trip: Trip) -> None:
-        current = get_item_contents(trip.id).get(item_id)
-        if current and snapshot:
-            check_note_unchanged(snapshot.note, current.note)
-        repository.delete_item(trip.id, item_id)
-
-    edit_trip(edit, trip_id, write)
+def _find_item_content(trip_id: UUID, item_id: UUID) -> DayItemContent | None:
+    row = repository.find_item(trip_id, item_id)
+    return DayItemContent.model_validate(row) if row else None
 
 
 def _merge_request(
@@ -93,18 +109,16 @@ def _merge_request(
     return merge_item(current.model_copy(update={"note": ""}), request, current)
 
 
-def _check_item_limits(
-    trip: Trip, item: DayItemContent, other_items: Collection[DayItemContent]
-) -> None:
-    if len(other_items) >= MAX_TRIP_ITEM_COUNT:
+def _check_item_limits(trip: Trip, day: Day, totals_by_day: Mapping[Day, DayTotals]) -> None:
+    """`totals_by_day` covers the trip's other items."""
+    if sum(totals.item_count for totals in totals_by_day.values()) >= MAX_TRIP_ITEM_COUNT:
         raise TooManyItemsError({"itemId": f"a trip holds at most {MAX_TRIP_ITEM_COUNT} items"})
     dates_by_day = get_dates_by_day(trip, get_schedule(trip.stops, trip.start_date))
-    item_date = dates_by_day.get(get_day(item))
-    other_dates = [dates_by_day.get(get_day(other)) for other in other_items]
-    if item_date and other_dates.count(item_date) >= MAX_DAY_ITEM_COUNT:
+    item_date = dates_by_day.get(day)
+    same_date_count = sum(
+        totals.item_count
+        for other_day, totals in totals_by_day.items()
+        if dates_by_day.get(other_day) == item_date
+    )
+    if item_date and same_date_count >= MAX_DAY_ITEM_COUNT:
         raise TooManyItemsError({"dayOffset": f"a day holds at most {MAX_DAY_ITEM_COUNT} items"})
-
-
-def _get_next_order(item: DayItemContent, other_items: Collection[DayItemContent]) -> float:
-    orders = [other.order or 0 for other in other_items if get_day(other) == get_day(item)]
-    return max(orders, default=0) + 1

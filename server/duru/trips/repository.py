@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import Row, bindparam, delete, func, insert, select, text, update
 from sqlalchemy.dialects.postgresql import insert as upsert
 
-from duru.accounts.models import UserRow
 from duru.core.database import db
 from duru.core.storage import delete_dependent_files
 from duru.trips.content import Stop, Trip, TripContent
@@ -28,6 +27,11 @@ TRIP_QUERY = text("""
     WHERE id = :trip_id
 """).bindparams(bindparam("trip_id"))
 
+# Built once and run without the ORM, because every edit executes them.
+IS_THE_TRIP = TripRow.id == bindparam("trip_id")
+LOCK_QUERY = select(TripRow.id).where(IS_THE_TRIP).with_for_update(key_share=True)
+UPDATE_STATEMENT = update(TripRow).where(IS_THE_TRIP)
+
 
 def find_trip(trip_id: UUID) -> Trip | None:
     row = db.session.connection().execute(TRIP_QUERY, {"trip_id": trip_id}).first()
@@ -35,15 +39,7 @@ def find_trip(trip_id: UUID) -> Trip | None:
 
 
 def lock_trip(trip_id: UUID) -> None:
-    db.session.execute(
-        select(TripRow.id).where(TripRow.id == trip_id).with_for_update(key_share=True)
-    )
-
-
-def lock_user(user_id: UUID) -> None:
-    db.session.execute(
-        select(UserRow.id).where(UserRow.id == user_id).with_for_update(key_share=True)
-    )
+    db.session.connection().execute(LOCK_QUERY, {"trip_id": trip_id})
 
 
 def list_trip_versions(user_id: UUID) -> Sequence[Row[UUID, int]]:
@@ -72,7 +68,7 @@ def replace_content(trip_id: UUID, content: TripContent) -> None:
 
 
 def update_trip(trip_id: UUID, **columns: object) -> None:
-    db.session.execute(update(TripRow).where(TripRow.id == trip_id).values(**columns))
+    db.session.connection().execute(UPDATE_STATEMENT, columns | {"trip_id": trip_id})
 
 
 def delete_trip(trip_id: UUID) -> None:

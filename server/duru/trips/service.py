@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from duru.accounts.repository import lock_user
 from duru.core.errors import InvalidInputError
 from duru.trips import repository
 from duru.trips.access import change_trip, get_trip, publish_change
@@ -47,7 +48,7 @@ def save_trip(edit: Edit, trip_id: UUID, request: SaveTripRequest) -> bool:
 
 def create_trip(trip_id: UUID, owner_id: UUID, content: TripContent) -> None:
     check_route(content)
-    repository.lock_user(owner_id)
+    lock_user(owner_id)
     if repository.count_owned_trips(owner_id) >= MAX_TRIP_COUNT:
         raise TooManyTripsError({"tripId": f"an account owns at most {MAX_TRIP_COUNT} trips"})
     if not repository.insert_trip(trip_id, owner_id, content):
