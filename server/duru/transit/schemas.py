@@ -1,22 +1,24 @@
+from dataclasses import dataclass
 from typing import Annotated, Literal
 
-from pydantic import ConfigDict, StringConstraints
+from pydantic import ConfigDict, StringConstraints, with_config
 
 from duru.catalog.transit import MainStation, TransitMode, TransitTicket
-from duru.core.schemas import ApiModel
+from duru.core.schemas import ApiModel, QueryModel
 
 PlaceId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]+\.[a-z0-9-]+$", max_length=161)]
 
 
-class TransitQuery(ApiModel):
+class TransitQuery(QueryModel):
     from_place_id: PlaceId
     to_place_id: PlaceId
 
 
-class TransitStep(ApiModel):
+# A dataclass with slots takes far less memory than a model, so the cache of legs holds more.
+@with_config(ApiModel.model_config)
+@dataclass(frozen=True, slots=True)
+class TransitStep:
     """A walk or a ride. A walk has no `line`, and no station at an end that is a place."""
-
-    model_config = ConfigDict(frozen=True)
 
     mode: Literal["walk", TransitMode]
     # A ride's duration includes `wait_minutes`.

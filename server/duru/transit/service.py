@@ -11,8 +11,8 @@ from duru.transit.router import TransitRouter, WalkRouter
 from duru.transit.schemas import AirportLink, TransitLeg, TransitLineSummary, TransitNetwork
 from duru.transit.walking import WalkModel
 
-# A leg with its steps takes about 14 kB.
-LEG_CACHE_SIZE = 1024
+# A leg with its steps takes about 1.7 kB.
+LEG_CACHE_SIZE = 8192
 
 
 class CityRouters:
