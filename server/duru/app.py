@@ -40,6 +40,7 @@ def create_app(settings: Settings, socket_async_mode: str = "threading") -> Open
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         COMPRESS_MIN_SIZE=8192,
+        COMPRESS_LEVEL=3,
     )
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)
 

@@ -1,5 +1,6 @@
 """The HTTP process: `gunicorn --config python:duru.gunicorn_config`."""
 
+import gc
 from typing import cast
 
 from flask import Flask
@@ -20,3 +21,5 @@ graceful_timeout = 25
 def post_worker_init(worker: Worker) -> None:
     """Build this worker's caches before it accepts a request."""
     cast(Flask, worker.wsgi).test_client().get("/ready")
+    # Otherwise every full collection scans the catalog, and stalls all threads for 100 ms or more.
+    gc.freeze()
