@@ -4,16 +4,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import {
-  Column,
-  gradients,
-  HEADER_HEIGHT,
-  IconButton,
-  Row,
-  SCREEN_MARGIN,
-  Screen,
-  Text,
-} from "../ui";
+import { gradients, HEADER_HEIGHT, IconButton, Row, SCREEN_MARGIN, Screen } from "../ui";
 import { MiniPostcard } from "./MiniPostcard";
 
 const SHORT_SCREEN_HEIGHT = 700;
@@ -45,24 +36,6 @@ export function PostcardScreen({ action, isHeaderFloating, children }: Props) {
   );
 }
 
-type HeadingProps = { illustration: ReactNode; title: string; message: string };
-
-export function PostcardHeading({ illustration, title, message }: HeadingProps) {
-  return (
-    <Column align="center" gap={4}>
-      <Column aria-hidden style={styles.illustration}>
-        {illustration}
-      </Column>
-      <Text variant="title1" role="heading" align="center">
-        {title}
-      </Text>
-      <Text color="muted" align="center">
-        {message}
-      </Text>
-    </Column>
-  );
-}
-
 export function useIsShortScreen(): boolean {
   return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 }
@@ -88,5 +61,4 @@ const styles = StyleSheet.create({
   sky: { position: "absolute", top: 0, left: 0, right: 0, height: 280 },
   header: { height: HEADER_HEIGHT, paddingHorizontal: SCREEN_MARGIN },
   floatingHeader: { zIndex: 1, marginBottom: -HEADER_HEIGHT, pointerEvents: "box-none" },
-  illustration: { marginTop: 4, marginBottom: 16 },
 });

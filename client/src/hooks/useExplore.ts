@@ -11,7 +11,6 @@ import {
   setLike,
 } from "../api/explore";
 import { queryClient } from "../api/queryClient";
-import { playSelectionHaptic } from "../ui";
 import { useAction } from "./useAction";
 import { runSignedIn } from "./useSignInGate";
 import { useSocketEvent } from "./useSocketEvent";
@@ -53,7 +52,6 @@ export function useToggleLike(trip: PublicTripCard): () => void {
   return () => {
     // Two calls in flight could reach the server in either order.
     if (like.isPending) return;
-    playSelectionHaptic();
     runSignedIn(() => like.mutate(!trip.isLiked), { message: t("explore.signInToLike") });
   };
 }

@@ -7,6 +7,7 @@ export * from "./components/Dialog";
 export * from "./components/Headers";
 export * from "./components/Icon";
 export * from "./components/IconButton";
+export * from "./components/IllustratedMessage";
 export * from "./components/ListRow";
 export * from "./components/NumberBadge";
 export * from "./components/ProgressBar";

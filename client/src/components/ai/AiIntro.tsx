@@ -1,16 +1,14 @@
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { Column, IconTile, Text } from "../../ui";
+import { Column, IconTile, IllustratedMessage } from "../../ui";
 
-export function AiIntro({ title, message }: { title: string; message: string }) {
+export function AiIntro(text: { title: string; message: string }) {
   return (
-    <Column align="center" gap={8} paddingX={16} paddingY={12}>
-      <IconTile icon={Sparkles} tone="ai" size={48} isRound />
-      <Text variant="title2" role="heading" align="center">
-        {title}
-      </Text>
-      <Text color="muted" align="center">
-        {message}
-      </Text>
+    <Column paddingX={16} paddingY={8}>
+      <IllustratedMessage
+        {...text}
+        illustration={<IconTile icon={Sparkles} tone="ai" size={48} isRound />}
+        titleVariant="title2"
+      />
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import UsersRound from "lucide-react-native/icons/users-round";
 import { useTranslation } from "react-i18next";
 import { requestPlanner } from "../../api/chat";
 import { OfflineBanner } from "../../components/OfflineBanner";
-import { PostcardHeading, PosterFan } from "../../components/PostcardScreen";
+import { PosterFan } from "../../components/PostcardScreen";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { flushEdits, refreshTrip, type Trip } from "../../sync";
@@ -16,6 +16,7 @@ import {
   Column,
   Footer,
   IconTile,
+  IllustratedMessage,
   ListCard,
   ListRow,
   NavigationHeader,
@@ -38,7 +39,7 @@ export function PlannerRequest({ trip }: { trip: Trip }) {
       <NavigationHeader title={t("chat.request.title")} subtitle={trip.title} />
       <ScrollBody gap={16}>
         <OfflineBanner message={t("chat.request.offline")} />
-        <PostcardHeading
+        <IllustratedMessage
           illustration={<PosterFan cityIds={[...cityIds, ...cityIds, ...cityIds]} width={96} />}
           title={t("chat.request.heading")}
           message={t("chat.request.message")}

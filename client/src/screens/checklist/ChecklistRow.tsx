@@ -11,16 +11,7 @@ import {
   deleteChecklistItem,
   updateChecklistItem,
 } from "../../sync";
-import {
-  Column,
-  IconButton,
-  playSelectionHaptic,
-  Row,
-  SelectionMark,
-  showToast,
-  Text,
-  Touchable,
-} from "../../ui";
+import { Column, IconButton, Row, SelectionMark, showToast, Text, Touchable } from "../../ui";
 
 type Props = { tripId: string; item: ChecklistItem; canEdit: boolean };
 
@@ -29,10 +20,7 @@ export function ChecklistRow({ tripId, item, canEdit }: Props) {
   const openSite = useOpenSite();
   const { title, detail } = useItemText(item);
   const { url, isDone } = item;
-  const toggle = useAction(() => {
-    playSelectionHaptic();
-    return updateChecklistItem(tripId, item, { isDone: !isDone });
-  });
+  const toggle = useAction(() => updateChecklistItem(tripId, item, { isDone: !isDone }));
   const restoration = useAction(() => createChecklistItem(tripId, item));
   const removal = useAction(async () => {
     await deleteChecklistItem(tripId, item);

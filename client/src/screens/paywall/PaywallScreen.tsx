@@ -6,18 +6,13 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { PRODUCT_IDS } from "../../adapters/billing";
-import {
-  PostcardHeading,
-  PostcardScreen,
-  PosterFan,
-  useIsShortScreen,
-} from "../../components/PostcardScreen";
+import { PostcardScreen, PosterFan, useIsShortScreen } from "../../components/PostcardScreen";
 import { useUser } from "../../hooks/useSession";
 import { useSignInGate } from "../../hooks/useSignInGate";
 import type { PaywallParams } from "../../navigation/prompts";
 import { findRenewingEntitlement } from "../../state/packs";
 import type { Pack, Plan } from "../../state/session";
-import { Banner, Button, SCREEN_MARGIN, SegmentedControl } from "../../ui";
+import { Banner, Button, IllustratedMessage, SCREEN_MARGIN, SegmentedControl } from "../../ui";
 import { BenefitList } from "./BenefitList";
 import { PlanOptions, PlanOptionsSkeleton } from "./PlanOptions";
 import { PurchaseFooter } from "./PurchaseFooter";
@@ -55,7 +50,7 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
   return (
     <PostcardScreen action={restoreButton} isHeaderFloating>
       <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
-        <PostcardHeading
+        <IllustratedMessage
           illustration={<PosterFan cityIds={["prague", "santorini", "venice"]} />}
           title={t(`packs.headlines.${feature ?? requiredPack}`)}
           message={t("packs.includedIn", { name: t(`packs.names.${requiredPack}`) })}

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../api/errors";
 import { joinTrip } from "../../api/trips";
 import { ErrorState } from "../../components/ErrorState";
-import { PostcardHeading, PostcardScreen, PosterFan } from "../../components/PostcardScreen";
+import { PostcardScreen, PosterFan } from "../../components/PostcardScreen";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useOpenTrip } from "../../hooks/useOpenTrip";
 import { useIsSignedIn } from "../../hooks/useSession";
@@ -19,6 +19,7 @@ import {
   Column,
   Footer,
   IconTile,
+  IllustratedMessage,
   ScrollBody,
   showToast,
 } from "../../ui";
@@ -67,7 +68,7 @@ export function JoinTripScreen({ route }: StaticScreenProps<{ token: string }>) 
   if (isRefused) {
     return (
       <InvitationFrame action={{ label: t("trips.detail.backToTrips"), onPress: openTrip }}>
-        <PostcardHeading
+        <IllustratedMessage
           illustration={<IconTile icon={Unlink} tone="amber" size={64} isRound />}
           title={t("share.join.failedTitle")}
           message={getErrorMessage(error)}
@@ -90,7 +91,7 @@ export function JoinTripScreen({ route }: StaticScreenProps<{ token: string }>) 
         onPress: () => navigation.navigate("SignIn", { message: t("share.join.signInReason") }),
       }}
     >
-      <PostcardHeading
+      <IllustratedMessage
         illustration={<PosterFan cityIds={POSTER_CITY_IDS} width={128} />}
         title={t("share.join.heading")}
         message={t("share.join.message")}

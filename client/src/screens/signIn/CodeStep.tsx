@@ -6,9 +6,18 @@ import { useTranslation } from "react-i18next";
 import type { SignInResult } from "../../api/account";
 import { hasErrorStatus } from "../../api/errors";
 import { OfflineBanner } from "../../components/OfflineBanner";
-import { PostcardHeading } from "../../components/PostcardScreen";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { Button, Column, FieldError, IconTile, LinkButton, Row, showToast, Text } from "../../ui";
+import {
+  Button,
+  Column,
+  FieldError,
+  IconTile,
+  IllustratedMessage,
+  LinkButton,
+  Row,
+  showToast,
+  Text,
+} from "../../ui";
 import { CODE_LENGTH, CodeField, extractCode } from "./CodeField";
 import { useCountdown } from "./useCountdown";
 import { useRequestCode, useVerifyCode } from "./useSignIn";
@@ -60,7 +69,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: Props) {
 
   return (
     <>
-      <PostcardHeading
+      <IllustratedMessage
         illustration={<IconTile icon={MailOpen} size={64} isRound isOnTint />}
         title={t("signIn.code.title")}
         message={t("signIn.code.message", { email })}

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { hasErrorCode } from "../../api/errors";
 import { OfflineBanner } from "../../components/OfflineBanner";
-import { PostcardHeading, PosterFan } from "../../components/PostcardScreen";
+import { PosterFan } from "../../components/PostcardScreen";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { Button, Column, TextField } from "../../ui";
+import { Button, Column, IllustratedMessage, TextField } from "../../ui";
 import { useRequestCode } from "./useSignIn";
 
 // Catches slips only; the server decides what an address is.
@@ -41,7 +41,7 @@ export function EmailStep({ initialEmail, message, onCodeSent }: Props) {
 
   return (
     <>
-      <PostcardHeading
+      <IllustratedMessage
         illustration={<PosterFan cityIds={["interlaken", "paris", "rome"]} />}
         title={t("signIn.title")}
         message={message}

@@ -6,12 +6,19 @@ import { useTranslation } from "react-i18next";
 import { match } from "ts-pattern";
 import type { SignInResult } from "../../api/account";
 import { DisplayNameForm } from "../../components/DisplayNameForm";
-import { PostcardHeading, PostcardScreen } from "../../components/PostcardScreen";
+import { PostcardScreen } from "../../components/PostcardScreen";
 import { usePromptScreen } from "../../hooks/usePromptScreen";
 import { useUser } from "../../hooks/useSession";
 import { hasToken } from "../../hooks/useSignInGate";
 import { type SignInParams, signInPrompt } from "../../navigation/prompts";
-import { Button, IconTile, LinkButton, playSuccessHaptic, ScrollBody } from "../../ui";
+import {
+  Button,
+  IconTile,
+  IllustratedMessage,
+  LinkButton,
+  playSuccessHaptic,
+  ScrollBody,
+} from "../../ui";
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";
 
@@ -62,7 +69,7 @@ export function SignInScreen({ route }: StaticScreenProps<SignInParams | undefin
           ))
           .with("name", () => (
             <>
-              <PostcardHeading
+              <IllustratedMessage
                 illustration={<IconTile icon={UserRound} size={64} isRound isOnTint />}
                 title={t("signIn.name.title")}
                 message={t("signIn.name.message")}
@@ -76,7 +83,7 @@ export function SignInScreen({ route }: StaticScreenProps<SignInParams | undefin
           ))
           .with("linked", () => (
             <>
-              <PostcardHeading
+              <IllustratedMessage
                 illustration={<IconTile icon={Link} tone="green" size={64} isRound isOnTint />}
                 title={t("signIn.linked.title", { name: user?.displayName })}
                 message={t("signIn.linked.message", { email })}

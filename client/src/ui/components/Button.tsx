@@ -54,6 +54,7 @@ export function Button({ variant = "primary", size = "large", ...props }: Button
       disabled={isDisabled || isLoading}
       hitSlop={getHitSlop(metrics.height)}
       onPress={() => props.onPress()}
+      pressedScale={0.97}
       style={[
         styles.button,
         {

@@ -10,7 +10,7 @@ export function Card({ padding = 16, style, ...props }: StackProps) {
 }
 
 export function TouchableCard({ style, ...props }: TouchableProps) {
-  return <Touchable style={[styles.card, style]} {...props} />;
+  return <Touchable pressedScale={0.98} style={[styles.card, style]} {...props} />;
 }
 
 /** The border is always there, so that content does not move when the card is selected. */

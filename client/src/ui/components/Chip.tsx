@@ -27,8 +27,10 @@ export function Chip({ label, onPress, isSelected = false, icon, isOnSurface, ha
     <Touchable
       accessibilityLabel={label}
       aria-selected={isSelected}
+      hasHaptic={!hasOptions}
       hitSlop={getHitSlop(CHIP_HEIGHT)}
       onPress={() => onPress()}
+      pressedScale={0.95}
       style={[styles.chip, { backgroundColor: isSelected ? colors.primary : idleBackground }]}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}

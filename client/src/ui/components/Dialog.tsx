@@ -1,6 +1,6 @@
 import { atom, getDefaultStore, useAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, StyleSheet, View } from "react-native";
 import { colors } from "../tokens/colors";
 import { radii } from "../tokens/layout";
 import { Button } from "./Button";
@@ -20,6 +20,7 @@ const confirmationAtom = atom<(Confirmation & { resolve: (answer: boolean) => vo
 
 /** Resolves to true if the user confirms. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     getDefaultStore().set(confirmationAtom, { ...confirmation, resolve });
   });

@@ -32,6 +32,7 @@ export function IconButton({ variant = "surface", size = 40, ...props }: Props) 
       disabled={props.isDisabled}
       hitSlop={getHitSlop(size)}
       onPress={() => props.onPress()}
+      pressedScale={0.9}
       style={[
         {
           width: size,

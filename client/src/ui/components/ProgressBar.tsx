@@ -1,4 +1,6 @@
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useTransitionStyle } from "../motion";
 import { colors } from "../tokens/colors";
 import { radii } from "../tokens/layout";
 
@@ -11,9 +13,11 @@ export function ProgressBar({
   color?: string;
 }) {
   const bar = { height: 6, borderRadius: radii.full };
+  const width = `${Math.min(fraction, 1) * 100}%` as const;
+  const transition = useTransitionStyle("width", "progress");
   return (
     <View aria-hidden style={[bar, { backgroundColor: colors.divider }]}>
-      <View style={[bar, { width: `${Math.min(fraction, 1) * 100}%`, backgroundColor: color }]} />
+      <Animated.View style={[bar, { width, backgroundColor: color }, transition]} />
     </View>
   );
 }

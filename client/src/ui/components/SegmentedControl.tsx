@@ -1,4 +1,6 @@
 import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import { useTransitionStyle } from "../motion";
 import { colors, type Foreground } from "../tokens/colors";
 import { radii, shadows } from "../tokens/layout";
 import { Icon, type LucideIcon } from "./Icon";
@@ -13,8 +15,13 @@ type Props<Value> = {
 };
 
 export function SegmentedControl<Value>({ options, value, onChange }: Props<Value>) {
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const widthPercent = 100 / options.length;
+  const position = { left: `${selectedIndex * widthPercent}%`, width: `${widthPercent}%` } as const;
+  const transition = useTransitionStyle("left");
   return (
-    <Row role="radiogroup" padding={4} style={styles.track}>
+    <Row role="radiogroup" style={styles.track}>
+      {selectedIndex >= 0 && <Animated.View style={[styles.thumb, position, transition]} />}
       {options.map((option) => (
         <Touchable
           key={option.label}
@@ -23,7 +30,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: Props<Valu
           accessibilityLabel={option.label}
           hitSlop={4}
           onPress={() => onChange(option.value)}
-          style={[styles.option, option.value === value && styles.selectedOption]}
+          style={styles.option}
         >
           {option.icon && <Icon icon={option.icon} size={15} color={option.color} />}
           <Text variant="label" color={option.color}>
@@ -36,7 +43,13 @@ export function SegmentedControl<Value>({ options, value, onChange }: Props<Valu
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.control, backgroundColor: colors.fill },
+  // A border instead of padding, because the thumb's percentages refer to the padding box.
+  track: {
+    borderWidth: 4,
+    borderColor: colors.fill,
+    borderRadius: radii.control,
+    backgroundColor: colors.fill,
+  },
   option: {
     flex: 1,
     minHeight: 36,
@@ -44,7 +57,13 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    borderRadius: radii.thumbnail,
   },
-  selectedOption: { backgroundColor: colors.surface, ...shadows.floating },
+  thumb: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
 });

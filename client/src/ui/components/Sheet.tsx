@@ -8,7 +8,7 @@ import { NavigationContext } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { createContext, type ReactNode, type Ref, useContext, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, StyleSheet } from "react-native";
+import { BackHandler, Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../tokens/colors";
 import { radii, SCREEN_MARGIN, shadows } from "../tokens/layout";
@@ -40,6 +40,8 @@ export function Sheet({ title, onClose, children, background = "surface", isTall
 
   useEffect(() => {
     isMounted.current = true;
+    // A keyboard that an input outside the sheet opened would cover it.
+    Keyboard.dismiss();
     modal.current?.present();
     const backListener = BackHandler.addEventListener("hardwareBackPress", () => {
       modal.current?.dismiss();
@@ -50,6 +52,9 @@ export function Sheet({ title, onClose, children, background = "surface", isTall
       backListener.remove();
     };
   }, []);
+
+  // The portal is above every screen, so the sheet would cover one that a link or a 401 opens.
+  useEffect(() => navigation?.addListener("blur", () => modal.current?.dismiss()), [navigation]);
 
   return (
     <BottomSheetModal

@@ -1,27 +1,15 @@
-import type { ReactNode } from "react";
 import { radii } from "../tokens/layout";
 import { Button, type ButtonProps } from "./Button";
 import { Card } from "./Card";
-import { Column } from "./Stack";
-import { Text } from "./Text";
+import { IllustratedMessage, type IllustratedMessageProps } from "./IllustratedMessage";
 
-type Props = { illustration: ReactNode; title: string; message: string; action?: ButtonProps };
+type Props = Omit<IllustratedMessageProps, "titleVariant"> & { action?: ButtonProps };
 
 /** The frame of an empty, error, offline or locked state. */
-export function StateCard({ illustration, title, message, action }: Props) {
+export function StateCard({ action, ...content }: Props) {
   return (
     <Card padding={20} gap={20} style={{ borderRadius: radii.sheet }}>
-      <Column align="center" gap={6}>
-        <Column aria-hidden paddingY={12}>
-          {illustration}
-        </Column>
-        <Text variant="title3" role="heading" align="center">
-          {title}
-        </Text>
-        <Text color="muted" align="center">
-          {message}
-        </Text>
-      </Column>
+      <IllustratedMessage {...content} titleVariant="title3" />
       {action && <Button {...action} />}
     </Card>
   );

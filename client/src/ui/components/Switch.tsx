@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-import { playSelectionHaptic } from "../haptics";
+import Animated from "react-native-reanimated";
+import { useTransitionStyle } from "../motion";
 import { colors } from "../tokens/colors";
 import { getHitSlop, radii } from "../tokens/layout";
 import { Icon, type LucideIcon } from "./Icon";
@@ -18,26 +18,21 @@ type Props = {
 };
 
 export function Switch({ accessibilityLabel, isOn, onChange, icon }: Props) {
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-  }));
-
-  function toggleValue(): void {
-    playSelectionHaptic();
-    onChange(!isOn);
-  }
-
+  const transition = useTransitionStyle(["backgroundColor", "transform"]);
+  const trackStyle = { backgroundColor: isOn ? colors.accent : colors.controlOutline };
+  const thumbStyle = { transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }] };
   return (
     <Touchable
       role="switch"
       aria-checked={isOn}
       accessibilityLabel={accessibilityLabel}
       hitSlop={getHitSlop(TRACK.height)}
-      onPress={toggleValue}
-      style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.controlOutline }]}
+      onPress={() => onChange(!isOn)}
     >
-      <Animated.View style={[styles.thumb, thumbStyle]}>
-        {icon && <Icon icon={icon} size={12} color={isOn ? "accent" : "muted"} />}
+      <Animated.View style={[styles.track, trackStyle, transition]}>
+        <Animated.View style={[styles.thumb, thumbStyle, transition]}>
+          {icon && <Icon icon={icon} size={12} color={isOn ? "accent" : "muted"} />}
+        </Animated.View>
       </Animated.View>
     </Touchable>
   );

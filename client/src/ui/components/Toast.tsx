@@ -1,7 +1,8 @@
 import { atom, getDefaultStore, useAtom } from "jotai";
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { colors } from "../tokens/colors";
 import { radii, SCREEN_MARGIN, shadows } from "../tokens/layout";
 import { Button } from "./Button";
@@ -23,7 +24,7 @@ export function showToast(toast: Toast): void {
 
 export function ToastHost() {
   const [toast, setToast] = useAtom(toastAtom);
-  const bottom = useBottomPadding() + BOTTOM_OFFSET;
+  const bottomPadding = useBottomPadding();
 
   useEffect(() => {
     if (!toast) return;
@@ -31,10 +32,19 @@ export function ToastHost() {
     return () => clearTimeout(timeout);
   }, [toast, setToast]);
 
-  if (!toast) return null;
-  const { message, action } = toast;
   return (
-    <Animated.View role="status" entering={FadeInDown} style={[styles.toast, { bottom }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottomPadding }}
+      style={[styles.host, { bottom: bottomPadding + BOTTOM_OFFSET }]}
+    >
+      {toast && <ToastView key={toast.message} {...toast} onClose={() => setToast(null)} />}
+    </KeyboardStickyView>
+  );
+}
+
+function ToastView({ message, action, onClose }: Toast & { onClose: () => void }) {
+  return (
+    <Animated.View role="status" entering={FadeInDown} exiting={FadeOut} style={styles.toast}>
       <Text color="onDark" flex>
         {message}
       </Text>
@@ -44,7 +54,7 @@ export function ToastHost() {
           variant="surface"
           size="small"
           onPress={() => {
-            setToast(null);
+            onClose();
             action.onPress();
           }}
         />
@@ -54,10 +64,13 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  host: {
     position: "absolute",
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
+    pointerEvents: "box-none",
+  },
+  toast: {
     minHeight: 52,
     flexDirection: "row",
     alignItems: "center",
