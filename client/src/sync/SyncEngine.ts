@@ -1,4 +1,5 @@
 import { getDefaultStore } from "jotai";
+import { ZodError } from "zod";
 import { sendRequest } from "../api/client";
 import { ApiError, hasErrorCode } from "../api/errors";
 import type { AccountStore } from "./AccountStore";
@@ -20,6 +21,8 @@ export type SyncNotice = { type: "conflict" } | { type: "refusal"; error: ApiErr
 /** Sends the queued edits and refreshes the cache, one request at a time, so none can race. */
 export class SyncEngine {
   private readonly staleTripIds = new Set<string>();
+  /** The trips whose last fetch failed for a reason of their own, by id. */
+  private readonly tripErrors = new Map<string, unknown>();
   private internalErrorCount = 0;
   private isListStale = false;
   private currentRun: Promise<void> | null = null;
@@ -40,14 +43,18 @@ export class SyncEngine {
     return this.currentRun ?? Promise.resolve();
   }
 
-  refreshAllTrips(): Promise<void> {
+  /** If a trip cannot be fetched, it rejects once the others are stored. */
+  async refreshAllTrips(): Promise<void> {
     this.isListStale = true;
-    return this.sync();
+    await this.sync();
+    const [error] = this.tripErrors.values();
+    if (error) throw error;
   }
 
-  refreshTrip(tripId: string): Promise<void> {
+  async refreshTrip(tripId: string): Promise<void> {
     this.staleTripIds.add(tripId);
-    return this.sync();
+    await this.sync();
+    if (this.tripErrors.has(tripId)) throw this.tripErrors.get(tripId);
   }
 
   private findNextTask(): (() => Promise<void>) | null {
@@ -56,7 +63,7 @@ export class SyncEngine {
     if (edit) return () => this.syncEdit(edit);
     if (this.isListStale) return () => this.fetchTripList();
     const [tripId] = this.staleTripIds;
-    return tripId ? () => this.fetchTrip(tripId) : null;
+    return tripId ? () => this.syncTrip(tripId) : null;
   }
 
   private async runTasks(): Promise<void> {
@@ -65,6 +72,7 @@ export class SyncEngine {
       for (let task = this.findNextTask(); task; task = this.findNextTask()) await task();
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
       getDefaultStore().set(syncErrorAtom, null);
+      if (this.tripErrors.size > 0 && !this.signal.aborted) this.scheduleRefresh();
     } catch (error) {
       if (!this.signal.aborted) this.scheduleRetry(error);
       throw error;
@@ -77,6 +85,22 @@ export class SyncEngine {
     getDefaultStore().set(syncErrorAtom, error);
     this.retryTimeout = setTimeout(() => runInBackground(this.sync()), this.retryDelayMs);
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  private scheduleRefresh(): void {
+    const refresh = () => runInBackground(this.refreshAllTrips());
+    this.retryTimeout = setTimeout(refresh, MAX_RETRY_DELAY_MS);
+  }
+
+  /** A trip that gets a 500 or does not parse is skipped, so that the others are still fetched. */
+  private async syncTrip(tripId: string): Promise<void> {
+    try {
+      await this.fetchTrip(tripId);
+    } catch (error) {
+      if (!hasErrorCode(error, INTERNAL_ERROR_CODE) && !(error instanceof ZodError)) throw error;
+      this.staleTripIds.delete(tripId);
+      this.tripErrors.set(tripId, error);
+    }
   }
 
   /** An edit that the server keeps failing on becomes "Not synced", so that the queue continues. */
@@ -113,6 +137,7 @@ export class SyncEngine {
     try {
       const { trips } = await sendRequest("get", "/trips", { signal: this.signal });
       const { cachedTrips } = this.store.data;
+      this.tripErrors.clear();
       for (const { id, version } of trips) {
         if (cachedTrips[id]?.version !== version) this.staleTripIds.add(id);
       }
@@ -127,6 +152,7 @@ export class SyncEngine {
 
   private async fetchTrip(tripId: string): Promise<void> {
     this.staleTripIds.delete(tripId);
+    this.tripErrors.delete(tripId);
     try {
       const options = { path: { tripId }, signal: this.signal };
       const trip = await sendRequest("get", "/trips/{tripId}", options);

@@ -101,6 +101,41 @@ describe("the cache", () => {
   });
 });
 
+describe("a trip that always gets a 500", () => {
+  async function refreshWithFailingTrip() {
+    await startSyncWithTrips([]);
+    serveTrips([trip, buildTrip({ id: "trip-2" })]);
+    fakeApi.refuse("GET /trips/trip-1", refusals.serverError);
+    await expect(refreshAllTrips()).rejects.toMatchObject({ status: 500 });
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it("does not stop the refresh of the others", async () => {
+    await refreshWithFailingTrip();
+
+    expect(get(tripsAtom).map(({ id }) => id)).toEqual(["trip-2"]);
+  });
+
+  it("fails only its own refresh", async () => {
+    await refreshWithFailingTrip();
+
+    const results = await Promise.allSettled([refreshTrip("trip-1"), refreshTrip("trip-2")]);
+
+    expect(results.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
+  });
+
+  it("is fetched again a minute later", async () => {
+    jest.useFakeTimers();
+    await refreshWithFailingTrip();
+    fakeApi.answer("GET /trips/trip-1", trip);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(get(tripsAtom)).toHaveLength(2);
+  });
+});
+
 describe("pending edits", () => {
   beforeEach(() => fakeApi.refuse(SAVE_ROUTE, refusals.offline));
 
