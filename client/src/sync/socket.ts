@@ -16,17 +16,26 @@ export type SocketEvents = {
 
 type Subscription = { eventName: string; listener: (payload: never) => void };
 
+const CONNECTION_CHECK_INTERVAL_MS = 20_000;
+
 const subscriptions = new Set<Subscription>();
 let socket: Socket | null = null;
+let connectionCheck: ReturnType<typeof setInterval> | undefined;
 
 export function connectSocket(apiUrl: string, token: string): void {
   disconnectSocket();
   socket = io(apiUrl, { transports: ["websocket"], auth: { token }, forceNew: true });
   socket.on("connect", () => dispatchSocketEvent("connect", undefined));
   socket.onAny(dispatchSocketEvent);
+  // Socket.IO reconnects only after a lost transport. It does not when the server closes the
+  // socket, or leaves its handshake unanswered, as it does while the database is down.
+  connectionCheck = setInterval(() => {
+    if (!socket?.connected) socket?.disconnect().connect();
+  }, CONNECTION_CHECK_INTERVAL_MS);
 }
 
 export function disconnectSocket(): void {
+  clearInterval(connectionCheck);
   socket?.disconnect();
   socket = null;
 }
