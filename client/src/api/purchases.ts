@@ -6,6 +6,9 @@ import { type Pack, type Plan, userAtom } from "../state/session";
 import { replaceUser } from "./account";
 import { sendRequest } from "./client";
 import { ApiError, hasErrorStatus } from "./errors";
+import { queryClient } from "./queryClient";
+
+export const PURCHASE_RECOVERY_KEY = ["unfinishedPurchases"];
 
 const store = getDefaultStore();
 
@@ -32,7 +35,9 @@ export async function buyPack(
     .catch(throwAs("purchase_failed"));
   if (outcome.status === "purchased") {
     await recordPurchase(outcome.purchase).catch((error: unknown) => {
-      throw isRefusal(error) ? error : createError("purchase_not_recorded", error);
+      if (isRefusal(error)) throw error;
+      void queryClient.invalidateQueries({ queryKey: PURCHASE_RECOVERY_KEY });
+      throw createError("purchase_not_recorded", error);
     });
   }
   return outcome.status;

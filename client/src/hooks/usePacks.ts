@@ -2,11 +2,14 @@ import { useQuery } from "@tanstack/react-query";
 import { getDefaultStore } from "jotai";
 import { useEffect } from "react";
 import { useAdapters } from "../adapters";
-import { recordUnfinishedPurchases } from "../api/purchases";
+import { PURCHASE_RECOVERY_KEY, recordUnfinishedPurchases } from "../api/purchases";
 import { paywallPrompt } from "../navigation/prompts";
 import { type Feature, hasPack, PACK_BY_FEATURE } from "../state/packs";
 import { type Pack, userAtom } from "../state/session";
 import { useIsSignedIn, useUser } from "./useSession";
+
+/** With the default backoff, from 1 to 30 seconds, the retries span 8 minutes. */
+const RECOVERY_RETRY_COUNT = 20;
 
 export function useHasPack(pack: Pack): boolean {
   return hasPack(useUser(), pack);
@@ -35,9 +38,10 @@ export function usePurchaseRecovery(): void {
   const { billing } = useAdapters();
   const isSignedIn = useIsSignedIn();
   const { refetch } = useQuery({
-    queryKey: ["unfinishedPurchases"],
+    queryKey: PURCHASE_RECOVERY_KEY,
     queryFn: () => recordUnfinishedPurchases(billing).then(() => null),
     enabled: isSignedIn,
+    retry: RECOVERY_RETRY_COUNT,
     staleTime: 0,
   });
   useEffect(() => {
