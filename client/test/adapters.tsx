@@ -53,6 +53,19 @@ export function createTestNotifier(permission = "granted") {
   };
 }
 
+function createTestTokenStore() {
+  let signedOutTokens = [];
+  return {
+    read: jest.fn(async () => null),
+    write: jest.fn(),
+    clear: jest.fn(),
+    readSignedOut: async () => signedOutTokens,
+    async writeSignedOut(tokens) {
+      signedOutTokens = tokens;
+    },
+  };
+}
+
 export function createTestAdapters() {
   return {
     apiUrl: "https://api.example.com",
@@ -69,6 +82,6 @@ export function createTestAdapters() {
     quoteSource: serverQuoteSource,
     notifier: createTestNotifier(),
     shareText: jest.fn(),
-    tokenStore: { read: jest.fn(async () => null), write: jest.fn(), clear: jest.fn() },
+    tokenStore: createTestTokenStore(),
   };
 }

@@ -4,6 +4,7 @@ import { tokenAtom, type User, userAtom, userIdAtom } from "../state/session";
 import type { SignInResult } from "./account";
 import { sendRequest } from "./client";
 import { queryClient } from "./queryClient";
+import { addSignedOutToken, revokeSignedOutTokens } from "./tokenRevocation";
 
 type SignOutListener = (userId: string) => Promise<unknown>;
 
@@ -46,11 +47,9 @@ export async function suspendSession(tokenStore: TokenStore): Promise<void> {
 
 export async function signOut(tokenStore: TokenStore): Promise<void> {
   const token = store.get(tokenAtom);
+  if (token) await addSignedOutToken(tokenStore, token);
   await endSession(tokenStore);
-  if (!token) return;
-  // Signing out works offline too: the token is then erased here and expires on the server.
-  const headers = { Authorization: `Bearer ${token}` };
-  await sendRequest("post", "/auth/sign-out", { headers }).catch(() => undefined);
+  await revokeSignedOutTokens(tokenStore);
 }
 
 export async function deleteAccount(tokenStore: TokenStore): Promise<void> {

@@ -1,7 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
+import { useAdapters } from "../adapters";
 import { refreshUser, updateUser, userQuery } from "../api/account";
+import { revokeSignedOutTokens } from "../api/tokenRevocation";
 import { tokenAtom, type User, userAtom } from "../state/session";
 import { useFormat } from "./useFormat";
 import { useSocketEvent } from "./useSocketEvent";
@@ -32,4 +34,14 @@ export function useUserSync(): void {
   useEffect(() => {
     if (userId && hasOtherLanguage) mutate({ language });
   }, [userId, hasOtherLanguage, language, mutate]);
+}
+
+/** Mounted once. Completes offline sign-outs at launch, on focus and on reconnect. */
+export function useTokenRevocation(): void {
+  const { tokenStore } = useAdapters();
+  useQuery({
+    queryKey: ["tokenRevocation"],
+    queryFn: () => revokeSignedOutTokens(tokenStore).then(() => null),
+    staleTime: 0,
+  });
 }

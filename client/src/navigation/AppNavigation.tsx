@@ -8,7 +8,7 @@ import { GuidePrefetcher } from "../components/guide/GuidePrefetcher";
 import { useGuidebookCleanup } from "../hooks/useGuidebook";
 import { useInboxSync } from "../hooks/useInbox";
 import { usePurchaseRecovery } from "../hooks/usePacks";
-import { useUserSync } from "../hooks/useSession";
+import { useTokenRevocation, useUserSync } from "../hooks/useSession";
 import { colors } from "../ui";
 import { BookingEffects } from "./BookingEffects";
 import { navigationRef } from "./navigationRef";
@@ -27,6 +27,7 @@ export function AppNavigation() {
   // Re-renders on a change of language, which recomputes the tab labels.
   useTranslation();
   useUserSync();
+  useTokenRevocation();
   useInboxSync();
   usePurchaseRecovery();
   useGuidebookCleanup();

@@ -1,9 +1,10 @@
+import * as SecureStore from "expo-secure-store";
 import { secureTokenStore } from "./tokenStore";
 
 jest.mock("expo-secure-store", () => {
   const items = new Map();
   return {
-    getItemAsync: async (key) => items.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
     setItemAsync: async (key, value) => items.set(key, value),
     deleteItemAsync: async (key) => items.delete(key),
   };
@@ -14,6 +15,12 @@ it("keeps the token in the secure store until it is cleared", async () => {
   expect(await secureTokenStore.read()).toBe("token");
 
   await secureTokenStore.clear();
+
+  expect(await secureTokenStore.read()).toBeNull();
+});
+
+it("reads a token that cannot be decrypted as absent", async () => {
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error("Could not decrypt the value."));
 
   expect(await secureTokenStore.read()).toBeNull();
 });
