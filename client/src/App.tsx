@@ -3,23 +3,34 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { AppProviders } from "./AppProviders";
 import type { Adapters } from "./adapters";
+import { ErrorBoundary } from "./components/ErrorBoundary";
 import { AppNavigation } from "./navigation/AppNavigation";
+import { RestartScreen } from "./RestartScreen";
 import { startApp } from "./startup";
 
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ adapters }: { adapters: Adapters }) {
-  const [isStarted, setIsStarted] = useState(false);
+  const [status, setStatus] = useState<"starting" | "started" | "failed">("starting");
 
   useEffect(() => {
-    void startApp(adapters).finally(() => setIsStarted(true));
+    startApp(adapters).then(
+      () => setStatus("started"),
+      (error: unknown) => {
+        console.error("startApp failed.", error);
+        setStatus("failed");
+      },
+    );
   }, [adapters]);
 
-  if (!isStarted) return null;
+  if (status === "starting") return null;
+  if (status === "failed") return <RestartScreen />;
   return (
-    <AppProviders adapters={adapters}>
-      <StatusBar style="dark" />
-      <AppNavigation />
-    </AppProviders>
+    <ErrorBoundary renderFallback={() => <RestartScreen />}>
+      <AppProviders adapters={adapters}>
+        <StatusBar style="dark" />
+        <AppNavigation />
+      </AppProviders>
+    </ErrorBoundary>
   );
 }

@@ -10,10 +10,12 @@ import { ExploreScreen } from "../screens/explore/ExploreScreen";
 import { StartScreen } from "../screens/start/StartScreen";
 import { colors } from "../ui";
 import { GuidesStack } from "./GuidesStack";
+import { renderScreenLayout } from "./screenLayout";
 import { TripsStack } from "./TripsStack";
 import { createTabOptions } from "./tabOptions";
 
 export const MainTabs = createBottomTabNavigator({
+  screenLayout: renderScreenLayout,
   screenOptions: {
     headerShown: false,
     tabBarLabelPosition: "below-icon",

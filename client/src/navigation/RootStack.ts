@@ -36,10 +36,12 @@ import { TemplatesScreen } from "../screens/templates/TemplatesScreen";
 import { TripSettingsScreen } from "../screens/tripSettings/TripSettingsScreen";
 import { TripSetupScreen } from "../screens/tripSetup/TripSetupScreen";
 import { MainTabs } from "./MainTabs";
+import { renderScreenLayout } from "./screenLayout";
 import { promptOptions, stackOptions } from "./stackOptions";
 
 export const RootStack = createStackNavigator({
   initialRouteName: "Main",
+  screenLayout: renderScreenLayout,
   screenOptions: stackOptions,
   screens: {
     Main: MainTabs,

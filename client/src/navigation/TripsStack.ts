@@ -4,10 +4,12 @@ import { InboxScreen } from "../screens/inbox/InboxScreen";
 import { OnTripScreen } from "../screens/onTrip/OnTripScreen";
 import { MyTripsScreen } from "../screens/trips/MyTripsScreen";
 import { TripDetailScreen } from "../screens/trips/TripDetailScreen";
+import { renderScreenLayout } from "./screenLayout";
 import { stackOptions } from "./stackOptions";
 
 export const TripsStack = createStackNavigator({
   initialRouteName: "MyTrips",
+  screenLayout: renderScreenLayout,
   screenOptions: stackOptions,
   screens: {
     MyTrips: { screen: MyTripsScreen, linking: "trips" },
