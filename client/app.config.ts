@@ -8,5 +8,6 @@ export default createAppConfig({
   name: "Duru",
   applicationId: process.env.APPLICATION_ID ?? "app.duru.travel",
   apiUrl,
+  buildNumber: Number(process.env.BUILD_NUMBER ?? 1),
   linkHost: new URL(apiUrl).hostname,
 });

@@ -3,13 +3,44 @@ const path = require("node:path");
 const PERMISSION_TEXTS = {
   en: {
     NSPhotoLibraryUsageDescription: "Duru attaches the photos that you pick to bookings and chats.",
+    NSPhotoLibraryAddUsageDescription: "Duru saves the tickets and photos that you choose to save.",
     NSLocationWhenInUseUsageDescription: "Duru shows your position on today’s map.",
   },
   ko: {
     NSPhotoLibraryUsageDescription: "고른 사진을 예약과 채팅에 첨부하는 데 사용해요.",
+    NSPhotoLibraryAddUsageDescription: "고른 티켓과 사진을 사진 보관함에 저장하는 데 사용해요.",
     NSLocationWhenInUseUsageDescription: "오늘의 지도에 현재 위치를 표시하는 데 사용해요.",
   },
 };
+
+/** What the server stores for an account. The position never leaves the phone. */
+const COLLECTED_DATA_TYPES = [
+  "EmailAddress",
+  "Name",
+  "UserID",
+  "PurchaseHistory",
+  "PhotosorVideos",
+  "EmailsOrTextMessages",
+  "OtherUserContent",
+];
+
+/** `pod install` adds the required-reason APIs that the libraries declare. */
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+  })),
+};
+
+/** The template and libraries request these. The system's pickers need no storage permission. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+];
 
 /** @param {string} fileName */
 function getAssetPath(fileName) {
@@ -30,10 +61,10 @@ function createShareLinkFilter(host) {
  * The Expo configuration that store builds and development builds share. Plain JavaScript, because
  * Expo transpiles only app.config.ts itself and not what it imports.
  *
- * @param {{ name: string, applicationId: string, apiUrl?: string, linkHost?: string }} options
+ * @param {{ name: string, applicationId: string, apiUrl?: string, linkHost?: string, buildNumber?: number }} options
  * @returns {import("expo/config").ExpoConfig}
  */
-exports.createAppConfig = ({ name, applicationId, apiUrl, linkHost }) => ({
+exports.createAppConfig = ({ name, applicationId, apiUrl, linkHost, buildNumber = 1 }) => ({
   name,
   slug: "duru",
   scheme: "duru",
@@ -46,10 +77,16 @@ exports.createAppConfig = ({ name, applicationId, apiUrl, linkHost }) => ({
   ios: {
     bundleIdentifier: applicationId,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    buildNumber: String(buildNumber),
+    // The share sheet's "Save Image" needs NSPhotoLibraryAddUsageDescription, which no plugin sets.
+    infoPlist: { ...PERMISSION_TEXTS.en },
+    privacyManifests: PRIVACY_MANIFEST,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: applicationId,
+    versionCode: buildNumber,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     intentFilters: linkHost ? [createShareLinkFilter(linkHost)] : [],
     adaptiveIcon: {
       foregroundImage: getAssetPath("adaptive-icon.png"),

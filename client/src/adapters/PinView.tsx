@@ -17,12 +17,15 @@ function getPinSize(appearance: PinAppearance): number {
     .exhaustive();
 }
 
+// The root of a marker's content is `collapsable={false}`: React Native drops a view that only lays
+// out, and the marker would then take its size and anchor from the first child.
+
 /** A pin's drawing, centred on its coordinate. Every map implementation renders it. */
 export function PinView({ appearance }: { appearance: PinAppearance }) {
   const size = getPinSize(appearance);
   const circle = [styles.circle, { width: size, height: size }];
   return (
-    <View style={styles.box}>
+    <View collapsable={false} style={styles.box}>
       {match(appearance)
         .with({ kind: "number" }, ({ number }) => <NumberBadge number={number} size={size} />)
         .with({ kind: "icon" }, ({ icon, color }) => (
@@ -48,6 +51,7 @@ export function PinLabel({ pin }: { pin: MapPin }) {
   const offset = getPinSize(pin.appearance) / 2 + 4;
   return (
     <View
+      collapsable={false}
       style={[
         styles.labelBox,
         pin.labelSide === "left" ? { paddingRight: offset } : { paddingLeft: offset },

@@ -64,6 +64,8 @@ export function GoogleMapView({ camera, pins, lines = [], insets, ...props }: Ma
       showsCompass={false}
       style={StyleSheet.absoluteFill}
       toolbarEnabled={false}
+      // By default the map follows the phone into dark mode, which the app does not have.
+      userInterfaceStyle="light"
     >
       {lines.map((line) => {
         const coordinates = line.coordinates.map(convertCoordinate);

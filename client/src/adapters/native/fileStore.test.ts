@@ -36,3 +36,11 @@ it("deletes the files under a directory", async () => {
 
   expect(await nativeFileStore.findFile(PATH)).toBeNull();
 });
+
+it("saves a name with brackets under a URI that Android accepts", async () => {
+  const path = ["tickets", "[KE901]ticket.pdf"];
+
+  const uri = await nativeFileStore.saveFile(path, new Uint8Array([1]), "application/pdf");
+
+  expect(uri).toMatch(/\/tickets\/\(KE901\)ticket\.pdf$/);
+});

@@ -52,7 +52,7 @@ async function replaceNotifications(
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const { fireTime, title, body, target } of notifications) {
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: target },
+      content: { title, body, data: target, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: fireTime,
