@@ -22,7 +22,6 @@ from duru.core.jobs import VISIBILITY_TIMEOUT_SECONDS
 from duru.core.schemas import ApiModel
 from duru.core.settings import get_settings
 from duru.core.sockets import emit_event
-from duru.transit.service import find_leg
 from duru.trip_details.service import build_trip_detail
 from duru.trips.access import get_trip
 
@@ -65,7 +64,7 @@ def _compute_draft(row: AiCallRow) -> DraftContent:
         base_row = repository.find_call(request.base_draft_id)
         base_days = DraftContent.model_validate(base_row and base_row.result).days
     options = DraftOptions(request, request.language or "en", row.id.int, request.date, base_days)
-    return DraftContent(days=draft_itinerary(get_catalog(), trip, options, find_leg))
+    return DraftContent(days=draft_itinerary(get_catalog(), trip, options))
 
 
 def _compute_reply(row: AiCallRow) -> AssistantReply:

@@ -58,7 +58,7 @@ def build_itinerary_days(
             warnings=list_warnings(
                 day,
                 [item for part in parts for item in items_by_day[get_day(part)]],
-                [cities[part.city_id].country for part in parts],
+                [cities[part.city_id] for part in parts],
                 planned_minutes[day],
                 get_available_minutes(day, ordered_stops, schedule.legs, flights),
             ),

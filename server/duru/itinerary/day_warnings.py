@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from typing import get_args
 
+from duru.catalog.city import City
 from duru.catalog.place import Weekday
 from duru.itinerary.public_holidays import find_holiday_warning
 from duru.itinerary.schemas import (
@@ -46,7 +47,7 @@ def get_available_minutes(
 def list_warnings(
     day: date,
     items: Sequence[DayItem],
-    countries: Iterable[str],
+    cities: Iterable[City],
     planned_minutes: int,
     available_minutes: int,
 ) -> list[DayWarning]:
@@ -56,11 +57,8 @@ def list_warnings(
         for item in items
         if item.place and weekday in item.place.closed_on
     ]
-    warnings += [
-        holiday
-        for country in dict.fromkeys(countries)
-        if (holiday := find_holiday_warning(country, day))
-    ]
+    holidays = filter(None, (find_holiday_warning(city, day) for city in cities))
+    warnings += {holiday.country: holiday for holiday in holidays}.values()
     if planned_minutes > available_minutes and any(item.location for item in items):
         warnings.append(
             FullDayWarning(planned_minutes=planned_minutes, available_minutes=available_minutes)

@@ -1,14 +1,13 @@
 """Proposes a faster order for a day's items."""
 
 from collections.abc import Sequence
-from itertools import combinations
 
-from duru.core.geo import Located
-from duru.itinerary.durations import estimate_leg_minutes, get_visit_minutes
+from duru.itinerary.day_minutes import parse_time
+from duru.itinerary.durations import get_visit_minutes
 from duru.itinerary.item_merging import get_day
 from duru.itinerary.schemas import DayItem, DayOptimization, ItineraryDay, StopDay
-from duru.itinerary.visit_order import Visit, VisitProblem, optimize_visit_order
-from duru.transit.service import find_leg
+from duru.itinerary.travel_minutes import build_visit_problem, cache_travel_minutes
+from duru.itinerary.visit_order import Visit, optimize_visit_order
 
 # Their position in the day says which meal, or which evening, the traveller means.
 PINNED_PLACE_KINDS = frozenset({"restaurant", "bar"})
@@ -24,38 +23,11 @@ def optimize_day(day: ItineraryDay, trip_items: Sequence[DayItem]) -> DayOptimiz
     return optimization
 
 
-def build_visit_problem(
-    city_id: str,
-    visits: Sequence[Visit],
-    locations: Sequence[Located],
-    origin: Located | None = None,
-    destination: Located | None = None,
-) -> VisitProblem:
-    """`locations[i]` is that of `visits[i]`. An unknown `origin` or `destination` costs 0."""
-
-    def get_minutes(start: Located | None, end: Located | None) -> int:
-        if start is None or end is None:
-            return 0
-        return estimate_leg_minutes(find_leg(city_id, start, end), start, end)
-
-    # A leg takes about as long in both directions, which halves the searches.
-    travel_minutes = [[0] * len(locations) for _ in locations]
-    for first, second in combinations(range(len(locations)), 2):
-        minutes = get_minutes(locations[first], locations[second])
-        travel_minutes[first][second] = travel_minutes[second][first] = minutes
-    return VisitProblem(
-        visits=visits,
-        travel_minutes=travel_minutes,
-        origin_minutes=[get_minutes(origin, location) for location in locations],
-        destination_minutes=[get_minutes(location, destination) for location in locations],
-    )
-
-
 def _optimize_stop_day(stop_day: StopDay, items: list[DayItem]) -> tuple[list[DayItem], int]:
     """A note is no visit, because the leg across it would be free."""
     located_items = [item for item in items if item.location]
     problem = build_visit_problem(
-        stop_day.city_id,
+        cache_travel_minutes(stop_day.city_id),
         [_build_visit(item) for item in located_items],
         [item.location for item in items if item.location],
         stop_day.origin,
@@ -69,8 +41,7 @@ def _optimize_stop_day(stop_day: StopDay, items: list[DayItem]) -> tuple[list[Da
 
 def _build_visit(item: DayItem) -> Visit:
     if item.start_time:
-        hour, minute = map(int, item.start_time.split(":"))
-        return Visit(get_visit_minutes(item), start_minute=hour * 60 + minute)
+        return Visit(get_visit_minutes(item), start_minute=parse_time(item.start_time))
     is_pinned = item.place is not None and item.place.kind in PINNED_PLACE_KINDS
     return Visit(get_visit_minutes(item), is_pinned=is_pinned)
 

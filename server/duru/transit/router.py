@@ -1,10 +1,11 @@
 """Chooses between walking and riding for two points of a city."""
 
+from functools import lru_cache, partial
 from typing import NamedTuple
 
 import numpy as np
 
-from duru.catalog.transit import CityTransit
+from duru.catalog.transit import CityTransit, Point
 from duru.core.geo import Located, get_distance_km
 from duru.transit.graph import WALK_COST_PER_METER, TransitGraph
 from duru.transit.schemas import TransitLeg, TransitStep
@@ -19,6 +20,8 @@ MAX_WALK_METERS = 3200
 MAX_STATION_WALK_METERS = 2000
 # A shorter walk to or from a station is not worth a step.
 MIN_STEP_METERS = 30
+# Ordering a day asks for the legs between all pairs of the same few points.
+POINT_CACHE_SIZE = 256
 
 
 class Ride(NamedTuple):
@@ -58,6 +61,9 @@ class TransitRouter(WalkRouter):
         super().__init__(WalkModel(detour_factor, tuple(transit.islands.values())))
         self._stations = StationIndex(transit.stations, self._walk_model)
         self._graph = TransitGraph(transit, self._stations, self._walk_model)
+        self._find_stations = lru_cache(POINT_CACHE_SIZE)(
+            partial(self._stations.find_nearby, max_walk_meters=MAX_STATION_WALK_METERS)
+        )
 
     def _find_steps(self, origin: Located, destination: Located) -> list[TransitStep]:
         walk_steps = super()._find_steps(origin, destination)
@@ -73,9 +79,9 @@ class TransitRouter(WalkRouter):
 
     def _find_ride(self, origin: Located, destination: Located) -> Ride | None:
         """The cheapest of all pairs of a station near `origin` and one near `destination`."""
-        access = self._stations.find_nearby(origin, MAX_STATION_WALK_METERS)
-        egress = self._stations.find_nearby(destination, MAX_STATION_WALK_METERS)
-        costs = self._graph.costs[access.indexes][:, egress.indexes]
+        access = self._find_stations(Point(origin.lat, origin.lng))
+        egress = self._find_stations(Point(destination.lat, destination.lng))
+        costs = self._graph.costs.take(access.indexes, axis=0).take(egress.indexes, axis=1)
         if not costs.size:
             return None
         costs += np.add.outer(access.walk_meters, egress.walk_meters) * WALK_COST_PER_METER

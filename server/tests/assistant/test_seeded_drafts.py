@@ -7,8 +7,7 @@ import pytest
 from dev.seeded_drafts import build_seeded_trip, measure_local_travel
 from duru.assistant.drafting.generator import DraftOptions, draft_itinerary
 from duru.assistant.drafting.hours import get_hours, is_closed
-from duru.assistant.drafting.visits import parse_time
-from duru.transit.service import find_leg
+from duru.itinerary.day_minutes import parse_time
 
 TRIP_COUNT = 50
 
@@ -19,7 +18,7 @@ def drafts(shared_app, catalog):
     with shared_app.app_context():
         trips = [build_seeded_trip(catalog, seed) for seed in range(TRIP_COUNT)]
         return [
-            (trip, draft_itinerary(catalog, trip, DraftOptions(preferences, "en", seed), find_leg))
+            (trip, draft_itinerary(catalog, trip, DraftOptions(preferences, "en", seed)))
             for seed, (trip, preferences) in enumerate(trips)
         ]
 
@@ -57,8 +56,8 @@ def test_each_place_is_in_the_city_of_its_day(days):
 
 def test_no_place_is_closed_on_its_day(days, catalog):
     for day in days:
-        country = catalog.cities[day.city_id].country
-        assert not any(is_closed(place, day.date, country) for place in list_places([day]))
+        city = catalog.cities[day.city_id]
+        assert not any(is_closed(place, day.date, city) for place in list_places([day]))
 
 
 def test_each_visit_is_within_the_usual_hours(days):
@@ -98,7 +97,7 @@ def test_two_top_sights_are_covered_for_each_full_city_day_up_to_five(drafts, ca
     missing_ids = []
     for trip, days in drafts:
         for stop in trip.stops:
-            country = catalog.cities[stop.city_id].country
+            city = catalog.cities[stop.city_id]
             stop_days = [day for day in days if day.stop_id == stop.id]
             dates = [day.date for day in stop_days[1:-1] if not is_day_trip(day)]
             missing_ids += [
@@ -106,7 +105,7 @@ def test_two_top_sights_are_covered_for_each_full_city_day_up_to_five(drafts, ca
                 for place in catalog.places_by_city[stop.city_id]
                 if place.theme == "sight" and not place.is_excursion
                 if place.rank <= min(2 * len(dates), 5) and place not in list_places(days)
-                if not any(is_closed(place, date, country) for date in dates)
+                if not any(is_closed(place, date, city) for date in dates)
             ]
 
     assert not missing_ids, missing_ids

@@ -1,22 +1,26 @@
 """One day under construction: its limits, its cost and where a visit fits best."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from functools import cached_property
 from itertools import accumulate
 from math import hypot
+from typing import NamedTuple
 
 from duru.assistant.drafting.hours import get_meal_starts
 from duru.assistant.drafting.profile import MUSEUM_KINDS, PaceLimits
 from duru.assistant.drafting.visits import (
     DayWindow,
-    GetTravelMinutes,
+    Gap,
     PlannedVisit,
     Timetable,
     build_timetable,
+    list_gaps,
 )
 from duru.assistant.schemas import Meal
 from duru.catalog.place import Place
 from duru.core.geo import Located
+from duru.itinerary.day_minutes import MIDNIGHT
+from duru.itinerary.travel_minutes import GetTravelMinutes
 
 # A meal and the walk to it, before its restaurant is chosen.
 MEAL_SLOT_MINUTES = 70
@@ -37,6 +41,15 @@ RIDE_BASE_MINUTES = 10
 RIDE_MINUTES_PER_KM = 3.5
 
 
+class Position(NamedTuple):
+    """Where a visit can be inserted, with the nearest locations before and after it."""
+
+    gap: Gap
+    before: Located | None
+    after: Located | None
+    direct_minutes: float
+
+
 @dataclass(frozen=True, eq=False)
 class DayPlan:
     window: DayWindow
@@ -46,6 +59,8 @@ class DayPlan:
     cost: float = 0
     # The minutes of sightseeing and local travel.
     load: int = 0
+    # The search asks an unchanged day the same questions in each iteration.
+    _detours: dict[PlannedVisit, list[tuple[float, int]]] = field(default_factory=dict, init=False)
 
     @property
     def start_minute(self) -> int:
@@ -54,7 +69,7 @@ class DayPlan:
     @property
     def end_minute(self) -> int:
         free_until = self.window.free_until
-        return min(self.limits.end_minute, 24 * 60 if free_until is None else free_until)
+        return min(self.limits.end_minute, MIDNIGHT if free_until is None else free_until)
 
     def build_timetable(self) -> Timetable | None:
         return build_timetable(self.visits, self.get_travel_minutes, self.limits.rest_minutes)
@@ -78,52 +93,59 @@ class DayPlan:
         return DayPlan(self.window, self.limits, self.get_travel_minutes, visits, cost, load)
 
     @cached_property
-    def sights(self) -> list[Located]:
-        return [visit.place for visit in self.visits if visit.place and not visit.meal]
+    def _sight_categories(self) -> list[str | None]:
+        """None for a travellers' own place."""
+        return [
+            _get_category(visit.place) if isinstance(visit.place, Place) else None
+            for visit in self.visits
+            if visit.place and not visit.meal
+        ]
 
     @cached_property
-    def neighbours(self) -> list[tuple[Located | None, Located | None]]:
-        """The nearest locations before and after each index at which a visit can be inserted."""
+    def _positions(self) -> list[Position]:
+        timetable = self.build_timetable()
+        if timetable is None:
+            return []
         locations = [visit.location for visit in self.visits]
-        before, after = (
+        befores, afters = (
             list(accumulate([None, *sequence], lambda last, location: location or last))
             for sequence in (locations, locations[::-1])
         )
-        return list(zip(before, after[::-1], strict=True))
+        gaps = list_gaps(self.visits, timetable, self.limits.rest_minutes)
+        return [
+            Position(gap, before, after, _estimate_minutes(before, after))
+            for gap, before, after in zip(gaps, befores, afters[::-1], strict=True)
+        ]
 
     def _has_capacity(self, place: Place) -> bool:
-        if len(self.sights) >= self.limits.visit_count:
-            return False
-        if self.load + place.visit_minutes > self.limits.sightseeing_minutes:
-            return False
-        others = [sight for sight in self.sights if isinstance(sight, Place)]
-        if place.theme != "sight":
-            return sum(o.theme == place.theme for o in others) < MAX_COUNT_BY_THEME[place.theme]
-        if place.kind in MUSEUM_KINDS:
-            return sum(other.kind in MUSEUM_KINDS for other in others) < self.limits.museum_count
-        return sum(other.kind == place.kind for other in others) < MAX_SAME_KIND_COUNT
+        limits, categories, category = self.limits, self._sight_categories, _get_category(place)
+        max_count = MAX_COUNT_BY_THEME.get(category, MAX_SAME_KIND_COUNT)
+        return (
+            len(categories) < limits.visit_count
+            and self.load + place.visit_minutes <= limits.sightseeing_minutes
+            and categories.count(category)
+            < (limits.museum_count if category == "museum" else max_count)
+        )
 
-    def list_detours(self, place: Place) -> list[tuple[float, int]]:
-        """The estimated travel minutes that `place` adds, at each index with room for them."""
-        if place.id not in self._detours_by_place:
-            self._detours_by_place[place.id] = self._compute_detours(place)
-        return self._detours_by_place[place.id]
+    def list_detours(self, place: Place, visit: PlannedVisit) -> list[tuple[float, int]]:
+        """The estimated travel minutes that a visit to `place` adds, at each index it may fit."""
+        if visit not in self._detours:
+            self._detours[visit] = self._compute_detours(place, visit)
+        return self._detours[visit]
 
-    @cached_property
-    def _detours_by_place(self) -> dict[str, list[tuple[float, int]]]:
-        return {}
-
-    def _compute_detours(self, place: Place) -> list[tuple[float, int]]:
+    def _compute_detours(self, place: Place, visit: PlannedVisit) -> list[tuple[float, int]]:
         if not self._has_capacity(place):
             return []
-        spare_minutes = self.limits.sightseeing_minutes - self.load - place.visit_minutes
-        detours = [
-            _estimate_minutes(before, place)
-            + _estimate_minutes(place, after)
-            - _estimate_minutes(before, after)
-            for before, after in self.neighbours
-        ]
-        return [(detour, index) for index, detour in enumerate(detours) if detour <= spare_minutes]
+        spare_minutes = self.limits.sightseeing_minutes - self.load - visit.duration_minutes
+        detours = []
+        for index, (gap, before, after, direct_minutes) in enumerate(self._positions):
+            start = max(gap.start_minute, visit.earliest_start)
+            if start > visit.latest_start or start + visit.duration_minutes > gap.end_minute:
+                continue
+            minutes = _estimate_minutes(before, place) + _estimate_minutes(place, after)
+            if minutes - direct_minutes <= spare_minutes:
+                detours.append((minutes - direct_minutes, index))
+        return detours
 
     def insert_visit(self, index: int, visit: PlannedVisit) -> "DayPlan | None":
         return self.replace_visits((*self.visits[:index], visit, *self.visits[index:]))
@@ -158,6 +180,13 @@ def start_day_plan(
         limits = limits._replace(visit_count=LANDING_DAY_VISIT_COUNT)
     plan = DayPlan(window, limits, get_travel_minutes, visits)
     return plan.replace_visits(visits) or plan
+
+
+def _get_category(place: Place) -> str:
+    """A day holds a limited number of places of each category."""
+    if place.theme != "sight":
+        return place.theme
+    return "museum" if place.kind in MUSEUM_KINDS else place.kind
 
 
 def _estimate_minutes(start: Located | None, end: Located | None) -> float:

@@ -5,11 +5,12 @@ from dataclasses import replace
 
 from duru.assistant.drafting.day_plan import DayPlan
 from duru.assistant.drafting.hours import is_closed
-from duru.assistant.drafting.visits import MIDNIGHT, TIME_STEP_MINUTES, PlannedVisit
+from duru.assistant.drafting.visits import TIME_STEP_MINUTES, PlannedVisit
 from duru.catalog.city import City
 from duru.catalog.place import Place
 from duru.core.geo import Located, get_distance_km
 from duru.core.schemas import Language
+from duru.itinerary.day_minutes import MIDNIGHT
 from duru.itinerary.durations import DAY_TRIP_VISIT_MINUTES
 from duru.itinerary.schemas import OwnDayPlace
 from duru.itinerary.visit_order import DAY_START_MINUTE
@@ -90,7 +91,7 @@ def add_day_trips(
 
 
 def _plan_day_trip(plan: DayPlan, option: DayTrip, city: City) -> DayPlan | None:
-    if isinstance(option, Place) and is_closed(option, plan.window.date, city.country):
+    if isinstance(option, Place) and is_closed(option, plan.window.date, city):
         return None
     minutes = option.visit_minutes if isinstance(option, Place) else DAY_TRIP_VISIT_MINUTES
     one_way_minutes = plan.get_travel_minutes(city, option)

@@ -5,10 +5,11 @@ from dataclasses import replace
 from datetime import date
 
 from duru.assistant.drafting.hours import MEAL_KINDS, MEAL_STARTS, get_hours
-from duru.assistant.drafting.visits import MIDNIGHT, PlannedVisit, parse_time
+from duru.assistant.drafting.visits import PlannedVisit
 from duru.assistant.schemas import Meal
 from duru.bookings.schemas import Segment
 from duru.catalog.place import Place
+from duru.itinerary.day_minutes import MIDNIGHT, parse_time
 from duru.itinerary.durations import get_visit_minutes
 from duru.itinerary.schemas import DayItem
 from duru.itinerary.visit_order import DAY_START_MINUTE

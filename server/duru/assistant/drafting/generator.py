@@ -1,6 +1,6 @@
 """Drafts a trip's days from its guide places."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from itertools import groupby
@@ -14,18 +14,15 @@ from duru.assistant.drafting.meals import choose_restaurants
 from duru.assistant.drafting.presenters import build_draft_day
 from duru.assistant.drafting.profile import build_profile
 from duru.assistant.drafting.search import fill_days
-from duru.assistant.drafting.visits import DayWindow, GetTravelMinutes
+from duru.assistant.drafting.visits import DayWindow
 from duru.assistant.drafting.windows import list_day_windows
 from duru.assistant.schemas import DraftDay, DraftPreferences
 from duru.assistant.wording import Wording
 from duru.catalog.snapshot import Catalog
 from duru.core.geo import Located
 from duru.core.schemas import Language
-from duru.itinerary.durations import estimate_leg_minutes
-from duru.transit.schemas import TransitLeg
+from duru.itinerary.travel_minutes import cache_travel_minutes
 from duru.trip_details.schemas import TripDetail
-
-FindLeg = Callable[[str, Located, Located], TransitLeg]
 
 # Multiply the appeal of a place that the redrafted day had, and of one that was asked for.
 REJECTED_FACTOR = 0.2
@@ -43,9 +40,7 @@ class DraftOptions:
     requested_place_ids: frozenset[str] = frozenset()
 
 
-def draft_itinerary(
-    catalog: Catalog, trip: TripDetail, options: DraftOptions, find_leg: FindLeg
-) -> list[DraftDay]:
+def draft_itinerary(catalog: Catalog, trip: TripDetail, options: DraftOptions) -> list[DraftDay]:
     """One entry for each day of each stop, in travel order."""
     other_days = [day for day in options.base_days if day.date != options.only_date]
     windows = [
@@ -55,7 +50,7 @@ def draft_itinerary(
     ]
     days = list(other_days)
     for _, stop_windows in groupby(windows, key=lambda window: window.stop_id):
-        days += _draft_stop(catalog, trip, options, list(stop_windows), days, find_leg)
+        days += _draft_stop(catalog, trip, options, list(stop_windows), days)
     stop_indexes = {stop.id: index for index, stop in enumerate(trip.stops)}
     return sorted(days, key=lambda day: (day.date, stop_indexes.get(day.stop_id, 0)))
 
@@ -66,7 +61,6 @@ def _draft_stop(
     options: DraftOptions,
     windows: Sequence[DayWindow],
     drafted_days: Sequence[DraftDay],
-    find_leg: FindLeg,
 ) -> list[DraftDay]:
     city = catalog.cities[windows[0].city_id]
     profile = build_profile(options.preferences, trip.party)
@@ -90,7 +84,7 @@ def _draft_stop(
         if not place.is_excursion and place.kind not in MEAL_KINDS
     }
 
-    get_travel_minutes = _cache_travel_minutes(city.id, find_leg)
+    get_travel_minutes = cache_travel_minutes(city.id)
     plans = [start_day_plan(window, profile.limits, get_travel_minutes) for window in windows]
     visited: list[Located] = [catalog.cities[s.city_id] for s in trip.stops if s.city_id != city.id]
     visited += [place for item in [*items, *rejected] if (place := item.place or item.own_place)]
@@ -111,20 +105,3 @@ def _draft_stop(
         restaurants = [p for p in restaurants if all(v.place is not p for v in finished.visits)]
         days.append(build_draft_day(finished, city, Wording(options.language)))
     return days
-
-
-def _cache_travel_minutes(city_id: str, find_leg: FindLeg) -> GetTravelMinutes:
-    """A leg takes about as long in both directions, which halves the searches."""
-    minutes_by_ends: dict[tuple[float, ...], int] = {}
-
-    def get_travel_minutes(start: Located, end: Located) -> int:
-        key = (start.lat, start.lng, end.lat, end.lng)
-        minutes = minutes_by_ends.get(key)
-        if minutes is None:
-            is_same_point = key[:2] == key[2:]
-            leg = find_leg(city_id, start, end)
-            minutes = 0 if is_same_point else estimate_leg_minutes(leg, start, end)
-            minutes_by_ends[key] = minutes_by_ends[key[2:] + key[:2]] = minutes
-        return minutes
-
-    return get_travel_minutes

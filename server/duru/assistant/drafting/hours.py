@@ -5,6 +5,7 @@ from datetime import date
 from typing import NamedTuple
 
 from duru.assistant.schemas import Meal
+from duru.catalog.city import City
 from duru.catalog.place import Place
 from duru.itinerary.day_warnings import WEEKDAYS
 from duru.itinerary.public_holidays import find_holiday_warning
@@ -68,10 +69,10 @@ def get_meal_starts(meal: Meal, country: str) -> Hours:
     return LATE_MEAL_STARTS_BY_COUNTRY.get(country, {}).get(meal, MEAL_STARTS[meal])
 
 
-def is_closed(place: Place, day: date, country: str) -> bool:
+def is_closed(place: Place, day: date, city: City) -> bool:
     if WEEKDAYS[day.weekday()] in place.closed_on:
         return True
-    if not find_holiday_warning(country, day):
+    if not find_holiday_warning(city, day):
         return False
     if (day.month, day.day) in SHUTDOWN_DAYS and place.theme == "sight":
         return place.kind not in SHUTDOWN_OPEN_KINDS and not _is_open_air(place)

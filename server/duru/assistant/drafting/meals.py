@@ -5,9 +5,11 @@ from dataclasses import replace
 
 from duru.assistant.drafting.day_plan import MEAL_SLOT_MINUTES, DayPlan
 from duru.assistant.drafting.hours import is_closed
+from duru.assistant.drafting.visits import find_first_location
 from duru.catalog.city import City
 from duru.catalog.place import Place
 from duru.core.geo import get_distance_km
+from duru.itinerary.day_minutes import MIDNIGHT
 
 MAX_DETOUR_MINUTES = {"lunch": 15, "dinner": 45}
 NEAREST_COUNT = 4
@@ -18,7 +20,7 @@ MIN_DINNER_MINUTES = 45
 
 def choose_restaurants(plan: DayPlan, restaurants: Sequence[Place], city: City) -> DayPlan:
     """A slot without an open restaurant nearby stays a slot, and becomes a note."""
-    available = [p for p in restaurants if not is_closed(p, plan.window.date, city.country)]
+    available = [p for p in restaurants if not is_closed(p, plan.window.date, city)]
     for index, visit in enumerate(plan.visits):
         if visit.meal and not visit.place and not visit.kept_item:
             plan = _fill_slot(plan, index, available, city)
@@ -28,11 +30,8 @@ def choose_restaurants(plan: DayPlan, restaurants: Sequence[Place], city: City) 
 
 def _fill_slot(plan: DayPlan, index: int, restaurants: Sequence[Place], city: City) -> DayPlan:
     before, slot, after = plan.visits[:index], plan.visits[index], plan.visits[index + 1 :]
-    neighbours = [
-        location
-        for visits in (before[::-1], after)
-        if (location := next((visit.location for visit in visits if visit.location), None))
-    ] or [city]
+    ends = find_first_location(reversed(before)), find_first_location(after)
+    neighbours = [location for location in ends if location] or [city]
     direct_minutes = plan.get_travel_minutes(neighbours[0], neighbours[-1])
     if slot.meal == "dinner":
         restaurants = [
@@ -42,7 +41,7 @@ def _fill_slot(plan: DayPlan, index: int, restaurants: Sequence[Place], city: Ci
         ]
     nearest = sorted(restaurants, key=lambda p: sum(get_distance_km(p, n) for n in neighbours))
     # The walk to a meal is not sightseeing, so the pace's limit does not apply to it.
-    unlimited = replace(plan, limits=plan.limits._replace(sightseeing_minutes=24 * 60))
+    unlimited = replace(plan, limits=plan.limits._replace(sightseeing_minutes=MIDNIGHT))
     options = []
     for place in nearest[:NEAREST_COUNT]:
         detour = sum(plan.get_travel_minutes(n, place) for n in neighbours) - direct_minutes

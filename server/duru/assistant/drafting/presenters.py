@@ -3,12 +3,13 @@
 from uuid import uuid4
 
 from duru.assistant.drafting.day_plan import DayPlan
-from duru.assistant.drafting.visits import CENTRE_RADIUS_KM, PlannedVisit, format_time
+from duru.assistant.drafting.visits import CENTRE_RADIUS_KM, PlannedVisit
 from duru.assistant.schemas import DraftDay, DraftItem
 from duru.assistant.wording import Wording
 from duru.catalog.city import City
 from duru.catalog.place import Place
 from duru.core.geo import get_distance_km
+from duru.itinerary.day_minutes import format_time
 from duru.itinerary.public_holidays import find_holiday_warning
 from duru.itinerary.schemas import OwnDayPlace
 
@@ -25,7 +26,7 @@ def build_draft_day(plan: DayPlan, city: City, wording: Wording) -> DraftDay:
         date=window.date,
         free_from=None if window.free_from is None else format_time(window.free_from),
         free_until=None if window.free_until is None else format_time(window.free_until),
-        holiday=find_holiday_warning(city.country, window.date),
+        holiday=find_holiday_warning(city, window.date),
         items=_build_items(plan, city, wording),
     )
 

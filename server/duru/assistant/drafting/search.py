@@ -12,11 +12,12 @@ from typing import NamedTuple
 from duru.assistant.drafting.day_plan import DayPlan
 from duru.assistant.drafting.hours import get_hours, is_closed
 from duru.assistant.drafting.profile import MUST_SEE_RANK
-from duru.assistant.drafting.visits import CENTRE_RADIUS_KM, PlannedVisit
+from duru.assistant.drafting.visits import CENTRE_RADIUS_KM, PlannedVisit, find_first_location
 from duru.catalog.city import City
 from duru.catalog.place import Place
 from duru.core.geo import get_distance_km
-from duru.itinerary.visit_order import Visit, VisitProblem, optimize_visit_order
+from duru.itinerary.travel_minutes import build_visit_problem
+from duru.itinerary.visit_order import Visit, optimize_visit_order
 
 ITERATIONS_PER_DAY = 12
 MAX_ITERATION_COUNT = 45
@@ -70,7 +71,7 @@ def _build_visit(place: Place, appeal: float, plan: DayPlan, city: City) -> Plan
     way_minutes = plan.get_travel_minutes(city, place) if is_outlying else 0
     earliest = max(opens, plan.start_minute + way_minutes)
     latest = min(closes, plan.end_minute - way_minutes) - place.visit_minutes
-    if earliest > latest or is_closed(place, plan.window.date, city.country):
+    if earliest > latest or is_closed(place, plan.window.date, city):
         return None
     is_must_see = place.theme == "sight" and place.rank <= MUST_SEE_RANK
     minutes = MUST_SEE_MINUTES if is_must_see else place.visit_minutes + VISIT_BONUS_MINUTES
@@ -98,7 +99,7 @@ def _find_insertion(
         (detour, day_index, index, visit)
         for day_index, (plan, visit) in enumerate(zip(plans, visits, strict=True))
         if visit
-        for detour, index in plan.list_detours(place)
+        for detour, index in plan.list_detours(place, visit)
         if detour < visit.value
     )
     insertions = (
@@ -141,27 +142,14 @@ def _shorten_runs(plan: DayPlan) -> DayPlan:
         before, after = plan.visits[:start], plan.visits[start + len(run) :]
         start += len(run)
         if is_drafted:
-            order = optimize_visit_order(_build_run_problem(plan, before, run, after))
+            problem = build_visit_problem(
+                plan.get_travel_minutes,
+                [Visit(visit.duration_minutes) for visit in run],
+                [visit.location for visit in run if visit.location],
+                find_first_location(reversed(before)),
+                find_first_location(after),
+            )
+            order = optimize_visit_order(problem)
             shorter = plan.replace_visits((*before, *(run[index] for index in order), *after))
             plan = shorter if shorter and shorter.cost < plan.cost else plan
     return plan
-
-
-def _build_run_problem(
-    plan: DayPlan,
-    before: Sequence[PlannedVisit],
-    run: Sequence[PlannedVisit],
-    after: Sequence[PlannedVisit],
-) -> VisitProblem:
-    locations = [visit.location for visit in run if visit.location]
-
-    def list_minutes_from(visits: Sequence[PlannedVisit]) -> list[int]:
-        origin = next((visit.location for visit in visits if visit.location), None)
-        return [plan.get_travel_minutes(origin, end) if origin else 0 for end in locations]
-
-    return VisitProblem(
-        visits=[Visit(visit.duration_minutes) for visit in run],
-        travel_minutes=[list_minutes_from([visit]) for visit in run],
-        origin_minutes=list_minutes_from(before[::-1]),
-        destination_minutes=list_minutes_from(after),
-    )

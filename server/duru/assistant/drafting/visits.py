@@ -1,22 +1,23 @@
 """A day's visits and their timetable. Times are minutes after midnight."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
+from operator import add
 from typing import NamedTuple
 from uuid import UUID
 
 from duru.assistant.schemas import Meal
 from duru.catalog.place import Place
 from duru.core.geo import Located
+from duru.itinerary.day_minutes import MIDNIGHT
 from duru.itinerary.schemas import DayItem, OwnDayPlace
+from duru.itinerary.travel_minutes import GetTravelMinutes
 
-MIDNIGHT = 24 * 60
+UNBOUNDED_MINUTE = 100 * MIDNIGHT
 TIME_STEP_MINUTES = 5
 # Days start and end in the centre, so a place beyond this costs the way there and back.
 CENTRE_RADIUS_KM = 3.5
-
-GetTravelMinutes = Callable[[Located, Located], int]
 
 
 @dataclass(frozen=True, eq=False, slots=True)
@@ -33,6 +34,10 @@ class PlannedVisit:
     value: float = 0
     kept_item: DayItem | None = None
     is_ticket: bool = False
+
+    @property
+    def is_fixed(self) -> bool:
+        return self.kept_item is not None or self.is_ticket
 
 
 @dataclass(frozen=True, eq=False)
@@ -61,6 +66,13 @@ class Timetable(NamedTuple):
     travel_minutes: list[int]
 
 
+class Gap(NamedTuple):
+    """The time for a new visit and its two ways, if the later visits start as late as they may."""
+
+    start_minute: int
+    end_minute: int
+
+
 def build_timetable(
     visits: Sequence[PlannedVisit], get_travel_minutes: GetTravelMinutes, rest_minutes: int
 ) -> Timetable | None:
@@ -74,7 +86,7 @@ def build_timetable(
                 travel_minutes = get_travel_minutes(location, visit.location)
             location = visit.location
         minute = max(minute + travel_minutes, visit.earliest_start)
-        is_fixed = visit.kept_item is not None or visit.is_ticket
+        is_fixed = visit.is_fixed
         if not is_fixed:
             minute += -minute % TIME_STEP_MINUTES
         if minute > visit.latest_start:
@@ -90,11 +102,26 @@ def build_timetable(
     return timetable
 
 
-def parse_time(local_time: str) -> int:
-    hour, minute = map(int, local_time.split(":"))
-    return hour * 60 + minute
+def list_gaps(visits: Sequence[PlannedVisit], timetable: Timetable, rest_minutes: int) -> list[Gap]:
+    """One for each index at which a visit can be inserted."""
+    occupied_minutes = [v.duration_minutes + (0 if v.is_fixed else rest_minutes) for v in visits]
+    starts = [0, *map(add, timetable.start_minutes, occupied_minutes)]
+    # An insertion replaces the way to the next location, so `end` leaves that way out.
+    end = end_with_way = UNBOUNDED_MINUTE
+    ends = [end]
+    for index in reversed(range(len(visits))):
+        visit, minutes = visits[index], occupied_minutes[index]
+        if visit.is_fixed and visit.earliest_start == visit.latest_start:
+            # An insertion cannot delay it, so the visits after it do not matter.
+            end = end_with_way = UNBOUNDED_MINUTE
+        elif visit.location is not None:
+            end = end_with_way
+        end = min(visit.latest_start, end - minutes)
+        end_with_way = min(visit.latest_start, end_with_way - minutes)
+        end_with_way -= timetable.travel_minutes[index]
+        ends.append(end)
+    return [Gap(start, end - rest_minutes) for start, end in zip(starts, ends[::-1], strict=True)]
 
 
-def format_time(minute: int) -> str:
-    hour, minute = divmod(min(max(minute, 0), MIDNIGHT - 1), 60)
-    return f"{hour:02}:{minute:02}"
+def find_first_location(visits: Iterable[PlannedVisit]) -> Located | None:
+    return next((visit.location for visit in visits if visit.location), None)

@@ -4,16 +4,11 @@ from collections.abc import Mapping
 from datetime import date, timedelta
 
 from duru.assistant.drafting.fixed_visits import build_fixed_visits, list_booked_tickets
-from duru.assistant.drafting.visits import (
-    MIDNIGHT,
-    TIME_STEP_MINUTES,
-    DayWindow,
-    PlannedVisit,
-    parse_time,
-)
+from duru.assistant.drafting.visits import TIME_STEP_MINUTES, DayWindow, PlannedVisit
 from duru.bookings.schemas import Segment
 from duru.bookings.timing import INCHEON_ID, TRANSPORT_TYPES
 from duru.catalog.place import Place
+from duru.itinerary.day_minutes import MIDNIGHT, parse_time
 from duru.itinerary.day_warnings import AIRPORT_CHECK_IN_MINUTES, ARRIVAL_FLIGHT_MINUTES
 from duru.itinerary.visit_order import DAY_START_MINUTE
 from duru.routing.schemas import GatewayFlight

@@ -9,7 +9,6 @@ from duru.assistant.schemas import AssistantReply, DayProposal, DraftPreferences
 from duru.assistant.tools.context import ToolContext
 from duru.catalog.place import Place
 from duru.itinerary.schemas import ItineraryDay
-from duru.transit.service import find_leg
 
 
 class DayChoice(BaseModel):
@@ -41,7 +40,7 @@ def draft_day(context: ToolContext, choice: DayChoice) -> AssistantReply:
         only_date=day.date,
         requested_place_ids=frozenset(place.id for place in places),
     )
-    days = draft_itinerary(context.catalog, context.detail, options, find_leg)
+    days = draft_itinerary(context.catalog, context.detail, options)
     items = [item for drafted in days for item in drafted.items]
     if all(item.source == "kept" for item in items):
         raise context.build_error("noFreeTime", date=day.date)
