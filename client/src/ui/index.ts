@@ -28,6 +28,7 @@ export * from "./components/TextInput";
 export * from "./components/Toast";
 export * from "./components/Touchable";
 export * from "./components/UiProvider";
+export * from "./components/VirtualList";
 export * from "./contrast";
 export * from "./haptics";
 export * from "./tokens/colors";

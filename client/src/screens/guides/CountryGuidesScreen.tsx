@@ -1,10 +1,9 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { QueryView } from "../../components/QueryView";
 import { useCatalog, useCities } from "../../hooks/useCatalog";
-import { Column, NavigationHeader, SCREEN_MARGIN, Screen } from "../../ui";
+import { NavigationHeader, Row, SCREEN_MARGIN, Screen, ScrollBody, VirtualList } from "../../ui";
 import { CityCard } from "./CityCard";
 
 const COLUMN_COUNT = 2;
@@ -24,21 +23,23 @@ export function CountryGuidesScreen({ route }: StaticScreenProps<{ country: stri
         title={getCountryName(country)}
         subtitle={cities && t("guides.guideCount", { count: cities.length })}
       />
-      <QueryView query={query}>
-        {() => (
-          <FlashList
-            contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: LIST_PADDING }}
-            data={cities}
-            keyExtractor={(city) => city.id}
-            numColumns={COLUMN_COUNT}
-            renderItem={({ item }) => (
-              <Column padding={CELL_PADDING}>
-                <CityCard city={item} width={cellWidth - 2 * CELL_PADDING} />
-              </Column>
-            )}
-          />
-        )}
-      </QueryView>
+      {cities ? (
+        <VirtualList
+          contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: LIST_PADDING }}
+          data={cities}
+          keyExtractor={(city) => city.id}
+          numColumns={COLUMN_COUNT}
+          renderItem={({ item }) => (
+            <Row flex align="stretch" padding={CELL_PADDING}>
+              <CityCard city={item} width={cellWidth - 2 * CELL_PADDING} />
+            </Row>
+          )}
+        />
+      ) : (
+        <ScrollBody>
+          <QueryView query={query}>{() => null}</QueryView>
+        </ScrollBody>
+      )}
     </Screen>
   );
 }

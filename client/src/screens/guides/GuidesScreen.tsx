@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -27,6 +26,7 @@ import {
   SearchField,
   SectionHeader,
   TabHeader,
+  VirtualList,
 } from "../../ui";
 import { CityCard } from "./CityCard";
 
@@ -138,15 +138,12 @@ function SearchResults({ searchText, onClear }: { searchText: string; onClear: (
   }
   return (
     <Column flex style={styles.results}>
-      <FlashList
-        // FlashList throws on a late layout event for a row past the end of shorter data.
-        key={cities.length}
+      <VirtualList
         data={cities}
         ItemSeparatorComponent={ResultDivider}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         keyExtractor={(city) => city.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <CityRow city={item} onPress={() => openGuide(item.id)} />}
       />
     </Column>

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import type { Place } from "../../api/guides";
-import { Column, Divider, IconTile, LinkButton, Text } from "../../ui";
+import { Column, Divider, IconTile, LinkButton, Text, VirtualList } from "../../ui";
 
 type Props = {
   places: Place[];
@@ -25,9 +25,7 @@ export function PlaceList({
 }: Props) {
   const { t } = useTranslation();
   return (
-    <FlashList
-      // FlashList throws on a late layout event for a row past the end of shorter data.
-      key={places.length}
+    <VirtualList
       ref={ref}
       contentContainerStyle={{ paddingBottom: hiddenHeight + 16 }}
       data={places}
@@ -45,8 +43,6 @@ export function PlaceList({
         </Column>
       }
       ListHeaderComponent={header}
-      // A new filter starts at the top instead of following the row that was in view.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => renderPlace(item)}
     />
   );
