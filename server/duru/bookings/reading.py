@@ -47,7 +47,11 @@ def get_dates_by_stop(trip: Trip, schedule: RouteSchedule) -> dict[UUID, StopDat
 
 
 def list_derived_segments(trip: Trip, records: BookingRecords) -> tuple[Segment, ...]:
-    booked = {r.id: r.content for r in records.segments if r.content.status == "booked"}
+    booked = {
+        record.id: record.content
+        for record in records.segments
+        if record.content.status == "booked"
+    }
     outbound, inbound = map(booked.get, get_flight_ids(trip.id, trip.stops))
     airport_city_ids = (
         outbound.to_city_id if outbound else None,

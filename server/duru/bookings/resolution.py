@@ -54,7 +54,9 @@ def resolve_segments(
 
 def is_fully_booked(segments: Iterable[Segment]) -> bool:
     needed = [segment for segment in segments if not segment.is_skipped]
-    return bool(needed) and all(s.status == "booked" and s.flag is None for s in needed)
+    return bool(needed) and all(
+        segment.status == "booked" and segment.flag is None for segment in needed
+    )
 
 
 def _follow_route(

@@ -1,6 +1,7 @@
 """Edits segments."""
 
 from collections.abc import Iterable
+from datetime import date
 from uuid import UUID
 
 from duru.bookings import repository
@@ -35,7 +36,7 @@ def save_segment(edit: Edit, trip_id: UUID, segment_id: UUID, request: SaveSegme
         snapshot = request.base_snapshot
         if not isinstance(snapshot, SegmentContent):
             base = current or request
-        elif current or request.status == "booked" != snapshot.status:
+        elif current or (request.status == "booked" and snapshot.status != "booked"):
             # A ticket that was bought is kept even if its segment has left the route meanwhile.
             base = snapshot
         else:
@@ -75,7 +76,7 @@ def store_segment(
     elif content.price_paid:
         record.paid_krw = _convert_to_won(content.price_paid)
     current = find_segment(trip, segment_id, records)
-    if previous and current and _get_day(current) == _get_day(content):
+    if previous and current and _get_start_day(current) == _get_start_day(content):
         record.stop_id, record.day_offset = previous.stop_id, previous.day_offset
     elif not record.is_derived:
         record.stop_id, record.day_offset = _find_route_day(trip, content)
@@ -121,7 +122,7 @@ def _convert_to_won(price: PricePaid) -> int:
     return rates.convert_to_won(price.amount, price.currency)
 
 
-def _get_day(content: SegmentContent) -> object:
+def _get_start_day(content: SegmentContent) -> tuple[str, date]:
     return content.from_city_id, content.start_date
 
 
