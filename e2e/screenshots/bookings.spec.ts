@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { addCalendarDays } from "../../client/src/utils/dates";
 import { signInPhone } from "../support/accounts";
+import { API_URL } from "../support/addresses";
 import { attachFile, createTripWithDueTrain, findSegment, saveSegment } from "../support/bookings";
 import { expect, pressButton, setPreviewSetting, test } from "../support/test";
 import { createTrip, openTripDetail } from "../support/trips";
@@ -77,6 +79,38 @@ test("bookings", async ({ page, t, capture, language }) => {
   await capture("bookings-flagged-offline");
   await openRow(0);
   await capture("booking-flagged-offline");
+});
+
+test("bookings without data", async ({ page, t, capture, language }) => {
+  const trip = await createTrip(await signInPhone(page), { title: TEXTS[language].trip });
+  const isTripCall = (url: URL) => url.href.startsWith(`${API_URL}/trips`);
+  await page.route(isTripCall, () => {});
+  await page.goto(`/trips/${trip.id}/bookings`);
+  await expect(page.getByRole("heading", { name: t("bookings.title") })).toBeVisible();
+  await capture("bookings-loading");
+
+  await page.route(isTripCall, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole("button", { name: t("common.retry") }).last()).toBeVisible();
+  await capture("bookings-offline");
+
+  await page.unroute(isTripCall);
+  await page.goto(`/trips/${trip.id}/bookings/${randomUUID()}`);
+  await expect(page.getByText(t("bookings.goneTitle"))).toBeVisible();
+  await capture("booking-gone");
+});
+
+test("ticket upload", async ({ page, t, capture, language }) => {
+  const account = await signInPhone(page);
+  const trip = await createTripWithDueTrain(account, { title: TEXTS[language].trip });
+  await page.goto(`/trips/${trip.id}/bookings/${trip.segments[0]?.id}`);
+  await attachFile(page, t, "ticket.pdf", "Not a PDF");
+  await expect(page.getByText(t("files.errors.unsupported_file"))).toBeVisible();
+  await capture("booking-upload-refused");
+
+  await page.route("**/files/*", () => {});
+  await attachFile(page, t, "항공권.pdf");
+  await capture("booking-uploading");
 });
 
 test("checklist", async ({ page, t, capture, language }) => {

@@ -36,7 +36,9 @@ test("city guide", async ({ page, t, capture, language }) => {
   const trip = await createTrip(account);
   await createDayItem(account, trip, { placeId: "paris.eiffel-tower", dayOffset: 1 });
   await page.goto("/guides/paris");
-  await expect(page.getByText(t("guides.onDay", { number: 2 }))).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: `${t("guides.onDay", { number: 2 })}: ` }),
+  ).toBeVisible();
   await capture("city-guide");
 
   await pressButton(page, t("guides.transit.button"));

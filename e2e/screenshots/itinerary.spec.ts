@@ -16,6 +16,8 @@ const TEXTS = {
     terrace: "Ask for a terrace table",
     note: "Pick up the SIM card",
     dinner: "Dinner in Monti",
+    louvreTicket: "Louvre timed entry",
+    colosseumTicket: "Colosseum and Forum",
   },
   ko: {
     title: "우리의 첫 유럽",
@@ -25,6 +27,8 @@ const TEXTS = {
     terrace: "테라스 자리 요청하기",
     note: "유심 찾기",
     dinner: "몬티에서 저녁",
+    louvreTicket: "루브르 예약 입장",
+    colosseumTicket: "콜로세움 통합권",
   },
 };
 
@@ -64,8 +68,8 @@ async function bookSegments(owner: Account, trip: Trip, texts: (typeof TEXTS)["e
     ...findSegment("stay", cityId),
     ...{ title, endTime: "11:00", location: { name: title, lat, lng }, reference: "HM4821" },
   });
-  const createTicket = (placeId: string, dayIndex: number) => ({
-    ...{ id: randomUUID(), type: "ticket", placeId, fromCityId: placeId.split(".")[0] },
+  const createTicket = (placeId: string, title: string, dayIndex: number) => ({
+    ...{ id: randomUUID(), type: "ticket", title, placeId, fromCityId: placeId.split(".")[0] },
     ...{ startDate: addCalendarDays(trip.startDate, dayIndex), startTime: "09:30" },
     reference: "TK-20931",
   });
@@ -74,8 +78,8 @@ async function bookSegments(owner: Account, trip: Trip, texts: (typeof TEXTS)["e
     createStay("rome", texts.romeStay, 41.8975, 12.4965),
     { ...findSegment("train", "paris"), startTime: "12:22", endTime: "17:58" },
     { ...findSegment("flight", "rome"), startTime: "21:25", endTime: "15:45", reference: "Q7X2LM" },
-    createTicket("paris.louvre", 1),
-    createTicket("rome.colosseum", 6),
+    createTicket("paris.louvre", texts.louvreTicket, 1),
+    createTicket("rome.colosseum", texts.colosseumTicket, 6),
   ];
   for (const segment of segments) {
     const path = `/trips/${trip.id}/segments/${segment.id}`;
@@ -117,7 +121,10 @@ test("itinerary", async ({ page, t, capture, language }) => {
 
   await selectDay(page, t, 5);
   await pressButton(page, t("itinerary.add.dayTrip"));
-  await page.getByText(t("itinerary.dayTrip.add")).first().waitFor();
+  await page
+    .getByRole("button", { name: t("itinerary.dayTrip.add") })
+    .first()
+    .waitFor();
   await capture("itinerary-day-trip");
   await pressButton(page, t("common.close"));
   await pressButton(page, t("itinerary.add.ownPlace"));
@@ -159,6 +166,12 @@ test("on-trip", async ({ page, t, capture, language }) => {
     page.getByRole("button", { name: new RegExp(TEXTS[language].note) }).first(),
   ).toBeVisible();
   await capture("on-trip-travel");
+  await setTime(4, "10:00");
+  await expect(page.getByText(t("onTrip.freeTitle"))).toBeVisible();
+  await capture("on-trip-free");
+  await setTime(9, "03:00");
+  await expect(page.getByText(t("onTrip.reference", { reference: "Q7X2LM" }))).toBeVisible();
+  await capture("on-trip-home");
   await setTime(11, "12:00");
   await expect(page.getByText(t("onTrip.afterTitle"))).toBeVisible();
   await capture("on-trip-after");

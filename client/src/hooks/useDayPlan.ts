@@ -1,14 +1,17 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { useEffect, useMemo, useRef } from "react";
 import type { Trip } from "../sync";
-import { buildDayPlans, type DayPlan } from "../utils/dayPlans";
+import { buildDayPlan, type DayPlan } from "../utils/dayPlans";
 
 /** An unchanged day keeps its identity across edits and syncs, so its memoised view is skipped. */
-export function useDayPlans(trip: Trip): DayPlan[] {
-  const previousPlans = useRef<DayPlan[]>([]);
-  const plans = useMemo(() => replaceEqualDeep(previousPlans.current, buildDayPlans(trip)), [trip]);
+export function useDayPlan(trip: Trip, date: string): DayPlan | undefined {
+  const previousPlan = useRef<DayPlan>(undefined);
+  const plan = useMemo(
+    () => replaceEqualDeep(previousPlan.current, buildDayPlan(trip, date)),
+    [trip, date],
+  );
   useEffect(() => {
-    previousPlans.current = plans;
-  }, [plans]);
-  return plans;
+    previousPlan.current = plan;
+  }, [plan]);
+  return plan;
 }

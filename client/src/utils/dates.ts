@@ -3,6 +3,7 @@ import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
+import { getZonedDate } from "./zonedTime";
 
 // A calendar date is a "2027-05-09" string, so that no time zone can shift it.
 
@@ -21,11 +22,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 }
 
 export function getToday(timeZone = DEPARTURE_TIME_ZONE): string {
-  const options = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" } as const;
-  const [month, day, year] = new Intl.DateTimeFormat("en-US", options)
-    .format(new Date())
-    .split("/");
-  return `${year}-${month}-${day}`;
+  return getZonedDate(Date.now(), timeZone);
 }
 
 /** The first day of the next `month`, 1 to 12, that has not yet ended. */

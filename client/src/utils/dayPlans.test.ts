@@ -5,7 +5,8 @@ import {
   getTimeZone,
 } from "../../test/fixtures/itinerary";
 import { buildAgenda, getAgendaProgress } from "./agenda";
-import { buildDayPlans } from "./dayPlans";
+import { addCalendarDays } from "./dates";
+import { buildDayPlan } from "./dayPlans";
 import { getDistanceKm } from "./distance";
 
 const LOUVRE = buildPlaceItem("Louvre", 1, { startTime: "09:30" });
@@ -19,7 +20,7 @@ const FLIGHT_HOME = buildBookedSegment("flight", {
 });
 
 function getPlan(trip, dayOfMay) {
-  return buildDayPlans(trip)[dayOfMay - 9];
+  return buildDayPlan(trip, addCalendarDays("2027-05-01", dayOfMay - 1));
 }
 
 function listRowIds(trip, dayOfMay) {

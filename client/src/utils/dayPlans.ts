@@ -1,9 +1,10 @@
 import type { Schemas } from "../api/types";
 import type { Segment, Trip } from "../sync";
-import { addCalendarDays, countDaysBetween } from "./dates";
+import { countDaysBetween } from "./dates";
 import { isTransport } from "./segments";
 import { buildTimeline, type Timeline } from "./timeline";
-import { isSameStopDay, listStopDays, type StopDay } from "./tripDays";
+import { getDayNumber, isSameStopDay, listStopDays, type StopDay } from "./tripDays";
+import { getEndDate } from "./tripProgress";
 
 /** A segment's start, or its end: an arrival on a later date or a check-out. */
 export type SegmentEvent = { segment: Segment; phase: "start" | "end"; time: string | null };
@@ -28,8 +29,9 @@ export type DayPlan = {
   warnings: Schemas["ItineraryDay"]["warnings"];
 };
 
-/** One plan for each date of the trip, from the server's legs and warnings and the pending edits. */
-export function buildDayPlans(trip: Trip): DayPlan[] {
+/** From the server's legs and warnings and the pending edits. Undefined outside the trip. */
+export function buildDayPlan(trip: Trip, date: string): DayPlan | undefined {
+  if (date < trip.startDate || date > getEndDate(trip)) return undefined;
   const stopDays = listStopDays(trip);
   const isRouteSynced = hasSyncedRoute(trip, stopDays);
   const serverDays = isRouteSynced ? trip.itineraryDays : [];
@@ -38,35 +40,32 @@ export function buildDayPlans(trip: Trip): DayPlan[] {
     (segment) => !segment.isSkipped && (isRouteSynced || segment.status === "booked"),
   );
 
-  return Array.from({ length: trip.days }, (_, index) => {
-    const date = addCalendarDays(trip.startDate, index);
-    const days = stopDays.filter((day) => day.date === date);
-    const serverDay = serverDays.find((day) => day.date === date);
-    const items = trip.dayItems.filter((item) => item.date === date);
-    const events = listEvents(segments, date);
-    const [arrivals = [], ...departures] = groupJourneys(trip, events, days);
-    const localEvents = events.filter(({ segment }) => !isTransport(segment));
-    const warnings = (serverDay?.warnings ?? []).filter(
-      (warning) =>
-        warning.kind !== "closedWeekday" || items.some(({ id }) => id === warning.itemId),
-    );
+  const days = stopDays.filter((day) => day.date === date);
+  const serverDay = serverDays.find((day) => day.date === date);
+  const items = trip.dayItems.filter((item) => item.date === date);
+  const events = listEvents(segments, date);
+  const [arrivals = [], ...departures] = groupJourneys(trip, events, days);
+  const localEvents = events.filter(({ segment }) => !isTransport(segment));
+  const warnings = (serverDay?.warnings ?? []).filter(
+    (warning) => warning.kind !== "closedWeekday" || items.some(({ id }) => id === warning.itemId),
+  );
 
-    let placeCount = 0;
-    const plans = days.map((day, dayIndex): StopDayPlan => {
-      const timeline = buildTimeline({
-        items: items.filter((item) => isSameStopDay(item, day)),
-        events: localEvents.filter((event) => findEventDay(event, days) === day),
-        serverDay: serverDay?.stopDays.find((other) => isSameStopDay(other, day)),
-        warnings,
-        firstNumber: placeCount + 1,
-      });
-      placeCount += timeline.entries.filter((entry) => entry.number !== null).length;
-      const journeys = departures[dayIndex] ?? [];
-      return { ...day, ...timeline, departures: journeys.length ? journeys : listLegs(trip, day) };
+  let placeCount = 0;
+  const plans = days.map((day, dayIndex): StopDayPlan => {
+    const timeline = buildTimeline({
+      items: items.filter((item) => isSameStopDay(item, day)),
+      events: localEvents.filter((event) => findEventDay(event, days) === day),
+      serverDay: serverDay?.stopDays.find((other) => isSameStopDay(other, day)),
+      warnings,
+      firstNumber: placeCount + 1,
     });
-    const night = findNight(trip, segments, date);
-    return { date, dayNumber: index + 1, arrivals, stopDays: plans, night, warnings };
+    placeCount += timeline.entries.filter((entry) => entry.number !== null).length;
+    const journeys = departures[dayIndex] ?? [];
+    return { ...day, ...timeline, departures: journeys.length ? journeys : listLegs(trip, day) };
   });
+  const night = findNight(trip, segments, date);
+  const dayNumber = getDayNumber(trip.startDate, date);
+  return { date, dayNumber, arrivals, stopDays: plans, night, warnings };
 }
 
 function hasSyncedRoute(trip: Trip, stopDays: StopDay[]): boolean {

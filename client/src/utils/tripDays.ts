@@ -13,10 +13,14 @@ export type StopDay = {
 
 export type StopDayKey = Pick<StopDay, "stopId" | "dayOffset">;
 
+export function getDayNumber(startDate: string, date: string): number {
+  return countDaysBetween(startDate, date) + 1;
+}
+
 /** Every day that can hold items, in travel order. */
 export function listStopDays({ stops, startDate }: Pick<Trip, "stops" | "startDate">): StopDay[] {
   return stops.flatMap(({ id, cityId, nights, arrivalDate }) => {
-    const firstDayNumber = countDaysBetween(startDate, arrivalDate) + 1;
+    const firstDayNumber = getDayNumber(startDate, arrivalDate);
     return Array.from({ length: nights + 1 }, (_, dayOffset) => ({
       stopId: id,
       dayOffset,

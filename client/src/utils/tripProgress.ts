@@ -35,7 +35,9 @@ export function getTripProgress(
 function getTripToday(trip: Trip, getTimeZone: (cityId: string) => string | undefined): string {
   const todayInSeoul = getToday();
   if (todayInSeoul < trip.startDate) return todayInSeoul;
-  for (const stop of [...trip.stops].reverse()) {
+  // Every stop is west of Seoul, so none has reached a later date.
+  const reachedStops = trip.stops.filter(({ arrivalDate }) => arrivalDate <= todayInSeoul);
+  for (const stop of reachedStops.reverse()) {
     const localDate = getToday(getTimeZone(stop.cityId));
     if (localDate >= stop.arrivalDate) return localDate;
   }

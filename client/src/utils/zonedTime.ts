@@ -1,3 +1,6 @@
+// Constructing a format costs far more than using one.
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 /** The instant, in milliseconds, at which the clocks of `timeZone` show `date` and `time`. */
 export function getZonedInstant(date: string, time: string, timeZone: string): number {
   const wallTime = Date.parse(`${date}T${time}:00Z`);
@@ -6,13 +9,31 @@ export function getZonedInstant(date: string, time: string, timeZone: string): n
   return wallTime - getZoneOffset(guess, timeZone);
 }
 
+/** The date that the clocks of `timeZone` show at `instant`. */
+export function getZonedDate(instant: number, timeZone: string): string {
+  return new Date(getWallTime(instant, timeZone)).toISOString().slice(0, 10);
+}
+
 function getZoneOffset(instant: number, timeZone: string): number {
-  const text = new Intl.DateTimeFormat("en-US", {
-    timeZone,
-    hour12: false,
-    ...{ year: "numeric", month: "numeric", day: "numeric", hour: "numeric", minute: "numeric" },
-  }).format(instant);
+  return getWallTime(instant, timeZone) - instant;
+}
+
+/** What the clocks of `timeZone` show at `instant`, to the minute, as a UTC timestamp. */
+function getWallTime(instant: number, timeZone: string): number {
+  const text = getZoneFormat(timeZone).format(instant);
   const [month = 1, day, year = 0, hour = 0, minute] = (text.match(/\d+/g) ?? []).map(Number);
   // Some engines write midnight as 24.
-  return Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+function getZoneFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      hour12: false,
+      ...{ year: "numeric", month: "numeric", day: "numeric", hour: "numeric", minute: "numeric" },
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
 }

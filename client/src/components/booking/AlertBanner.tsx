@@ -7,7 +7,7 @@ import { dismissalTimesAtom, dropExpiredKeys } from "../../alerts/history";
 import { useAlertText } from "../../hooks/useAlertText";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useUser } from "../../hooks/useSession";
-import { useToday } from "../../hooks/useToday";
+import { useTripToday } from "../../hooks/useToday";
 import { openAlertTarget } from "../../navigation/openAlertTarget";
 import type { Trip } from "../../sync";
 import { Banner, Button, IconButton, Row } from "../../ui";
@@ -15,7 +15,7 @@ import { Banner, Button, IconButton, Row } from "../../ui";
 /** One banner for all of a trip's due alerts. `namesTrip` is for a list of several trips. */
 export function AlertBanner({ trip, namesTrip }: { trip: Trip; namesTrip?: boolean }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useTripToday(trip);
   const getAlertText = useAlertText();
   const [dismissalTimes, setDismissalTimes] = useAtom(dismissalTimesAtom);
   const alerts = listAlerts([trip], useUser(), today).filter(

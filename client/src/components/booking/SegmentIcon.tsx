@@ -19,16 +19,14 @@ export const segmentAppearances: Record<Segment["type"], { icon: LucideIcon; ton
   ticket: { icon: Ticket, tone: "rose" },
 };
 
+export function getSegmentAppearance(segment: Segment): { icon: LucideIcon; tone: Tone } {
+  const { icon, tone } = segmentAppearances[segment.type];
+  const isFlightHome = segment.type === "flight" && segment.toCityId === INCHEON_ID;
+  return { icon: isFlightHome ? PlaneLanding : icon, tone: segment.isSkipped ? "neutral" : tone };
+}
+
 type Props = { segment: Segment; size?: ComponentProps<typeof IconTile>["size"] };
 
 export function SegmentIcon({ segment, size = 36 }: Props) {
-  const { icon, tone } = segmentAppearances[segment.type];
-  const isFlightHome = segment.type === "flight" && segment.toCityId === INCHEON_ID;
-  return (
-    <IconTile
-      icon={isFlightHome ? PlaneLanding : icon}
-      tone={segment.isSkipped ? "neutral" : tone}
-      size={size}
-    />
-  );
+  return <IconTile {...getSegmentAppearance(segment)} size={size} />;
 }

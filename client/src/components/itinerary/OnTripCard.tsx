@@ -4,7 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCatalog, useCities } from "../../hooks/useCatalog";
-import { useDayPlans } from "../../hooks/useDayPlans";
+import { useDayPlan } from "../../hooks/useDayPlan";
 import { useNow } from "../../hooks/useNow";
 import { useTripProgress } from "../../hooks/useTripProgress";
 import { type Trip, tripsAtom } from "../../sync";
@@ -24,13 +24,11 @@ export function OnTripCards() {
   return (hasTimeZones ? trips : [])
     .map((trip) => ({ trip, ...getProgress(trip) }))
     .filter(({ status }) => status === "travelling")
-    .map(({ trip, dayIndex }) => (
-      <TripToday key={trip.id} trip={trip} dayIndex={dayIndex} now={now} />
-    ));
+    .map(({ trip, today }) => <TripToday key={trip.id} trip={trip} today={today} now={now} />);
 }
 
-function TripToday({ trip, dayIndex, now }: { trip: Trip; dayIndex: number; now: number }) {
-  const plan = useDayPlans(trip)[dayIndex];
+function TripToday({ trip, today, now }: { trip: Trip; today: string; now: number }) {
+  const plan = useDayPlan(trip, today);
   return plan ? <OnTripCard trip={trip} plan={plan} now={now} /> : null;
 }
 

@@ -25,7 +25,7 @@ export const account = defineMessages({
       prepAlerts: "Trip preparation alerts",
       prepAlertsDetail: "When it’s time to book a flight, train, stay or ticket",
       needsPack: "Booking alerts are part of the Self Pack",
-      hint: "If notifications are off on this phone, alerts appear in My Trips instead. You can switch off a single alert in Bookings.",
+      hint: "You can switch off a single alert in Bookings.",
     },
     signOut: {
       action: "Sign out",
@@ -81,7 +81,7 @@ export const account = defineMessages({
       prepAlerts: "여행 준비 알림",
       prepAlertsDetail: "항공권, 기차, 숙소를 예약할 때",
       needsPack: "예약 알림은 셀프팩에 들어 있어요",
-      hint: "휴대폰 알림이 꺼져 있으면 내 여행 화면에서 알려 드려요. 항목별 알림은 예약 화면에서 끌 수 있어요.",
+      hint: "항목별 알림은 예약 화면에서 끌 수 있어요.",
     },
     signOut: {
       action: "로그아웃",

@@ -98,7 +98,8 @@ export const bookings = defineMessages({
     flags: {
       dateChanged: {
         short: "Route has other dates",
-        advice: "The route has {{dates}}. Change the booking with the seller, then edit it here.",
+        advice:
+          "Your route now needs this for {{dates}}. Change it with the seller, then edit it here.",
       },
       notInRoute: {
         short: "No longer on your route",
@@ -130,7 +131,6 @@ export const bookings = defineMessages({
       note: "Note",
     },
     invalid: {
-      tooLong: "Use up to {{max}} characters.",
       titleRequired: "Give it a name, such as Louvre entry.",
       cityRequired: "Choose where it goes.",
       time: "Enter a time such as 09:30.",
@@ -178,9 +178,9 @@ export const bookings = defineMessages({
     inCity: "{{city}} {{type}}",
     progress: "{{total}}건 중 {{booked}}건 완료",
     ofTotal: "/ {{total}}건 예약 완료",
-    whatToBook: "언제 무엇을 예약할까",
+    whatToBook: "예약 시기 확인하기",
     toCheck: "{{count}}건 확인 필요",
-    paidSoFar: "지금까지 결제",
+    paidSoFar: "지금까지 낸 금액",
     currencies: {
       KRW: "원",
       EUR: "유로",
@@ -205,7 +205,7 @@ export const bookings = defineMessages({
     toBook: "예약 전",
     check: "확인 필요",
     skipped: "필요 없음",
-    missed: "예약 표시 안 함",
+    missed: "예약 완료 표시가 없어요",
     bookToday: "오늘 예약하기 좋아요",
     bookNow: "지금 예약하세요",
     bookBy: "{{date}}까지 예약",
@@ -234,7 +234,8 @@ export const bookings = defineMessages({
     edit: "예약 수정",
     delete: "예약 삭제",
     deleteTitle: "이 예약을 삭제할까요?",
-    deleteMessage: "동행에게서도 예약 정보와 파일이 사라져요. 판매처의 예약은 취소되지 않아요.",
+    deleteMessage:
+      "동행의 화면에서도 예약 정보와 파일이 사라져요. 판매처의 예약은 취소되지 않아요.",
     activities: "투어와 입장권",
     noActivities: "투어와 입장권을 추가하면 시간, 예약 번호, 파일을 한곳에서 볼 수 있어요.",
     suggestions: "미리 예약하면 좋은 곳",
@@ -255,7 +256,7 @@ export const bookings = defineMessages({
     flags: {
       dateChanged: {
         short: "루트와 날짜가 달라요",
-        advice: "루트의 날짜는 {{dates}}이에요. 판매처에서 변경한 뒤 여기서도 고쳐 주세요.",
+        advice: "바뀐 루트에서는 {{dates}}이에요. 판매처에서 변경한 뒤 여기서도 고쳐 주세요.",
       },
       notInRoute: {
         short: "루트에서 빠진 예약이에요",
@@ -287,7 +288,6 @@ export const bookings = defineMessages({
       note: "메모",
     },
     invalid: {
-      tooLong: "{{max}}자까지 쓸 수 있어요.",
       titleRequired: "‘루브르 입장권’처럼 이름을 적어 주세요.",
       cityRequired: "도착지를 골라 주세요.",
       time: "09:30처럼 입력해 주세요.",
@@ -309,7 +309,7 @@ export const bookings = defineMessages({
       pending: "내려받는 중",
       success: "휴대폰에 저장됨",
       error: "아직 휴대폰에 없어요",
-      deleteTitle: "모두에게서 이 파일을 삭제할까요?",
+      deleteTitle: "동행도 볼 수 없게 돼요. 파일을 삭제할까요?",
     },
     errors: {
       segment_deleted: "삭제됐거나 루트에서 빠진 예약이에요.",

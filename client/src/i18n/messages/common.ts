@@ -32,6 +32,7 @@ export const common = defineMessages({
     emptyPostcard: "WHERE TO?",
     searchCity: "Search a city or country",
     noCityFound: "No city by that name. Try a nearby city or the country.",
+    tooLong: "Use up to {{max}} characters.",
     errors: {
       offline: "Check your connection, then try again.",
       timeout: "This is taking too long. Please try again.",
@@ -76,6 +77,7 @@ export const common = defineMessages({
     emptyPostcard: "어디로 갈까요?",
     searchCity: "도시나 나라 검색",
     noCityFound: "찾는 도시가 없어요. 가까운 도시나 나라 이름으로 검색해 보세요.",
+    tooLong: "{{max}}자까지 쓸 수 있어요.",
     errors: {
       offline: "인터넷 연결을 확인하고 다시 시도해 주세요.",
       timeout: "시간이 너무 오래 걸려요. 다시 시도해 주세요.",

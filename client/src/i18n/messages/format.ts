@@ -7,6 +7,7 @@ export const format = defineMessages({
       dayMonth: "d MMM",
       dayMonthYear: "d MMM yyyy",
       weekday: "EEE",
+      standaloneWeekday: "EEE",
       weekdayDayMonth: "EEE d MMM",
       month: "MMM",
       monthYear: "MMMM yyyy",
@@ -31,6 +32,8 @@ export const format = defineMessages({
       dayMonth: "M월 d일",
       dayMonthYear: "yyyy년 M월 d일",
       weekday: "EEE",
+      // Under a day's number, a bare 월 (Monday) would read as a month.
+      standaloneWeekday: "EEEE",
       weekdayDayMonth: "M월 d일 (EEE)",
       month: "M월",
       monthYear: "yyyy년 M월",

@@ -93,7 +93,7 @@ export const guidebook = defineMessages({
     },
     open: "열기",
     openOrShare: "열기 · 공유하기",
-    fileFacts_other: "{{count}}쪽 · {{megabytes}}MB · {{date}}에 만듦",
+    fileFacts_other: "{{count}}쪽 · {{megabytes}}MB · {{date}} 제작",
     saved: "이 휴대폰에 저장됨",
     saving: "휴대폰에 저장하는 중",
     offline: "가이드북은 온라인에서 만들고 받을 수 있어요.",

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { segmentAppearances } from "../../components/booking/SegmentIcon";
@@ -10,6 +10,7 @@ import { useAction } from "../../hooks/useAction";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormExit } from "../../hooks/useFormExit";
 import { useSegmentText } from "../../hooks/useSegmentText";
+import { useTripToday } from "../../hooks/useToday";
 import { createSegment, type SegmentContent, type Trip, updateSegment } from "../../sync";
 import { SEGMENT_TYPES } from "../../sync/segment";
 import {
@@ -20,6 +21,7 @@ import {
   FieldError,
   Footer,
   NavigationHeader,
+  playSuccessHaptic,
   Row,
   Screen,
   ScrollBody,
@@ -29,6 +31,7 @@ import { DEPARTURE_TIME_ZONE } from "../../utils/dates";
 import { isActivity } from "../../utils/segments";
 import { CityFields } from "./CityFields";
 import { DetailFields } from "./DetailFields";
+import { findDateInCity, getDefaultDay } from "./defaultDay";
 import { FormTextField } from "./fields";
 import { ScheduleFields } from "./ScheduleFields";
 import {
@@ -55,8 +58,9 @@ function BookingForm({ trip, segmentId, initial }: Params & { trip: Trip }) {
   const { getCity } = useCities();
   const { getTitle } = useSegmentText();
   const [snapshot] = useState(trip.segments.find(({ id }) => id === segmentId));
-  const fromCityId = trip.stops[0]?.cityId ?? "";
-  const blank = { type: "ticket", fromCityId, startDate: trip.startDate } as const;
+  const today = useTripToday(trip);
+  const blank = { type: "ticket", ...getDefaultDay(trip, today) } as const;
+  const hasPickedDate = useRef(false);
   const getTimeZone = (cityId: string) => getCity(cityId)?.timezone ?? DEPARTURE_TIME_ZONE;
   const form = useForm({
     resolver: zodResolver(createBookingSchema(t, getTimeZone)),
@@ -72,7 +76,18 @@ function BookingForm({ trip, segmentId, initial }: Params & { trip: Trip }) {
     const isSkipped = snapshot.isSkipped && values.status === "todo";
     return updateSegment(trip.id, snapshot, { ...content, isSkipped });
   });
+  const submitForm = form.handleSubmit((values) =>
+    save.mutate(values, { onSuccess: playSuccessHaptic }),
+  );
   useFormExit({ isDirty, isSaved: save.isSuccess });
+
+  /** A new booking's dates follow its city until the traveller picks one. */
+  function followCity(cityId: string): void {
+    const date = findDateInCity(trip, cityId, form.getValues("startDate"));
+    if (snapshot || hasPickedDate.current || !date) return;
+    form.setValue("startDate", date);
+    form.setValue("endDate", date);
+  }
 
   return (
     <Screen>
@@ -111,9 +126,14 @@ function BookingForm({ trip, segmentId, initial }: Params & { trip: Trip }) {
               )}
             />
             {(!isDerived || (type === "flight" && status === "booked")) && (
-              <CityFields trip={trip} />
+              <CityFields trip={trip} onSelectOrigin={followCity} />
             )}
-            <ScheduleFields followsRoute={isDerived && status === "todo"} />
+            <ScheduleFields
+              followsRoute={isDerived && status === "todo"}
+              onPickDate={() => {
+                hasPickedDate.current = true;
+              }}
+            />
           </Card>
           <DetailFields />
         </ScrollBody>
@@ -123,8 +143,8 @@ function BookingForm({ trip, segmentId, initial }: Params & { trip: Trip }) {
           {Object.keys(errors).length > 0 && <FieldError message={t("bookings.invalid.summary")} />}
           <Button
             label={t("common.save")}
-            isLoading={save.isPending}
-            onPress={form.handleSubmit((values) => save.mutate(values))}
+            isLoading={save.isPending || save.isSuccess}
+            onPress={submitForm}
           />
         </Column>
       </Footer>

@@ -10,29 +10,37 @@ import { INCHEON_ID, isTransport } from "../../utils/segments";
 import { PickerField } from "./fields";
 import type { BookingFormValues } from "./schema";
 
-export function CityFields({ trip }: { trip: Trip }) {
+type Props = { trip: Trip; onSelectOrigin: (cityId: string) => void };
+
+export function CityFields({ trip, onSelectOrigin }: Props) {
   const { t } = useTranslation();
   const hasTwoEnds = isTransport({ type: useWatch<BookingFormValues, "type">({ name: "type" }) });
   const fromLabel = t(hasTwoEnds ? "bookings.fields.from" : "bookings.fields.city");
   return (
     <Row gap={8} align="flex-start">
-      <CityField trip={trip} name="fromCityId" label={fromLabel} />
+      <CityField trip={trip} name="fromCityId" label={fromLabel} onSelect={onSelectOrigin} />
       {hasTwoEnds && <CityField trip={trip} name="toCityId" label={t("bookings.fields.to")} />}
     </Row>
   );
 }
 
-type Props = { trip: Trip; name: "fromCityId" | "toCityId"; label: string };
+type FieldProps = {
+  trip: Trip;
+  name: "fromCityId" | "toCityId";
+  label: string;
+  onSelect?: (cityId: string) => void;
+};
 
-function CityField({ trip, name, label }: Props) {
+function CityField({ trip, name, label, onSelect }: FieldProps) {
   const { t } = useTranslation();
   const { getCityName } = useSegmentText();
-  const { field, fieldState } = useController<BookingFormValues, Props["name"]>({ name });
+  const { field, fieldState } = useController<BookingFormValues, FieldProps["name"]>({ name });
   const [sheet, setSheet] = useState<"route" | "search" | null>(null);
   const routeCityIds = [...new Set([...trip.stops.map(({ cityId }) => cityId), INCHEON_ID])];
 
   function selectCity(cityId: string): void {
     field.onChange(cityId);
+    onSelect?.(cityId);
     setSheet(null);
   }
 

@@ -18,8 +18,13 @@ const LABEL_KEYS = {
   activity: { start: "starts", end: "ends" },
 } as const;
 
-/** `followsRoute` locks the dates, which the route decides until the segment is booked. */
-export function ScheduleFields({ followsRoute }: { followsRoute: boolean }) {
+type Props = {
+  /** Locks the dates, which the route decides until the segment is booked. */
+  followsRoute: boolean;
+  onPickDate: () => void;
+};
+
+export function ScheduleFields({ followsRoute, onPickDate }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { watch, setValue, formState } = useFormContext<BookingFormValues>();
@@ -38,6 +43,7 @@ export function ScheduleFields({ followsRoute }: { followsRoute: boolean }) {
     } else {
       setValue("endDate", date, options);
     }
+    onPickDate();
     setOpenEnd(null);
   }
 

@@ -4,17 +4,13 @@ import type { SegmentContent } from "../../sync";
 import { SEGMENT_TYPES, segmentContentSchema } from "../../sync/segment";
 import { parseCoordinates } from "../../utils/coordinates";
 import { isActivity, isTransport } from "../../utils/segments";
+import { createTextSchema } from "../../utils/textSchema";
 import { parseTime } from "../../utils/time";
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "../../utils/tripLimits";
 import { getZonedInstant } from "../../utils/zonedTime";
 import { parseAmount, parseWebUrl } from "./parsers";
 
 function createFieldsSchema(t: TFunction) {
-  const createText = (max: number) =>
-    z
-      .string()
-      .trim()
-      .refine((text) => [...text].length <= max, t("bookings.invalid.tooLong", { max }));
   const createOptional = <Value>(parse: (text: string) => Value | null, message: string) =>
     z
       .string()
@@ -24,20 +20,20 @@ function createFieldsSchema(t: TFunction) {
   return z.object({
     type: z.enum(SEGMENT_TYPES),
     status: z.enum(["todo", "booked"]),
-    title: createText(MAX_TITLE_LENGTH),
+    title: createTextSchema(t, MAX_TITLE_LENGTH),
     fromCityId: z.string(),
     toCityId: z.string().nullable(),
     startDate: z.iso.date(),
     startTime: time,
     endDate: z.iso.date(),
     endTime: time,
-    carrier: createText(MAX_TITLE_LENGTH),
-    reference: createText(MAX_TITLE_LENGTH),
+    carrier: createTextSchema(t, MAX_TITLE_LENGTH),
+    reference: createTextSchema(t, MAX_TITLE_LENGTH),
     amount: createOptional(parseAmount, t("bookings.invalid.price")),
     currency: z.string(),
     url: createOptional(parseWebUrl, t("bookings.invalid.url")),
     position: createOptional(parseCoordinates, t("bookings.invalid.position")),
-    note: createText(MAX_NOTE_LENGTH),
+    note: createTextSchema(t, MAX_NOTE_LENGTH),
   });
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { usePackGate } from "../../hooks/usePacks";
 import { useUser } from "../../hooks/useSession";
-import { Banner, Button, ListRow } from "../../ui";
+import { ListRow } from "../../ui";
 
 export function AlertStatusRow() {
   const { t } = useTranslation();
@@ -19,23 +19,6 @@ export function AlertStatusRow() {
       title={t("alerts.channelName")}
       value={t(`alerts.status.${isUnlocked ? setting : "locked"}`)}
       onPress={() => navigation.navigate("NotificationSettings")}
-    />
-  );
-}
-
-/** Explains the system's prompt before it appears, to those whose alerts need it. */
-export function PermissionBanner() {
-  const { t } = useTranslation();
-  const { isUnlocked } = usePackGate("alerts");
-  const { permission, askForPermission } = useNotificationPermission();
-  if (!useUser()?.prepAlertsOn || !isUnlocked || permission !== "undetermined") return null;
-  return (
-    <Banner
-      icon={Bell}
-      tone="accent"
-      title={t("alerts.askTitle")}
-      message={t("alerts.askMessage")}
-      trailing={<Button label={t("alerts.allow")} size="small" onPress={askForPermission} />}
     />
   );
 }

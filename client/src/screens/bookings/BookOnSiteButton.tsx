@@ -1,10 +1,7 @@
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
-import Bell from "lucide-react-native/icons/bell";
-import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
 import { useOpenSite } from "../../hooks/useOpenSite";
-import { Button, type ButtonProps, Switch } from "../../ui";
-import type { SegmentActions } from "./useSegmentActions";
+import { Button, type ButtonProps } from "../../ui";
 
 const SITE_NAMES: Record<string, string> = {
   naver: "Naver",
@@ -37,18 +34,6 @@ export function BookOnSiteButton({ url, size }: { url: string; size?: ButtonProp
       size={size}
       onPress={() => openSite(url)}
       flex
-    />
-  );
-}
-
-export function AlertSwitch({ title, actions }: { title: string; actions: SegmentActions }) {
-  const { t } = useTranslation();
-  return (
-    <Switch
-      accessibilityLabel={t("bookings.alertFor", { title })}
-      icon={actions.isAlertOn ? Bell : BellOff}
-      isOn={actions.isAlertOn}
-      onChange={actions.setAlert}
     />
   );
 }

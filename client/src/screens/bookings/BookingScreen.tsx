@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { SegmentPath } from "../../api/bookings";
 import { SyncBanner } from "../../components/SyncBanner";
 import { TripView } from "../../components/trip/TripView";
-import { useToday } from "../../hooks/useToday";
+import { useTripToday } from "../../hooks/useToday";
 import { canEditTrip, type Segment, type Trip } from "../../sync";
 import {
   Button,
@@ -19,10 +19,11 @@ import {
   StateCard,
   Text,
 } from "../../ui";
-import { BookOnSiteButton } from "./BookingButtons";
+import { BookingWindow } from "./BookingWindow";
+import { BookOnSiteButton } from "./BookOnSiteButton";
 import { FlagNotice } from "./FlagNotice";
 import { SegmentCard } from "./SegmentCard";
-import { BookingWindow, SegmentFacts } from "./SegmentFacts";
+import { SegmentFacts } from "./SegmentFacts";
 import { SegmentOptions } from "./SegmentOptions";
 import { TicketFiles } from "./TicketFiles";
 import { useSegmentActions } from "./useSegmentActions";
@@ -41,7 +42,7 @@ export function BookingScreen({ route }: StaticScreenProps<SegmentPath>) {
 
 function Booking({ trip, segment }: { trip: Trip; segment: Segment }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useTripToday(trip);
   const segmentActions = useSegmentActions(trip.id, segment);
   const actions = canEditTrip(trip) ? segmentActions : null;
   const isToBook = segment.status === "todo" && !segment.isSkipped;
@@ -88,10 +89,11 @@ function Booking({ trip, segment }: { trip: Trip; segment: Segment }) {
           <Button
             label={t("bookings.markBooked")}
             variant={segment.url ? "secondary" : "primary"}
+            size="medium"
             flex={!segment.url}
             onPress={() => actions.openForm({ status: "booked" })}
           />
-          {segment.url && <BookOnSiteButton url={segment.url} />}
+          {segment.url && <BookOnSiteButton url={segment.url} size="medium" />}
         </Footer>
       )}
     </Screen>

@@ -42,25 +42,31 @@ export function ProgressCard({ trip, today }: { trip: Trip; today: string }) {
             />
           )}
         </Row>
-        <Row aria-hidden gap={total > MAX_WIDELY_SPACED_COUNT ? 0 : 4} style={styles.bar}>
-          {BAR_PARTS.flatMap(([state, backgroundColor]) =>
-            trip.segments
-              .filter((segment) => getSegmentState(segment, today) === state)
-              .map(({ id }) => (
-                <View
-                  key={id}
-                  style={[
-                    styles.part,
-                    { backgroundColor },
-                    total <= MAX_WIDELY_SPACED_COUNT && styles.roundPart,
-                  ]}
-                />
-              )),
-          )}
-        </Row>
+        <StateBar states={trip.segments.map((segment) => getSegmentState(segment, today))} />
       </Column>
       <PriceComparison trip={trip} />
     </Card>
+  );
+}
+
+/** One part for each booking or, if they are many, one for each state. */
+function StateBar({ states }: { states: SegmentState[] }) {
+  const isCompact = states.length > MAX_WIDELY_SPACED_COUNT;
+  const parts = BAR_PARTS.flatMap(([state, backgroundColor]) => {
+    const count = states.filter((other) => other === state).length;
+    const weights: number[] = isCompact ? [count] : Array(count).fill(1);
+    return weights.map((flexGrow, index) => ({
+      key: `${state}/${index}`,
+      flexGrow,
+      backgroundColor,
+    }));
+  });
+  return (
+    <Row aria-hidden gap={isCompact ? 0 : 4} style={styles.bar}>
+      {parts.map(({ key, ...style }) => (
+        <View key={key} style={[styles.part, !isCompact && styles.roundPart, style]} />
+      ))}
+    </Row>
   );
 }
 
@@ -91,9 +97,9 @@ function PriceComparison({ trip }: { trip: Trip }) {
             <Text variant="caption" color="muted">
               {t("bookings.quoted")}
             </Text>
-            <Row gap={6}>
+            <Text variant="headline">{format.won(quotedKrw)}</Text>
+            <Row>
               <Tag label={t("common.estimate")} />
-              <Text variant="headline">{format.won(quotedKrw)}</Text>
             </Row>
           </Column>
         )}
@@ -104,6 +110,6 @@ function PriceComparison({ trip }: { trip: Trip }) {
 
 const styles = StyleSheet.create({
   bar: { marginBottom: 4, borderRadius: radii.full, overflow: "hidden" },
-  part: { flex: 1, height: 6 },
+  part: { height: 6 },
   roundPart: { borderRadius: radii.full },
 });

@@ -21,7 +21,11 @@ export function SegmentCard({ segment }: { segment: Segment }) {
   const isBooked = segment.status === "booked";
   const proposedOperator = !isBooked && operatorName && format.text(operatorName);
   const city = segment.title && !segment.toCityId && getCityName(segment.fromCityId);
-  const subtitle = [t(`bookings.types.${type}`), city, segment.carrier || proposedOperator];
+  // Without a name or a destination, the title already says the type.
+  const typeName = (segment.title || segment.toCityId) && t(`bookings.types.${type}`);
+  const subtitle = [typeName, city, segment.carrier || proposedOperator]
+    .filter(Boolean)
+    .join(" · ");
   const [startLabel, endLabel] = segment.toCityId
     ? [getCityName(segment.fromCityId), getCityName(segment.toCityId)]
     : [
@@ -38,9 +42,11 @@ export function SegmentCard({ segment }: { segment: Segment }) {
           <Text variant="title3" role="heading">
             {getTitle(segment)}
           </Text>
-          <Text variant="bodySmall" color="muted">
-            {subtitle.filter(Boolean).join(" · ")}
-          </Text>
+          {subtitle ? (
+            <Text variant="bodySmall" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
         <Column gap={4} align="flex-end">
           {isBooked && <Tag label={t("bookings.booked")} tone="green" icon={Check} />}
@@ -96,7 +102,9 @@ function SegmentEnd({ label, date, time, addedDays = 0, align }: EndProps) {
         <Text variant="numeralMedium">{time ?? format.date(date)}</Text>
         {addedDays > 0 && <Text variant="microStrong" color="rose">{`+${addedDays}`}</Text>}
       </Row>
-      <Text variant="bodySmall">{format.date(date, time ? "weekdayDayMonth" : "weekday")}</Text>
+      <Text variant="bodySmall">
+        {format.date(date, time ? "weekdayDayMonth" : "standaloneWeekday")}
+      </Text>
     </Column>
   );
 }

@@ -1,68 +1,17 @@
 import { setStringAsync } from "expo-clipboard";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
-import Bell from "lucide-react-native/icons/bell";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Copy from "lucide-react-native/icons/copy";
 import Hash from "lucide-react-native/icons/hash";
 import Link from "lucide-react-native/icons/link";
 import Receipt from "lucide-react-native/icons/receipt-text";
-import Store from "lucide-react-native/icons/store";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenSite } from "../../hooks/useOpenSite";
-import { useSegmentText } from "../../hooks/useSegmentText";
 import type { Segment } from "../../sync";
 import { Icon, ListCard, ListRow, showToast, Tag } from "../../ui";
-import { countDaysBetween } from "../../utils/dates";
-import { getSegmentState, INCHEON_ID } from "../../utils/segments";
-import { AlertSwitch, getHost } from "./BookingButtons";
-import type { SegmentActions } from "./useSegmentActions";
-import { useSegmentSummary } from "./useSegmentSummary";
-
-type Props = { segment: Segment; today: string; actions: SegmentActions | null };
-
-export function BookingWindow({ segment, today, actions }: Props) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const title = useSegmentText().getTitle(segment);
-  const summary = useSegmentSummary()(segment, today);
-  const { salesOpenOn, bookBy, startDate } = segment;
-  const state = getSegmentState(segment, today);
-  if (state !== "due" && state !== "upcoming") return null;
-  const date = format.date(bookBy, "weekdayDayMonth");
-  return (
-    <ListCard inset={48}>
-      <ListRow
-        icon={CalendarClock}
-        color={state === "due" ? "amber" : undefined}
-        title={summary}
-        subtitle={t("bookings.leadTime", { count: countDaysBetween(bookBy, startDate) })}
-      />
-      {salesOpenOn && (
-        <ListRow
-          icon={Store}
-          title={
-            salesOpenOn > today
-              ? t("bookings.salesOpenAround", { date: format.date(salesOpenOn) })
-              : t("bookings.salesOpen")
-          }
-          subtitle={t("bookings.salesLeadTime", {
-            count: countDaysBetween(salesOpenOn, startDate),
-          })}
-        />
-      )}
-      {actions && (
-        <ListRow
-          icon={Bell}
-          title={t("bookings.alert")}
-          subtitle={state === "upcoming" ? t("bookings.alertOnDate", { date }) : undefined}
-          trailing={<AlertSwitch title={title} actions={actions} />}
-        />
-      )}
-    </ListCard>
-  );
-}
+import { INCHEON_ID } from "../../utils/segments";
+import { getHost } from "./BookOnSiteButton";
 
 export function SegmentFacts({ segment }: { segment: Segment }) {
   const { t } = useTranslation();

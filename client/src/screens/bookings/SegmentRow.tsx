@@ -3,7 +3,6 @@ import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import Check from "lucide-react-native/icons/check";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SegmentIcon } from "../../components/booking/SegmentIcon";
@@ -12,12 +11,14 @@ import { useOpenSite } from "../../hooks/useOpenSite";
 import { useSegmentText } from "../../hooks/useSegmentText";
 import type { Segment } from "../../sync";
 import { Button, Column, colors, Icon, IconButton, Row, Tag, Text, Touchable } from "../../ui";
+import { memoDeep } from "../../utils/memoDeep";
 import { getSegmentState } from "../../utils/segments";
-import { AlertSwitch, BookOnSiteButton } from "./BookingButtons";
+import { AlertSwitch } from "./AlertSwitch";
+import { BookOnSiteButton } from "./BookOnSiteButton";
 import { useSegmentActions } from "./useSegmentActions";
 import { useSegmentSummary } from "./useSegmentSummary";
 
-/** The width of the date column, at which dividers and buttons start. */
+/** The width of the date column, at which dividers start. */
 export const ROW_INSET = 52;
 
 type Props = {
@@ -31,7 +32,8 @@ type Props = {
   hasMonth: boolean;
 };
 
-export const SegmentRow = memo(({ tripId, segment, today, canEdit, isNext, hasMonth }: Props) => {
+export const SegmentRow = memoDeep(function SegmentRow(props: Props) {
+  const { tripId, segment, today, canEdit, isNext, hasMonth } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -55,7 +57,7 @@ export const SegmentRow = memo(({ tripId, segment, today, canEdit, isNext, hasMo
           <Column align="center" style={styles.date}>
             <Text variant="numeralSmall">{Number(startDate.slice(8))}</Text>
             <Text variant="micro" color="muted">
-              {format.date(startDate, hasMonth ? "month" : "weekday")}
+              {format.date(startDate, hasMonth ? "month" : "standaloneWeekday")}
             </Text>
           </Column>
           <SegmentIcon segment={segment} />
@@ -64,7 +66,7 @@ export const SegmentRow = memo(({ tripId, segment, today, canEdit, isNext, hasMo
               <Text
                 variant="label"
                 color={state === "skipped" ? "muted" : "text"}
-                numberOfLines={2}
+                numberOfLines={3}
               >
                 {title}
               </Text>
@@ -87,7 +89,8 @@ export const SegmentRow = memo(({ tripId, segment, today, canEdit, isNext, hasMo
             onPress={() => openSite(url)}
           />
         )}
-        {isOpen && canEdit && <AlertSwitch title={title} actions={actions} />}
+        {/* The key keeps the thumb from sliding when the list reuses this row. */}
+        {isOpen && canEdit && <AlertSwitch key={segment.id} title={title} actions={actions} />}
         {state === "booked" && <Tag label={t("bookings.booked")} tone="green" icon={Check} />}
         {state === "flagged" && (
           <Tag label={t("bookings.check")} tone="danger" icon={TriangleAlert} />
@@ -121,5 +124,5 @@ const styles = StyleSheet.create({
   },
   date: { width: ROW_INSET },
   texts: { marginLeft: 12 },
-  buttons: { paddingLeft: ROW_INSET, paddingBottom: 12 },
+  buttons: { paddingLeft: 16, paddingBottom: 12 },
 });

@@ -1,13 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { useQueries } from "@tanstack/react-query";
+import { type UseQueryResult, useQueries } from "@tanstack/react-query";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { getPlacesQuery } from "../../api/guides";
+import type { Schemas } from "../../api/types";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import type { Trip } from "../../sync";
 import { IconTile, ListCard, ListRow, SectionHeader } from "../../ui";
 import { listTicketSuggestions, type TicketSuggestion } from "./suggestions";
+
+function listBookablePlaces(guides: UseQueryResult<Schemas["PlaceList"]>[]): Schemas["Place"][] {
+  return guides
+    .flatMap(({ data }) => data?.places ?? [])
+    .filter(({ theme, bookAhead }) => bookAhead && theme === "sight")
+    .sort((first, second) => first.rank - second.rank);
+}
 
 export function TicketSuggestions({ trip, today }: { trip: Trip; today: string }) {
   const { t } = useTranslation();
@@ -15,8 +23,7 @@ export function TicketSuggestions({ trip, today }: { trip: Trip; today: string }
   const navigation = useNavigation();
   const { getCityName } = useCities();
   const cityIds = [...new Set(trip.stops.map(({ cityId }) => cityId))];
-  const guides = useQueries({ queries: cityIds.map(getPlacesQuery) });
-  const places = guides.flatMap(({ data }) => data?.places ?? []);
+  const places = useQueries({ queries: cityIds.map(getPlacesQuery), combine: listBookablePlaces });
   const suggestions = listTicketSuggestions(trip, places, today);
   if (suggestions.length === 0) return null;
 

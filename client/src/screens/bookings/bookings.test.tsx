@@ -18,6 +18,8 @@ async function startWithSegment(segmentFields = {}, tripFields = {}) {
   await startSyncWithTrips([buildTrip({ segments: [buildSegment(segmentFields)], ...tripFields })]);
 }
 
+afterEach(() => jest.useRealTimers());
+
 it("counts a booking that is marked offline", async () => {
   await startWithSegment();
   fakeApi.refuse("PUT /trips/trip-1/segments/segment-1", refusals.offline);
@@ -47,6 +49,14 @@ it("shows a viewer the booking window and no controls", async () => {
   expect(await screen.findByText("Best to book today")).toBeVisible();
   expect(screen.queryByRole("switch")).toBeNull();
   expect(screen.queryByRole("button", { name: "Mark booked" })).toBeNull();
+});
+
+it("still offers tonight's train when Seoul is a day ahead of the stop", async () => {
+  jest.useFakeTimers({ now: new Date("2027-05-12T18:00+02:00"), advanceTimers: true });
+  await startWithSegment({ bookBy: "2027-03-13" }, { startDate: "2027-05-09" });
+  renderScreen(BookingsScreen, { params });
+
+  expect(await screen.findByText("Book now")).toBeVisible();
 });
 
 it("marks an arrival on the next day with +1", async () => {

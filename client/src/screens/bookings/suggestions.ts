@@ -2,6 +2,7 @@ import type { Schemas } from "../../api/types";
 import type { Trip } from "../../sync";
 import { addCalendarDays } from "../../utils/dates";
 
+const MAX_PLANNED_SUGGESTION_COUNT = 10;
 const MAX_GUIDE_SUGGESTION_COUNT = 3;
 
 type Place = Schemas["Place"];
@@ -14,10 +15,10 @@ export type TicketSuggestion = {
   isPlanned: boolean;
 };
 
-/** The itinerary's places that need booking ahead, then the best-known ones of the route's cities. */
+/** The itinerary's next places that need booking ahead, then the first of `bookablePlaces`. */
 export function listTicketSuggestions(
   trip: Trip,
-  guidePlaces: readonly Place[],
+  bookablePlaces: readonly Place[],
   today: string,
 ): TicketSuggestion[] {
   const coveredIds = new Set(trip.segments.map(({ placeId }) => placeId));
@@ -27,14 +28,16 @@ export function listTicketSuggestions(
     coveredIds.add(place.id);
     if (date >= today) planned.push({ place, date, startTime, isPlanned: true });
   }
-  const fromGuides = guidePlaces
-    .filter(({ id, theme, bookAhead }) => bookAhead && theme === "sight" && !coveredIds.has(id))
-    .sort((first, second) => first.rank - second.rank)
+  const fromGuides = bookablePlaces
+    .filter(({ id }) => !coveredIds.has(id))
     .flatMap((place) => {
       const stop = trip.stops.find(({ cityId }) => cityId === place.cityId);
       if (!stop) return [];
       const date = addCalendarDays(stop.arrivalDate, Math.min(stop.nights, 1));
       return date >= today ? [{ place, date, startTime: null, isPlanned: false }] : [];
     });
-  return [...planned, ...fromGuides.slice(0, MAX_GUIDE_SUGGESTION_COUNT)];
+  return [
+    ...planned.slice(0, MAX_PLANNED_SUGGESTION_COUNT),
+    ...fromGuides.slice(0, MAX_GUIDE_SUGGESTION_COUNT),
+  ];
 }

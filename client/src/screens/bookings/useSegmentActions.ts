@@ -4,9 +4,18 @@ import { useAction } from "../../hooks/useAction";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { usePackGate } from "../../hooks/usePacks";
 import { type Segment, type SegmentContent, updateSegment } from "../../sync";
-import { showToast } from "../../ui";
+import { playSuccessHaptic, showToast } from "../../ui";
 
-export function useSegmentActions(tripId: string, segment: Segment) {
+export type SegmentActions = {
+  changeSegment: (changes: Partial<SegmentContent>) => void;
+  openForm: (initial?: Partial<SegmentContent>) => void;
+  isAlertLocked: boolean;
+  isAlertOn: boolean;
+  setAlert: (alertOn: boolean) => void;
+  markBooked: () => void;
+};
+
+export function useSegmentActions(tripId: string, segment: Segment): SegmentActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isUnlocked, runUnlocked } = usePackGate("alerts");
@@ -20,6 +29,7 @@ export function useSegmentActions(tripId: string, segment: Segment) {
   return {
     changeSegment,
     openForm,
+    isAlertLocked: !isUnlocked,
     isAlertOn: isUnlocked && segment.alertOn,
     setAlert(alertOn: boolean) {
       runUnlocked(() => {
@@ -31,10 +41,13 @@ export function useSegmentActions(tripId: string, segment: Segment) {
       const action = { label: t("bookings.addDetails"), onPress: () => openForm() };
       changeSegment(
         { status: "booked" },
-        { onSuccess: () => showToast({ message: t("bookings.markedBooked"), action }) },
+        {
+          onSuccess() {
+            playSuccessHaptic();
+            showToast({ message: t("bookings.markedBooked"), action });
+          },
+        },
       );
     },
   };
 }
-
-export type SegmentActions = ReturnType<typeof useSegmentActions>;

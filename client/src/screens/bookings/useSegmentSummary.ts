@@ -4,6 +4,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useSegmentText } from "../../hooks/useSegmentText";
 import type { Segment } from "../../sync";
 import { countDaysBetween } from "../../utils/dates";
+import { preventWrap } from "../../utils/preventWrap";
 import { getSegmentState } from "../../utils/segments";
 
 const COUNTDOWN_DAYS = 7;
@@ -17,11 +18,13 @@ export function useSegmentSummary(): (segment: Segment, today: string) => string
   return (segment, today) => {
     const { type, startDate, bookBy, salesOpenOn } = segment;
     const dayCount = countDaysBetween(startDate, segment.endDate ?? startDate);
-    const nights = type === "stay" && dayCount > 0 && t("format.nights", { count: dayCount });
+    const nights =
+      type === "stay" && dayCount > 0 && preventWrap(t("format.nights", { count: dayCount }));
     const arrivalDate = format.date(segment.endDate ?? startDate, "weekdayDayMonth");
     const arrival = !nights && dayCount > 0 && t("bookings.arrivesOn", { date: arrivalDate });
     const daysLeft = countDaysBetween(today, bookBy);
-    const countdown = daysLeft <= COUNTDOWN_DAYS && t("bookings.inDays", { count: daysLeft });
+    const countdown =
+      daysLeft <= COUNTDOWN_DAYS && preventWrap(t("bookings.inDays", { count: daysLeft }));
     const city = segment.title && !segment.toCityId && getCityName(segment.fromCityId);
 
     const parts = match(getSegmentState(segment, today))

@@ -7,20 +7,14 @@ import { z } from "zod";
 import { useAction } from "../../hooks/useAction";
 import { createChecklistItem, type Trip } from "../../sync";
 import { Button, Card, Chip, Row, TextField } from "../../ui";
+import { createTextSchema } from "../../utils/textSchema";
 import { MAX_TITLE_LENGTH } from "../../utils/tripLimits";
 
 const IDEAS = ["insurance", "sim", "card", "medicine"] as const;
 
 export function NewItemForm({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
-  const textSchema = z
-    .string()
-    .trim()
-    .min(1, t("checklist.textRequired"))
-    .refine(
-      (text) => [...text].length <= MAX_TITLE_LENGTH,
-      t("bookings.invalid.tooLong", { max: MAX_TITLE_LENGTH }),
-    );
+  const textSchema = createTextSchema(t, MAX_TITLE_LENGTH).min(1, t("checklist.textRequired"));
   const form = useForm({
     resolver: zodResolver(z.object({ text: textSchema })),
     defaultValues: { text: "" },

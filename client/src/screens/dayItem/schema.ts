@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 import type { DayItem } from "../../sync";
 import { formatCoordinates, parseCoordinates } from "../../utils/coordinates";
+import { createTextSchema } from "../../utils/textSchema";
 import { parseTime } from "../../utils/time";
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "../../utils/tripLimits";
 
@@ -27,11 +28,6 @@ export function getFormValues(item: ItemFields): ItemFormValues {
 /** Parses the form into the fields of an item that started as `initial`. */
 export function createItemSchema(t: TFunction, kind: ItemKind, initial: ItemFields) {
   const isOwnPlace = kind === "ownPlace";
-  const createText = (max: number) =>
-    z
-      .string()
-      .trim()
-      .refine((text) => [...text].length <= max, t("itinerary.form.tooLong", { max }));
   const getPositionError = (text: string): string => {
     if (/https?:\/\//.test(text)) return t("itinerary.form.linkWithoutPosition");
     return t(text.trim() ? "itinerary.form.invalidPosition" : "itinerary.form.positionRequired");
@@ -40,7 +36,7 @@ export function createItemSchema(t: TFunction, kind: ItemKind, initial: ItemFiel
   return z
     .object({
       day: z.object({ stopId: z.string(), dayOffset: z.number() }),
-      name: createText(MAX_TITLE_LENGTH).refine(
+      name: createTextSchema(t, MAX_TITLE_LENGTH).refine(
         (name) => !isOwnPlace || name,
         t("itinerary.form.nameRequired"),
       ),
@@ -50,7 +46,7 @@ export function createItemSchema(t: TFunction, kind: ItemKind, initial: ItemFiel
       time: z
         .string()
         .refine((text) => !text.trim() || parseTime(text), t("itinerary.form.invalidTime")),
-      note: createText(MAX_NOTE_LENGTH).refine(
+      note: createTextSchema(t, MAX_NOTE_LENGTH).refine(
         (note) => kind !== "note" || note,
         t("itinerary.form.noteRequired"),
       ),

@@ -9,7 +9,7 @@ import { DayPill } from "../../components/itinerary/DayPill";
 import { createDayLines, createDayPins } from "../../components/itinerary/dayMap";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { TripView } from "../../components/trip/TripView";
-import { useDayPlans } from "../../hooks/useDayPlans";
+import { useDayPlan } from "../../hooks/useDayPlan";
 import { useFormat } from "../../hooks/useFormat";
 import type { Trip } from "../../sync";
 import {
@@ -44,7 +44,7 @@ function DayPreview({ trip, date }: { trip: Trip; date: string }) {
   const { top } = useSafeAreaInsets();
   const bottom = useBottomPadding();
   const [cardHeight, setCardHeight] = useState(0);
-  const plan = useDayPlans(trip).find((other) => other.date === date);
+  const plan = useDayPlan(trip, date);
   const frames = plan ? buildCameraPath(plan) : [];
   const playback = usePlayback(frames);
   const frame = frames[playback.index];
@@ -69,7 +69,7 @@ function DayPreview({ trip, date }: { trip: Trip; date: string }) {
       />
       <FloatingHeader>
         <BackButton variant="floating" />
-        <DayPill plan={plan} />
+        <DayPill plan={{ ...plan, stopDays }} />
       </FloatingHeader>
       <View
         style={[styles.card, { bottom }]}

@@ -1,7 +1,8 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { buildMayTrip, buildPlaceItem } from "../../../test/fixtures/itinerary";
 import { buildDayItem } from "../../../test/fixtures/trips";
-import { buildDayPlans } from "../../utils/dayPlans";
+import { addCalendarDays } from "../../utils/dates";
+import { buildDayPlan } from "../../utils/dayPlans";
 import { buildCameraPath, CUT_MS, PREVIEW_PITCH } from "./cameraPath";
 import { DWELL_MS, usePlayback } from "./usePlayback";
 
@@ -11,7 +12,8 @@ const FAR_SOUTH = buildPlaceItem("Far south", 4, { lat: 48.82, lng: 2.34 });
 const NOTE = buildDayItem({ dayOffset: 1, order: 3, note: "Buy stamps" });
 
 function buildPath(dayIndex, fields) {
-  return buildCameraPath(buildDayPlans(buildMayTrip(fields))[dayIndex]);
+  const trip = buildMayTrip(fields);
+  return buildCameraPath(buildDayPlan(trip, addCalendarDays(trip.startDate, dayIndex)));
 }
 
 const frames = buildPath(1, { dayItems: [START, EAST, NOTE, FAR_SOUTH] });

@@ -39,6 +39,10 @@ function DayGuide({ trip, day }: { trip: Trip; day: StopDay }) {
   const navigation = useNavigation();
   const appendDayItem = useAppendDayItem();
   const number = day.dayNumber;
+  const items = listDayItems(trip, day);
+  const dayNumbersByPlaceId = getDayNumbersByPlaceId([trip], day.cityId);
+  // A place that is also on an earlier day shows this one.
+  for (const { placeId } of items) if (placeId) dayNumbersByPlaceId.set(placeId, number);
 
   function addPlace(place: Place): void {
     if (hasPlaceOnDay(trip, day, place)) {
@@ -58,7 +62,7 @@ function DayGuide({ trip, day }: { trip: Trip; day: StopDay }) {
       <CityGuide
         cityId={day.cityId}
         addLabel={t("guides.add")}
-        dayNumbersByPlaceId={getDayNumbersByPlaceId([trip])}
+        dayNumbersByPlaceId={dayNumbersByPlaceId}
         onAdd={addPlace}
       />
       <Footer>
@@ -66,7 +70,7 @@ function DayGuide({ trip, day }: { trip: Trip; day: StopDay }) {
           <Text variant="label">{t("guides.addingToDay", { number })}</Text>
           <Text variant="caption" color="muted">
             {format.date(day.date, "weekdayDayMonth")} ·{" "}
-            {t("guides.itemCount", { count: listDayItems(trip, day).length })}
+            {t("guides.itemCount", { count: items.length })}
           </Text>
         </Column>
         <Button label={t("common.done")} size="medium" onPress={navigation.goBack} />

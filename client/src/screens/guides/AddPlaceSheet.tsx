@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Luggage from "lucide-react-native/icons/luggage";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Place } from "../../api/guides";
 import { QueryView } from "../../components/QueryView";
@@ -13,18 +14,18 @@ import { useTripProgress } from "../../hooks/useTripProgress";
 import { useTrips } from "../../hooks/useTrips";
 import { canEditTrip, type Trip } from "../../sync";
 import {
-  Chip,
   Icon,
   IconTile,
   ListCard,
   ListRow,
-  Row,
+  SelectionMark,
   Sheet,
   StateCard,
   Tag,
   Text,
 } from "../../ui";
 import { listStopDays, type StopDay } from "../../utils/tripDays";
+import { getEndDate } from "../../utils/tripProgress";
 import { hasPlaceOnDay, listDayItems } from "./plannedDays";
 import { isClosedOnDate } from "./weekdays";
 
@@ -53,6 +54,7 @@ function TripChoice({ trips, place, onClose }: Props & { trips: Trip[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [tripId, setTripId] = useState<string>();
+  const [isChoosingTrip, setIsChoosingTrip] = useState(false);
   const trip =
     trips.find(({ id }) => id === tripId) ??
     trips.find(({ stops }) => stops.some((stop) => stop.cityId === place.cityId)) ??
@@ -73,16 +75,40 @@ function TripChoice({ trips, place, onClose }: Props & { trips: Trip[] }) {
       />
     );
   }
+  if (isChoosingTrip) {
+    return (
+      <ListCard>
+        {trips.map((option) => (
+          <TripRow
+            key={option.id}
+            trip={option}
+            trailing={<SelectionMark kind="radio" isOn={option === trip} />}
+            onPress={() => {
+              setTripId(option.id);
+              setIsChoosingTrip(false);
+            }}
+          />
+        ))}
+      </ListCard>
+    );
+  }
   return (
     <>
-      <Row gap={8} wrap>
-        {trips.map(({ id, title }) => (
-          <Chip key={id} label={title} isSelected={id === trip.id} onPress={() => setTripId(id)} />
-        ))}
-      </Row>
+      <ListCard>
+        <TripRow
+          trip={trip}
+          trailing={trips.length > 1 && <Icon icon={ChevronDown} size={18} color="muted" />}
+          onPress={trips.length > 1 ? () => setIsChoosingTrip(true) : undefined}
+        />
+      </ListCard>
       <DayChoice trip={trip} place={place} onClose={onClose} />
     </>
   );
+}
+
+function TripRow({ trip, ...props }: { trip: Trip; trailing: ReactNode; onPress?: () => void }) {
+  const dates = useFormat().dateRange(trip.startDate, getEndDate(trip), { hasYear: true });
+  return <ListRow icon={Luggage} title={trip.title} subtitle={dates} {...props} />;
 }
 
 function DayChoice({ trip, place, onClose }: Props & { trip: Trip }) {

@@ -19,7 +19,7 @@ export function CityCard({ city, width }: { city: City; width: number }) {
     >
       <RemoteImage path={city.imagePath} style={{ width, height: width }} />
       <Column gap={2} paddingX={12} paddingY={10}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
         <Row gap={6}>

@@ -23,7 +23,7 @@ export function CityGuideScreen({ route }: StaticScreenProps<{ cityId: string }>
         key={cityId}
         cityId={cityId}
         addLabel={t("guides.addToDay")}
-        dayNumbersByPlaceId={getDayNumbersByPlaceId(trips)}
+        dayNumbersByPlaceId={getDayNumbersByPlaceId(trips, cityId)}
         onAdd={(place) =>
           runSignedIn(() => setPlaceToAdd(place), { message: t("guides.signInToAdd") })
         }

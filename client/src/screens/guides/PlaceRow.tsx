@@ -7,6 +7,7 @@ import { getPlaceAppearance } from "../../components/place/placeKinds";
 import { usePlaceFacts } from "../../components/place/usePlaceFacts";
 import { useFormat } from "../../hooks/useFormat";
 import { Button, Column, colors, IconTile, Row, Text, Touchable } from "../../ui";
+import { preventWrap } from "../../utils/preventWrap";
 
 export type AddablePlaceProps = {
   place: Place;
@@ -25,11 +26,10 @@ export function PlaceRow({ place, addLabel, dayNumber, isSelected, onAdd, onPres
   const summary = place.description
     ? format.text(place.description)
     : t(`guides.kinds.${place.kind}`);
-  // No-break spaces make the line wrap between facts.
   const facts = usePlaceFacts(place)
-    .map((fact) => fact.label.replaceAll(" ", "\u00a0"))
+    .map((fact) => preventWrap(fact.label))
     .join(" · ");
-  const buttonLabel = dayNumber ? t("guides.onDay", { number: dayNumber }) : addLabel;
+  const fullLabel = dayNumber ? t("guides.onDay", { number: dayNumber }) : addLabel;
   return (
     <Row gap={8} paddingX={16} style={isSelected && styles.selected}>
       <Touchable
@@ -52,8 +52,8 @@ export function PlaceRow({ place, addLabel, dayNumber, isSelected, onAdd, onPres
         </Column>
       </Touchable>
       <Button
-        label={buttonLabel}
-        accessibilityLabel={`${buttonLabel}: ${name}`}
+        label={dayNumber ? t("trips.dayNumber", { number: dayNumber }) : t("guides.add")}
+        accessibilityLabel={`${fullLabel}: ${name}`}
         icon={dayNumber ? Check : Plus}
         variant={dayNumber ? "green" : "accentTint"}
         size="small"

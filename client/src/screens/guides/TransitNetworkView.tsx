@@ -24,7 +24,12 @@ export function TransitNetworkView({ network }: { network: TransitNetwork }) {
   });
 
   function formatLine(mode: TransitMode, name: string): string {
-    return LINE_CODE_PATTERN.test(name) ? `${t(`guides.transit.modes.${mode}`)} ${name}` : name;
+    const modeName = t(`guides.transit.modes.${mode}`);
+    if (/^\d+$/.test(name)) {
+      const key = mode === "metro" ? "numberedMetro" : "numberedLine";
+      return t(`guides.transit.${key}`, { mode: modeName, name });
+    }
+    return LINE_CODE_PATTERN.test(name) ? `${modeName} ${name}` : name;
   }
 
   return (

@@ -10,12 +10,13 @@ export function hasPlaceOnDay(trip: Trip, day: StopDayKey, place: Place): boolea
   return listDayItems(trip, day).some((item) => item.placeId === place.id);
 }
 
-/** The first day on which each place is planned, in the first of `trips` that has it. */
-export function getDayNumbersByPlaceId(trips: Trip[]): Map<string, number> {
+/** The first day on which each place of a city is planned, in the first of `trips` that has it. */
+export function getDayNumbersByPlaceId(trips: Trip[], cityId: string): Map<string, number> {
   const dayNumbers = new Map<string, number>();
   for (const trip of trips) {
-    for (const day of listStopDays(trip)) {
-      for (const { placeId } of listDayItems(trip, day)) {
+    const items = trip.dayItems.filter(({ place }) => place?.cityId === cityId);
+    for (const day of items.length > 0 ? listStopDays(trip) : []) {
+      for (const { placeId } of items.filter((item) => isSameStopDay(item, day))) {
         if (placeId && !dayNumbers.has(placeId)) dayNumbers.set(placeId, day.dayNumber);
       }
     }

@@ -1,7 +1,5 @@
-import MapPin from "lucide-react-native/icons/map-pin";
-import MountainSnow from "lucide-react-native/icons/mountain-snow";
+import Plus from "lucide-react-native/icons/plus";
 import Route from "lucide-react-native/icons/route";
-import StickyNote from "lucide-react-native/icons/sticky-note";
 import { useTranslation } from "react-i18next";
 import { fetchDayOptimization } from "../../api/itinerary";
 import { useAction } from "../../hooks/useAction";
@@ -15,7 +13,6 @@ import { renumberItems } from "../../utils/itemOrder";
 import { isSameStopDay } from "../../utils/tripDays";
 import type { AddKind } from "./useAddFlow";
 
-const ADD_ICONS = { ownPlace: MapPin, note: StickyNote, dayTrip: MountainSnow } as const;
 const MIN_OPTIMIZED_LEG_COUNT = 2;
 
 type Props = { tripId: string; plan: DayPlan; onAdd: (kind: AddKind) => void };
@@ -34,7 +31,7 @@ export function DayActions({ tripId, plan, onAdd }: Props) {
           <Chip
             key={kind}
             label={t(`itinerary.add.${kind}`)}
-            icon={ADD_ICONS[kind]}
+            icon={Plus}
             onPress={() => onAdd(kind)}
           />
         ))}

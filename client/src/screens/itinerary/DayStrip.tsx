@@ -6,15 +6,15 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Flag } from "../../components/Flag";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
-import { colors, Icon, radii, SCREEN_MARGIN, Text, Touchable } from "../../ui";
-import type { DayPlan } from "../../utils/dayPlans";
+import { colors, Icon, playSelectionHaptic, radii, SCREEN_MARGIN, Text, Touchable } from "../../ui";
+import type { StripDay } from "./stripDays";
 
 export const UNSCHEDULED = "unscheduled";
 const CELLS_PER_PAGE = 7;
 const CELL_GAP = 6;
 
 type Props = {
-  plans: DayPlan[];
+  days: StripDay[];
   today: string;
   unscheduledCount: number;
   /** A date, or `UNSCHEDULED`. */
@@ -22,7 +22,7 @@ type Props = {
   onSelect: (selection: string) => void;
 };
 
-export function DayStrip({ plans, today, unscheduledCount, selection, onSelect }: Props) {
+export function DayStrip({ days, today, unscheduledCount, selection, onSelect }: Props) {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
@@ -30,8 +30,8 @@ export function DayStrip({ plans, today, unscheduledCount, selection, onSelect }
   const width = pitch - CELL_GAP;
   const isUnscheduledSelected = selection === UNSCHEDULED;
   const index = isUnscheduledSelected
-    ? plans.length
-    : plans.findIndex(({ date }) => date === selection);
+    ? days.length
+    : days.findIndex(({ date }) => date === selection);
   const offset = Math.max(0, index - Math.floor(CELLS_PER_PAGE / 2)) * pitch;
 
   useEffect(() => {
@@ -50,13 +50,13 @@ export function DayStrip({ plans, today, unscheduledCount, selection, onSelect }
         hasScrolled.current = true;
       }}
     >
-      {plans.map((plan) => (
+      {days.map((day) => (
         <DayCell
-          key={plan.date}
-          plan={plan}
+          key={day.date}
+          {...day}
           width={width}
-          isToday={plan.date === today}
-          isSelected={plan.date === selection}
+          isToday={day.date === today}
+          isSelected={day.date === selection}
           onSelect={onSelect}
         />
       ))}
@@ -77,34 +77,37 @@ export function DayStrip({ plans, today, unscheduledCount, selection, onSelect }
 }
 
 type DayCellProps = Pick<Props, "onSelect"> &
-  Pick<CellProps, "width" | "isSelected"> & { plan: DayPlan; isToday: boolean };
+  Pick<CellProps, "width" | "isSelected"> &
+  StripDay & { isToday: boolean };
 
-const DayCell = memo(function DayCell({ plan, isToday, onSelect, ...props }: DayCellProps) {
+const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { date, dayNumber, cityId, hasLanding, width, isToday, isSelected, onSelect } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { getCity } = useCities();
-  const city = getCity(plan.stopDays.at(-1)?.cityId ?? "");
+  const city = getCity(cityId ?? "");
   const label = [
-    t("trips.dayNumber", { number: plan.dayNumber }),
-    format.date(plan.date, "weekdayDayMonth"),
+    t("trips.dayNumber", { number: dayNumber }),
+    format.date(date, "weekdayDayMonth"),
     city && format.name(city),
   ];
   return (
     <Cell
-      {...props}
+      width={width}
+      isSelected={isSelected}
       label={label.filter(Boolean).join(", ")}
-      caption={isToday ? t("itinerary.today") : format.date(plan.date, "weekday")}
-      number={Number(plan.date.slice(-2))}
+      caption={isToday ? t("itinerary.today") : format.date(date, "weekday")}
+      number={Number(date.slice(-2))}
       isHighlighted={isToday}
-      onPress={() => onSelect(plan.date)}
+      onPress={() => onSelect(date)}
     >
       {city && (
         <View style={styles.flagRing}>
           <Flag country={city.country} size={12} />
         </View>
       )}
-      {!city && plan.arrivals.length > 0 && (
-        <Icon icon={Plane} size={14} color={props.isSelected ? "onDark" : "muted"} />
+      {!city && hasLanding && (
+        <Icon icon={Plane} size={14} color={isSelected ? "onDark" : "muted"} />
       )}
     </Cell>
   );
@@ -128,7 +131,10 @@ function Cell({ label, caption, number, width, isSelected, isHighlighted, ...pro
       role="tab"
       accessibilityLabel={label}
       aria-selected={isSelected}
-      onPress={() => props.onPress()}
+      onPress={() => {
+        playSelectionHaptic();
+        props.onPress();
+      }}
       style={[styles.cell, { width }, isSelected && styles.selectedCell]}
     >
       <Text variant="caption" color={emphasis ?? "muted"} numberOfLines={1} adjustsFontSizeToFit>

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import MountainSnow from "lucide-react-native/icons/mountain-snow";
+import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { getCityDetailQuery } from "../../api/catalog";
 import type { Schemas } from "../../api/types";
@@ -47,7 +48,8 @@ export function DayTripSheet({ tripId, day, onClose }: Props) {
                   })}
                   trailing={
                     <Button
-                      label={t("itinerary.dayTrip.add")}
+                      label={t("guides.add")}
+                      icon={Plus}
                       accessibilityLabel={`${t("itinerary.dayTrip.add")}: ${format.name(area)}`}
                       variant="accentTint"
                       size="small"

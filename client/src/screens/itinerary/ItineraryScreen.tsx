@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import Inbox from "lucide-react-native/icons/inbox";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
@@ -10,11 +10,11 @@ import { DraftWithAiButton } from "../../components/ai/DraftWithAiButton";
 import { SyncBanner } from "../../components/SyncBanner";
 import { MemberAvatars } from "../../components/trip/TripHeading";
 import { TripView } from "../../components/trip/TripView";
-import { useDayPlans } from "../../hooks/useDayPlans";
+import { useDayPlan } from "../../hooks/useDayPlan";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
-import { useTripProgress } from "../../hooks/useTripProgress";
+import { useTripToday } from "../../hooks/useToday";
 import { canEditTrip, refreshTrip, type Trip } from "../../sync";
 import {
   BackButton,
@@ -31,8 +31,12 @@ import {
 import { DayActions } from "./DayActions";
 import { DayStrip, UNSCHEDULED } from "./DayStrip";
 import { DayView } from "./DayView";
+import { JumpButton } from "./JumpButton";
+import { listStripDays } from "./stripDays";
 import { UnscheduledView } from "./UnscheduledView";
 import { useAddFlow } from "./useAddFlow";
+
+const MIN_DAYS_WITH_JUMP_BUTTON = 15;
 
 /** Without `date`, it opens on today during the trip, and otherwise on the first day. */
 export function ItineraryScreen({ route }: StaticScreenProps<{ tripId: string; date?: string }>) {
@@ -52,14 +56,12 @@ function Itinerary({ trip, initialDate }: { trip: Trip; initialDate?: string }) 
   const scrollView = useAnimatedRef<Animated.ScrollView>();
   const pullToRefresh = usePullToRefresh(() => refreshTrip(trip.id));
   const { state, pendingCount } = useSyncStatus(trip.id);
-  const { today } = useTripProgress()(trip);
-  const plans = useDayPlans(trip);
+  const today = useTripToday(trip);
+  const days = useMemo(() => listStripDays(trip), [trip]);
   const [selection, setSelection] = useState(initialDate);
-
-  const plan =
-    selection === UNSCHEDULED
-      ? undefined
-      : (plans.find(({ date }) => date === (selection ?? today)) ?? plans[0]);
+  const findDate = (date: string) => days.find((day) => day.date === date)?.date;
+  const selectedPlan = useDayPlan(trip, findDate(selection ?? today) ?? trip.startDate);
+  const plan = selection === UNSCHEDULED ? undefined : selectedPlan;
   const { startAdding, sheet } = useAddFlow(trip.id, plan?.stopDays ?? []);
   const unscheduledItems = trip.dayItems.filter(({ date }) => date === null);
   const canEdit = canEditTrip(trip);
@@ -73,10 +75,16 @@ function Itinerary({ trip, initialDate }: { trip: Trip; initialDate?: string }) 
           title={t("itinerary.title")}
           subtitle={isOnline ? trip.title : t("itinerary.savedOnPhone")}
           leading={<BackButton variant="fill" />}
-          trailing={trip.members.length > 1 && <MemberAvatars members={trip.members} />}
+          trailing={
+            trip.days >= MIN_DAYS_WITH_JUMP_BUTTON ? (
+              <JumpButton stops={trip.stops} today={findDate(today)} onSelect={setSelection} />
+            ) : (
+              trip.members.length > 1 && <MemberAvatars members={trip.members} />
+            )
+          }
         />
         <DayStrip
-          plans={plans}
+          days={days}
           today={today}
           unscheduledCount={unscheduledItems.length}
           selection={plan?.date ?? UNSCHEDULED}

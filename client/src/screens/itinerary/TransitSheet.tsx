@@ -7,6 +7,7 @@ import { LineBadge } from "../../components/transit/LineBadge";
 import { useFormat } from "../../hooks/useFormat";
 import { useMapsApp } from "../../hooks/useMapsApp";
 import { Button, Column, Icon, Row, Sheet, Text } from "../../ui";
+import { preventWrap } from "../../utils/preventWrap";
 import type { LocalLeg } from "../../utils/timeline";
 
 export function TransitSheet({ leg, onClose }: { leg: LocalLeg; onClose: () => void }) {
@@ -45,7 +46,7 @@ function StepRow({ step, destinationName }: StepRowProps) {
       ? formatDistance(step.walkMeters, t, format)
       : t(`guides.transit.modes.${step.mode}`),
     step.direction && t("itinerary.leg.towards", { name: step.direction }),
-    step.stopCount && t("itinerary.leg.stops", { count: step.stopCount }),
+    step.stopCount && preventWrap(t("itinerary.leg.stops", { count: step.stopCount })),
     step.hasSeparateFare && t("itinerary.leg.separateFare"),
   ];
   return (

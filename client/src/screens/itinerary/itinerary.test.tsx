@@ -58,6 +58,15 @@ describe("Itinerary", () => {
     expect(await screen.findByText("Day 7 · Rome")).toBeOnTheScreen();
   });
 
+  it("jumps to the first day of a city on a long trip", async () => {
+    await openMonday(buildMayTrip({ days: 20 }));
+
+    fireEvent.press(screen.getByRole("button", { name: "Jump to a city" }));
+    fireEvent.press(await screen.findByRole("button", { name: /^Rome, / }));
+
+    expect(await screen.findByText("Day 6 · Interlaken → Rome")).toBeOnTheScreen();
+  });
+
   it("does not render a day again when an item of another day changes", async () => {
     await openMonday();
     DayWarnings.mockClear();
@@ -177,13 +186,20 @@ describe("On-Trip", () => {
     await waitFor(() => expect(fileStore.openFile.mock.lastCall[0]).toBe("file:///ticket.pdf"));
   });
 
-  it("asks for the position only on request, and works when it is denied", async () => {
+  it("opens without asking for the position", async () => {
     setClock("2027-05-10T18:30+02:00");
-    const { adapters } = await openScreen(OnTripScreen, TRIP);
-    const button = await screen.findByRole("button", { name: "Show my position" });
-    expect(adapters.locator.requestPermission).not.toHaveBeenCalled();
 
-    fireEvent.press(button);
+    const { adapters } = await openScreen(OnTripScreen, TRIP);
+
+    await screen.findByRole("button", { name: "Show my position" });
+    expect(adapters.locator.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it("works when the position is denied", async () => {
+    setClock("2027-05-10T18:30+02:00");
+    await openScreen(OnTripScreen, TRIP);
+
+    fireEvent.press(await screen.findByRole("button", { name: "Show my position" }));
 
     expect(await screen.findByText(/^Location is off/)).toBeOnTheScreen();
     expect(screen.getByText("Now · until 20:00")).toBeOnTheScreen();

@@ -20,8 +20,9 @@ export function FocusCard({ tripId, row, progress }: Props) {
   const status = isCurrent
     ? [t("onTrip.now"), row.endTime && t("onTrip.until", { time: row.endTime })]
     : [row === progress.next && t("onTrip.next"), row.time];
-  const bookings = listSegments(row).filter((segment) => segment.status === "booked");
-  const booking = bookings.find(({ files }) => files.length > 0) ?? bookings[0];
+  const segments = listSegments(row);
+  const bookings = segments.filter((segment) => segment.status === "booked");
+  const booking = bookings.find(({ files }) => files.length > 0) ?? bookings[0] ?? segments[0];
   const references = bookings.map(({ reference }) => reference).filter(Boolean);
   const isWalk = row.kind === "item" && row.entry.inboundLeg?.transit?.kind === "walk";
 

@@ -19,7 +19,8 @@ export function TicketButton({ tripId, segment, isShort, ...props }: Props) {
   const openFile = useOpenFile();
   const path = { tripId, segmentId: segment.id };
   const [file, secondFile] = segment.files;
-  const label = t(file ? "onTrip.showTicket" : "onTrip.showBooking");
+  const labelWithoutFile = segment.status === "booked" ? "onTrip.showBooking" : "bookings.bookNow";
+  const label = t(file ? "onTrip.showTicket" : labelWithoutFile);
   return (
     <Button
       {...props}

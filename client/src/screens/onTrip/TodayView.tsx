@@ -17,6 +17,7 @@ import {
   IconTile,
   ListCard,
   ListRow,
+  playSelectionHaptic,
   Row,
   Text,
 } from "../../ui";
@@ -47,6 +48,7 @@ export function TodayView({ trip, plan, now }: { trip: Trip; plan: DayPlan; now:
   const isFollowing = isCenteredOnPosition && position !== null;
 
   function focusRow(rowId: string): void {
+    playSelectionHaptic();
     // The live row is not remembered, so that the card follows the clock again.
     setTappedRowId(rowId === liveRow?.id ? undefined : rowId);
     setIsCenteredOnPosition(false);
