@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Flag } from "../../components/Flag";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
-import { colors, Icon, playSelectionHaptic, radii, SCREEN_MARGIN, Text, Touchable } from "../../ui";
+import { colors, Icon, radii, SCREEN_MARGIN, Text, Touchable } from "../../ui";
 import type { StripDay } from "./stripDays";
 
 export const UNSCHEDULED = "unscheduled";
@@ -131,10 +131,7 @@ function Cell({ label, caption, number, width, isSelected, isHighlighted, ...pro
       role="tab"
       accessibilityLabel={label}
       aria-selected={isSelected}
-      onPress={() => {
-        playSelectionHaptic();
-        props.onPress();
-      }}
+      onPress={() => props.onPress()}
       style={[styles.cell, { width }, isSelected && styles.selectedCell]}
     >
       <Text variant="caption" color={emphasis ?? "muted"} numberOfLines={1} adjustsFontSizeToFit>

@@ -41,6 +41,7 @@ export function AgendaList({ rows, progress, focusedRow, onFocus }: Props) {
       <Touchable
         key={row.id}
         accessibilityLabel={[tag, row.time, title, hint].filter(Boolean).join(", ")}
+        hasHaptic
         style={styles.row}
         onPress={() => onFocus(row.id)}
       >

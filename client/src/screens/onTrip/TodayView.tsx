@@ -17,7 +17,6 @@ import {
   IconTile,
   ListCard,
   ListRow,
-  playSelectionHaptic,
   Row,
   Text,
 } from "../../ui";
@@ -48,7 +47,6 @@ export function TodayView({ trip, plan, now }: { trip: Trip; plan: DayPlan; now:
   const isFollowing = isCenteredOnPosition && position !== null;
 
   function focusRow(rowId: string): void {
-    playSelectionHaptic();
     // The live row is not remembered, so that the card follows the clock again.
     setTappedRowId(rowId === liveRow?.id ? undefined : rowId);
     setIsCenteredOnPosition(false);

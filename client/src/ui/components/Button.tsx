@@ -59,7 +59,8 @@ export function Button({ variant = "primary", size = "large", ...props }: Button
         styles.button,
         {
           minHeight: metrics.height,
-          paddingHorizontal: metrics.padding,
+          // A button that stretches gives the space to its label.
+          paddingHorizontal: props.flex ? 8 : metrics.padding,
           backgroundColor: background,
         },
         border ? { borderWidth: 1, borderColor: border } : null,
