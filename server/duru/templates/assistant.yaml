@@ -55,6 +55,10 @@ passNote: {en: "These are second-class estimates for your whole party.", ko: "�
 swissPassNote: {en: "Swiss passes depend on your mountain trips. The quote compares them.", ko: "스위스 패스는 산악 일정에 따라 달라요. 견적에서 비교해 보세요."}
 estimatedTotal: {en: "My estimate for this trip is {total}, or {each} a person.", ko: "이 여행의 예상 비용은 {total}, 1인당 {each}이에요."}
 quotedTotal: {en: "Your quote estimates {total}, or {each} a person.", ko: "견적 기준 예상 비용은 {total}, 1인당 {each}이에요."}
+oneTraveller: {en: "1 traveller", ko: "1명"}
+travellers: {en: "{count} travellers", ko: "{count}명"}
+withinBudget: {en: "{budget} for {party} covers flights, stays and transport, and leaves about {difference} for meals and sights.", ko: "{party} 예산 {budget}이면 항공, 숙소, 이동 비용을 내고 식비와 입장료로 약 {difference}이 남아요."}
+overBudget: {en: "{budget} for {party} is about {difference} short, before meals and sights.", ko: "{party} 예산 {budget}으로는 식비와 입장료를 빼고도 약 {difference}이 모자라요."}
 flightsCost: {en: "Flights: {amount}", ko: "항공: {amount}"}
 staysCost: {en: "Stays: {amount}", ko: "숙소: {amount}"}
 transportCost: {en: "Between cities: {amount}", ko: "도시 간 이동: {amount}"}

@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable
 from typing import Any
 
+from duru.assistant.matching.amounts import find_amount
 from duru.assistant.matching.mentions import Mentions
 from duru.assistant.matching.quantities import find_date, find_day_number, find_night_counts
 from duru.assistant.matching.regions import find_airport, find_country
@@ -72,6 +73,13 @@ RELATIVE_PATTERN = (
 ABSOLUTE_PATTERN = (
     r"\bto (\d|one|two|three|four|five|six)|instead of|[박일틀흘루]으?로|박만 [하해할]"
 )
+PER_PERSON_PATTERN = r"\b(each|apiece|(per|a) (person|head)|pp)\b|인당|각자|한 ?(명|사람)에"
+# An amount beside one of these is not the budget of the whole trip.
+PARTIAL_BUDGET_PATTERN = (
+    r"\b((per|a|each) (day|night)|daily|food|meals?|hotels?|stays|flights?|shopping|souvenirs?"
+    r"|spending money|cash|save|cut)\b"
+    r"|하루|1박에|박당|식비|밥값|숙[소박]|호텔|항공|비행기|쇼핑|현금|용돈|절약|아끼|줄이"
+)
 
 
 def extract_arguments(context: ToolContext, tool_name: str, mentions: Mentions) -> Arguments:
@@ -122,6 +130,17 @@ def _extract_journey(context: ToolContext, mentions: Mentions) -> Arguments:
 
 def _extract_booking_search(_context: ToolContext, mentions: Mentions) -> Arguments:
     return {"types": _list_matches(SEGMENT_TYPE_PATTERNS, mentions.masked_text)}
+
+
+def _extract_budget(context: ToolContext, mentions: Mentions) -> Arguments:
+    text = mentions.masked_text
+    amount = find_amount(text)
+    if amount is None or not amount.value or re.search(PARTIAL_BUDGET_PATTERN, text):
+        return {}
+    if mentions.locations and set(_list_city_ids(mentions)) != set(context.city_ids):
+        return {}
+    is_per_person = bool(re.search(PER_PERSON_PATTERN, text))
+    return {"budget": amount.value, "currency": amount.currency, "is_per_person": is_per_person}
 
 
 def _extract_entry_question(context: ToolContext, mentions: Mentions) -> Arguments:
@@ -209,6 +228,7 @@ EXTRACTORS: dict[str, Callable[[ToolContext, Mentions], Arguments]] = {
     "find_places": _extract_place_search,
     "find_directions": _extract_journey,
     "list_next_bookings": _extract_booking_search,
+    "estimate_cost": _extract_budget,
     "get_entry_rules": _extract_entry_question,
     "check_pace": _extract_pace_question,
     "add_city": _extract_addition,

@@ -6,6 +6,7 @@ terms:
   name: '@stop|@city|@place'
   count: '\d+|\b(?:an?|one|two|three|four|five|six|seven|a couple of|a few)\b'
   nights: '\d+ ?박|\d+ ?일(?! ?차|째|정)|하루|하룻밤|이틀|사흘|나흘|닷새|(?:한|두|세|네) ?(?:밤|박)|일박|며칠'
+  money: '[₩€$] ?\d|\b(?:\d[\d,.]*|one|two|three|four|five|six|seven|eight|nine|ten) ?(?:million|mil\b|[mk]? ?(?:won|krw|eur|euros?|usd|dollars?)\b)|[\d천백십] ?만 ?원|\d{3} ?만|[천백] ?만 ?(?:으로|이면)|\d ?(?:원|유로|달러)'
   day: '\bday ?(?:\d+|one|two|three|four|five|six|seven)\b|\b(?:first|second|third|fourth|fifth|sixth|last|final|free|full|empty|arrival|\d+(?:st|nd|rd|th)) (?:full )?day\b|\b(?:mon|tues|wednes|thurs|fri|satur|sun)day\b|\btomorrow|\btoday|\bthe \d+(?:st|nd|rd|th)\b|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d|\d (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\d+ ?일 ?(?:차|째)|(?:첫|첫째|둘째|셋째|넷째|다섯째|마지막|번째|도착|도착한|도착하는|비는|빈) ?날|이튿날|[월화수목금토일]요일|내일|오늘|모레|\d+ ?월 ?\d+ ?일'
 tools:
   none:
@@ -48,6 +49,8 @@ tools:
     - [2, '\b(reduce|lower|cut|trim)\b.*\b(costs?|budget|price|spending)', '(비용|예산|경비|돈|지출|비).{0,6}(줄|낮)']
     - [4.5, '\b(million|\d+k?) won\b|\ball.in\b|\bless (pricey|expensive)|\bcheap(est)?\b.*\b(trip|make)|\bsplurg',
        '(많이|얼마) ?나가|\d ?(백|천)? ?만(으로|이면)|가성비 ?있게|부담']
+    - [5, '<money>']
+    - [5, '\b(budget|money)\b.*\b(enough|sufficient|realistic)|\benough money', '(예산|돈|경비).{0,8}(충분|부족|모자[라랄]|적당|빠듯)']
   check_pace:
     - [6, '\b(pace|pacing|rushed|rushing|hectic|exhausting|exhausted|tiring|tired|ambitious|realistic|doable|feasible|manageable|sensible|overkill|overdoing|cramming|crammed|burn(ed|t)? ?out|overpacked|overloaded|breathing room|downtime|worn out)\b|\btoo (much|many|fast|tight|packed|busy|short|long|slow|little|few|full|intense)\b',
        '빡빡|빡세|빡센|빡셀|빠듯|무리|타이트|강행군|페이스|힘들|힘든|피곤|지치|지칠|벅차|벅찰|버거|소화|체력|현실적|욕심|촉박|널널|루즈|너무 ?(많|짧|길|빠르|바쁘|바빠|자주|적|긴)']

@@ -1,7 +1,11 @@
 """What the trip costs, where to save, and whether a pass pays."""
 
 from collections.abc import Iterator
+from decimal import Decimal
 
+from pydantic import BaseModel, Field
+
+from duru.assistant.matching.amounts import Currency
 from duru.assistant.schemas import AssistantReply
 from duru.assistant.tools.context import ToolContext
 from duru.assistant.wording import join_lines
@@ -14,6 +18,14 @@ from duru.quotes.providers import get_price_provider
 from duru.quotes.repository import list_latest_ready_quotes
 from duru.quotes.schemas import EurailRequest
 from duru.quotes.selection import build_default_selection, compute_totals
+
+
+class CostQuestion(BaseModel):
+    budget: Decimal | None = Field(
+        default=None, gt=0, description="For the whole trip. The total is compared with it."
+    )
+    currency: Currency = "KRW"
+    is_per_person: bool = False
 
 
 def compare_passes(context: ToolContext, _arguments: object) -> AssistantReply:
@@ -38,7 +50,7 @@ def compare_passes(context: ToolContext, _arguments: object) -> AssistantReply:
     return AssistantReply(text="\n".join(lines), screens=["eurail", "quote"])
 
 
-def estimate_cost(context: ToolContext, _arguments: object) -> AssistantReply:
+def estimate_cost(context: ToolContext, question: CostQuestion) -> AssistantReply:
     """Give the trip's estimated total for flights, stays and transport, and ways to save."""
     wording = context.wording
     content, selection, is_quoted = _get_prices(context)
@@ -61,7 +73,26 @@ def estimate_cost(context: ToolContext, _arguments: object) -> AssistantReply:
         if amount > 0
     ]
     saving_text = join_lines(wording.translate("savings" if savings else "noSavings"), savings)
-    return AssistantReply(text=f"{text}\n\n{saving_text}", screens=["quote"])
+    verdict = _compare_budget(context, question, totals.total_krw)
+    paragraphs = filter(None, [verdict, text, saving_text])
+    return AssistantReply(text="\n\n".join(paragraphs), screens=["quote"])
+
+
+def _compare_budget(context: ToolContext, question: CostQuestion, total_krw: int) -> str | None:
+    if question.budget is None:
+        return None
+    wording, traveller_count = context.wording, len(context.trip.party.ages)
+    budget_krw = get_rates().convert_to_won(question.budget, question.currency)
+    if question.is_per_person:
+        budget_krw *= traveller_count
+    return wording.translate(
+        "withinBudget" if budget_krw >= total_krw else "overBudget",
+        budget=wording.format_won(budget_krw),
+        party=wording.translate(
+            "oneTraveller" if traveller_count == 1 else "travellers", count=traveller_count
+        ),
+        difference=wording.format_won(abs(budget_krw - total_krw)),
+    )
 
 
 def _get_prices(context: ToolContext) -> tuple[QuoteContent, QuoteSelection, bool]:

@@ -38,7 +38,7 @@ TOOLS = {
         Tool(places.find_places, places.PlaceSearch),
         Tool(directions.find_directions, directions.Journey),
         Tool(costs.compare_passes),
-        Tool(costs.estimate_cost),
+        Tool(costs.estimate_cost, costs.CostQuestion),
         Tool(preparation.list_next_bookings, preparation.BookingSearch),
         Tool(preparation.get_entry_rules, preparation.EntryQuestion),
         Tool(pace.check_pace, pace.PaceQuestion),
