@@ -44,6 +44,7 @@ test("account", async ({ page, t, capture }) => {
     ["notification-settings", t("account.notifications.title"), t("common.back")],
     ["credits", t("credits.title"), t("common.back")],
     ["terms", t("legal.terms.title"), t("common.back")],
+    ["help", t("legal.support.title"), t("common.back")],
     ["sign-out", t("account.signOut.action"), t("common.cancel")],
     ["delete-account", t("account.deletion.title"), t("common.back")],
   ];

@@ -27,6 +27,7 @@ def create_dev_settings(**overrides: object) -> Settings:
         "smtp_port": get_mail_sink_port(),
         "smtp_use_tls": False,
         "mail_sender": "Duru <no-reply@example.com>",
+        "support_email": "support@example.com",
         # End-to-end tests sign in many times from one address.
         "sign_in_rate_limit": "1000/minute",
         "email_rate_limit": "30/minute",

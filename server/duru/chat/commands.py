@@ -2,9 +2,7 @@
 
 import click
 
-from duru.accounts.commands import cli
-from duru.accounts.models import UserRow
-from duru.accounts.repository import find_user_by_email
+from duru.accounts.commands import cli, get_user_by_email
 from duru.accounts.schemas import normalize_email
 from duru.chat.planners import revoke_planner
 from duru.core.database import db
@@ -14,7 +12,7 @@ from duru.core.database import db
 @click.argument("email", type=normalize_email)
 def run_grant_planner(email: str) -> None:
     """Give the planner role to the user with EMAIL."""
-    _get_user(email).is_planner = True
+    get_user_by_email(email).is_planner = True
     db.session.commit()
     click.echo(f"{email} is now a planner.")
 
@@ -23,13 +21,6 @@ def run_grant_planner(email: str) -> None:
 @click.argument("email", type=normalize_email)
 def run_revoke_planner(email: str) -> None:
     """Remove the planner role from the user with EMAIL, and reassign their trips."""
-    unassigned_count = revoke_planner(_get_user(email))
+    unassigned_count = revoke_planner(get_user_by_email(email))
     db.session.commit()
     click.echo(f"{email} is no longer a planner. Trips left without one: {unassigned_count}.")
-
-
-def _get_user(email: str) -> UserRow:
-    user = find_user_by_email(email)
-    if user is None:
-        raise click.ClickException(f"No user has the email {email!r}; they must sign in first.")
-    return user

@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from email.utils import parseaddr
 
 from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
@@ -29,7 +30,12 @@ def init_mail(app: Flask, settings: Settings) -> None:
     Mail(app)
 
 
-def send_mail(recipient: str, subject: str, text: str, html: str) -> None:
+def get_support_email() -> str:
+    settings = get_settings()
+    return settings.support_email or parseaddr(settings.mail_sender)[1]
+
+
+def send_mail(recipient: str, subject: str, text: str, html: str | None = None) -> None:
     """Blocks on the SMTP server, so call it only from a job."""
     with SmtpConnection(current_app.extensions["mail"]) as connection:
         connection.send(Message(subject, [recipient], body=text, html=html))

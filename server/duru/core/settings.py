@@ -41,6 +41,8 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+    # Shown to users, and receives their reports. While it is unset, the sender's address serves.
+    support_email: str | None = None
 
     # A store without settings refuses purchases; one with partial settings stops the process.
     app_store: AppStoreSettings | None = None

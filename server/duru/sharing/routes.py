@@ -6,10 +6,10 @@ from duru.accounts.authentication import get_current_user
 from duru.core.http import (
     allow_guests,
     create_blueprint,
-    get_request_language,
     make_empty_response,
     make_json_response,
 )
+from duru.core.pages import HTML_RESPONSE, PageQuery, make_page_response
 from duru.core.rate_limits import limit_guest_calls
 from duru.sharing import service
 from duru.sharing.page import render_share_page
@@ -18,7 +18,6 @@ from duru.sharing.schemas import (
     MemberPath,
     ShareLink,
     ShareLinkChanges,
-    SharePageQuery,
     ShareTokenPath,
 )
 from duru.trip_details.schemas import TripDetail
@@ -29,16 +28,6 @@ blueprint = create_blueprint("sharing", __name__)
 
 FONTS_DIRECTORY = Path(__file__).parent / "fonts"
 FONT_MAX_AGE_SECONDS = 30 * 24 * 60 * 60
-HTML_RESPONSE = {"content": {"text/html": {}}}
-# The page's address holds the token, so it is neither indexed, stored nor sent as a referrer.
-PAGE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": (
-        "default-src 'none'; img-src 'self'; font-src 'self'; style-src 'unsafe-inline'"
-    ),
-    "Referrer-Policy": "no-referrer",
-    "X-Robots-Tag": "noindex",
-}
 
 
 @blueprint.post("/trips/<tripId>/share", responses={200: ShareLink})
@@ -61,10 +50,10 @@ def reset_link(path: TripPath) -> Response:
 @blueprint.get("/share/<token>", responses={200: HTML_RESPONSE, 404: HTML_RESPONSE})
 @allow_guests
 @limit_guest_calls
-def get_share_page(path: ShareTokenPath, query: SharePageQuery) -> Response:
+def get_share_page(path: ShareTokenPath, query: PageQuery) -> Response:
     trip = service.find_shared_trip(path.token)
-    page = render_share_page(trip, path.token, query.lang or get_request_language())
-    return Response(page, 200 if trip else 404, PAGE_HEADERS, mimetype="text/html")
+    page = render_share_page(trip, path.token, query.get_language())
+    return make_page_response(page, 200 if trip else 404)
 
 
 @blueprint.get("/fonts/<fontId>.woff2", responses={200: {"content": {"font/woff2": {}}}})

@@ -1,17 +1,12 @@
 from uuid import UUID
 
-from duru.core.schemas import ApiModel, Language, Slug
+from duru.core.schemas import ApiModel, Slug
 from duru.trips.permissions import ShareRole
 from duru.trips.schemas import TripPath
 
 
 class ShareTokenPath(ApiModel):
     token: str
-
-
-class SharePageQuery(ApiModel):
-    # Overrides Accept-Language.
-    lang: Language | None = None
 
 
 class FontPath(ApiModel):

@@ -1,3 +1,5 @@
+{% extends "page_layout.html" %}
+
 {% macro format_name(record) -%}
   {{ record.name_ko if language == "ko" and record.name_ko else record.name }}
 {%- endmacro %}
@@ -27,24 +29,16 @@
   </ol>
 {% endmacro -%}
 
-<!doctype html>
-<html lang="{{ language }}">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>{{ trip.title if trip else t("missingTitle") }} · Duru</title>
+{% block title %}{{ trip.title if trip else t("missingTitle") }}{% endblock %}
+
+{% block head %}
   {% if trip %}
     <meta property="og:title" content="{{ trip.title }}">
     <meta property="og:description" content="{% for city in cities %}{{ format_name(city) }}{{ ' → ' if not loop.last }}{% endfor %}">
   {% endif %}
-  <style>{% include "share_page.css" %}</style>
-</head>
-<body>
-  <nav>
-    <span class="wordmark">duru<span>.</span></span>
-    <a href="?lang={{ 'en' if language == 'ko' else 'ko' }}">{{ t("otherLanguage") }}</a>
-  </nav>
-  <main>
+{% endblock %}
+
+{% block content %}
   {% if trip %}
     <div class="cover">
       {% for city in (cities | unique(attribute="id") | list)[:4] %}
@@ -115,6 +109,4 @@
       <p class="muted spaced">{{ t("missingText") }}</p>
     </section>
   {% endif %}
-  </main>
-</body>
-</html>
+{% endblock %}

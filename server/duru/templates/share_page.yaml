@@ -1,5 +1,4 @@
-otherLanguage: {en: 한국어, ko: English}
-sharedBy: {en: "Shared by {name}", ko: "{name} 님이 공유한 여행"}
+sharedBy: {en: "Shared by {name}", ko: "{name}님이 공유한 여행"}
 length: {en: "{days} days", ko: "{nights}박 {days}일"}
 oneDay: {en: 1 day, ko: 당일}
 solo: {en: Solo, ko: 혼자}

@@ -45,3 +45,10 @@ def test_no_foreign_key_can_block_a_deletion(app):
                     blocking_keys.append(str(key.parent))
 
     assert blocking_keys == []
+
+
+def test_operator_deletes_an_account_by_its_email(app, user, trip):
+    result = app.test_cli_runner().invoke(args=["accounts", "delete", user.email, "--yes"])
+
+    assert result.exit_code == 0, result.output
+    assert user.client.get("/me").status_code == 401

@@ -79,7 +79,7 @@ export const signIn = defineMessages({
       skip: "건너뛰기",
     },
     linked: {
-      title: "{{name}} 님, 다시 만나 반가워요",
+      title: "{{name}}님, 다시 만나 반가워요",
       message: "이전 플래너에서 쓰던 계정을 찾아 {{email}} 계정에 연결했어요.",
     },
     errors: {

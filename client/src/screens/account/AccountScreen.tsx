@@ -4,6 +4,7 @@ import Bell from "lucide-react-native/icons/bell";
 import FileText from "lucide-react-native/icons/file-text";
 import Info from "lucide-react-native/icons/info";
 import Languages from "lucide-react-native/icons/languages";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +18,12 @@ import { CommunityCard } from "./CommunityCard";
 import { LanguageSheet } from "./LanguageSheet";
 import { PacksCard } from "./PacksCard";
 import { GuestCard, ProfileCard } from "./ProfileCard";
+
+const DOCUMENTS = [
+  { document: "support", icon: LifeBuoy },
+  { document: "terms", icon: FileText },
+  { document: "privacy", icon: ShieldCheck },
+] as const;
 
 export function AccountScreen() {
   const { t } = useTranslation();
@@ -49,20 +56,18 @@ export function AccountScreen() {
         </ListCard>
         {user && <CommunityCard user={user} />}
         <ListCard inset={48}>
+          {DOCUMENTS.map(({ document, icon }) => (
+            <ListRow
+              key={document}
+              icon={icon}
+              title={t(`legal.${document}.title`)}
+              onPress={() => navigation.navigate("Legal", { document })}
+            />
+          ))}
           <ListRow
             icon={Info}
             title={t("credits.title")}
             onPress={() => navigation.navigate("Credits")}
-          />
-          <ListRow
-            icon={FileText}
-            title={t("legal.terms.title")}
-            onPress={() => navigation.navigate("Legal", { document: "terms" })}
-          />
-          <ListRow
-            icon={ShieldCheck}
-            title={t("legal.privacy.title")}
-            onPress={() => navigation.navigate("Legal", { document: "privacy" })}
           />
         </ListCard>
         {user && <AccountActions />}

@@ -8,6 +8,7 @@ import { PosterFan } from "../../components/PostcardScreen";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { Button, Column, IllustratedMessage, TextField } from "../../ui";
+import { TermsNotice } from "./TermsNotice";
 import { useRequestCode } from "./useSignIn";
 
 // Catches slips only; the server decides what an address is.
@@ -74,6 +75,7 @@ export function EmailStep({ initialEmail, message, onCodeSent }: Props) {
           isLoading={request.isPending}
           onPress={submitEmail}
         />
+        <TermsNotice />
       </Column>
     </>
   );
