@@ -24,6 +24,10 @@ export function askQuestion(body: Schemas["AssistantQuestion"]): Promise<Exchang
   return sendRequest("post", "/chat", { body });
 }
 
+export function reportExchange(callId: string): Promise<void> {
+  return sendRequest("post", "/chat/{callId}/report", { path: { callId } });
+}
+
 export function listExchanges(tripId: string, cursor?: string): Promise<AssistantHistory> {
   return sendRequest("get", "/trips/{tripId}/assistant-chat", {
     path: { tripId },

@@ -13,6 +13,7 @@ from duru.assistant.schemas import (
     LatestItineraryDraft,
 )
 from duru.core.http import create_blueprint, make_empty_response, make_json_response
+from duru.core.rate_limits import limiter
 from duru.trips.schemas import TripPath
 
 blueprint = create_blueprint("assistant", __name__)
@@ -44,6 +45,14 @@ def ask_question(body: AssistantQuestion) -> Response:
 @blueprint.get("/chat/<callId>", responses={200: AssistantExchange})
 def get_exchange(path: AiCallPath) -> Response:
     return make_json_response(service.get_exchange(path.call_id, get_current_user().id))
+
+
+@blueprint.post("/chat/<callId>/report", responses={204: None})
+@limiter.limit("10/day", key_func=lambda: str(get_current_user().id))
+def report_exchange(path: AiCallPath) -> Response:
+    """Mail the question and its answer to the operator."""
+    service.report_exchange(path.call_id, get_current_user().id)
+    return make_empty_response()
 
 
 @blueprint.get("/trips/<tripId>/assistant-chat", responses={200: AssistantHistory})

@@ -15,7 +15,7 @@ from duru.assistant.schemas import (
     ItineraryDraft,
     LatestItineraryDraft,
 )
-from duru.assistant.tasks import run_ai_call
+from duru.assistant.tasks import run_ai_call, send_answer_report
 from duru.billing.usage import reserve_ai_call
 from duru.core.clock import get_now
 from duru.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -72,6 +72,12 @@ def ask_question(user_id: UUID, question: AssistantQuestion) -> AssistantExchang
 
 def get_exchange(call_id: UUID, user_id: UUID) -> AssistantExchange:
     return _build_exchange(_get_own_call(call_id, user_id, "chat"))
+
+
+def report_exchange(call_id: UUID, user_id: UUID) -> None:
+    if _get_own_call(call_id, user_id, "chat").status != "ready":
+        raise NotFoundError(f"Call {call_id} has no answer.")
+    enqueue_job(send_answer_report.s(str(call_id)))
 
 
 def list_exchanges(trip_id: UUID, user_id: UUID, cursor: UUID | None) -> AssistantHistory:

@@ -5,12 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import Row
 
+from duru.accounts.repository import get_user
 from duru.core.clock import get_now
 from duru.core.errors import ConflictError, ForbiddenError
 from duru.explore.errors import CommentNotFoundError, TooManyRepliesError
 from duru.explore.public_trips import get_visible_trip
 from duru.explore.repositories import comments as repository
 from duru.explore.schemas import Comment, CommentList, CommentRequest, CommentThread
+from duru.explore.word_filter import check_public_text
 from duru.notifications.schemas import NotificationKind
 from duru.notifications.service import create_notification, erase_excerpts, mark_subject_read
 
@@ -45,6 +47,7 @@ def get_visible_comment(trip_id: UUID, comment_id: UUID, viewer_id: UUID | None)
 def create_comment(trip_id: UUID, user_id: UUID, request: CommentRequest) -> Comment:
     """A reply to a reply joins the same thread, and notifies the author of that reply."""
     trip = get_visible_trip(trip_id, user_id)
+    check_public_text(text=request.text, displayName=get_user(user_id).display_name)
     parent = get_visible_comment(trip_id, request.parent_id, user_id) if request.parent_id else None
     thread_id = (parent.parent_id or parent.id) if parent else None
     is_new = repository.insert_comment(

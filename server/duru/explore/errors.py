@@ -27,6 +27,10 @@ class NoCurrentQuoteError(ConflictError):
     code = "no_current_quote"
 
 
+class BlockedWordError(InvalidInputError):
+    code = "blocked_word"
+
+
 class TooManyRepliesError(InvalidInputError):
     code = "too_many_replies"
 

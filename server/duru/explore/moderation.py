@@ -4,6 +4,7 @@ from uuid import UUID
 
 from duru.accounts.user import CurrentUser
 from duru.core.errors import ForbiddenError, InvalidInputError, NotFoundError
+from duru.core.jobs import enqueue_job
 from duru.explore.comments import erase_comment, get_visible_comment
 from duru.explore.errors import TooManyBlocksError
 from duru.explore.public_trips import get_visible_trip
@@ -18,6 +19,7 @@ from duru.explore.schemas import (
     ReportRequest,
     ResolutionRequest,
 )
+from duru.explore.tasks import send_report_notice
 from duru.notifications.service import delete_actor_notifications
 
 MAX_BLOCK_COUNT = 1000
@@ -44,7 +46,8 @@ def list_blocks(user_id: UUID) -> BlockList:
 
 def report_content(user_id: UUID, request: ReportRequest) -> None:
     _get_other_author_id(user_id, request)
-    reports.insert_report(user_id, request)
+    if reports.insert_report(user_id, request):
+        enqueue_job(send_report_notice.s(request.reason))
 
 
 def get_report_queue(user: CurrentUser) -> ReportQueue:

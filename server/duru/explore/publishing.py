@@ -8,6 +8,7 @@ from duru.explore.models import PublicationRow
 from duru.explore.public_trips import build_public_trip
 from duru.explore.repositories import publications
 from duru.explore.schemas import PublicationPreview, PublicRoute, SharedQuote, VisibilityRequest
+from duru.explore.word_filter import check_public_text
 from duru.quotes.service import find_latest_quote
 from duru.trips.access import change_trip, get_trip, publish_change
 from duru.trips.content import Trip
@@ -46,6 +47,7 @@ def _save_publication(trip: Trip, shares_quote: bool) -> None:
     publication = publications.find_publication(trip.id) or PublicationRow(trip_id=trip.id)
     if publication.is_removed:
         raise PublicationRemovedError(f"Staff removed trip {trip.id} from Explore.")
+    check_public_text(title=trip.title, displayName=trip.members[0].display_name)
     if trip.visibility == "private":
         publication.published_at = get_now()
     publication.quote = publication.quoted_route = None

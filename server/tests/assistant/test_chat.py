@@ -220,3 +220,12 @@ def test_export_holds_the_users_questions(ai_user, trip):
     ask(ai_user, trip, "Visa?")
 
     assert [call["request"]["text"] for call in export_records(ai_user)["aiCalls"]] == ["Visa?"]
+
+
+def test_reported_answer_is_mailed_to_support(ai_user, trip, settings, mail_sink):
+    exchange = ask(ai_user, trip, "Do I need a visa?")
+
+    ai_user.client.post(f"/chat/{exchange['id']}/report")
+
+    [message] = mail_sink.list_messages(settings.support_email)
+    assert "No visa for the Schengen area" in message.text

@@ -124,3 +124,10 @@ def test_removed_trip_stays_with_its_owner_and_cannot_be_published(
 
 def test_staff_cannot_remove_unreported_content(staff, spam):
     assert resolve_reports(staff, spam, "removed").status_code == 404
+
+
+def test_repeated_report_mails_support_once(user, spam, settings, mail_sink):
+    report_content(user, spam)
+    report_content(user, spam)
+
+    assert len(mail_sink.list_messages(settings.support_email)) == 1

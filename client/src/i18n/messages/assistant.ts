@@ -36,6 +36,12 @@ export const assistant = defineMessages({
       removed: "Removed",
       outdated: "The trip has changed since. Ask again for a new proposal.",
     },
+    report: {
+      label: "Report this answer",
+      title: "Report this answer?",
+      message:
+        "If it’s wrong or offensive, our team gets it with your question, without your name.",
+    },
     clear: {
       label: "Clear chat",
       title: "Clear this chat?",
@@ -72,6 +78,11 @@ export const assistant = defineMessages({
       added: "추가",
       removed: "제외",
       outdated: "그사이 여행이 바뀌었어요. 다시 물어보면 새로 제안해 드려요.",
+    },
+    report: {
+      label: "답변 신고",
+      title: "이 답변을 신고할까요?",
+      message: "틀리거나 불쾌한 답변을 알려 주세요. 질문과 답변만 이름 없이 운영팀에 전달돼요.",
     },
     clear: {
       label: "대화 지우기",

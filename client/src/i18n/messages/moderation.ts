@@ -46,6 +46,7 @@ export const moderation = defineMessages({
       removeMessage: "This can’t be undone.",
     },
     errors: {
+      blocked_word: "This can’t be posted with offensive words. Check the text and your name.",
       too_many_blocks: "You can block up to 1,000 people. Unblock someone in Account first.",
     },
   },
@@ -92,6 +93,7 @@ export const moderation = defineMessages({
       removeMessage: "되돌릴 수 없어요.",
     },
     errors: {
+      blocked_word: "불쾌한 표현이 있어 올릴 수 없어요. 내용과 닉네임을 확인해 주세요.",
       too_many_blocks: "1,000명까지 차단할 수 있어요. 계정에서 먼저 차단을 해제해 주세요.",
     },
   },

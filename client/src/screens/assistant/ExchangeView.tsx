@@ -8,6 +8,7 @@ import { Bubble } from "../../components/chat/Bubble";
 import type { Trip } from "../../sync";
 import { Button, Column, foregrounds, Row, Text } from "../../ui";
 import { DayProposalCard, RouteProposalCard } from "./ProposalCards";
+import { ReportAnswerButton } from "./ReportAnswerButton";
 import { SuggestedPlaces } from "./SuggestedPlaces";
 
 const ROUTE_BY_SCREEN = {
@@ -46,32 +47,37 @@ export function ExchangeView({ trip, exchange, canRetry, onRetry }: Props) {
           </Row>
         </Bubble>
       )}
-      {exchange.reply && <Reply trip={trip} reply={exchange.reply} />}
+      {exchange.reply && <Reply trip={trip} exchangeId={exchange.id} reply={exchange.reply} />}
     </Column>
   );
 }
 
-function Reply({ trip, reply }: { trip: Trip; reply: NonNullable<Exchange["reply"]> }) {
+type ReplyProps = { trip: Trip; exchangeId: string; reply: NonNullable<Exchange["reply"]> };
+
+function Reply({ trip, exchangeId, reply }: ReplyProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
-      <Bubble isOwn={false} text={reply.text}>
-        {reply.screens.length > 0 && (
-          <Row gap={8} wrap>
-            {reply.screens.map((screen) => (
-              <Button
-                key={screen}
-                label={t(`assistant.screens.${screen}`)}
-                trailingIcon={ChevronRight}
-                variant="ai"
-                size="small"
-                onPress={() => navigation.navigate(ROUTE_BY_SCREEN[screen], { tripId: trip.id })}
-              />
-            ))}
-          </Row>
-        )}
-      </Bubble>
+      <Row gap={8} align="flex-end">
+        <Bubble isOwn={false} text={reply.text}>
+          {reply.screens.length > 0 && (
+            <Row gap={8} wrap>
+              {reply.screens.map((screen) => (
+                <Button
+                  key={screen}
+                  label={t(`assistant.screens.${screen}`)}
+                  trailingIcon={ChevronRight}
+                  variant="ai"
+                  size="small"
+                  onPress={() => navigation.navigate(ROUTE_BY_SCREEN[screen], { tripId: trip.id })}
+                />
+              ))}
+            </Row>
+          )}
+        </Bubble>
+        <ReportAnswerButton exchangeId={exchangeId} />
+      </Row>
       {reply.places.length > 0 && <SuggestedPlaces trip={trip} places={reply.places} />}
       {reply.proposals.map((proposal) =>
         proposal.kind === "route" ? (

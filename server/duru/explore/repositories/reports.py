@@ -24,9 +24,10 @@ QUEUE_QUERY = text("""
 """)
 
 
-def insert_report(reporter_id: UUID, request: ReportRequest) -> None:
+def insert_report(reporter_id: UUID, request: ReportRequest) -> bool:
+    """Return False if `reporter_id` has reported this content before."""
     statement = upsert(ReportRow).values(reporter_id=reporter_id, **dict(request))
-    db.session.execute(statement.on_conflict_do_nothing())
+    return bool(db.session.scalar(statement.on_conflict_do_nothing().returning(ReportRow.id)))
 
 
 def list_reported_content(limit: int) -> Sequence[Row]:

@@ -28,6 +28,9 @@ EXPECTATIONS = {
     "GET /trips/{tripId}/itinerary-draft": Expectation(allow_members()),
     "POST /chat": Expectation(allow_members(202), build_body),
     "GET /chat/{callId}": Expectation(OWN_CALL_STATUSES, start_owners_call("/chat")),
+    "POST /chat/{callId}/report": Expectation(
+        OWN_CALL_STATUSES._replace(owner=204), start_owners_call("/chat")
+    ),
     "GET /trips/{tripId}/assistant-chat": Expectation(allow_members()),
     "DELETE /trips/{tripId}/assistant-chat": Expectation(allow_members(204)),
 }
