@@ -7,7 +7,7 @@ import { queryClient } from "./queryClient";
 /** A refetch walks the cursors from the newest page again, so it leaves no gap. */
 export function createChatQuery(tripId: string) {
   return infiniteQueryOptions({
-    queryKey: ["chat", tripId],
+    queryKey: ["chat", getDefaultStore().get(userIdAtom), tripId],
     queryFn: ({ pageParam }) => fetchChatPage(tripId, pageParam),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: (page) => page.nextCursor,

@@ -1,5 +1,6 @@
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
+import { z } from "zod";
 import {
   type AssistantHistory,
   askQuestion,
@@ -11,8 +12,14 @@ import { userIdAtom } from "../state/session";
 import { flushEdits } from "../sync";
 import { useAction } from "./useAction";
 import { useSocketEvent } from "./useSocketEvent";
+import { useStoredFirstPage } from "./useStoredFirstPage";
 
 const POLL_INTERVAL_MS = 1500;
+
+const storedPageSchema: z.ZodType<AssistantHistory> = z.object({
+  exchanges: z.array(z.custom<Exchange>()),
+  nextCursor: z.string().nullable(),
+});
 
 export type Question = Pick<Exchange, "id" | "text">;
 
@@ -24,7 +31,7 @@ function prependExchange(history: InfiniteData<AssistantHistory>, exchange: Exch
   return { ...history, pages };
 }
 
-/** The user's own conversation about a trip, newest first. */
+/** The user's own conversation about a trip, newest first. The newest page opens offline. */
 export function useAssistantChat(tripId: string) {
   const queryClient = useQueryClient();
   const queryKey = ["assistantChat", useAtomValue(userIdAtom), tripId];
@@ -38,6 +45,13 @@ export function useAssistantChat(tripId: string) {
     refetchInterval: ({ state }) =>
       !!state.data?.pages[0]?.exchanges.some(({ status }) => status === "pending") &&
       POLL_INTERVAL_MS,
+  });
+  useStoredFirstPage({
+    tripId,
+    name: "assistantChat",
+    schema: storedPageSchema,
+    queryKey,
+    dataUpdatedAt: history.dataUpdatedAt,
   });
   useSocketEvent("aiCallFinished", (event) => event.tripId === tripId && refresh());
 

@@ -15,7 +15,7 @@ export type UnsentText = z.infer<typeof unsentTextSchema>;
 /** Sent by the user and not confirmed by the server, oldest first. */
 export const unsentTextsAtom = createPersistedAtom("chat.unsent", z.array(unsentTextSchema), []);
 
-/** The composer's text, by user id and then trip id. */
+/** The composer's text, by user id and then chat id. A planner chat has its trip's id. */
 export const chatDraftsAtom = createPersistedAtom(
   "chat.drafts",
   z.record(z.string(), z.record(z.string(), z.string())),

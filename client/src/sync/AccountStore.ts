@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { getDefaultStore } from "jotai";
 import type { TripDetail } from "../api/trips";
-import { type Collection, createCollection } from "./accountStorage";
+import { type Collection, createCollection, deleteTripCollection } from "./accountStorage";
 import { type AccountData, accountDataAtom, EMPTY_ACCOUNT_DATA } from "./atoms";
 import { type Edit, editSchema } from "./edit";
 import { cachedTripSchema } from "./trip";
@@ -15,7 +15,7 @@ export class AccountStore {
 
   /** Once `signal` aborts, the store changes neither the storage nor the screen. */
   constructor(
-    userId: string,
+    private readonly userId: string,
     private readonly signal: AbortSignal,
   ) {
     this.data = { ...EMPTY_ACCOUNT_DATA, userId };
@@ -36,6 +36,7 @@ export class AccountStore {
   }
 
   async removeTrip(tripId: string): Promise<void> {
+    await this.persist(() => deleteTripCollection(this.userId, tripId));
     await this.persist(() => this.trips.remove(tripId));
     const { [tripId]: _removed, ...cachedTrips } = this.data.cachedTrips;
     this.publish({ cachedTrips });

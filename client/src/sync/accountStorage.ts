@@ -18,7 +18,7 @@ export function createCollection<Value>(
   name: string,
   schema: ZodType<Value>,
 ): Collection<Value> {
-  const prefix = `${getAccountPrefix(userId)}v${FORMAT_VERSION}/${name}/`;
+  const prefix = getCollectionPrefix(userId, name);
   return {
     async readAll() {
       const keys = await listJsonKeys(prefix);
@@ -35,6 +35,19 @@ export function createCollection<Value>(
   };
 }
 
+/** For what belongs to one trip. It is deleted when the trip leaves the phone. */
+export function createTripCollection<Value>(
+  userId: string,
+  tripId: string,
+  schema: ZodType<Value>,
+): Collection<Value> {
+  return createCollection(userId, getTripCollectionName(tripId), schema);
+}
+
+export async function deleteTripCollection(userId: string, tripId: string): Promise<void> {
+  await removeByPrefix(getCollectionPrefix(userId, getTripCollectionName(tripId)));
+}
+
 /** Deletes the cached trips and the edits of `userId`. */
 export async function deleteAccountStorage(userId: string): Promise<void> {
   await removeByPrefix(getAccountPrefix(userId));
@@ -42,4 +55,12 @@ export async function deleteAccountStorage(userId: string): Promise<void> {
 
 function getAccountPrefix(userId: string): string {
   return `sync/${userId}/`;
+}
+
+function getCollectionPrefix(userId: string, name: string): string {
+  return `${getAccountPrefix(userId)}v${FORMAT_VERSION}/${name}/`;
+}
+
+function getTripCollectionName(tripId: string): string {
+  return `tripData/${tripId}`;
 }

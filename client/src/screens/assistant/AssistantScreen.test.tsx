@@ -5,6 +5,7 @@ import { buildTrip } from "../../../test/fixtures/trips";
 import { renderScreen } from "../../../test/render";
 import { buildEntitlement, signInTestUser } from "../../../test/session";
 import { startSyncWithTrips } from "../../../test/sync";
+import { queryClient } from "../../api/queryClient";
 import { AssistantScreen } from "./AssistantScreen";
 
 const trip = buildTrip();
@@ -51,6 +52,27 @@ it("keeps the text of a send that timed out, and repeats it under the same id", 
 
   const [first, second] = fakeApi.listRequests("POST /chat");
   expect(second.body).toEqual(first.body);
+});
+
+it("shows the stored conversation after a start without a connection", async () => {
+  await openChat([exchange]);
+  screen.unmount();
+  queryClient.clear();
+  fakeApi.refuse(`GET /trips/${trip.id}/assistant-chat`, refusals.offline);
+
+  renderScreen(AssistantScreen, { params: { tripId: trip.id } });
+
+  expect(await screen.findByText(reply.text)).toBeOnTheScreen();
+});
+
+it("keeps a typed question after leaving the screen", async () => {
+  await openChat([]);
+  typeQuestion("Which pass?");
+  screen.unmount();
+
+  await openChat([]);
+
+  expect(screen.getByDisplayValue("Which pass?")).toBeOnTheScreen();
 });
 
 it("shows the conversation without a composer after the pack ends", async () => {

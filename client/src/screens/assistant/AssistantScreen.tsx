@@ -2,14 +2,16 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import Lock from "lucide-react-native/icons/lock";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { ChatBody } from "../../components/chat/ChatBody";
 import { Composer } from "../../components/chat/Composer";
+import { loadNextPage, NextPageStatus } from "../../components/NextPageStatus";
 import { QueryView } from "../../components/QueryView";
 import { TripView } from "../../components/trip/TripView";
 import { type Question, useAssistantChat } from "../../hooks/useAssistantChat";
+import { useChatDraft } from "../../hooks/useChatDraft";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePackGate } from "../../hooks/usePacks";
 import type { Trip } from "../../sync";
@@ -42,7 +44,7 @@ function AssistantChat({ trip }: { trip: Trip }) {
   const isOnline = useIsOnline();
   const gate = usePackGate("assistant");
   const { history, send, clear } = useAssistantChat(trip.id);
-  const [text, setText] = useState("");
+  const [text, setText] = useChatDraft(`${trip.id}/assistant`);
   const list = useRef<FlatList>(null);
   const exchanges = history.data ?? [];
   const isWaiting = send.isPending || exchanges[0]?.status === "pending";
@@ -51,10 +53,12 @@ function AssistantChat({ trip }: { trip: Trip }) {
   function sendQuestion(question: Question): void {
     gate.runUnlocked(() => {
       list.current?.scrollToOffset({ offset: 0 });
-      send.mutate(question, {
+      // Unlike a callback of `mutate`, this also runs after the screen has closed.
+      send.mutateAsync(question).then(
         // What was typed meanwhile, or instead of a suggestion, stays.
-        onSuccess: () => setText((typed) => (typed.trim() === question.text ? "" : typed)),
-      });
+        () => setText((typed) => (typed.trim() === question.text ? "" : typed)),
+        () => undefined,
+      );
     });
   }
 
@@ -106,9 +110,8 @@ function AssistantChat({ trip }: { trip: Trip }) {
                   onRetry={() => sendQuestion({ id: item.id, text: item.text })}
                 />
               )}
-              onEndReached={() =>
-                history.hasNextPage && !history.isFetching && history.fetchNextPage()
-              }
+              onEndReached={() => loadNextPage(history)}
+              ListFooterComponent={<NextPageStatus query={history} />}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
               contentContainerStyle={{ gap: 16, padding: SCREEN_MARGIN }}

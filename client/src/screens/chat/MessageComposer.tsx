@@ -1,4 +1,4 @@
-import { useAtom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import FileText from "lucide-react-native/icons/file-text";
 import Image from "lucide-react-native/icons/image";
 import Plus from "lucide-react-native/icons/plus";
@@ -9,8 +9,8 @@ import { useAdapters } from "../../adapters";
 import { MAX_MESSAGE_LENGTH } from "../../api/chat";
 import { Composer } from "../../components/chat/Composer";
 import { useAction } from "../../hooks/useAction";
+import { useChatDraft } from "../../hooks/useChatDraft";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { chatDraftsAtom } from "../../state/chat";
 import { userIdAtom } from "../../state/session";
 import { IconButton, IconTile, ListCard, ListRow, Sheet } from "../../ui";
 import { sendFile, sendText } from "./outbox";
@@ -25,7 +25,7 @@ export function MessageComposer({ tripId, onSent }: { tripId: string; onSent: ()
   const { fileStore } = useAdapters();
   const isOnline = useIsOnline();
   const userId = useAtomValue(userIdAtom) ?? "";
-  const [drafts, setDrafts] = useAtom(chatDraftsAtom);
+  const [draft, setDraft] = useChatDraft(tripId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const attachment = useAction(async (kind: "photo" | "file") => {
     setIsSheetOpen(false);
@@ -34,10 +34,6 @@ export function MessageComposer({ tripId, onSent }: { tripId: string; onSent: ()
     sendFile({ userId, tripId, file, isPhoto: kind === "photo" });
     onSent();
   });
-
-  function setDraft(text: string): void {
-    void setDrafts({ ...drafts, [userId]: { ...drafts[userId], [tripId]: text } });
-  }
 
   function sendDraft(text: string): void {
     sendText({ userId, tripId, text });
@@ -53,7 +49,7 @@ export function MessageComposer({ tripId, onSent }: { tripId: string; onSent: ()
   return (
     <>
       <Composer
-        value={drafts[userId]?.[tripId] ?? ""}
+        value={draft}
         onChangeText={setDraft}
         onSend={sendDraft}
         placeholder={t("chat.placeholder")}

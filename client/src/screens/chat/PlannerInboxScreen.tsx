@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState";
-import { ErrorState } from "../../components/ErrorState";
+import { loadNextPage, NextPageStatus } from "../../components/NextPageStatus";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { QueryView } from "../../components/QueryView";
 import { usePlannerInbox } from "../../hooks/useChat";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { Column, NavigationHeader, SCREEN_MARGIN, Screen, SkeletonRows } from "../../ui";
+import { Column, NavigationHeader, SCREEN_MARGIN, Screen } from "../../ui";
 import { ConsultationCard } from "./ConsultationCard";
 
 export function PlannerInboxScreen() {
@@ -26,9 +26,7 @@ export function PlannerInboxScreen() {
         renderItem={({ item }) => <ConsultationCard consultation={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
-        onEndReached={() => {
-          if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-        }}
+        onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={
           <Column paddingY={4}>
             {query.data && <OfflineBanner message={t("chat.inbox.offline")} />}
@@ -44,14 +42,7 @@ export function PlannerInboxScreen() {
             )}
           </QueryView>
         }
-        ListFooterComponent={
-          <>
-            {query.isFetchingNextPage && <SkeletonRows rowCount={2} />}
-            {query.isFetchNextPageError && !query.isFetching && (
-              <ErrorState error={query.error} onRetry={query.fetchNextPage} />
-            )}
-          </>
-        }
+        ListFooterComponent={<NextPageStatus query={query} />}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDefaultStore } from "jotai";
@@ -8,8 +9,9 @@ import { renderScreen } from "../../../test/render";
 import { signInTestUser } from "../../../test/session";
 import { startSyncWithTrips } from "../../../test/sync";
 import { MAX_UPLOAD_BYTES } from "../../api/files";
+import { queryClient } from "../../api/queryClient";
 import { deleteChatStorage, unsentTextsAtom } from "../../state/chat";
-import { tripsAtom } from "../../sync";
+import { deleteAccountStorage, tripsAtom } from "../../sync";
 import { dispatchSocketEvent } from "../../sync/socket";
 import { ChatScreen } from "./ChatScreen";
 
@@ -127,6 +129,33 @@ it("disables send and keeps the text while offline", async () => {
 
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
   expect(screen.getByDisplayValue("Which pass?")).toBeOnTheScreen();
+});
+
+it("shows the stored messages after a start without a connection", async () => {
+  await openChat();
+  screen.unmount();
+  queryClient.clear();
+  fakeApi.refuse(LIST_ROUTE, refusals.offline);
+
+  renderScreen(ChatScreen, { params: { tripId: "trip-1" } });
+
+  expect(await screen.findByText("Hello")).toBeOnTheScreen();
+});
+
+it.each([
+  ["the account signs out", () => deleteAccountStorage(OWNER_ID)],
+  ["the trip is gone", () => startSyncWithTrips([])],
+])("erases the stored messages when %s", async (_event, causeErasure) => {
+  const listChatKeys = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.endsWith("plannerChat"));
+  await openChat();
+  await waitFor(async () => expect(await listChatKeys()).toHaveLength(1));
+  screen.unmount();
+  fakeApi.refuse("GET /trips/trip-1", { status: 404, body: { code: "trip_not_found" } });
+
+  await causeErasure();
+
+  expect(await listChatKeys()).toEqual([]);
 });
 
 it("refuses an oversized file without uploading it", async () => {
