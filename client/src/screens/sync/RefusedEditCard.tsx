@@ -84,7 +84,7 @@ export function RefusedEditCard({ edit }: { edit: Edit }) {
           onPress={discard.mutate}
           flex
         />
-        <RedoButton edit={edit} />
+        <RedoButton edit={edit} trip={trip} />
       </Row>
     </Card>
   );
