@@ -11,7 +11,7 @@ import { useSocketEvent } from "./useSocketEvent";
 const POLL_INTERVAL_MS = 1000;
 const draftFailedError = new ApiError(null, { code: "draft_failed", message: "The draft failed." });
 
-export type DraftOrder = DraftPreferences & { date?: string; baseDraftId?: string };
+export type DraftRequest = DraftPreferences & { date?: string; baseDraftId?: string };
 
 /** The user's newest draft of a trip, and the request for the next one. */
 export function useItineraryDraft(tripId: string, onReady: () => void) {
@@ -20,13 +20,13 @@ export function useItineraryDraft(tripId: string, onReady: () => void) {
   const queryKey = ["itineraryDraft", useAtomValue(userIdAtom), tripId];
   const latest = useQuery({ queryKey, queryFn: () => getLatestDraft(tripId), staleTime: 0 });
 
-  const request = useMutation({
-    async mutationFn(order: DraftOrder) {
+  const mutation = useMutation({
+    async mutationFn(request: DraftRequest) {
       await flushEdits();
-      return requestDraft({ ...order, tripId, language });
+      return requestDraft({ ...request, tripId, language });
     },
   });
-  const callId = request.data?.id;
+  const callId = mutation.data?.id;
   const call = useQuery({
     queryKey: ["aiCall", callId],
     queryFn: callId ? () => getDraft(callId) : skipToken,
@@ -40,19 +40,20 @@ export function useItineraryDraft(tripId: string, onReady: () => void) {
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, readyDraft);
     onReady();
-    request.reset();
+    mutation.reset();
   });
   useEffect(() => {
     if (readyDraft) void showDraft();
   }, [readyDraft]);
 
-  const error = request.error ?? call.error ?? (call.data?.status === "failed" && draftFailedError);
+  const error =
+    mutation.error ?? call.error ?? (call.data?.status === "failed" && draftFailedError);
   return {
     latest,
     /** What is being drafted, or what failed. */
-    order: request.variables,
+    request: mutation.variables,
     error: error || null,
-    send: (order: DraftOrder) => request.mutate(order),
-    dismiss: request.reset,
+    send: (request: DraftRequest) => mutation.mutate(request),
+    dismiss: mutation.reset,
   };
 }

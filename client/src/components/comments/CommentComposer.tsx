@@ -9,7 +9,15 @@ import { type Comment, createComment, refreshExplore } from "../../api/explore";
 import type { Schemas } from "../../api/types";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormExit } from "../../hooks/useFormExit";
-import { Column, confirmAction, FieldError, IconButton, Row, Text } from "../../ui";
+import {
+  Column,
+  confirmAction,
+  FieldError,
+  IconButton,
+  playSuccessHaptic,
+  Row,
+  Text,
+} from "../../ui";
 import { Composer } from "../chat/Composer";
 
 const MAX_COMMENT_LENGTH = 1000;
@@ -34,6 +42,7 @@ export function CommentComposer({ tripId, parent, onClose }: Props) {
   const send = useMutation({
     mutationFn: (request: Schemas["CommentRequest"]) => createComment(tripId, request),
     onSuccess: () => {
+      playSuccessHaptic();
       void refreshExplore();
       onClose();
     },

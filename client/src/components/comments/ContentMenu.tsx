@@ -77,6 +77,7 @@ export function ContentMenu({ content, authorName: name, onClose, ...props }: Pr
             <ListRow
               icon={Ban}
               title={t("moderation.blockUser", { name })}
+              trailing={false}
               onPress={block.mutate}
             />
           </>
@@ -86,6 +87,7 @@ export function ContentMenu({ content, authorName: name, onClose, ...props }: Pr
             icon={Trash}
             color="danger"
             title={t("comments.delete")}
+            trailing={false}
             onPress={() => remove.mutate(commentId)}
           />
         ) : null}

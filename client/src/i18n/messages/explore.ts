@@ -39,7 +39,7 @@ export const explore = defineMessages({
     days: "Day by day",
     showAllDays: "Show all days",
     goneTitle: "This trip isn’t here any more",
-    keepExploring: "Go back",
+    goBack: "Go back",
     errors: {
       public_trip_not_found: "This trip is no longer available. It may be private or deleted.",
     },
@@ -80,7 +80,7 @@ export const explore = defineMessages({
     days: "날짜별 일정",
     showAllDays: "전체 일정 보기",
     goneTitle: "지금은 볼 수 없는 여행이에요",
-    keepExploring: "돌아가기",
+    goBack: "돌아가기",
     errors: {
       public_trip_not_found: "비공개로 바뀌었거나 삭제되어 더 이상 볼 수 없어요.",
     },

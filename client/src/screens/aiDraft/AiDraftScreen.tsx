@@ -7,13 +7,13 @@ import type { DraftPreferences } from "../../api/assistant";
 import { AiIntro } from "../../components/ai/AiIntro";
 import { ErrorState } from "../../components/ErrorState";
 import { TripView } from "../../components/trip/TripView";
-import { type DraftOrder, useItineraryDraft } from "../../hooks/useItineraryDraft";
+import { type DraftRequest, useItineraryDraft } from "../../hooks/useItineraryDraft";
 import { usePackGate } from "../../hooks/usePacks";
 import { canEditTrip, type Trip } from "../../sync";
 import {
+  Button,
   IconButton,
   IconTile,
-  LinkButton,
   NavigationHeader,
   Screen,
   ScrollBody,
@@ -39,13 +39,13 @@ function AiDraft({ trip }: { trip: Trip }) {
   const gate = usePackGate("aiItinerary");
   // Set while the user chooses the options of a draft.
   const [options, setOptions] = useState<DraftPreferences>();
-  const { latest, order, error, send, dismiss } = useItineraryDraft(trip.id, () =>
+  const { latest, request, error, send, dismiss } = useItineraryDraft(trip.id, () =>
     setOptions(undefined),
   );
   const draft = latest.data;
-  const sendUnlocked = (next: DraftOrder) => gate.runUnlocked(() => send(next));
+  const sendUnlocked = (next: DraftRequest) => gate.runUnlocked(() => send(next));
   const openOptions = () => draft && setOptions({ pace: draft.pace, interests: draft.interests });
-  const isPreviewShown = draft && !options && (!order || order.date) && canEditTrip(trip);
+  const isPreviewShown = draft && !options && (!request || request.date) && canEditTrip(trip);
 
   function renderBody() {
     if (!canEditTrip(trip)) {
@@ -65,24 +65,30 @@ function AiDraft({ trip }: { trip: Trip }) {
         <DraftPreview
           trip={trip}
           draft={draft}
-          redraft={order?.date ? { date: order.date, error } : undefined}
+          redraft={request?.date ? { date: request.date, error } : undefined}
           onRedraft={(date) => sendUnlocked({ pace, interests, baseDraftId, date })}
           onRestart={openOptions}
         />
       );
     }
-    if (order && error) {
+    if (request && error) {
       return (
         <ScrollBody>
-          <ErrorState error={error} onRetry={() => sendUnlocked(order)} />
-          <LinkButton label={t("aiDraft.changeOptions")} onPress={dismiss} />
+          <ErrorState error={error} onRetry={() => sendUnlocked(request)} />
+          <Button
+            label={t("aiDraft.changeOptions")}
+            icon={SlidersHorizontal}
+            variant="surface"
+            size="medium"
+            onPress={dismiss}
+          />
         </ScrollBody>
       );
     }
-    if (order || latest.isLoading) {
+    if (request || latest.isLoading) {
       return (
         <ScrollBody>
-          {order && (
+          {request && (
             <AiIntro title={t("aiDraft.pending.title")} message={t("aiDraft.pending.message")} />
           )}
           <SkeletonRows rowCount={5} />
@@ -112,7 +118,7 @@ function AiDraft({ trip }: { trip: Trip }) {
             <IconButton
               icon={SlidersHorizontal}
               accessibilityLabel={t("aiDraft.changeOptions")}
-              isDisabled={!!order && !error}
+              isDisabled={!!request && !error}
               onPress={() => {
                 dismiss();
                 openOptions();

@@ -10,21 +10,22 @@ import { Card, Column, colors, LinkButton, Row, radii, Tag, Text, Touchable } fr
 import { AuthorRow } from "./AuthorRow";
 import { CommentsButton, LikeButton } from "./Reactions";
 import { RouteArt } from "./RouteArt";
-import { useTripLabels } from "./useTripLabels";
 
 type Props = { trip: PublicTripCard; onCopy: (trip: PublicTripCard) => void };
 
 export function FeedCard({ trip, onCopy }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getCity } = useCities();
-  const labels = useTripLabels(trip);
-  const { id: tripId, quote, latestComment } = trip;
+  const { getCity, getCityName } = useCities();
+  const { id: tripId, stops, quote, latestComment } = trip;
+  const route = stops.map((stop) => `${getCityName(stop.cityId)}\u00a0${stop.nights}`).join(" → ");
+  // Before the route, which a long trip truncates.
+  const summary = `${t("format.days", { count: trip.days })} · ${route}`;
 
   return (
     <Card role="article" paddingY={4}>
       <Touchable
-        accessibilityLabel={[trip.title, trip.authorName, labels.route, labels.length].join(", ")}
+        accessibilityLabel={[trip.title, trip.authorName, summary].join(", ")}
         onPress={() => navigation.navigate("PublicTrip", { tripId })}
         style={styles.body}
       >
@@ -32,20 +33,17 @@ export function FeedCard({ trip, onCopy }: Props) {
           trip={trip}
           trailing={<Tag label={t(quote ? "explore.kinds.quote" : "explore.kinds.trip")} />}
         />
-        {!quote && <RouteArt stops={trip.stops} />}
+        {!quote && <RouteArt stops={stops} />}
         <Row gap={12}>
           {quote && (
-            <RemoteImage
-              path={getCity(trip.stops[0]?.cityId ?? "")?.imagePath}
-              style={styles.poster}
-            />
+            <RemoteImage path={getCity(stops[0]?.cityId ?? "")?.imagePath} style={styles.poster} />
           )}
           <Column flex gap={2}>
             <Text variant={quote ? "headline" : "title3"} numberOfLines={2}>
               {trip.title}
             </Text>
             <Text variant="bodySmall" color="muted" numberOfLines={2}>
-              {quote ? labels.route : `${labels.route} · ${labels.length}`}
+              {summary}
             </Text>
             {quote && (
               <Row wrap gap={8} style={styles.total}>

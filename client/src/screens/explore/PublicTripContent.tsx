@@ -2,17 +2,17 @@ import { useTranslation } from "react-i18next";
 import type { PublicTrip } from "../../api/explore";
 import { TotalsCard } from "../../components/prices/TotalsCard";
 import { RouteTimeline } from "../../components/route/RouteTimeline";
-import { Card, Column, Row, SectionHeader, Tag, Text } from "../../ui";
+import { useFormat } from "../../hooks/useFormat";
+import { Card, Column, Row, SectionHeader, Skeleton, SkeletonGroup, Tag, Text } from "../../ui";
 import { getNightsLimit } from "../../utils/tripLimits";
 import { AuthorRow } from "./AuthorRow";
 import { PublicDays } from "./PublicDays";
 import { RouteArt } from "./RouteArt";
-import { useTripLabels } from "./useTripLabels";
 
 /** All that others see of a trip. The public screen and the owner's preview both render it. */
 export function PublicTripContent({ trip }: { trip: PublicTrip }) {
   const { t } = useTranslation();
-  const labels = useTripLabels(trip);
+  const format = useFormat();
   return (
     <>
       <Card gap={10}>
@@ -23,8 +23,8 @@ export function PublicTripContent({ trip }: { trip: PublicTrip }) {
             {trip.title}
           </Text>
           <Row wrap gap={6}>
-            <Tag label={labels.length} tone="accent" isPill />
-            <Tag label={labels.month} isPill />
+            <Tag label={format.tripLength(trip.totalNights, trip.days)} tone="accent" isPill />
+            <Tag label={format.date(`${trip.month}-01`, "monthYear")} isPill />
           </Row>
         </Column>
       </Card>
@@ -39,5 +39,15 @@ export function PublicTripContent({ trip }: { trip: PublicTrip }) {
       </Card>
       {trip.itinerary.length > 0 && <PublicDays days={trip.itinerary} />}
     </>
+  );
+}
+
+export function PublicTripSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={304} radius="card" />
+      <Skeleton width="25%" height={18} />
+      <Skeleton height={280} radius="card" />
+    </SkeletonGroup>
   );
 }

@@ -27,12 +27,10 @@ import {
   NavigationHeader,
   Screen,
   ScrollBody,
-  Skeleton,
-  SkeletonGroup,
   StateCard,
 } from "../../ui";
 import { CopyRouteSheet } from "./CopyRouteSheet";
-import { PublicTripContent } from "./PublicTripContent";
+import { PublicTripContent, PublicTripSkeleton } from "./PublicTripContent";
 import { CommentsButton, LikeButton } from "./Reactions";
 
 export function PublicTripScreen({ route }: StaticScreenProps<{ tripId: string } & CommentTarget>) {
@@ -51,7 +49,7 @@ export function PublicTripScreen({ route }: StaticScreenProps<{ tripId: string }
             illustration={<IconTile icon={MapPinOff} tone="neutral" size={64} isRound />}
             title={t("explore.goneTitle")}
             message={t("explore.errors.public_trip_not_found")}
-            action={{ label: t("explore.keepExploring"), onPress: navigation.goBack }}
+            action={{ label: t("explore.goBack"), onPress: navigation.goBack }}
           />
         ) : (
           <QueryView query={query} skeleton={<PublicTripSkeleton />}>
@@ -60,16 +58,6 @@ export function PublicTripScreen({ route }: StaticScreenProps<{ tripId: string }
         )}
       </ScrollBody>
     </Screen>
-  );
-}
-
-export function PublicTripSkeleton() {
-  return (
-    <SkeletonGroup>
-      <Skeleton height={304} radius="card" />
-      <Skeleton width="25%" height={18} />
-      <Skeleton height={280} radius="card" />
-    </SkeletonGroup>
   );
 }
 

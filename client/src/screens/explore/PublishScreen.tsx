@@ -19,14 +19,14 @@ import {
   ListCard,
   ListRow,
   NavigationHeader,
+  playSuccessHaptic,
   Screen,
   ScrollBody,
   SectionHeader,
   Switch,
   showToast,
 } from "../../ui";
-import { PublicTripContent } from "./PublicTripContent";
-import { PublicTripSkeleton } from "./PublicTripScreen";
+import { PublicTripContent, PublicTripSkeleton } from "./PublicTripContent";
 
 export function PublishScreen({ route }: StaticScreenProps<{ tripId: string }>) {
   const { t } = useTranslation();
@@ -57,6 +57,7 @@ function PublishForm({ trip }: { trip: Trip }) {
     await setVisibility(trip.id, { visibility, sharesQuote });
     await refreshTrip(trip.id);
     navigation.goBack();
+    playSuccessHaptic();
     showToast({ message: t(`publish.done.${visibility}`) });
     void refreshExplore();
   });
