@@ -15,6 +15,7 @@ export function useRecommendation(draft: Draft): UseQueryResult<Recommendation> 
       days,
       firstCityId,
       lastCityId,
+      prefersNightTrains: draft.prefersNightTrains,
     }),
     enabled: pickedIds.length > 0,
     placeholderData: keepPreviousData,

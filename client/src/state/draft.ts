@@ -9,6 +9,7 @@ const draftSchema = tripFieldsSchema.extend({
   requiredCityIds: z.array(z.string()),
   firstCityId: z.string().nullable(),
   lastCityId: z.string().nullable(),
+  prefersNightTrains: z.boolean().default(false),
   /** The month named in the taste quiz, where the calendar opens. */
   preferredMonth: z.number().nullable(),
 });
@@ -25,6 +26,7 @@ export const EMPTY_DRAFT: Draft = {
   requiredCityIds: [],
   firstCityId: null,
   lastCityId: null,
+  prefersNightTrains: false,
   preferredMonth: null,
 };
 

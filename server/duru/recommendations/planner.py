@@ -5,13 +5,19 @@ from dataclasses import dataclass
 from itertools import groupby, pairwise
 
 from duru.core.errors import InvalidInputError
-from duru.recommendations.night_trains import count_overnight_legs, select_night_connections
+from duru.recommendations.night_trains import (
+    count_overnight_legs,
+    discount_night_trains,
+    replace_stays_with_night_trains,
+    select_night_connections,
+)
 from duru.recommendations.nights import Stay, allocate_nights, build_return_stay, list_stays
 from duru.recommendations.picks import Picks
 from duru.recommendations.profile import TravellerProfile, get_appeals
 from duru.recommendations.subset import Candidate, select_subset
 from duru.routing.ordering import TravelPeriod, build_path_problem, constrain_problem
 from duru.routing.schemas import RouteStopInput
+from duru.routing.solver.problem import PathProblem
 from duru.routing.solver.solve import solve_path
 
 # What keeping a city is worth, in minutes of travel: once, per night, and per night and appeal.
@@ -30,18 +36,19 @@ class RoutePlan:
     is_optimal: bool
 
 
-def plan_route(profile: TravellerProfile, period: TravelPeriod, picks: Picks) -> RoutePlan:
-    night_budget = (period.return_date - period.start_date).days
-    all_city_ids, is_optimal = _order_cities(period, picks, picks.city_ids)
-
-    # Overnight ferries that a subset turns out to need take nights too. Each pass leaves one more.
-    city_ids = all_city_ids
-    for night_count in range(night_budget, -1, -1):
-        if _count_min_nights(profile, period, city_ids) <= night_budget:
-            break
-        selected_ids = _select_cities(profile, period, picks, all_city_ids, night_count)
-        if sorted(selected_ids) != sorted(city_ids):
-            city_ids, is_optimal = _order_cities(period, picks, selected_ids)
+def plan_route(
+    profile: TravellerProfile, period: TravelPeriod, picks: Picks, *, prefers_night_trains: bool
+) -> RoutePlan:
+    night_budget = period.night_count
+    city_ids, is_optimal = _fit_cities(profile, period, picks)
+    if prefers_night_trains:
+        problem = discount_night_trains(build_path_problem(period, city_ids), period, city_ids)
+        night_order, _ = _order_cities(problem, picks, city_ids)
+        if (
+            night_order != city_ids
+            and _count_min_nights(profile, period, night_order) <= night_budget
+        ):
+            city_ids, is_optimal = night_order, False
 
     overnight_count = count_overnight_legs(period, city_ids)
     if max(overnight_count, len(city_ids) - 1) > night_budget:
@@ -55,26 +62,45 @@ def plan_route(profile: TravellerProfile, period: TravelPeriod, picks: Picks) ->
     stay_night_count = night_budget - overnight_count - len(connection_ids)
     stays = _list_stays(profile, period, city_ids, connection_ids)
     allocation = allocate_nights(stays, stay_night_count)
-    return RoutePlan(
-        stops=[
-            RouteStopInput(
-                city_id=city_id, nights=nights, outbound_connection_id=connection_ids.get(index)
-            )
-            for index, (city_id, nights) in enumerate(zip(city_ids, allocation, strict=True))
-        ],
-        spare_nights=max(stay_night_count - round(sum(stay.usual_nights for stay in stays)), 0),
-        is_optimal=is_optimal,
-    )
+    stops = [
+        RouteStopInput(
+            city_id=city_id, nights=nights, outbound_connection_id=connection_ids.get(index)
+        )
+        for index, (city_id, nights) in enumerate(zip(city_ids, allocation, strict=True))
+    ]
+    if prefers_night_trains:
+        stops = replace_stays_with_night_trains(profile, period, stops)
+    usual_night_count = round(sum(stay.usual_nights for stay in stays))
+    spare_nights = max(sum(stop.nights for stop in stops) - usual_night_count, 0)
+    return RoutePlan(stops, spare_nights, is_optimal)
+
+
+def _fit_cities(
+    profile: TravellerProfile, period: TravelPeriod, picks: Picks
+) -> tuple[list[str], bool]:
+    """The picks that fit in `period`, in the fastest order, and whether it is proven to be."""
+    problem = build_path_problem(period, picks.city_ids)
+    all_city_ids, is_optimal = _order_cities(problem, picks, picks.city_ids)
+
+    # Overnight ferries that a subset turns out to need take nights too. Each pass leaves one more.
+    city_ids = all_city_ids
+    for night_count in range(period.night_count, -1, -1):
+        if _count_min_nights(profile, period, city_ids) <= period.night_count:
+            break
+        selected_ids = _select_cities(profile, period, picks, all_city_ids, night_count)
+        if sorted(selected_ids) != sorted(city_ids):
+            problem = build_path_problem(period, selected_ids)
+            city_ids, is_optimal = _order_cities(problem, picks, selected_ids)
+    return city_ids, is_optimal
 
 
 def _order_cities(
-    period: TravelPeriod, picks: Picks, city_ids: Sequence[str]
+    problem: PathProblem, picks: Picks, city_ids: Sequence[str]
 ) -> tuple[list[str], bool]:
-    """The fastest order, and whether it is proven to be. Fixed ends stay where they are."""
+    """The cheapest order, and whether it is proven to be. Fixed ends stay where they are."""
     first_index = 0 if picks.is_first_fixed else None
     last_index = len(city_ids) - 1 if picks.is_last_fixed else None
-    problem = constrain_problem(build_path_problem(period, city_ids), first_index, last_index)
-    solution = solve_path(problem)
+    solution = solve_path(constrain_problem(problem, first_index, last_index))
     # A return to the first city with no stop in between is one stop.
     ordered_ids = [city_id for city_id, _ in groupby(city_ids[index] for index in solution.order)]
     return ordered_ids, solution.is_optimal

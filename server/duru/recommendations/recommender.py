@@ -43,7 +43,7 @@ def build_recommendation(
         picks.flight_only_city_ids,
     )
 
-    plan = plan_route(profile, period, picks)
+    plan = plan_route(profile, period, picks, prefers_night_trains=request.prefers_night_trains)
     city_ids = [stop.city_id for stop in plan.stops]
     schedule = build_schedule(catalog, plan.stops, start_date)
     flights = build_flights(
@@ -68,7 +68,9 @@ def build_recommendation(
         ),
         is_too_short=request.days <= MAX_TOO_SHORT_DAYS,
         is_optimal=plan.is_optimal,
-        reason=find_reason(period, picks, city_ids, flights),
+        reason=None
+        if request.prefers_night_trains
+        else find_reason(period, picks, city_ids, flights),
     )
 
 

@@ -24,6 +24,8 @@ class RecommendationRequest(ApiModel):
     required_city_ids: list[Slug] = Field(default=[], max_length=MAX_PICKED_CITY_COUNT)
     first_city_id: Slug | None = None
     last_city_id: Slug | None = None
+    # Orders the same stops so that night trains replace long daytime legs, and a stay night each.
+    prefers_night_trains: bool = False
 
 
 class RecommendedStop(ApiModel):
@@ -73,7 +75,7 @@ class Recommendation(ApiModel):
     suggested_cities: list[SuggestedCity]
     is_too_short: bool
     is_optimal: bool
-    # None for a single stop.
+    # None for a single stop, and with `prefers_night_trains`.
     reason: RouteReason | None
 
 

@@ -27,6 +27,10 @@ class TravelPeriod:
     start_date: date
     return_date: date
 
+    @property
+    def night_count(self) -> int:
+        return (self.return_date - self.start_date).days
+
     @cached_property
     def graph(self) -> TravelGraph:
         """The graph of the middle date, which stands for all legs while their dates are open."""

@@ -43,6 +43,7 @@ def test_order_equals_brute_force(catalog, data):
 @given(data=st.data())
 def test_nights_stay_within_the_limit(catalog, data):
     request = draw_request(data, catalog, max_city_count=40)
+    request = request.model_copy(update={"prefers_night_trains": data.draw(st.booleans())})
 
     result = build_recommendation(catalog, Popularity(), request)
 
@@ -59,6 +60,17 @@ def test_every_picked_city_is_a_stop_or_omitted(catalog, data):
 
     city_ids = [stop.city_id for stop in result.stops] + result.omitted_city_ids
     assert sorted(city_ids) == sorted(set(request.cities))
+
+
+@given(data=st.data())
+def test_preferring_night_trains_keeps_the_same_cities(catalog, data):
+    request = draw_request(data, catalog, max_city_count=25)
+    night_request = request.model_copy(update={"prefers_night_trains": True})
+
+    result = build_recommendation(catalog, Popularity(), request)
+    night_result = build_recommendation(catalog, Popularity(), night_request)
+
+    assert night_result.omitted_city_ids == result.omitted_city_ids
 
 
 @given(data=st.data())

@@ -219,6 +219,36 @@ def test_night_train_replaces_an_eight_hour_leg_for_backpackers_only(companions,
     assert (result.legs[0].mode, result.total_nights) == (expected_mode, 5)
 
 
+def build_night_train_catalog(*cities):
+    """By day, a to c takes 400 minutes through b; the night train joins a and c."""
+    day_train = build_connection({"a": 0, "b": 250, "c": 400})
+    return build_catalog([day_train, build_connection({"a": 0, "c": 600}, "nightTrain")], cities)
+
+
+def test_preferred_night_train_takes_its_night_from_the_longer_stay():
+    catalog = build_night_train_catalog(build_city("a", (3, 3, 3)), build_city("c", (2, 2, 2)))
+
+    result = recommend(catalog, "ac", 7, first_city_id="a", prefers_night_trains=True)
+
+    assert list_stays(result) == [("a", 2), ("c", 2)]
+
+
+def test_preferred_night_train_changes_the_order():
+    result = recommend(
+        build_night_train_catalog(), "abc", 10, first_city_id="a", prefers_night_trains=True
+    )
+
+    assert list_city_ids(result) == ["a", "c", "b"]
+
+
+def test_preferred_night_train_leaves_a_family_no_one_night_stop():
+    result = recommend(
+        build_night_train_catalog(), "ac", 6, companions="family", prefers_night_trains=True
+    )
+
+    assert [stop.nights for stop in result.stops] == [2, 2]
+
+
 def test_unavoidable_overnight_ferry_takes_one_of_the_nights():
     catalog = build_catalog([build_connection({"a": 0, "b": 700}, "ferry", isOvernight=True)])
 

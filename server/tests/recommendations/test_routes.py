@@ -63,6 +63,15 @@ def test_backpacker_with_25_cities_gets_a_subset_and_can_insist_on_an_omitted_on
     assert {"prague", omitted_id} <= set(list_city_ids(result))
 
 
+def test_backpacker_who_prefers_night_trains_has_one_stay_night_fewer_for_each(client, catalog):
+    fields = {"cities": list(catalog.cities)[:25], "companions": "solo", "days": 24}
+
+    result = post_recommend(client, **fields, prefersNightTrains=True).json
+
+    night_train_count = sum(leg["mode"] == "nightTrain" for leg in result["legs"])
+    assert 22 - sum(stop["nights"] for stop in result["stops"]) == night_train_count > 0
+
+
 def test_recommended_stops_save_with_the_same_legs(client, user, create_trip):
     result = post_recommend(client).json
     stops = [stop | {"id": str(uuid4())} for stop in result["stops"]]

@@ -26,7 +26,12 @@ import { travelModeIcons } from "./travelModeIcons";
 const POSTER = { width: 60, height: 76 };
 const NEARBY_AREA_COUNT = 2;
 
-export type TimelineStop = { cityId: string; nights: number; summary?: string } & Partial<
+export type TimelineStop = {
+  cityId: string;
+  nights: number;
+  summary?: string;
+  tag?: string;
+} & Partial<
   Pick<Schemas["RecommendedStop"], "activities" | "nearby" | "enRoute" | "departureDate">
 >;
 
@@ -102,9 +107,10 @@ function StopRow({ stop, number }: { stop: TimelineStop; number: number }) {
       </View>
       <Column flex gap={4} justify="center">
         <Row gap={6}>
-          <Row flex gap={6}>
+          <Row flex wrap gap={6}>
             <Text variant="headline">{getCityName(stop.cityId)}</Text>
             <Flag country={city?.country} />
+            {stop.tag ? <Tag label={stop.tag} tone="accent" /> : null}
           </Row>
           <Text variant="label">
             {stop.nights === 0 ? t("route.dayVisit") : t("format.nights", { count: stop.nights })}

@@ -12,6 +12,7 @@ export const plan = defineMessages({
       continueDraft: "Continue planning",
       discardDraft: "Discard this draft",
       draftDiscarded: "Draft discarded",
+      draftReplaced: "This replaces the places you picked before",
     },
     templates: { title: "Ready-made trips", changeCities: "Change cities" },
     quiz: {
@@ -92,9 +93,17 @@ export const plan = defineMessages({
       tooShortMessage: "The flights alone take about two days. Try 5 days or more.",
       omittedTitle_one: "{{count}} city didn’t fit in {{days}} days",
       omittedTitle_other: "{{count}} cities didn’t fit in {{days}} days",
-      omittedHint: "See what was left out below the route.",
+      omittedHint: "You can still insist on any of them.",
+      showOmitted: "See list",
+      nightTrains: {
+        title: "Sleep on a night train",
+        message_one: "{{legs}} · saves {{count}} hotel night",
+        message_other: "{{legs}} · saves {{count}} hotel nights",
+        none: "No night train fits this route",
+      },
       omittedMessage: "Mark one as a must-see and we’ll rebuild the route around it.",
       mustSee: "Must-see",
+      mustSeeTag: "Must-see",
       mustSeeAdded: "{{city}} is now a must-see",
       refusals: {
         mustSees: {
@@ -142,6 +151,7 @@ export const plan = defineMessages({
       continueDraft: "이어서 계획하기",
       discardDraft: "작성 중인 여행 지우기",
       draftDiscarded: "작성 중인 여행을 지웠어요",
+      draftReplaced: "전에 담아 둔 곳을 새 루트로 바꿨어요",
     },
     templates: { title: "바로 떠나는 추천 여행", changeCities: "도시 바꾸기" },
     quiz: {
@@ -219,9 +229,16 @@ export const plan = defineMessages({
       tooShortTitle: "유럽에 다녀오기엔 너무 짧아요",
       tooShortMessage: "왕복 비행에만 이틀쯤 걸려요. 5일 이상을 추천해요.",
       omittedTitle_other: "{{count}}곳은 {{days}}일 일정에 담지 못했어요",
-      omittedHint: "빠진 도시는 루트 아래에서 볼 수 있어요.",
+      omittedHint: "꼭 가고 싶은 곳은 다시 넣을 수 있어요.",
+      showOmitted: "보기",
+      nightTrains: {
+        title: "야간열차에서 자면서 이동하기",
+        message_other: "{{legs}} · 숙소 {{count}}박이 줄어요",
+        none: "이 루트에 맞는 야간열차가 없어요",
+      },
       omittedMessage: "꼭 가고 싶은 곳을 고르면 루트를 다시 짜 드려요.",
       mustSee: "꼭 갈래요",
+      mustSeeTag: "꼭 갈 곳",
       mustSeeAdded: "{{city}}, 꼭 갈 곳으로 정했어요",
       refusals: {
         mustSees: {

@@ -8,10 +8,16 @@ import { RemoteImage } from "../../components/RemoteImage";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import { draftAtom, togglePickedAtom, updateDraftAtom } from "../../state/draft";
-import { Button, Column, colors, Row, radii, showToast, Text } from "../../ui";
+import { Button, Column, colors, playSelectionHaptic, Row, radii, showToast, Text } from "../../ui";
 
 /** The picked cities that did not fit, each of which the traveller can insist on. */
-export function OmittedCities({ cityIds }: { cityIds: string[] }) {
+export function OmittedCities({
+  cityIds,
+  onRequire,
+}: {
+  cityIds: string[];
+  onRequire: () => void;
+}) {
   const { t } = useTranslation();
   const { getCityName } = useCities();
   const { requiredCityIds, days } = useAtomValue(draftAtom);
@@ -20,6 +26,8 @@ export function OmittedCities({ cityIds }: { cityIds: string[] }) {
 
   function requireCity(cityId: string): void {
     updateDraft({ requiredCityIds: [...new Set([...requiredCityIds, cityId])] });
+    playSelectionHaptic();
+    onRequire();
     showToast({
       message: t("plan.result.mustSeeAdded", { city: getCityName(cityId) }),
       action: { label: t("common.undo"), onPress: () => updateDraft({ requiredCityIds }) },
@@ -46,12 +54,19 @@ export function OmittedCities({ cityIds }: { cityIds: string[] }) {
   );
 }
 
-export function SuggestedCities({ route }: { route: Recommendation }) {
+export function SuggestedCities({ route, onAdd }: { route: Recommendation; onAdd: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { getCityName } = useCities();
   const togglePicked = useSetAtom(togglePickedAtom);
   if (route.suggestedCities.length === 0) return null;
+
+  function addCity(cityId: string): void {
+    togglePicked(cityId);
+    playSelectionHaptic();
+    onAdd();
+  }
+
   return (
     <Panel
       title={t("plan.result.spareTitle", { count: route.spareNights })}
@@ -73,7 +88,7 @@ export function SuggestedCities({ route }: { route: Recommendation }) {
             icon={Plus}
             variant="secondary"
             size="small"
-            onPress={() => togglePicked(cityId)}
+            onPress={() => addCity(cityId)}
           />
         </CityOption>
       ))}

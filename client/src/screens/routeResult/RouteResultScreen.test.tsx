@@ -1,7 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { getDefaultStore } from "jotai";
 import { fakeApi } from "../../../test/fakeApi";
+import { buildTrip } from "../../../test/fixtures/trips";
 import { renderScreen } from "../../../test/render";
+import { queryClient } from "../../api/queryClient";
 import { draftAtom, EMPTY_DRAFT, togglePickedAtom } from "../../state/draft";
 import { getToday } from "../../utils/dates";
 import { RouteResultScreen } from "./RouteResultScreen";
@@ -46,4 +48,40 @@ it("drops a must-see when the region that it came from is removed", async () => 
   await store.set(togglePickedAtom, "tuscany");
 
   expect(store.get(draftAtom).requiredCityIds).toEqual([]);
+});
+
+describe("night trains", () => {
+  async function renderRoute(nightMode) {
+    const { stops, legs, flights } = buildTrip();
+    const lists = { omittedCityIds: [], suggestedCities: [] };
+    const route = { ...lists, stops, legs, flights, totalNights: 8 };
+    const nightLeg = {
+      ...legs[1],
+      mode: nightMode,
+      isOvernight: true,
+      rides: [{ mode: nightMode }],
+    };
+    fakeApi.answer("POST /recommend", ({ body }) =>
+      body.prefersNightTrains ? { ...route, legs: [legs[0], nightLeg] } : route,
+    );
+    await setDraft({});
+    renderScreen(RouteResultScreen);
+    await waitFor(() => expect(fakeApi.listRequests("POST /recommend")).toHaveLength(2));
+  }
+
+  it("switches to the route with a night train in one tap", async () => {
+    await renderRoute("nightTrain");
+
+    await userEvent.press(await screen.findByLabelText("Sleep on a night train"));
+
+    expect(await screen.findByText(/Night on board/)).toBeOnTheScreen();
+  });
+
+  it("offers none when the other route has none", async () => {
+    await renderRoute("ferry");
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    expect(screen.queryByText("Sleep on a night train")).toBeNull();
+  });
 });

@@ -1,6 +1,5 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useAtomValue } from "jotai";
-import CalendarX from "lucide-react-native/icons/calendar-x";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
 import { useRef, useState } from "react";
@@ -8,15 +7,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ApiError } from "../../api/errors";
-import type { Recommendation } from "../../api/routes";
 import { QueryView } from "../../components/QueryView";
 import { RouteMap } from "../../components/route/RouteMap";
-import { RouteTimeline } from "../../components/route/RouteTimeline";
 import { useRecommendation } from "../../hooks/useRecommendation";
-import { type Draft, draftAtom } from "../../state/draft";
+import { draftAtom } from "../../state/draft";
 import {
   BackButton,
-  Banner,
   FloatingHeader,
   HEADER_HEIGHT,
   IconButton,
@@ -27,12 +23,11 @@ import {
   Skeleton,
   SkeletonRows,
 } from "../../ui";
-import { getNightsLimit } from "../../utils/tripLimits";
 import { RefusedRequestState } from "./RefusedRequestState";
-import { OmittedCities, SuggestedCities } from "./RouteAdjustments";
-import { RouteSummary } from "./RouteSummary";
+import { RouteDetails } from "./RouteDetails";
 import { SaveRouteFooter } from "./SaveRouteFooter";
 
+const SNAP_INDEX = { map: 0, split: 1, list: 2 } as const;
 const COLLAPSED_SHEET_HEIGHT = 96;
 const MAP_SHARE_OF_SCREEN = 0.34;
 
@@ -41,12 +36,32 @@ export function RouteResultScreen() {
   const draft = useAtomValue(draftAtom);
   const query = useRecommendation(draft);
   const sheet = useRef<MapSheetHandle>(null);
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const { top } = useSafeAreaInsets();
   const screenHeight = useWindowDimensions().height;
   const [bodyHeight, setBodyHeight] = useState(screenHeight);
-  const [isMapExpanded, setIsMapExpanded] = useState(false);
+  const [snapIndex, setSnapIndex] = useState<number>(SNAP_INDEX.split);
+  const isMapExpanded = snapIndex === SNAP_INDEX.map;
+  const pendingScrollY = useRef<number>(null);
   const sheetHeight = bodyHeight - screenHeight * MAP_SHARE_OF_SCREEN;
   const snapPoints = [COLLAPSED_SHEET_HEIGHT, sheetHeight, bodyHeight - top - HEADER_HEIGHT];
+
+  // The sheet locks its content's scroll offset until it is fully expanded.
+  function scrollTo(y: number): void {
+    if (snapIndex === SNAP_INDEX.list) {
+      scrollView.current?.scrollTo({ y });
+      return;
+    }
+    pendingScrollY.current = y;
+    sheet.current?.snapToIndex(SNAP_INDEX.list);
+  }
+
+  function handleSnap(index: number): void {
+    setSnapIndex(index);
+    if (pendingScrollY.current !== null)
+      scrollView.current?.scrollTo({ y: pendingScrollY.current });
+    pendingScrollY.current = null;
+  }
 
   return (
     <Screen isFullBleed>
@@ -65,21 +80,23 @@ export function RouteResultScreen() {
             icon={isMapExpanded ? Minimize2 : Maximize2}
             variant="floating"
             accessibilityLabel={t(isMapExpanded ? "plan.result.showList" : "plan.result.expandMap")}
-            onPress={() => sheet.current?.snapToIndex(isMapExpanded ? 1 : 0)}
+            onPress={() =>
+              sheet.current?.snapToIndex(isMapExpanded ? SNAP_INDEX.split : SNAP_INDEX.map)
+            }
           />
         </FloatingHeader>
         <MapSheet
           ref={sheet}
           snapPoints={snapPoints}
-          initialIndex={1}
-          onChange={(index) => setIsMapExpanded(index === 0)}
+          initialIndex={SNAP_INDEX.split}
+          onChange={handleSnap}
         >
-          <BottomSheetScrollView contentContainerStyle={styles.content}>
+          <BottomSheetScrollView ref={scrollView} contentContainerStyle={styles.content}>
             {query.error instanceof ApiError && query.error.status === 422 ? (
               <RefusedRequestState fields={query.error.fields} />
             ) : (
               <QueryView query={query} skeleton={<RouteSkeleton />}>
-                {(route) => <RouteDetails route={route} draft={draft} />}
+                {(route) => <RouteDetails route={route} onScrollTo={scrollTo} />}
               </QueryView>
             )}
           </BottomSheetScrollView>
@@ -87,30 +104,6 @@ export function RouteResultScreen() {
       </View>
       <SaveRouteFooter route={query.isPlaceholderData ? undefined : query.data} />
     </Screen>
-  );
-}
-
-function RouteDetails({ route, draft }: { route: Recommendation; draft: Draft }) {
-  const { t } = useTranslation();
-  const omittedCount = route.omittedCityIds.length;
-  return (
-    <>
-      <RouteSummary route={route} draft={draft} />
-      {omittedCount > 0 && (
-        <Banner
-          icon={CalendarX}
-          tone="amber"
-          title={t("plan.result.omittedTitle", { count: omittedCount, days: draft.days })}
-          message={t("plan.result.omittedHint")}
-        />
-      )}
-      <RouteTimeline
-        {...route}
-        isLastNightOnPlane={route.totalNights < getNightsLimit(draft.days)}
-      />
-      <OmittedCities cityIds={route.omittedCityIds} />
-      <SuggestedCities route={route} />
-    </>
   );
 }
 

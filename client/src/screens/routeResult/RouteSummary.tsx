@@ -6,7 +6,7 @@ import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import type { Draft } from "../../state/draft";
 import { Banner, Column, Icon, Row, radii, Tag, Text, tones } from "../../ui";
-import { addCalendarDays } from "../../utils/dates";
+import { getEndDate } from "../../utils/tripProgress";
 
 const SAVING_STEP_MINUTES = 5;
 
@@ -15,8 +15,7 @@ export function RouteSummary({ route, draft }: { route: Recommendation; draft: D
   const format = useFormat();
   const { startDate, days, companions } = draft;
   const details = [
-    startDate &&
-      format.dateRange(startDate, addCalendarDays(startDate, days - 1), { hasYear: true }),
+    startDate && format.dateRange(startDate, getEndDate({ startDate, days }), { hasYear: true }),
     t(`common.companions.${companions}`),
     t("plan.result.airports", {
       arrival: route.flights.arrival.airportId,
