@@ -12,6 +12,7 @@ import { installSessionInterceptors } from "./navigation/interceptors";
 import { deleteChatStorage } from "./state/chat";
 import { languagePreferenceAtom } from "./state/language";
 import { restorePersistedAtoms } from "./state/persistedAtom";
+import { deleteTripScopedValues } from "./state/tripScopedAtom";
 import { fontSources } from "./ui";
 
 /** Everything that precedes the first screen. It needs no network. */
@@ -26,6 +27,7 @@ export async function startApp(adapters: Adapters): Promise<void> {
   installSessionInterceptors(adapters.tokenStore);
   await restoreSession(adapters.tokenStore);
   addSignOutListener(deleteChatStorage);
+  addSignOutListener(deleteTripScopedValues);
   addSignOutListener((userId) => adapters.fileStore.deleteDirectory(getAccountPath(userId)));
   await startAccountSync(adapters.apiUrl);
   applyLanguagePreference();

@@ -18,21 +18,20 @@ type Eurail = {
 
 /** The calculator's choices, which stay on the phone, and the server's verdict on them. */
 export function useEurail(trip: Trip): Eurail {
-  const storageKey = `${useAtomValue(userIdAtom)}/${trip.id}`;
-  const [choicesByTrip, setChoicesByTrip] = useAtom(eurailChoicesAtom);
-  const choices = choicesByTrip[storageKey] ?? DEFAULT_EURAIL_CHOICES;
+  const userId = useAtomValue(userIdAtom);
+  const [getChoices, setChoices] = useAtom(eurailChoicesAtom);
+  const choices = getChoices(trip.id) ?? DEFAULT_EURAIL_CHOICES;
   const { correctedFares, ...request } = choices;
   const body = { ...request, correctedFaresKrw: correctedFares[choices.travelClass] };
   const query = useQuery({
-    queryKey: ["eurail", storageKey, trip.version, body],
+    queryKey: ["eurail", userId, trip.id, trip.version, body],
     queryFn: () => compareEurailPasses(trip.id, body),
     enabled: usePackGate("eurail").isUnlocked,
     placeholderData: keepPreviousData,
   });
   return {
     choices,
-    changeChoices: (changes) =>
-      void setChoicesByTrip((all) => ({ ...all, [storageKey]: { ...choices, ...changes } })),
+    changeChoices: (changes) => void setChoices(trip.id, { ...choices, ...changes }),
     query,
   };
 }

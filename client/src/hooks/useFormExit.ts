@@ -8,10 +8,11 @@ type Options = {
   isSaved: boolean;
   /** Leaves the screen once it is saved; by default, to the previous one. */
   onExit?: () => void;
+  onDiscard?: () => void;
 };
 
 /** Closes a form's screen once it is saved, and asks before leaving it with unsaved changes. */
-export function useFormExit({ isDirty, isSaved, onExit }: Options): void {
+export function useFormExit({ isDirty, isSaved, onExit, onDiscard }: Options): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -22,7 +23,9 @@ export function useFormExit({ isDirty, isSaved, onExit }: Options): void {
       cancelLabel: t("trips.settings.keepEditing"),
       isDestructive: true,
     });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (!isConfirmed) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   const exitScreen = useEffectEvent(() => (onExit ? onExit() : navigation.goBack()));

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createPersistedAtom } from "./persistedAtom";
+import { createTripScopedAtom } from "./tripScopedAtom";
 
 const faresSchema = z.record(z.string(), z.number()).default({});
 
@@ -15,9 +15,4 @@ export type EurailChoices = z.infer<typeof choicesSchema>;
 
 export const DEFAULT_EURAIL_CHOICES = choicesSchema.parse({});
 
-/** Keyed by `<user id>/<trip id>`. */
-export const eurailChoicesAtom = createPersistedAtom<Record<string, EurailChoices>>(
-  "eurailChoices",
-  z.record(z.string(), choicesSchema),
-  {},
-);
+export const eurailChoicesAtom = createTripScopedAtom("eurailChoices", choicesSchema);

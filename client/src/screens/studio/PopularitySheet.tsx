@@ -26,7 +26,7 @@ import { memoDeep } from "../../utils/memoDeep";
 import { POPULARITY_ROW_HEIGHT, PopularityRow } from "./PopularityRow";
 import type { StopActions } from "./useStopActions";
 
-export const POPULARITY_HEADING_HEIGHT = 44;
+export const POPULARITY_HEADING_HEIGHT = 40;
 const EXPANDED_SNAP_POINT = "70%";
 
 type Props = {
@@ -77,6 +77,12 @@ export const PopularitySheet = memoDeep(function PopularitySheet({
     });
   }
 
+  // Classic stops show no figure, so those that the route lacks can take the two visible rows.
+  const isInRoute = (share: CityShare) => Number(cityIds.includes(share.cityId));
+  const nextStops = [...(next?.nextStops ?? [])];
+  if (!next?.travellerCount)
+    nextStops.sort((first, second) => isInRoute(first) - isInRoute(second));
+
   const nextTitleKey = next?.travellerCount ? "nextTitle" : "nextTitleNeutral";
   return (
     <>
@@ -102,7 +108,7 @@ export const PopularitySheet = memoDeep(function PopularitySheet({
             />
           </Row>
           <Column style={{ minHeight: 2 * POPULARITY_ROW_HEIGHT + paddingBottom }}>
-            {next && renderRows(next.nextStops, selectedIndex + 1)}
+            {next && renderRows(nextStops, selectedIndex + 1)}
             {next?.nextStops.length === 0 && (
               <Text color="muted">{t("studio.popularity.noNextStops")}</Text>
             )}

@@ -1,3 +1,4 @@
+import History from "lucide-react-native/icons/history";
 import Users from "lucide-react-native/icons/users";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,7 +22,7 @@ import { SNAP_INDEX, useStudioLayout } from "./useStudioLayout";
 
 export function RouteEditor({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
-  const draft = useRouteDraft(trip.stops);
+  const draft = useRouteDraft(trip);
   const plan = useRoutePlan(trip, draft.changes);
   const { actions, selectedIndex } = useStopActions(trip, draft, plan);
   const { saveRoute, isSaving } = useSaveRoute(trip, draft, plan);
@@ -35,6 +36,14 @@ export function RouteEditor({ trip }: { trip: Trip }) {
   const banners = (
     <>
       <OfflineBanner message={t("studio.offline")} />
+      {draft.isRestored && (
+        <Banner
+          icon={History}
+          tone="accent"
+          title={t("studio.restoredTitle")}
+          message={t("studio.restoredMessage")}
+        />
+      )}
       {draft.hasRemoteChange && !isSaving && (
         <Banner
           icon={Users}
@@ -54,6 +63,7 @@ export function RouteEditor({ trip }: { trip: Trip }) {
         selectedIndex={selectedIndex}
         actions={actions}
         insets={layout.mapInsets}
+        height={layout.height}
       />
       <StudioHeader
         canSave={plan.excessNights === 0 && !isSaving}

@@ -19,6 +19,7 @@ type Props = {
   selectedIndex: number;
   actions: StopActions;
   insets: MapViewProps["insets"];
+  height: number;
 };
 
 export const StudioMap = memoDeep(function StudioMap({
@@ -27,6 +28,7 @@ export const StudioMap = memoDeep(function StudioMap({
   selectedIndex,
   actions,
   insets,
+  height,
 }: Props) {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
@@ -36,7 +38,7 @@ export const StudioMap = memoDeep(function StudioMap({
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [viewport, setViewport] = useState<Viewport>();
   const cityIds = stops.map((stop) => stop.cityId);
-  const camera = useFittedCamera(useFramedCities(cityIds, viewport), insets, COUNTRY_ZOOM);
+  const camera = useFittedCamera(useFramedCities(cityIds, viewport), insets, COUNTRY_ZOOM, height);
 
   const candidates = useMemo(
     () =>

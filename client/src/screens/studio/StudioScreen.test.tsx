@@ -1,9 +1,12 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fakeApi, refusals } from "../../../test/fakeApi";
-import { buildDayItem, buildTrip } from "../../../test/fixtures/trips";
+import { buildDayItem, buildTrip, OWNER_ID } from "../../../test/fixtures/trips";
 import { renderScreen } from "../../../test/render";
+import { signInTestUser } from "../../../test/session";
 import { serveTrips, startSyncWithTrips } from "../../../test/sync";
+import { restorePersistedAtoms } from "../../state/persistedAtom";
+import { deleteTripScopedValues } from "../../state/tripScopedAtom";
 import { refreshTrip } from "../../sync";
 import { StudioScreen } from "./StudioScreen";
 
@@ -204,6 +207,47 @@ describe("a companion's change", () => {
     await removeRomeRemotely(trip);
     const { baseSnapshot } = await saveRoute();
     expect(baseSnapshot.stops.map((stop) => stop.nights)).toEqual([3, 2, 3]);
+  });
+});
+
+describe("unsaved edits after a restart", () => {
+  async function editAndRestart() {
+    await signInTestUser();
+    await openStudio();
+    pressButton("More: Nights in Paris");
+    screen.unmount();
+    await restorePersistedAtoms();
+  }
+
+  it("return", async () => {
+    await editAndRestart();
+    await openStudio();
+    expect(screen.getByLabelText("Nights in Paris: 4")).toBeOnTheScreen();
+  });
+
+  it("are hidden from another account", async () => {
+    await editAndRestart();
+    await signInTestUser({ id: "another-user" });
+    await openStudio();
+    expect(screen.getByLabelText("Nights in Paris: 3")).toBeOnTheScreen();
+  });
+
+  it("are deleted at sign-out", async () => {
+    await editAndRestart();
+    await deleteTripScopedValues(OWNER_ID);
+    await openStudio();
+    expect(screen.getByLabelText("Nights in Paris: 3")).toBeOnTheScreen();
+  });
+
+  it("do not return once saved", async () => {
+    await editAndRestart();
+    await openStudio();
+    await saveRoute();
+    screen.unmount();
+
+    await openStudio();
+
+    expect(screen.queryByText("Your unsaved changes are back")).toBeNull();
   });
 });
 

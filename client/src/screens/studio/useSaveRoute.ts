@@ -10,7 +10,7 @@ import type { RoutePlan } from "./useRoutePlan";
 /** Saving queues the edit and opens Trip Detail. Leaving with unsaved changes asks first. */
 export function useSaveRoute(
   trip: Trip,
-  { baseStops, changes, isDirty }: RouteDraft,
+  { baseStops, changes, isDirty, deleteStoredDraft }: RouteDraft,
   plan: RoutePlan,
 ): { saveRoute: () => void; isSaving: boolean } {
   const { t } = useTranslation();
@@ -18,11 +18,17 @@ export function useSaveRoute(
   const save = useAction(async () => {
     const knownLegs = plan.legs.filter((leg) => leg !== null);
     if (isDirty) await updateTrip({ ...trip, stops: baseStops }, changes, knownLegs);
+    await deleteStoredDraft();
     playSuccessHaptic();
     showToast({ message: t("studio.saved") });
   });
 
-  useFormExit({ isDirty, isSaved: save.isSuccess, onExit: () => openTrip(trip.id) });
+  useFormExit({
+    isDirty,
+    isSaved: save.isSuccess,
+    onExit: () => openTrip(trip.id),
+    onDiscard: deleteStoredDraft,
+  });
 
   return { saveRoute: save.mutate, isSaving: save.isPending || save.isSuccess };
 }

@@ -9,13 +9,14 @@ import { POPULARITY_HEADING_HEIGHT } from "./PopularitySheet";
 /** The snap indexes of the route sheet. */
 export const SNAP_INDEX = { map: 0, split: 1, list: 2 } as const;
 
-const MAP_SHARE_OF_SCREEN = 0.36;
+const MAP_SHARE_OF_SCREEN = 0.345;
 const SHEET_HANDLE_HEIGHT = 24;
 const TOTALS_HEIGHT = 100;
 /** A lower screen has no room for suggestions under the list. */
 const MIN_HEIGHT_FOR_SUGGESTIONS = 740;
 
 type StudioLayout = {
+  height: number;
   snapPoints: number[];
   snapIndex: number;
   setSnapIndex: (index: number) => void;
@@ -47,6 +48,7 @@ export function useStudioLayout(): StudioLayout {
   const sheetHeight = snapPoints[snapIndex] ?? splitHeight;
 
   return {
+    height,
     snapPoints,
     snapIndex,
     setSnapIndex,
