@@ -82,6 +82,30 @@ test("routes that need adjusting", async ({ page, t, capture }) => {
   await expect(page.getByRole("button", { name: t("plan.setup.submit") })).toBeVisible();
 });
 
+test("a backpacker's night train", async ({ page, t, capture }) => {
+  const pickedIds = ["rome", "florence", "venice", "vienna", "prague", "amsterdam", "paris"];
+  const draft = { pickedIds, requiredCityIds: ["prague"], companions: "solo", days: 20 };
+  await openRouteResult(page, t, draft);
+  await page.getByRole("switch").click();
+  await page.getByText(t("route.nightOnBoard")).first().waitFor();
+  await capture("route-result-night-train");
+});
+
+test("planning while loading and offline", async ({ page, t, capture }) => {
+  await page.route(`${API_URL}/**`, () => {});
+  await page.goto("/");
+  await capture("start-loading");
+  await pressButton(page, t("plan.start.europeTrip"));
+  await capture("card-picker-loading");
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto("/");
+  await page.getByText(t("common.offlineTitle")).scrollIntoViewIfNeeded();
+  await capture("start-offline");
+  await pressButton(page, t("plan.start.europeTrip"));
+  await page.getByRole("button", { name: t("common.retry") }).waitFor();
+  await capture("card-picker-offline");
+});
+
 test("route loading, error and offline", async ({ page, t, capture }) => {
   await page.route("**/recommend", () => {});
   await openRouteResult(page, t);

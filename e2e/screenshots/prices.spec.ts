@@ -71,7 +71,12 @@ test("family quote and calculator", async ({ page, t, capture }) => {
   await pressButton(page, t("quote.history.title"));
   await capture("quote-history");
 
+  await page.route("**/eurail-comparison", (route) => route.abort());
   await page.goto(`/trips/${trip.id}/eurail`);
+  await page.getByText(t("common.offlineTitle")).waitFor();
+  await capture("eurail-offline");
+  await page.unroute("**/eurail-comparison");
+  await pressButton(page, t("common.retry"));
   await expect(page.getByText(t("eurail.segments.title"))).toBeVisible();
   await capture("eurail-singles");
   await correctFare(page, t, 0, "900,000");

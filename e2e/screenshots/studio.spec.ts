@@ -37,6 +37,9 @@ test("editing a route", async ({ page, t, language, capture }) => {
   await capture("studio-over-limit");
   await pressButton(page, t("common.back"));
   await capture("studio-discard");
+  await page.reload();
+  await page.getByText(t("studio.restoredTitle")).waitFor();
+  await capture("studio-restored");
 });
 
 test("a long route", async ({ page, t, capture }) => {

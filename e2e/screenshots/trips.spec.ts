@@ -1,6 +1,7 @@
 import { addCalendarDays, getToday } from "../../client/src/utils/dates";
 import { signInPhone } from "../support/accounts";
 import { API_URL } from "../support/addresses";
+import { createTripWithDueTrain } from "../support/bookings";
 import { expect, pressButton, test } from "../support/test";
 import {
   addCompanion,
@@ -56,6 +57,15 @@ test("trip detail", async ({ page, t, capture, language }) => {
   await capture("trip-settings");
   await pressButton(page, t("trips.settings.review"));
   await capture("trip-settings-preview");
+});
+
+test("trip settings with bookings", async ({ page, t, capture }) => {
+  await openTripDetail(page, await createTripWithDueTrain(await signInPhone(page)));
+  await chooseTripOption(page, t, t("trips.settings.title"));
+  await pressButton(page, t("format.days", { count: 7 }));
+  await pressButton(page, t("trips.settings.review"));
+  await page.getByText(t("trips.settings.mismatchedBookings", { count: 1 })).waitFor();
+  await capture("trip-settings-bookings");
 });
 
 test("share", async ({ page, t, capture, language, openPhone }) => {

@@ -4,10 +4,15 @@ export const MAX_DAYS = 60;
 export const MAX_STOP_COUNT = 60;
 export const MAX_PICKED_COUNT = 40;
 export const MAX_TRAVELLER_COUNT = 12;
+const MAX_GUESTS_PER_ROOM = 4;
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_AGE = 120;
 /** From this length up, the last night is spent on the flight home. */
 const MIN_DAYS_WITH_NIGHT_FLIGHT = 4;
+
+export function getMinRoomCount(travellerCount: number): number {
+  return Math.ceil(travellerCount / MAX_GUESTS_PER_ROOM);
+}
 
 export function getNightsLimit(days: number): number {
   return days - 1;

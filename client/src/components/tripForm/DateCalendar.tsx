@@ -91,6 +91,7 @@ function Day({ date, startDate, endDate, minDate = "", onSelect }: Selection & {
   const isEnd = date === startDate || date === endDate;
   const isInRange = Boolean(startDate && endDate && startDate <= date && date <= endDate);
   const isDisabled = date < minDate;
+  const weekday = new Date(date).getUTCDay();
   const innerColor = isInRange ? "accent" : "text";
   return (
     <Touchable
@@ -104,6 +105,8 @@ function Day({ date, startDate, endDate, minDate = "", onSelect }: Selection & {
         <View
           style={[
             styles.band,
+            weekday === 0 && styles.bandWeekStart,
+            weekday === 6 && styles.bandWeekEnd,
             date === startDate && styles.bandStart,
             date === endDate && styles.bandEnd,
           ]}
@@ -130,6 +133,8 @@ const styles = StyleSheet.create({
     right: 0,
     backgroundColor: tones.accent.tint,
   },
+  bandWeekStart: { left: 6, borderTopLeftRadius: radii.full, borderBottomLeftRadius: radii.full },
+  bandWeekEnd: { right: 6, borderTopRightRadius: radii.full, borderBottomRightRadius: radii.full },
   bandStart: { left: "50%" },
   bandEnd: { right: "50%" },
   circle: {

@@ -21,11 +21,12 @@ import {
   Text,
   TextInput,
 } from "../../ui";
-import { MAX_AGE, MAX_TRAVELLER_COUNT } from "../../utils/tripLimits";
+import { getMinRoomCount, MAX_AGE, MAX_TRAVELLER_COUNT } from "../../utils/tripLimits";
 
 type Party = Schemas["Party"];
 
 const NEW_TRAVELLER_AGE = 30;
+const MAX_INLINE_AGE_COUNT = 2;
 
 type Props = {
   companions: Companions;
@@ -41,13 +42,14 @@ export function PartyField({ companions, value, onChange }: Props) {
   const party = value ?? defaultParties?.[companions];
   if (!party) return null;
   const travellers = t("tripForm.travellers", { count: party.ages.length });
+  const ages = t("tripForm.ages", { ages: party.ages.join(", ") });
   return (
     <>
       <ListCard>
         <ListRow
           icon={BedDouble}
           title={`${travellers} · ${t("tripForm.rooms", { count: party.roomCount })}`}
-          value={t("tripForm.ages", { ages: party.ages.join(", ") })}
+          {...(party.ages.length > MAX_INLINE_AGE_COUNT ? { subtitle: ages } : { value: ages })}
           onPress={() => setIsOpen(true)}
         />
       </ListCard>
@@ -69,7 +71,8 @@ function PartySheet({
   const { ages, roomCount } = party;
 
   function setAges(nextAges: number[]): void {
-    onChange({ ages: nextAges, roomCount: Math.min(roomCount, nextAges.length) });
+    const fittingRoomCount = Math.max(roomCount, getMinRoomCount(nextAges.length));
+    onChange({ ages: nextAges, roomCount: Math.min(fittingRoomCount, nextAges.length) });
   }
 
   return (
@@ -119,7 +122,7 @@ function PartySheet({
         <Stepper
           label={t("tripForm.roomCount")}
           value={roomCount}
-          min={1}
+          min={getMinRoomCount(ages.length)}
           max={ages.length}
           onChange={(nextRoomCount) => onChange({ ages, roomCount: nextRoomCount })}
         />

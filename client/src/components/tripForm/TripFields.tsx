@@ -2,22 +2,14 @@ import PlaneLanding from "lucide-react-native/icons/plane-landing";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
-import {
-  Card,
-  Column,
-  Divider,
-  FieldError,
-  IconTile,
-  Row,
-  SectionHeader,
-  Stepper,
-  Text,
-} from "../../ui";
-import { addCalendarDays, getToday } from "../../utils/dates";
+import { Column, Divider, FieldError, IconTile, Row, SectionHeader, Text } from "../../ui";
+import { getToday } from "../../utils/dates";
 import type { TripFormValues } from "../../utils/tripFormSchema";
-import { getRecommendedNights, hasNightFlight, MAX_DAYS } from "../../utils/tripLimits";
+import { hasNightFlight } from "../../utils/tripLimits";
+import { getEndDate } from "../../utils/tripProgress";
 import { CompanionsPicker } from "./CompanionsPicker";
 import { DateCalendar } from "./DateCalendar";
+import { DaysField } from "./DaysField";
 import { PartyField } from "./PartyField";
 
 type Props = {
@@ -31,7 +23,7 @@ export function TripFields({ form, initialDate = getToday() }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { companions, party, startDate, days } = form.watch();
-  const endDate = startDate && addCalendarDays(startDate, days - 1);
+  const endDate = startDate && getEndDate({ startDate, days });
   const changeOptions = { shouldDirty: true, shouldValidate: true };
 
   return (
@@ -69,23 +61,7 @@ export function TripFields({ form, initialDate = getToday() }: Props) {
         onSelect={(date) => form.setValue("startDate", date, changeOptions)}
       />
 
-      <Card gap={12}>
-        <Row gap={8}>
-          <Column flex gap={2}>
-            <Text variant="headline">{t("tripForm.howLong")}</Text>
-            <Text variant="bodySmall" color="muted">
-              {format.tripLength(getRecommendedNights(days), days)}
-            </Text>
-          </Column>
-          <Stepper
-            isLarge
-            label={t("tripForm.days")}
-            value={days}
-            min={1}
-            max={MAX_DAYS}
-            onChange={(value) => form.setValue("days", value, changeOptions)}
-          />
-        </Row>
+      <DaysField value={days} onChange={(value) => form.setValue("days", value, changeOptions)}>
         {endDate ? (
           <>
             <Divider />
@@ -102,7 +78,7 @@ export function TripFields({ form, initialDate = getToday() }: Props) {
             </Row>
           </>
         ) : null}
-      </Card>
+      </DaysField>
     </>
   );
 }

@@ -6,7 +6,7 @@ export const eurail = defineMessages({
     tile: {
       title: "Eurail pass",
       question: "Does it pay off?",
-      recommended: "{{pass}} saves about {{amount}}",
+      recommended: "Saves about {{amount}}",
     },
     locked: {
       title: "Does a pass pay off?",
@@ -68,6 +68,7 @@ export const eurail = defineMessages({
       saves: "Saves {{amount}}",
       costsMore: "{{amount}} more",
       days: "Use the pass on",
+      childNote: "A child with a free pass still pays seat reservations.",
       noDays: "No day: reservations cost more than the fares",
     },
     ageGroups: {
@@ -87,7 +88,7 @@ export const eurail = defineMessages({
     tile: {
       title: "유레일 패스",
       question: "사는 게 이득일까요?",
-      recommended: "{{pass}}, 약 {{amount}} 절약",
+      recommended: "약 {{amount}} 절약",
     },
     locked: {
       title: "패스가 이득일까요?",
@@ -146,6 +147,7 @@ export const eurail = defineMessages({
       saves: "{{amount}} 절약",
       costsMore: "{{amount}} 더 들어요",
       days: "패스를 쓸 날",
+      childNote: "어린이 무료 패스도 좌석 예약비는 내야 해요.",
       noDays: "없어요. 예약비가 요금보다 비싸요",
     },
     ageGroups: {

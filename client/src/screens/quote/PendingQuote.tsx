@@ -12,14 +12,12 @@ import {
   Icon,
   Row,
   ScrollBody,
-  SectionHeader,
-  Skeleton,
   SkeletonGroup,
-  SkeletonRows,
   Text,
 } from "../../ui";
 import { CityStamp } from "./CityStamp";
-import { QUOTE_PARTS } from "./QuoteIntro";
+import { QuoteSkeleton } from "./QuoteSkeleton";
+import { QUOTE_PARTS } from "./quoteParts";
 
 const SLOW_THRESHOLD_MS = 20_000;
 
@@ -70,30 +68,6 @@ export function PendingQuote({ quote, onRetry }: { quote: Quote; onRetry: () => 
           onPress={onRetry}
         />
       </Footer>
-    </>
-  );
-}
-
-export function QuoteSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionHeader title={t("quote.sections.flights")} />
-      <Card>
-        <SkeletonRows rowCount={3} thumbnail={{ width: 22, height: 22 }} />
-      </Card>
-      <SectionHeader title={t("quote.sections.stays")} />
-      <SkeletonGroup>
-        <Row gap={8}>
-          {["budget", "midRange", "upscale"].map((tier) => (
-            <Card key={tier} flex padding={12} gap={12}>
-              <Skeleton width="60%" />
-              <Skeleton width="85%" height={10} />
-              <Skeleton width="75%" height={14} />
-            </Card>
-          ))}
-        </Row>
-      </SkeletonGroup>
     </>
   );
 }

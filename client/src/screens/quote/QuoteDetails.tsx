@@ -12,10 +12,10 @@ import { useChangeSelection } from "../../hooks/useQuotes";
 import { canEditTrip, type Trip } from "../../sync";
 import { Banner, Button, Card, Column, Footer, SectionHeader, showToast, Text } from "../../ui";
 import { FlightSection } from "./FlightSection";
+import { QuoteTotals } from "./QuoteTotals";
 import { SectionScroller } from "./SectionScroller";
 import { StaySection } from "./StaySection";
 import { SwissSection } from "./SwissSection";
-import { TotalCard } from "./TotalCard";
 import { TransportSection } from "./TransportSection";
 
 export type SectionProps = { quote: ReadyQuote; onChange: (change: QuoteSelectionChange) => void };
@@ -68,7 +68,7 @@ export function QuoteDetails({ trip, quote, onRenew, onOpenHistory }: Props) {
           }
         />
       )}
-      <TotalCard quote={quote} />
+      <QuoteTotals quote={quote} />
     </>
   );
 

@@ -1,19 +1,12 @@
-import BedDouble from "lucide-react-native/icons/bed-double";
-import Plane from "lucide-react-native/icons/plane";
-import TrainFront from "lucide-react-native/icons/train-front";
 import { useTranslation } from "react-i18next";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import type { Trip } from "../../sync";
 import { Card, Column, Footer, IconTile, Row, ScrollBody, SectionHeader, Text } from "../../ui";
 import { CityStamp } from "./CityStamp";
-import { RequestButton, RouteConfirmation } from "./RouteConfirmation";
+import { QUOTE_PARTS } from "./quoteParts";
+import { RequestButton } from "./RequestButton";
+import { RouteConfirmation } from "./RouteConfirmation";
 import type { QuoteRequest } from "./useQuoteRequest";
-
-export const QUOTE_PARTS = [
-  { name: "flights", icon: Plane, tone: "accent" },
-  { name: "stays", icon: BedDouble, tone: "amber" },
-  { name: "transport", icon: TrainFront, tone: "green" },
-] as const;
 
 /** The screen of a trip without a quote: what one holds, and what it will price. */
 export function QuoteIntro({ trip, request }: { trip: Trip; request: QuoteRequest }) {

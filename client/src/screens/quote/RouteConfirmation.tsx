@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
-import Lock from "lucide-react-native/icons/lock";
 import Route from "lucide-react-native/icons/route";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
@@ -8,9 +7,8 @@ import { usePriceLabels } from "../../components/prices/usePriceLabels";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import { canEditTrip, type Trip } from "../../sync";
-import { Button, Column, ListCard, ListRow, Text } from "../../ui";
-import { addCalendarDays } from "../../utils/dates";
-import type { QuoteRequest } from "./useQuoteRequest";
+import { ListCard, ListRow } from "../../ui";
+import { getEndDate } from "../../utils/tripProgress";
 
 /** What a quote will price. Each row leads to where it is changed. */
 export function RouteConfirmation({ trip, onEdit }: { trip: Trip; onEdit?: () => void }) {
@@ -39,7 +37,7 @@ export function RouteConfirmation({ trip, onEdit }: { trip: Trip; onEdit?: () =>
       />
       <ListRow
         icon={CalendarRange}
-        title={format.dateRange(startDate, addCalendarDays(startDate, days - 1), { hasYear: true })}
+        title={format.dateRange(startDate, getEndDate({ startDate, days }), { hasYear: true })}
         subtitle={t("quote.confirm.fromIncheon")}
         onPress={createEditAction("TripSettings")}
       />
@@ -50,23 +48,5 @@ export function RouteConfirmation({ trip, onEdit }: { trip: Trip; onEdit?: () =>
         onPress={createEditAction("TripSettings")}
       />
     </ListCard>
-  );
-}
-
-export function RequestButton({ request }: { request: QuoteRequest }) {
-  const { t } = useTranslation();
-  return (
-    <Column gap={8} style={{ flexGrow: 1, flexShrink: 1 }}>
-      <Text variant="caption" color="muted" align="center">
-        {request.blockedReason ?? t(`quote.confirm.notes.${request.access}`)}
-      </Text>
-      <Button
-        label={t(`quote.confirm.buttons.${request.access}`)}
-        icon={request.access === "locked" ? Lock : undefined}
-        isDisabled={request.blockedReason !== null}
-        isLoading={request.isSending}
-        onPress={request.send}
-      />
-    </Column>
   );
 }

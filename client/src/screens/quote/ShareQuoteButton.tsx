@@ -5,7 +5,7 @@ import type { ReadyQuote } from "../../api/quotes";
 import { usePriceLabels } from "../../components/prices/usePriceLabels";
 import { useFormat } from "../../hooks/useFormat";
 import { IconButton } from "../../ui";
-import { QUOTE_PARTS } from "./QuoteIntro";
+import { QUOTE_PARTS } from "./quoteParts";
 import { useRouteLabel } from "./useRouteLabel";
 
 export function ShareQuoteButton({ quote, title }: { quote: ReadyQuote; title: string }) {

@@ -36,7 +36,12 @@ function TransportRow({ link }: { link: TransportLink }) {
   const openSite = useOpenSite();
   const { getCityName } = useCities();
   const title = `${getCityName(link.fromCityId)} → ${getCityName(link.toCityId)}`;
-  const details = [format.date(link.travelDate), format.duration(link.minutes), link.service];
+  const details = [
+    format.date(link.travelDate),
+    format.duration(link.minutes),
+    link.service,
+    link.isOvernight && t("route.nightOnBoard"),
+  ];
   const price = format.won(link.totalKrw);
   const action = link.isOfficial
     ? t(link.isPrefilled ? "quote.transport.search" : "quote.transport.site", {

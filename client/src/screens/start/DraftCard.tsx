@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RemoteImage } from "../../components/RemoteImage";
 import { useCards } from "../../hooks/useCards";
 import { useFormat } from "../../hooks/useFormat";
-import { draftAtom, EMPTY_DRAFT } from "../../state/draft";
-import { Card, Column, IconButton, radii, showToast, Text, Touchable } from "../../ui";
+import { useReplaceDraft } from "../../hooks/useReplaceDraft";
+import { draftAtom } from "../../state/draft";
+import { Card, Column, IconButton, radii, Text, Touchable } from "../../ui";
 import { getToday } from "../../utils/dates";
 
 /** Resumes the unsaved draft, if there is one. */
@@ -15,18 +16,11 @@ export function DraftCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const [draft, setDraft] = useAtom(draftAtom);
+  const draft = useAtomValue(draftAtom);
+  const replaceDraft = useReplaceDraft();
   const cards = useCards(draft.pickedIds);
   if (cards.length === 0) return null;
   const hasValidDate = draft.startDate !== null && draft.startDate >= getToday();
-
-  function discardDraft(): void {
-    setDraft(EMPTY_DRAFT);
-    showToast({
-      message: t("plan.start.draftDiscarded"),
-      action: { label: t("common.undo"), onPress: () => setDraft(draft) },
-    });
-  }
 
   return (
     <Card padding={12} gap={8} style={styles.card}>
@@ -52,7 +46,7 @@ export function DraftCard() {
         variant="fill"
         size={32}
         accessibilityLabel={t("plan.start.discardDraft")}
-        onPress={discardDraft}
+        onPress={() => replaceDraft({})}
       />
     </Card>
   );

@@ -2,25 +2,21 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CompanionsPicker } from "../../components/tripForm/CompanionsPicker";
+import { DaysField } from "../../components/tripForm/DaysField";
 import { useFormat } from "../../hooks/useFormat";
 import { EMPTY_DRAFT } from "../../state/draft";
 import {
   Button,
-  Card,
   Chip,
   ChipRow,
   Footer,
   NavigationHeader,
-  Row,
   SCREEN_MARGIN,
   Screen,
   ScrollBody,
   SectionHeader,
-  Stepper,
-  Text,
 } from "../../ui";
 import { addCalendarMonths, getToday } from "../../utils/dates";
-import { MAX_DAYS } from "../../utils/tripLimits";
 import { type Taste, TastePicker } from "./TastePicker";
 import { useSuggestion } from "./useSuggestion";
 
@@ -62,21 +58,7 @@ export function TasteQuizScreen() {
         </View>
         <SectionHeader title={t("tripForm.who")} />
         <CompanionsPicker value={companions} onChange={setCompanions} />
-        <Card paddingY={12}>
-          <Row>
-            <Text variant="headline" flex>
-              {t("tripForm.howLong")}
-            </Text>
-            <Stepper
-              isLarge
-              label={t("tripForm.days")}
-              value={days}
-              min={1}
-              max={MAX_DAYS}
-              onChange={setDays}
-            />
-          </Row>
-        </Card>
+        <DaysField value={days} onChange={setDays} />
       </ScrollBody>
       <Footer>
         <Button

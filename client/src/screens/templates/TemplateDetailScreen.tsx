@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import type { Template } from "../../api/catalog";
@@ -8,8 +7,8 @@ import { RemoteImage } from "../../components/RemoteImage";
 import { RouteTimeline } from "../../components/route/RouteTimeline";
 import { useFormat } from "../../hooks/useFormat";
 import { useCityDetails } from "../../hooks/useGuide";
+import { useReplaceDraft } from "../../hooks/useReplaceDraft";
 import { countTemplateNights, useTemplateLegs, useTemplates } from "../../hooks/useTemplates";
-import { draftAtom, EMPTY_DRAFT } from "../../state/draft";
 import {
   BackButton,
   Button,
@@ -53,7 +52,7 @@ function TemplateDetail({ template }: { template: Template }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const setDraft = useSetAtom(draftAtom);
+  const replaceDraft = useReplaceDraft();
   const cityIds = template.stops.map((stop) => stop.cityId);
   const { data: route } = useTemplateLegs(template);
   const details = useCityDetails(cityIds);
@@ -66,12 +65,7 @@ function TemplateDetail({ template }: { template: Template }) {
   }));
 
   function changeCities(): void {
-    setDraft({
-      ...EMPTY_DRAFT,
-      pickedIds: [...new Set(cityIds)],
-      companions: template.companions,
-      days,
-    });
+    replaceDraft({ pickedIds: [...new Set(cityIds)], companions: template.companions, days });
     navigation.navigate("CardPicker");
   }
 

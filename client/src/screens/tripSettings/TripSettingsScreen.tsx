@@ -10,7 +10,17 @@ import { TripFields } from "../../components/tripForm/TripFields";
 import { useAction } from "../../hooks/useAction";
 import { useFormExit } from "../../hooks/useFormExit";
 import { type Trip, updateTrip } from "../../sync";
-import { Banner, Button, Column, Footer, NavigationHeader, Screen, ScrollBody } from "../../ui";
+import {
+  Banner,
+  Button,
+  Column,
+  Footer,
+  NavigationHeader,
+  playSuccessHaptic,
+  Screen,
+  ScrollBody,
+  showToast,
+} from "../../ui";
 import { createTripFormSchema, type TripFormValues } from "../../utils/tripFormSchema";
 import { ChangePreviewSheet } from "./ChangePreviewSheet";
 import { type ChangePreview, getMinDays, previewChange } from "./previewChange";
@@ -43,7 +53,11 @@ function TripSettingsForm({ trip }: { trip: Trip }) {
       party: values.party ?? (await getDefaultParty(values.companions)),
     }),
   );
-  const save = useAction(({ changes }: ChangePreview) => updateTrip(snapshot, changes));
+  const save = useAction(async ({ changes }: ChangePreview) => {
+    await updateTrip(snapshot, changes);
+    playSuccessHaptic();
+    showToast({ message: t("trips.settings.saved") });
+  });
 
   useFormExit({ isDirty, isSaved: save.isSuccess });
 
@@ -66,6 +80,7 @@ function TripSettingsForm({ trip }: { trip: Trip }) {
           <Button
             label={t("trips.settings.review")}
             isDisabled={!isDirty || isTooShort}
+            isLoading={review.isPending}
             onPress={form.handleSubmit((values) => review.mutate(values))}
           />
         </Column>

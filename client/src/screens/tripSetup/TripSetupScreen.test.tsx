@@ -60,3 +60,12 @@ it("resets the party when the companions change", async () => {
 
   expect(screen.getByText("1 traveller · 1 room")).toBeOnTheScreen();
 });
+
+it("adds a room for a fifth traveller", async () => {
+  await renderSetup({ party: { ages: [41, 39, 13, 9], roomCount: 1 } });
+  await pressButton(/^4 travellers/);
+
+  await pressButton("Add a traveller");
+
+  expect(store.get(draftAtom).party.roomCount).toBe(2);
+});

@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import TrainFront from "lucide-react-native/icons/train-front";
 import { useTranslation } from "react-i18next";
-import { usePriceLabels } from "../../../components/prices/usePriceLabels";
 import { useEurail } from "../../../hooks/useEurail";
 import { useFormat } from "../../../hooks/useFormat";
 import { usePackGate } from "../../../hooks/usePacks";
 import type { Trip } from "../../../sync";
 import { HubTile } from "./HubTile";
 
-/** Shows a Self Pack holder the recommended pass. */
+/** Shows a Self Pack holder what the best pass saves. */
 export function EurailTile({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const labels = usePriceLabels();
   const navigation = useNavigation();
   const gate = usePackGate("eurail");
   const comparison = useEurail(trip).query.data;
@@ -22,7 +20,6 @@ export function EurailTile({ trip }: { trip: Trip }) {
     const [pass] = comparison.passes;
     if (!pass || !comparison.paysOff) return t("eurail.verdict.singlesWin");
     return t("eurail.tile.recommended", {
-      pass: labels.validity(pass.validity),
       amount: format.won(pass.savingKrw),
     });
   }

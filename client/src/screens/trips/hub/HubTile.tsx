@@ -31,8 +31,7 @@ export function HubTile({ icon, tone, title, subtitle, onPress }: Props) {
 }
 
 /** Two tiles a row; an odd last one takes the whole row. */
-export function HubTileGrid({ children }: { children?: ReactNode }) {
-  if (!children) return null;
+export function HubTileGrid({ children }: { children: ReactNode }) {
   return (
     <Row wrap gap={8} align="stretch">
       {children}
@@ -46,7 +45,7 @@ const styles = StyleSheet.create({
     flexBasis: "40%",
     flexDirection: "row",
     alignItems: "center",
-    gap: 12,
+    gap: 10,
     padding: 12,
   },
 });

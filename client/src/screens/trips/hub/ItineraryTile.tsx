@@ -12,7 +12,7 @@ export function ItineraryTile({ trip }: { trip: Trip }) {
   return (
     <HubTile
       icon={CalendarDays}
-      tone="rose"
+      tone="accent"
       title={t("itinerary.title")}
       subtitle={count > 0 ? t("itinerary.placeCount", { count }) : t("itinerary.tileHint")}
       onPress={() => navigation.navigate("Itinerary", { tripId: trip.id })}

@@ -28,15 +28,21 @@ export function TripHub({ trip }: { trip: Trip }) {
       </HubTileGrid>
       <ListCard inset={48}>
         <QuoteRow trip={trip} />
-        {trip.role !== "planner" && <AssistantRow trip={trip} />}
-        <ChecklistLinkRow trip={trip} />
-        <OnTripRow trip={trip} />
-        {canOpenChat(trip) && <PlannerChatRow trip={trip} />}
         <GuidebookRow trip={trip} />
         <ShareRow trip={trip} />
-        {trip.role === "owner" && <PublishRow trip={trip} />}
-        {canEditTrip(trip) && <DatesRow trip={trip} />}
       </ListCard>
+      <ListCard inset={48}>
+        {trip.role !== "planner" && <AssistantRow trip={trip} />}
+        {canOpenChat(trip) && <PlannerChatRow trip={trip} />}
+        <ChecklistLinkRow trip={trip} />
+        <OnTripRow trip={trip} />
+      </ListCard>
+      {canEditTrip(trip) && (
+        <ListCard inset={48}>
+          <DatesRow trip={trip} />
+          {trip.role === "owner" && <PublishRow trip={trip} />}
+        </ListCard>
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReadyQuote } from "../../api/quotes";
 import { TotalsCard } from "../../components/prices/TotalsCard";
 import { useFormat } from "../../hooks/useFormat";
 
-export function TotalCard({ quote: { totals, route, totalNights } }: { quote: ReadyQuote }) {
+export function QuoteTotals({ quote: { totals, route, totalNights } }: { quote: ReadyQuote }) {
   const { t } = useTranslation();
   const format = useFormat();
   const caption = t("quote.total", {
