@@ -4,8 +4,6 @@ from collections.abc import Container, Iterable, Iterator
 from dataclasses import dataclass
 from itertools import pairwise
 
-from scipy.cluster.hierarchy import DisjointSet
-
 from duru.catalog.city import City
 from duru.catalog.connection import Airport, Connection, Operator, TravelMode
 from duru.catalog.curated import ClassicRoute, Photo, Region, Template
@@ -153,6 +151,9 @@ def _check_reachability(
     flights = [flight for item in sources.airports for flight in item.record.incheon_flights]
     if all(flight.months for flight in flights):
         yield "airports.yaml: no airport has a flight from Incheon that runs all year"
+
+    # Imported here, because it takes 10 MB in every process and only a load needs it.
+    from scipy.cluster.hierarchy import DisjointSet
 
     networks = DisjointSet([item.record.id for item in sources.cities])
     for item in connections:

@@ -35,8 +35,8 @@ rooms: {en: "{count} rooms", ko: "객실 {count}개"}
 roomsOne: {en: 1 room, ko: 객실 1개}
 beds: {en: "{count} beds", ko: "침대 {count}개"}
 bedsOne: {en: 1 bed, ko: 침대 1개}
-stops: {en: "{count} stops", ko: "{count}개 정거장"}
-stopsOne: {en: "1 stop", ko: "1개 정거장"}
+stops: {en: "{count} stops", ko: "{count}정거장"}
+stopsOne: {en: "1 stop", ko: "1정거장"}
 
 # Travel modes and segment types
 flight: {en: Flight, ko: 항공}

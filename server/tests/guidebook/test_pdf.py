@@ -51,6 +51,28 @@ def test_mixed_scripts_extract_intact(user, short_trip, create_day_item, downloa
     assert MIXED_TEXT in "".join(extract_pages(download_pdf(short_trip, "ko")))
 
 
+def test_korean_breaks_only_between_words(user, short_trip, create_day_item, download_pdf):
+    create_day_item(user, short_trip, note="오디오가이드를 30분에 " * 20)
+
+    words = "".join(extract_pages(download_pdf(short_trip, "ko"))).split()
+
+    assert (words.count("오디오가이드를"), words.count("30분에")) == (20, 20)
+
+
+def test_korean_word_longer_than_a_line_prints_whole(
+    user, short_trip, create_day_item, download_pdf
+):
+    create_day_item(user, short_trip, note="뷁" * 200)
+
+    assert "".join(extract_pages(download_pdf(short_trip, "ko"))).count("뷁") == 200
+
+
+def test_korean_title_stays_on_one_line_of_the_cover(user, create_trip, download_pdf):
+    trip = create_trip(user, title="우리의 첫 유럽 여행", days=3, stops=[build_stop("paris", 1)])
+
+    assert "우리의 첫 유럽 여행" in extract_pages(download_pdf(trip, "ko"))[0]
+
+
 @pytest.mark.parametrize("weight", ["Regular", "SemiBold"])
 def test_text_font_has_every_glyph_of_the_catalog_names(catalog, weight):
     names = [city.name + city.name_ko + city.local_name for city in catalog.cities.values()]

@@ -35,8 +35,6 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 
 /* Shared parts */
 .right { text-align: right; }
-.nowrap { white-space: nowrap; }
-.word { display: inline-block; max-width: 100%; }
 .title { font-size: 9.5pt; font-weight: 700; }
 .detail { font-size: 7.8pt; font-weight: 400; color: #666; }
 .detail b { color: #1f1f1f; }
@@ -47,7 +45,7 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 .reference { font-size: 9pt; letter-spacing: 0.3pt; }
 .text, .note { white-space: pre-line; }
 .note { margin-top: 1mm; padding: 1mm 2mm; border-radius: 1mm; font-size: 8.2pt; background: #fbf6e9; }
-.notice { margin-top: 1.5mm; padding: 1.5mm 2.5mm; border-radius: 1.5mm; font-size: 7.8pt; color: #8f5400; background: #fff0d6; }
+.notice { padding: 0.3mm 0 0.3mm 2.5mm; border-left: 0.8mm solid #ffc163; font-size: 7.8pt; color: #8f5400; }
 .icon { display: block; width: 4mm; height: 4mm; margin: 0.3mm 0.4mm 0; }
 .pin { width: 4.8mm; border-radius: 2.4mm; font: 700 7pt/4.8mm Montserrat; text-align: center; color: #fff; background: #0066dd; }
 .dot { width: 2.4mm; height: 2.4mm; margin: 1mm 1.2mm; border-radius: 1.2mm; background: #8f8f8f; }
@@ -74,6 +72,7 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 .cover-text { position: absolute; top: 159mm; left: 13mm; width: 122mm; }
 .cover .kicker { font-size: 9pt; }
 .trip-title { margin: 1.5mm 0 2mm; font-size: 25pt; font-weight: 700; line-height: 1.15; letter-spacing: -0.5pt; max-lines: 3; }
+.trip-title.medium { font-size: 17pt; letter-spacing: -0.2pt; }
 .trip-title.long { font-size: 13pt; letter-spacing: 0; max-lines: 4; }
 .cover-cities { font: 700 9.5pt/1.4 Montserrat, Pretendard; color: #1d3557; }
 .cover-facts { position: absolute; bottom: 9mm; left: 13mm; width: 122mm; padding-top: 2.5mm; border-top: 0.3mm solid #e5dcc8; color: #666; }
@@ -96,8 +95,9 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 .ruled-line { height: 8mm; border-bottom: 0.2mm solid #e5dcc8; }
 
 /* Days */
-.day { margin-bottom: 6mm; border-spacing: 0 0.8mm; break-inside: avoid; }
-.day:first-of-type { break-inside: auto; }
+.day { margin-bottom: 6mm; border-spacing: 0 0.8mm; }
+.day.short { break-inside: avoid; }
+.day tbody tr:first-child { break-after: avoid; }
 .day th { padding-bottom: 1.5mm; border-bottom: 0.4mm solid #1f1f1f; vertical-align: bottom; }
 .day td { padding: 0.4mm 0; }
 .day tbody tr:first-child td { padding-top: 1.4mm; }
@@ -114,7 +114,7 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 p.ticket { font-size: 7.8pt; font-weight: 700; color: #b4235a; }
 .transit { break-after: avoid; }
 .day .transit td { padding: 0; }
-.transit div { margin-left: 2.2mm; padding: 0.3mm 0 0.3mm 4.9mm; border-left: 0.4mm solid #b8d3f7; font-size: 7.4pt; color: #666; }
+.transit div { margin-left: 14.2mm; padding: 0.3mm 0 0.3mm 4.9mm; border-left: 0.4mm solid #b8d3f7; font-size: 7.4pt; color: #666; }
 .transit p { margin-top: 0.4mm; }
 .tonight { break-before: avoid; }
 .day .tonight td { padding-top: 1.5mm; vertical-align: middle; }
@@ -130,6 +130,7 @@ p.ticket { font-size: 7.8pt; font-weight: 700; color: #b4235a; }
 .locator-map { display: block; width: 48mm; margin-top: 4.5mm; border-radius: 2mm; }
 .city-places { margin-left: 54mm; }
 .place { margin-bottom: 1.1mm; font-size: 8.4pt; line-height: 1.3; }
+.place-description { margin: -1.1mm 0 1.1mm; line-height: 1.3; }
 
 /* Costs */
 .total-card { padding: 4mm 5mm 5mm; border-radius: 3.5mm; font-size: 8.4pt; color: #c9c9c9; background: #1f1f1f; }

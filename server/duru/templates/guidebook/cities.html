@@ -4,18 +4,17 @@
   {% set places = (city.places | selectattr("theme", "eq", theme) | list)[:max_count] %}
   {% if places %}<h2>{{ t(theme) }}</h2>{% endif %}
   {% for place in places %}
+    {% set name = formatter.get_name(place) %}
+    {% set weekdays %}{% for day in place.closed_on %}{{ formatter.format_weekday(day) }}{{ ", " if not loop.last }}{% endfor %}{% endset %}
+    {% set has_description = theme == "sight" and place.description %}
     <p class="place">
-      <b>{{ formatter.get_name(place) }}</b>
-      <span class="detail">
-        {% set weekdays %}{% for day in place.closed_on %}{{ formatter.format_weekday(day) }}{{ ", " if not loop.last }}{% endfor %}{% endset %}
-        {{ parts.join_details(
-          formatter.get_text(place.description)
-            if theme == "sight" and place.description
-            else formatter.get_name(place) != place.name and place.name,
-          place.closed_on and t("closedOn", weekdays=weekdays),
-        ) }}
-      </span>
+      <b>{{ name }}</b>
+      <span class="detail">{{ parts.join_details(
+        not has_description and name != place.name and place.name,
+        place.closed_on and t("closedOn", weekdays=weekdays),
+      ) }}</span>
     </p>
+    {% if has_description %}<p class="place-description detail">{{ formatter.get_text(place.description) }}</p>{% endif %}
   {% endfor %}
 {% endmacro %}
 
@@ -27,7 +26,7 @@
       <img class="city-poster" alt="" src="{{ images.get_poster_url(city) }}">
       <p class="kicker">{{ parts.join_details(formatter.get_country_name(city.country), city.local_name != name and city.local_name) }}</p>
       <h1 class="{{ 'long' if name | length > 12 }}">{{ name }}</h1>
-      <p>{{ parts.render_words(formatter.get_text(city.description)) }}</p>
+      <p>{{ formatter.get_text(city.description) }}</p>
       <h2>{{ t("highlights") }}</h2>
       <ul>{% for activity in city.activities %}<li>{{ formatter.get_text(activity) }}</li>{% endfor %}</ul>
     </header>

@@ -8,7 +8,7 @@
   </div>
   <div class="cover-text">
     <p class="kicker">{{ t("guidebook") }}</p>
-    <p class="trip-title {{ 'long' if trip.title | length > 26 }}">{{ parts.render_words(trip.title) }}</p>
+    <p class="trip-title {{ 'long' if trip.title | length > 52 else 'medium' if trip.title | length > 24 }}">{{ trip.title }}</p>
     <p class="cover-cities">
       {% for city in cities[:max_named_city_count] %}{{ formatter.get_name(city) }}{{ " · " if not loop.last }}{% endfor %}
       {% if cities | length > max_named_city_count %} +{{ cities | length - max_named_city_count }}{% endif %}

@@ -1,11 +1,13 @@
 {% import "guidebook/parts.html" as parts with context %}
 {% import "guidebook/entries.html" as rows with context %}
+{# A longer day flows on from the one before, so that no page is left nearly empty. #}
+{% set max_unbroken_entry_count = 6 %}
 <section id="itinerary">
   <h1>{{ t("itinerary") }}</h1>
   {# A table's header repeats on each page that the table reaches. #}
   {% for day in days %}
     {% set closed_item_ids = day.warnings | selectattr("kind", "eq", "closedWeekday") | map(attribute="item_id") | list %}
-    <table class="day" id="day-{{ day.number }}">
+    <table class="day {{ 'short' if day.entries | length <= max_unbroken_entry_count }}" id="day-{{ day.number }}">
       <col class="time-column"><col class="marker-column"><col>
       <thead>
         <tr>

@@ -102,8 +102,7 @@
 {% macro render_transit(entry) %}
   {% set transit = entry.transit %}
   <tr class="transit">
-    <td></td>
-    <td colspan="2">
+    <td colspan="3">
       <div>
         {% if transit.kind == "walk" %}
           {{ t("walk", duration=formatter.format_duration(transit.duration_minutes)) }} · {{ formatter.format_distance(transit.walk_meters) }}
@@ -116,8 +115,8 @@
                 step.from_station ~ " → " ~ step.to_station,
                 step.direction and t("towards", name=step.direction),
                 step.has_separate_fare and t("separateFare"),
+                step.stop_count and formatter.format_count("stops", step.stop_count),
               ) }}
-              {% if step.stop_count %}<span class="nowrap">· {{ formatter.format_count("stops", step.stop_count) }}</span>{% endif %}
             </p>
           {% endfor %}
         {% elif entry.day_trip_minutes %}

@@ -6,11 +6,6 @@
   {{ varargs | select | join(" · ") }}
 {%- endmacro %}
 
-{# WeasyPrint lacks `word-break: keep-all`, and would break Korean inside a word. #}
-{% macro render_words(text) -%}
-  {% for word in text.split() %}<span class="word">{{ word }}</span> {% endfor %}
-{%- endmacro %}
-
 {% macro render_note(text) -%}
   {% if text %}<p class="note">{{ text }}</p>{% endif %}
 {%- endmacro %}

@@ -46,5 +46,5 @@
     {% endfor %}
   </table>
   <h2>{{ t("notes") }}</h2>
-  {% for _ in range(8) %}<p class="ruled-line"></p>{% endfor %}
+  {% for _ in range([15 - 2 * trip.checklist | length, 4] | max) %}<p class="ruled-line"></p>{% endfor %}
 </section>
