@@ -15,13 +15,12 @@ from duru.core.http import document_security
 from duru.core.jobs import init_jobs
 from duru.core.mail import init_mail
 from duru.core.rate_limits import init_rate_limits
+from duru.core.request_bodies import init_request_bodies
 from duru.core.request_logging import init_request_logging
 from duru.core.schemas import ErrorResponse
 from duru.core.settings import Settings
 from duru.core.sockets import init_sockets
 from duru.core.uploads import init_uploads
-
-MAX_JSON_BODY_BYTES = 1024 * 1024
 
 
 def create_app(settings: Settings, socket_async_mode: str = "threading") -> OpenAPI:
@@ -38,7 +37,6 @@ def create_app(settings: Settings, socket_async_mode: str = "threading") -> Open
     app.config.update(
         SETTINGS=settings,
         SECRET_KEY=settings.secret_key.get_secret_value(),
-        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         COMPRESS_MIN_SIZE=8192,
         COMPRESS_LEVEL=3,
     )
@@ -47,6 +45,7 @@ def create_app(settings: Settings, socket_async_mode: str = "threading") -> Open
     init_request_logging(app)
     Compress(app)
     init_error_handlers(app)
+    init_request_bodies(app)
     init_database(app, settings.database_url)
     init_rate_limits(app, settings.redis_url)
     init_jobs(app, settings.redis_url)

@@ -1,11 +1,11 @@
 """Turns every failure into the one error shape, `{code, message, fields?}`."""
 
 import structlog
-from flask import Flask, Response
+from flask import Flask, Response, request
 from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from duru.core.errors import (
     ConflictError,
@@ -21,6 +21,9 @@ from duru.core.errors import (
 from duru.core.schemas import ErrorResponse
 
 logger = structlog.get_logger()
+
+# Listing the causes in a megabyte of invalid values would take seconds.
+MAX_LISTED_ERROR_COUNT = 200
 
 STATUS_BY_ERROR_TYPE: dict[type[DomainError], int] = {
     UnauthorizedError: 401,
@@ -54,6 +57,9 @@ def handle_domain_error(error: DomainError) -> Response:
 
 
 def handle_validation_error(error: ValidationError) -> Response:
+    if error.error_count() > MAX_LISTED_ERROR_COUNT:
+        cause = f"{error.error_count()} invalid values, too many to list"
+        return handle_domain_error(InvalidInputError({"body": cause}))
     fields = {
         ".".join(map(str, detail["loc"])) or "body": detail["msg"] for detail in error.errors()
     }
@@ -70,6 +76,8 @@ def _handle_http_error(error: HTTPException) -> Response:
     cause = getattr(error, "original_exception", None)
     if isinstance(cause, OperationalError | BrokerError):
         return _handle_outage(cause)
+    if isinstance(error, RequestEntityTooLarge):
+        error.description = f"body: the limit is {request.max_content_length} bytes"
     code = error.name.lower().replace(" ", "_")
     body = ErrorResponse(code=code, message=error.description or error.name)
     response = _make_error_response(body, error.code or 500)
