@@ -42,11 +42,6 @@ def revoke_sessions(session_ids: Collection[UUID]) -> None:
     repository.delete_sessions(session_ids)
 
 
-def list_user_socket_ids(user_id: UUID) -> list[str]:
-    """The open sockets of `user_id`, in every process."""
-    return repository.list_socket_ids(repository.list_session_ids(user_id))
-
-
 def get_user_room(user_id: UUID) -> str:
     """The Socket.IO room that holds every socket of `user_id`."""
     return f"user:{user_id}"

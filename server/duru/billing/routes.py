@@ -1,7 +1,7 @@
 from flask import Response
 
 from duru.accounts.authentication import get_current_user
-from duru.billing import app_store, google_play, repository
+from duru.billing import app_store, google_play
 from duru.billing.entitlements import list_entitlements
 from duru.billing.purchases import record_purchase
 from duru.billing.schemas import (
@@ -10,10 +10,8 @@ from duru.billing.schemas import (
     GooglePlayNotification,
     PurchaseRequest,
 )
-from duru.billing.stores import StoreName
-from duru.billing.tasks import verify_purchase
+from duru.billing.tasks import schedule_verification
 from duru.core.http import allow_guests, create_blueprint, make_empty_response, make_json_response
-from duru.core.jobs import enqueue_job
 from duru.core.rate_limits import limit_guest_calls, limiter
 
 blueprint = create_blueprint("billing", __name__)
@@ -34,23 +32,13 @@ def create_purchase(body: PurchaseRequest) -> Response:
 @allow_guests
 @limit_guest_calls
 def receive_app_store_notification(body: AppStoreNotification) -> Response:
-    return schedule_verification(
-        "appStore", app_store.find_notified_purchase_ids(body.signed_payload)
-    )
+    schedule_verification("appStore", app_store.find_notified_purchase_ids(body.signed_payload))
+    return make_empty_response()
 
 
 @blueprint.post("/store-notifications/google-play", responses={204: None})
 @allow_guests
 @limit_guest_calls
 def receive_google_play_notification(body: GooglePlayNotification) -> Response:
-    return schedule_verification(
-        "googlePlay", google_play.find_notified_purchase_ids(body.message.data)
-    )
-
-
-def schedule_verification(store: StoreName, purchase_ids: list[str]) -> Response:
-    """A notification is untrusted: all that it can cause is a question to the store."""
-    for purchase_id in set(map(str, purchase_ids)):
-        if purchase_id.isprintable() and repository.find_entitlement(store, purchase_id):
-            enqueue_job(verify_purchase.s(store, purchase_id))
+    schedule_verification("googlePlay", google_play.find_notified_purchase_ids(body.message.data))
     return make_empty_response()

@@ -10,9 +10,9 @@ from duru.billing.entitlements import has_pack, require_pack
 from duru.core.clock import SEOUL, get_now, get_today
 from duru.core.errors import ConflictError, PackRequiredError, RateLimitError
 
-DAILY_FREE_QUOTE_ATTEMPTS = 3
-DAILY_QUOTES = 30
-DAILY_AI_CALLS = 100
+MAX_DAILY_FREE_QUOTE_ATTEMPTS = 3
+MAX_DAILY_QUOTES = 30
+MAX_DAILY_AI_CALLS = 100
 # Frees the free quote if nothing settles it, as when its trip is deleted meanwhile.
 RESERVATION_LIFETIME = timedelta(minutes=10)
 
@@ -29,13 +29,13 @@ def reserve_quote(user_id: UUID, quote_id: UUID) -> bool:
     """Count one attempt. Return True if it is the free quote, which `settle_free_quote` ends."""
     user = lock_user(user_id)
     if has_pack(user_id, "self"):
-        _count_attempt(user_id, "quotes", DAILY_QUOTES)
+        _count_attempt(user_id, "quotes", MAX_DAILY_QUOTES)
         return False
     if user.free_quote_used:
         raise PackRequiredError("self")
     if not repository.insert_reservation(user_id, quote_id, get_now() + RESERVATION_LIFETIME):
         raise FreeQuoteInProgressError("The free quote is already being prepared.")
-    _count_attempt(user_id, "quotes", DAILY_FREE_QUOTE_ATTEMPTS)
+    _count_attempt(user_id, "quotes", MAX_DAILY_FREE_QUOTE_ATTEMPTS)
     return True
 
 
@@ -48,7 +48,7 @@ def settle_free_quote(user_id: UUID, quote_id: UUID, *, is_ready: bool) -> None:
 
 def reserve_ai_call(user_id: UUID) -> None:
     require_pack(user_id, "aiSelf")
-    _count_attempt(user_id, "ai_calls", DAILY_AI_CALLS)
+    _count_attempt(user_id, "ai_calls", MAX_DAILY_AI_CALLS)
 
 
 def refund_ai_call(user_id: UUID, reserved_at: datetime) -> None:

@@ -7,6 +7,8 @@ from duru.core.schemas import LocalizedText, Slug
 
 Theme = Literal["sight", "food", "shop"]
 Weekday = Literal["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
+# In the order of `date.weekday()`.
+WEEKDAYS: tuple[Weekday, ...] = get_args(Weekday)
 
 SightKind = Literal[
     "landmark", "museum", "gallery", "church", "castle", "palace", "ruins", "square", "district",

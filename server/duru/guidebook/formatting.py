@@ -9,13 +9,12 @@ from babel.numbers import format_currency
 
 from duru.bookings.schemas import Segment
 from duru.bookings.titles import get_city_name, get_segment_title
+from duru.catalog.place import WEEKDAYS, Weekday
 from duru.catalog.presenters import get_country_name
 from duru.catalog.snapshot import Catalog
 from duru.core.schemas import Language, LocalizedText
 from duru.core.translations import translate_text
 from duru.itinerary.schemas import OwnPlace
-
-WEEKDAYS = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
 
 
 @dataclass(frozen=True)
@@ -65,7 +64,7 @@ class Formatter:
         start_text, end_text = map(self.format_date, (start, end), keys)
         return self.translate("range", start=start_text, end=end_text)
 
-    def format_weekday(self, weekday: str) -> str:
+    def format_weekday(self, weekday: Weekday) -> str:
         return get_day_names("abbreviated", locale=self.language)[WEEKDAYS.index(weekday)]
 
     def format_duration(self, total_minutes: int) -> str:

@@ -8,6 +8,7 @@ from typing import ClassVar
 from uuid import UUID
 
 from duru.bookings.schemas import Segment
+from duru.bookings.timing import TRANSPORT_TYPES
 from duru.itinerary.schemas import DayItem, DayWarning, StopDay, Waypoint
 from duru.routing.schemas import Leg
 from duru.transit.schemas import TransitLeg
@@ -28,7 +29,7 @@ class SegmentEntry:
 
     @property
     def is_journey(self) -> bool:
-        return self.segment.type in ("flight", "train", "bus", "ferry")
+        return self.segment.type in TRANSPORT_TYPES
 
 
 @dataclass(frozen=True)
@@ -227,6 +228,6 @@ def _find_stay(stops: list[TripStop], segments: list[Segment], night: date) -> S
         for stay in segments
         if stay.type == "stay"
         and stay.from_city_id in city_ids
-        and stay.start_date <= night < (stay.end_date or stay.start_date + timedelta(days=1))
+        and (stay.start_date == night or stay.start_date < night < (stay.end_date or night))
     ]
     return max(stays, key=lambda stay: stay.status == "booked", default=None)

@@ -2,10 +2,9 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import date
-from typing import get_args
 
 from duru.catalog.city import City
-from duru.catalog.place import Weekday
+from duru.catalog.place import WEEKDAYS
 from duru.itinerary.public_holidays import find_holiday_warning
 from duru.itinerary.schemas import (
     ClosedWeekdayWarning,
@@ -15,8 +14,6 @@ from duru.itinerary.schemas import (
 )
 from duru.itinerary.waypoints import StopContext
 from duru.routing.schemas import Leg, RouteFlights
-
-WEEKDAYS: tuple[Weekday, ...] = get_args(Weekday)
 
 # 09:00 to 21:00.
 ACTIVE_DAY_MINUTES = 12 * 60

@@ -1,6 +1,5 @@
 """Requests and reads quotes."""
 
-from collections.abc import Collection
 from uuid import UUID, uuid4
 
 from duru.billing.usage import reserve_quote
@@ -12,8 +11,8 @@ from duru.quotes.completion import fail_overdue_quotes, store_selection
 from duru.quotes.content import QuoteContent, QuoteRoute, QuoteSelection
 from duru.quotes.models import QuoteRow
 from duru.quotes.presenters import build_quote, build_summary
-from duru.quotes.schemas import Quote, QuoteList, QuoteSelectionChange, QuoteTotals
-from duru.quotes.selection import apply_change, compute_totals
+from duru.quotes.schemas import Quote, QuoteList, QuoteSelectionChange
+from duru.quotes.selection import apply_change
 from duru.quotes.tasks import prepare_quote
 from duru.trips.access import get_trip, publish_change
 from duru.trips.content import Trip
@@ -81,18 +80,6 @@ def find_latest_quote(trip: Trip) -> Quote | None:
     """The trip's newest ready quote. The caller has checked access to `trip`."""
     rows = repository.list_latest_ready_quotes([trip.id])
     return build_quote(rows[0], trip) if rows else None
-
-
-def find_latest_totals(trip_ids: Collection[UUID]) -> dict[UUID, QuoteTotals]:
-    """The totals of each trip's newest ready quote, in one query, without an access check."""
-    return {
-        row.trip_id: compute_totals(
-            QuoteContent.model_validate(row.content),
-            QuoteSelection.model_validate(row.selection),
-            QuoteRoute.model_validate(row.route).party,
-        )
-        for row in repository.list_latest_ready_quotes(trip_ids)
-    }
 
 
 def _require_quote(row: QuoteRow | None, trip: Trip) -> QuoteRow:

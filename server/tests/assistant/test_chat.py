@@ -181,7 +181,7 @@ def test_repeated_id_makes_one_call(ai_user, trip):
 
 
 def test_daily_limit_refuses_the_next_question(ai_user, trip, monkeypatch):
-    monkeypatch.setattr("duru.billing.usage.DAILY_AI_CALLS", 1)
+    monkeypatch.setattr("duru.billing.usage.MAX_DAILY_AI_CALLS", 1)
     ask(ai_user, trip, "Visa?")
 
     response = ai_user.client.post("/chat", json={"tripId": trip["id"], "text": "Visa?"})

@@ -6,8 +6,7 @@ from typing import NamedTuple
 
 from duru.assistant.schemas import Meal
 from duru.catalog.city import City
-from duru.catalog.place import Place
-from duru.itinerary.day_warnings import WEEKDAYS
+from duru.catalog.place import WEEKDAYS, Place
 from duru.itinerary.public_holidays import find_holiday_warning
 
 
