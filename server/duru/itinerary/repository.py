@@ -52,7 +52,10 @@ def find_item(trip_id: UUID, item_id: UUID) -> dict[str, Any] | None:
 def get_day_totals(trip_id: UUID, excluded_item_id: UUID) -> dict[Day, DayTotals]:
     parameters = {"trip_id": trip_id, "excluded_item_id": excluded_item_id}
     rows = db.session.connection().execute(DAY_TOTALS_QUERY, parameters).all()
-    return {(stop_id, day_offset): DayTotals(*totals) for stop_id, day_offset, *totals in rows}
+    return {
+        (stop_id, day_offset): DayTotals(item_count, max_order)
+        for stop_id, day_offset, item_count, max_order in rows
+    }
 
 
 def save_items(trip_id: UUID, items: Mapping[UUID, DayItemContent]) -> None:

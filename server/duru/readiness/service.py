@@ -9,7 +9,7 @@ from duru.catalog.service import get_catalog
 from duru.core.database import MIGRATIONS_DIRECTORY, db
 from duru.core.errors import UnavailableError
 from duru.core.settings import get_settings
-from duru.routing.graph import get_graph
+from duru.readiness.caches import build_caches
 
 REDIS_TIMEOUT_SECONDS = 2
 
@@ -20,8 +20,7 @@ def check_readiness() -> None:
     if find_digest() is None:
         raise UnavailableError("The database holds no catalog. Run `flask catalog load`.")
     _check_redis()
-    for month in range(1, 13):
-        get_graph(get_catalog(), month)
+    build_caches(get_catalog())
 
 
 def _check_migrations() -> None:

@@ -23,11 +23,21 @@ class CityRouters:
         self._routers: dict[str, WalkRouter] = {}
         self.find_leg = lru_cache(LEG_CACHE_SIZE)(self._compute_leg)
 
-    def _compute_leg(self, city_id: str, origin: Point, destination: Point) -> TransitLeg:
+    def get_router(self, city_id: str) -> WalkRouter:
         if city_id not in self._routers:
             transit = self._catalog.transit.get(city_id)
             self._routers[city_id] = TransitRouter(transit) if transit else WalkRouter(WalkModel())
-        return self._routers[city_id].find_leg(origin, destination)
+        return self._routers[city_id]
+
+    def _compute_leg(self, city_id: str, origin: Point, destination: Point) -> TransitLeg:
+        return self.get_router(city_id).find_leg(origin, destination)
+
+
+def build_routers() -> None:
+    """Build every city's router now, so that no request waits for one."""
+    catalog = get_catalog()
+    for city_id in catalog.transit:
+        _get_routers(catalog).get_router(city_id)
 
 
 def find_leg(city_id: str, origin: Located, destination: Located) -> TransitLeg:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, delete, func, insert, select, text, update
+from sqlalchemy import ColumnElement, Row, bindparam, delete, func, insert, select, text, update
 from sqlalchemy.dialects.postgresql import insert as upsert
 
 from duru.core.database import db
@@ -42,6 +42,21 @@ def lock_trip(trip_id: UUID) -> None:
     db.session.connection().execute(LOCK_QUERY, {"trip_id": trip_id})
 
 
+def lock_member_trips(user_id: UUID) -> None:
+    """In the order of their ids, so that two callers cannot deadlock."""
+    query = select(TripRow.id).join(MemberRow).where(MemberRow.user_id == user_id)
+    db.session.execute(query.order_by(TripRow.id).with_for_update(key_share=True, of=TripRow))
+
+
+def list_shared_trip_ids(user_id: UUID) -> Sequence[UUID]:
+    """The trips of `user_id` that have another member."""
+    trip_ids = select(MemberRow.trip_id).where(MemberRow.user_id == user_id)
+    query = select(MemberRow.trip_id).where(
+        MemberRow.trip_id.in_(trip_ids), MemberRow.user_id != user_id
+    )
+    return db.session.scalars(query.distinct()).all()
+
+
 def list_trip_versions(user_id: UUID) -> Sequence[Row[UUID, int]]:
     query = select(TripRow.id, TripRow.version).join(MemberRow).where(MemberRow.user_id == user_id)
     return db.session.execute(query.order_by(TripRow.start_date, TripRow.id)).all()
@@ -72,8 +87,11 @@ def update_trip(trip_id: UUID, **columns: object) -> None:
 
 
 def delete_trip(trip_id: UUID) -> None:
-    delete_dependent_files(TripRow, TripRow.id == trip_id)
-    db.session.execute(delete(TripRow).where(TripRow.id == trip_id))
+    _delete_trips(TripRow.id == trip_id)
+
+
+def delete_owned_trips(user_id: UUID) -> None:
+    _delete_trips(TripRow.owner_id == user_id)
 
 
 def save_member(trip_id: UUID, user_id: UUID, role: Role) -> None:
@@ -97,6 +115,11 @@ def claim_idempotency_key(
     if outcome := db.session.scalar(statement.on_conflict_do_nothing().returning(EditOutcomeRow)):
         return outcome, True
     return db.session.get_one(EditOutcomeRow, (user_id, idempotency_key)), False
+
+
+def _delete_trips(condition: ColumnElement[bool]) -> None:
+    delete_dependent_files(TripRow, condition)
+    db.session.execute(delete(TripRow).where(condition))
 
 
 def _get_columns(content: TripContent) -> dict[str, object]:

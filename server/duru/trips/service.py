@@ -70,12 +70,11 @@ def add_member(trip: Trip, user_id: UUID, role: Role) -> None:
 
 def remove_user_from_trips(user_id: UUID) -> None:
     """Delete the trips that `user_id` owns and leave the others, notifying their members."""
-    for trip_id in sorted(row.id for row in repository.list_trip_versions(user_id)):
-        with change_trip(trip_id, user_id, "view") as trip:
-            if trip.owner_id == user_id:
-                repository.delete_trip(trip_id)
-            else:
-                repository.delete_member(trip_id, user_id)
+    repository.lock_member_trips(user_id)
+    for trip_id in repository.list_shared_trip_ids(user_id):
+        with change_trip(trip_id, user_id, "view"):
+            repository.delete_member(trip_id, user_id)
+    repository.delete_owned_trips(user_id)
 
 
 def _merge_content(trip: Trip, base: TripContent, incoming: TripContent) -> bool:

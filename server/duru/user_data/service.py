@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Executable
 
 from duru.accounts import repository as users
 from duru.accounts.models import UserRow
@@ -33,11 +34,7 @@ def build_user(row: UserRow) -> User:
 
 def export_user_data(user_id: UUID) -> UserExport:
     records = {
-        section: [
-            {to_camel(column): value for column, value in row.items()}
-            for row in db.session.execute(query).mappings()
-        ]
-        for section, query in build_export_queries(user_id).items()
+        section: _list_records(query) for section, query in build_export_queries(user_id).items()
     }
     return UserExport(
         exported_at=get_now(), user=build_user(users.get_user(user_id)), records=records
@@ -51,3 +48,9 @@ def delete_account(user_id: UUID) -> None:
     if auth_id := users.get_user(user_id).auth_id:
         delete_past_trips(auth_id)
     delete_user(user_id)
+
+
+def _list_records(query: Executable) -> list[dict[str, object]]:
+    result = db.session.execute(query)
+    names = list(map(to_camel, result.keys()))
+    return [dict(zip(names, row, strict=True)) for row in result]

@@ -52,3 +52,16 @@ def test_operator_deletes_an_account_by_its_email(app, user, trip):
 
     assert result.exit_code == 0, result.output
     assert user.client.get("/me").status_code == 401
+
+
+def test_deletion_removes_an_owned_trip_from_its_companions(user, trip, editor):
+    user.client.delete("/me")
+
+    assert editor.client.get("/trips").json == {"trips": []}
+
+
+def test_deletion_leaves_a_joined_trip_to_its_owner(user, trip, editor):
+    editor.client.delete("/me")
+
+    members = user.client.get(f"/trips/{trip['id']}").json["members"]
+    assert [member["userId"] for member in members] == [str(user.id)]
