@@ -16,6 +16,11 @@ export function findPlanner(trip: Trip): Trip["members"][number] | undefined {
   return trip.members.find(({ role }) => role === "planner");
 }
 
+/** Whom the user talks to: the planner or, for the planner, the trip's owner. */
+export function findChatContact(trip: Trip): Trip["members"][number] | undefined {
+  return trip.role === "planner" ? trip.members[0] : findPlanner(trip);
+}
+
 /** Whether the user can read the trip's chat or, as its owner, start one. */
 export function canOpenChat(trip: Trip): boolean {
   return trip.role === "owner" || (trip.kind === "consultation" && trip.role !== "viewer");

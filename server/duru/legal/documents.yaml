@@ -39,8 +39,8 @@ privacy:
         ko: 공유하거나 공개하거나 플래너를 요청하기 전에는 나만 볼 수 있어요. 링크가 있으면 누구나 열 수 있고, 플래너는 메모와 예약까지 볼 수 있어요. 공개한 여행에는 정확한 날짜, 메모, 예약, 동행이 나오지 않아요.
     - heading: {en: The assistant, ko: AI 어시스턴트}
       text:
-        en: It answers from your question, route, dates and travellers’ ages, and never reads your notes. Companions and planners can’t see the chat. If you report an answer, our team receives it with its question.
-        ko: 질문과 루트, 날짜, 여행자 나이를 바탕으로 답하고, 메모는 읽지 않아요. 동행과 플래너는 이 대화를 볼 수 없어요. 답변을 신고하면 그 질문과 답변이 운영팀에 전달돼요.
+        en: It answers from your question, route, dates and travellers’ ages. No language model receives your notes. Companions and planners can’t see the chat. If you report an answer, our team receives it with its question.
+        ko: 질문과 루트, 날짜, 여행자 나이를 바탕으로 답하고, 메모는 언어 모델에 보내지 않아요. 동행과 플래너는 이 대화를 볼 수 없어요. 답변을 신고하면 그 질문과 답변이 운영팀에 전달돼요.
     - heading: {en: Location and photos, ko: 위치와 사진}
       text:
         en: Your position is shown on the map and isn’t sent to Duru. Photos are stored without their location.

@@ -69,7 +69,7 @@ def mark_inbox_read(user_id: UUID) -> None:
 def mark_trip_notifications_read(
     user_id: UUID, trip_id: UUID, kinds: Collection[NotificationKind]
 ) -> None:
-    """Call when `user_id` has seen the trip's comments or messages, so that no mail follows."""
+    """Call when `user_id` has seen the trip's messages, so that no mail follows."""
     _mark_read(user_id, NotificationRow.trip_id == trip_id, NotificationRow.kind.in_(kinds))
 
 

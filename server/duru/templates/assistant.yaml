@@ -11,6 +11,8 @@ dinnerIn: {en: "Dinner in {city}", ko: "{city}에서 저녁"}
 lunchThere: {en: "Have lunch there", ko: "점심은 현지에서"}
 dinnerNear: {en: "Dinner around {place}", ko: "{place} 근처에서 저녁"}
 
+greeting: {en: "Hello! Ask me about places, getting around, costs or what to book.", ko: "안녕하세요! 볼거리, 이동 방법, 비용, 예약 등 이 여행에 대해 물어보세요."}
+thanks: {en: "You're welcome. Ask me anything else about this trip.", ko: "도움이 됐다니 기뻐요. 더 궁금한 게 있으면 물어보세요."}
 noAnswer:
   en: "I don't have an answer to that. I can help with places to see and eat, getting around, rail passes, what to book next, costs, entry rules and your pace. I can also change the route or draft a day."
   ko: "그 질문에는 답할 수 없어요. 볼거리와 맛집, 이동 방법, 철도 패스, 다음 예약, 비용, 입국 규정, 일정 속도는 알려 드릴 수 있어요. 루트를 바꾸거나 하루 일정을 짜 드릴 수도 있어요."
@@ -65,9 +67,9 @@ transportCost: {en: "Between cities: {amount}", ko: "도시 간 이동: {amount}
 costNote: {en: "Meals, entry tickets and local transport come on top.", ko: "식비, 입장료, 시내 교통비는 빠져 있어요."}
 savings: {en: "Where to save:", ko: "이렇게 아낄 수 있어요."}
 noSavings: {en: "These are already the cheapest options that I know.", ko: "이미 가장 저렴한 조합이에요."}
-saveOnStays: {en: "The cheapest stays: about {amount}", ko: "가장 저렴한 숙소: 약 {amount}"}
-saveOnFlight: {en: "The cheapest flight: about {amount}", ko: "가장 저렴한 항공편: 약 {amount}"}
-saveWithPass: {en: "A Eurail pass: about {amount}", ko: "유레일 패스: 약 {amount}"}
+saveOnStays: {en: "The cheapest stays save about {amount}", ko: "가장 저렴한 숙소로 바꾸면 약 {amount} 절약"}
+saveOnFlight: {en: "The cheapest flight saves about {amount}", ko: "가장 저렴한 항공편으로 바꾸면 약 {amount} 절약"}
+saveWithPass: {en: "A Eurail pass saves about {amount}", ko: "유레일 패스를 쓰면 약 {amount} 절약"}
 noPastPrices: {en: "This trip has started, so I can't price it again.", ko: "이미 출발한 여행이라 비용을 새로 계산할 수 없어요."}
 
 toBook: {en: "Still to book: {count}. Start with these:", ko: "예약할 것이 {count}개 남았어요. 이것부터 예약하세요."}

@@ -37,6 +37,8 @@ def get_history(user, trip, **query):
         ("Any gelato near the Pantheon?", "nearest to Pantheon"),
         ("Any gelato near the Pantheon in Paris?", "nearest to Panthéon"),
         ("Plan day 2 for us", "Here's a plan"),
+        ("고마워요!", "도움이 됐다니"),
+        ("Hello", "Hello!"),
         ("Plan day 30", "Pick a day"),
         ("Remove Berlin", "Berlin isn't on this route"),
         ("Spend 900 nights in Rome", "exceed the limit"),

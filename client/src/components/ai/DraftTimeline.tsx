@@ -69,7 +69,10 @@ function ItemRow({ day, item }: { day: DraftDay; item: DraftItem }) {
   return (
     <>
       {item.travelMinutes > 0 && (
-        <Connector icon={EllipsisVertical} text={format.duration(item.travelMinutes)} />
+        <Connector
+          icon={EllipsisVertical}
+          text={t("aiDraft.travel", { duration: format.duration(item.travelMinutes) })}
+        />
       )}
       <Row gap={10}>
         <Text variant="captionStrong" maxFontSizeMultiplier={1.1} style={styles.time}>

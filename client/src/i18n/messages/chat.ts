@@ -34,6 +34,7 @@ export const chat = defineMessages({
       plannerTitle: "{{name}} asked for a planner",
       plannerMessage: "Look through the trip, then say hello.",
     },
+    newerFailed: "Couldn’t check for new messages",
     olderFailed: "Couldn’t load earlier messages",
     attach: {
       title: "Send a photo or file",
@@ -84,7 +85,7 @@ export const chat = defineMessages({
       heading: "플래너와 함께 준비해요",
       message: "두루 플래너가 이 여행에 참여해 채팅으로 답해 드려요.",
       advice: "내 일정에 맞춘 조언",
-      adviceDetail: "플래너는 일정, 메모, 예약을 볼 수 있고 수정하지는 못해요.",
+      adviceDetail: "일정과 메모, 예약을 보기만 하고 고치지 않아요.",
       files: "사진과 파일 주고받기",
       filesDetail: "캡처 화면이나 티켓을 20MB까지 보낼 수 있어요.",
       companions: "동행도 함께",
@@ -98,17 +99,18 @@ export const chat = defineMessages({
     },
     start: {
       title: "{{name}} 플래너가 배정됐어요",
-      message: "궁금한 점을 남겨 주세요. 답장이 오면 알림으로도 알려 드려요.",
+      message: "궁금한 점을 남겨 주세요. 답장이 오면 알려 드려요.",
       plannerTitle: "{{name}}님이 상담을 요청했어요",
       plannerMessage: "여행을 살펴보고 먼저 인사를 건네 보세요.",
     },
+    newerFailed: "새 메시지를 확인하지 못했어요",
     olderFailed: "이전 메시지를 불러오지 못했어요",
     attach: {
       title: "사진이나 파일 보내기",
       photo: "사진",
       photoDetail: "위치 정보는 지워져요",
       file: "파일",
-      fileDetail: "PDF, 지갑 패스, 오피스 문서를 20MB까지",
+      fileDetail: "PDF, 지갑 패스, 오피스 문서 · 최대 20MB",
     },
     outbox: {
       sending: "보내는 중…",
@@ -130,7 +132,7 @@ export const chat = defineMessages({
       photo: "사진",
       ownMessage: "나: {{text}}",
       emptyTitle: "아직 상담이 없어요",
-      emptyMessage: "여행자의 상담 요청이 나에게 배정되면 여기에 보여요.",
+      emptyMessage: "상담이 배정되면 여기에 보여요.",
       offline: "다시 연결되면 새 메시지를 받아요.",
     },
     errors: {

@@ -72,9 +72,9 @@ export const signIn = defineMessages({
     },
     name: {
       title: "두루에 오신 걸 환영해요",
-      message: "동행에게 어떤 이름으로 보일까요?",
+      message: "어떤 이름으로 불러 드릴까요?",
       label: "닉네임",
-      hint: "동행에게, 그리고 공개한 여행과 댓글에 표시돼요.",
+      hint: "함께하는 여행과 공개한 여행, 댓글에 표시돼요.",
       invalid: "1~{{max}}자로 입력해 주세요.",
       skip: "건너뛰기",
     },

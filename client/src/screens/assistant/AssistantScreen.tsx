@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { ChatBody } from "../../components/chat/ChatBody";
 import { Composer } from "../../components/chat/Composer";
+import { StaleHistoryNotice } from "../../components/chat/StaleHistoryNotice";
 import { loadNextPage, NextPageStatus } from "../../components/NextPageStatus";
 import { QueryView } from "../../components/QueryView";
 import { TripView } from "../../components/trip/TripView";
@@ -97,6 +98,7 @@ function AssistantChat({ trip }: { trip: Trip }) {
       <ChatBody>
         {exchanges.length > 0 ? (
           <>
+            <StaleHistoryNotice query={history} />
             <FlatList
               ref={list}
               inverted
@@ -117,7 +119,7 @@ function AssistantChat({ trip }: { trip: Trip }) {
               contentContainerStyle={{ gap: 16, padding: SCREEN_MARGIN }}
             />
             {gate.isUnlocked && isOnline && text === "" && (
-              <SuggestionChips trip={trip} onAsk={(question) => canAsk && askText(question)} />
+              <SuggestionChips trip={trip} onAsk={canAsk ? askText : undefined} />
             )}
           </>
         ) : (

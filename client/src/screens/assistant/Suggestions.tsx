@@ -30,8 +30,11 @@ function useSuggestions(trip: Trip): { text: string; icon: LucideIcon }[] {
   );
 }
 
-/** The empty conversation. Without `onAsk`, its suggestions are only examples. */
-export function Welcome({ trip, onAsk }: { trip: Trip; onAsk?: (text: string) => void }) {
+/** Without `onAsk`, the suggestions are only examples. */
+type Props = { trip: Trip; onAsk?: (text: string) => void };
+
+/** The empty conversation. */
+export function Welcome({ trip, onAsk }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -48,17 +51,17 @@ export function Welcome({ trip, onAsk }: { trip: Trip; onAsk?: (text: string) =>
   );
 }
 
-export function SuggestionChips({ trip, onAsk }: { trip: Trip; onAsk: (text: string) => void }) {
+export function SuggestionChips({ trip, onAsk }: Props) {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0, flexShrink: 0 }}
+      style={{ flexGrow: 0, flexShrink: 0, opacity: onAsk ? 1 : 0.5 }}
       contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 }}
     >
       {useSuggestions(trip).map(({ text, icon }) => (
-        <Chip key={text} label={text} icon={icon} onPress={() => onAsk(text)} />
+        <Chip key={text} label={text} icon={icon} onPress={() => onAsk?.(text)} />
       ))}
     </ScrollView>
   );

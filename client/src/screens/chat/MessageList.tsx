@@ -2,8 +2,9 @@ import { type Ref, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { listMessages } from "../../api/chatCache";
+import { StaleHistoryNotice } from "../../components/chat/StaleHistoryNotice";
 import { QueryView } from "../../components/QueryView";
-import { findPlanner, useChat } from "../../hooks/useChat";
+import { findChatContact, useChat } from "../../hooks/useChat";
 import type { Trip } from "../../sync";
 import {
   Avatar,
@@ -41,32 +42,35 @@ export function MessageList({ trip, ref }: { trip: Trip; ref: Ref<FlatList> }) {
   }
   const items = [...unsentMessages, ...messages];
   return (
-    <FlatList<(typeof items)[number]>
-      ref={ref}
-      inverted
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) =>
-        "sequence" in item ? (
-          <MessageRow
-            message={item}
-            newer={messages[index - unsentMessages.length - 1]}
-            older={messages[index - unsentMessages.length + 1]}
-          />
-        ) : (
-          <UnsentRow message={item} />
-        )
-      }
-      ListFooterComponent={<HistoryStart trip={trip} query={query} />}
-      ListFooterComponentStyle={styles.start}
-      onEndReached={requestOlderPage}
-      onEndReachedThreshold={1}
-      initialNumToRender={20}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <StaleHistoryNotice query={query} />
+      <FlatList<(typeof items)[number]>
+        ref={ref}
+        inverted
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) =>
+          "sequence" in item ? (
+            <MessageRow
+              message={item}
+              newer={messages[index - unsentMessages.length - 1]}
+              older={messages[index - unsentMessages.length + 1]}
+            />
+          ) : (
+            <UnsentRow message={item} />
+          )
+        }
+        ListFooterComponent={<HistoryStart trip={trip} query={query} />}
+        ListFooterComponentStyle={styles.start}
+        onEndReached={requestOlderPage}
+        onEndReachedThreshold={1}
+        initialNumToRender={20}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }
 
@@ -99,7 +103,7 @@ function HistoryStart({ trip, query }: { trip: Trip; query: ReturnType<typeof us
     );
   }
   const isPlanner = trip.role === "planner";
-  const name = (isPlanner ? trip.members[0] : findPlanner(trip))?.displayName;
+  const name = findChatContact(trip)?.displayName;
   if (!name) return null;
   return (
     <Column align="center" gap={6} padding={16}>

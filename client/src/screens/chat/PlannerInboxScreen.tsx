@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
+import Headset from "lucide-react-native/icons/headset";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../components/EmptyState";
 import { loadNextPage, NextPageStatus } from "../../components/NextPageStatus";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { QueryView } from "../../components/QueryView";
 import { usePlannerInbox } from "../../hooks/useChat";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { Column, NavigationHeader, SCREEN_MARGIN, Screen } from "../../ui";
+import { Column, IconTile, NavigationHeader, SCREEN_MARGIN, Screen, StateCard } from "../../ui";
 import { ConsultationCard } from "./ConsultationCard";
 
 export function PlannerInboxScreen() {
@@ -35,7 +35,8 @@ export function PlannerInboxScreen() {
         ListEmptyComponent={
           <QueryView query={query}>
             {() => (
-              <EmptyState
+              <StateCard
+                illustration={<IconTile icon={Headset} tone="teal" size={64} isRound />}
                 title={t("chat.inbox.emptyTitle")}
                 message={t("chat.inbox.emptyMessage")}
               />

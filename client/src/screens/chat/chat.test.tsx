@@ -142,6 +142,15 @@ it("shows the stored messages after a start without a connection", async () => {
   expect(await screen.findByText("Hello")).toBeOnTheScreen();
 });
 
+it("says so when the shown messages may be out of date", async () => {
+  await openChat();
+  fakeApi.refuse(LIST_ROUTE, refusals.timeout);
+
+  act(() => dispatchSocketEvent("connect", undefined));
+
+  expect(await screen.findByText("Couldn’t check for new messages")).toBeOnTheScreen();
+});
+
 it.each([
   ["the account signs out", () => deleteAccountStorage(OWNER_ID)],
   ["the trip is gone", () => startSyncWithTrips([])],

@@ -55,17 +55,9 @@ export function FeedCard({ trip, onCopy }: Props) {
         </Row>
         {latestComment && (
           <Column gap={4} paddingX={12} paddingY={10} style={styles.preview}>
-            <Text variant="bodySmall" numberOfLines={1}>
-              <Text variant="labelSmall">{latestComment.authorName}</Text>
-              {`\u2002${latestComment.excerpt}`}
-            </Text>
+            <CommentLine name={latestComment.authorName} text={latestComment.excerpt} />
             {latestComment.replyExcerpt ? (
-              <Text variant="bodySmall" numberOfLines={1}>
-                <Text variant="labelSmall" color="accent">
-                  {trip.authorName}
-                </Text>
-                {`\u2002${latestComment.replyExcerpt}`}
-              </Text>
+              <CommentLine name={trip.authorName} text={latestComment.replyExcerpt} isByAuthor />
             ) : null}
           </Column>
         )}
@@ -84,9 +76,30 @@ export function FeedCard({ trip, onCopy }: Props) {
   );
 }
 
+type CommentLineProps = { name: string; text: string; isByAuthor?: boolean };
+
+function CommentLine({ name, text, isByAuthor }: CommentLineProps) {
+  return (
+    <Row gap={6}>
+      <Text
+        variant="labelSmall"
+        color={isByAuthor ? "accent" : "text"}
+        numberOfLines={1}
+        style={styles.commentAuthor}
+      >
+        {name}
+      </Text>
+      <Text variant="bodySmall" numberOfLines={1} flex>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   body: { gap: 10, paddingTop: 10 },
   poster: { width: 64, height: 80, borderRadius: radii.thumbnail },
+  commentAuthor: { maxWidth: "35%" },
   total: { marginTop: 6 },
   preview: { borderRadius: radii.control, backgroundColor: colors.fill },
 });

@@ -14,12 +14,21 @@ from duru.assistant.tools.registry import run_tool
 FOLLOW_UP_PATTERN = re.compile(
     r"((and|what about|how about|그럼|그러면) )?(in )?@[a-z]+[가-힣]{0,4}( 어때요?)?[?.!]*"
 )
+COURTESY_PATTERNS = {
+    "greeting": re.compile(r"(hi|hello|hey|안녕\w*|하이)\W*"),
+    "thanks": re.compile(
+        r"(thanks?( you)?( (so much|a lot))?|(정말 |너무 )?(고마|고맙|감사)\w*)\W*"
+    ),
+}
 
 
 def answer_question(
     context: ToolContext, question: str, earlier_questions: Sequence[str]
 ) -> AssistantReply:
     mentions = _add_earlier_question(context, question, earlier_questions)
+    for key, pattern in COURTESY_PATTERNS.items():
+        if pattern.fullmatch(mentions.masked_text):
+            return AssistantReply(text=context.wording.translate(key))
     tool_name = choose_tool(mentions.masked_text)
     if tool_name is None:
         return AssistantReply(text=context.wording.translate("noAnswer"))

@@ -17,6 +17,7 @@ tools:
     - [6, '\b(lost|stolen|lose)\b.*\bpassport|\bpassport\b.*\b(lost|stolen)', '여권.*(분실|잃어|도난)']
     - [8, '\b(what time|when) (does|do|is)\b.*\b(open|close)|\bopening (hours|times)|\bwho (built|painted|designed)|\bexchange (money|cash|currency)|\bcredit card|\b(book|reserve) (me|us|a table)\b|\bhistory of\b',
        '몇 ?시.{0,4}(열|닫|문|오픈)|(영업|운영|개장) ?시간|누가 (지|만들|그)|(예약|결제)(해 ?줘|해 ?주세요)|카드 ?(결제|추천|돼)']
+    - [20, '\b(exchange|withdraw)\b.*(<money>)', '환전.*(<money>)|(<money>).*환전']
     - [9, '\b(dont|do not|never) (remove|drop|skip|delete|cut|add)\b', '(빼|넣|지우|줄이|삭제하|추가하)지 ?(마|말아)']
     - [8, '\b(how much|price|cost|fee)\b.*@place.*\b(tickets?|entry|admission)\b|\b(how much|price|cost|fee)\b.*\b(tickets?|entry|admission) (to|for) (the )?@place|@place (tickets?|entry|admission) (price|cost|fee)|\b(entrance|entry|admission) (fee|price)',
        '입장료|@place ?(입장권|티켓|표).{0,4}(얼마|가격)']
@@ -49,7 +50,10 @@ tools:
     - [2, '\b(reduce|lower|cut|trim)\b.*\b(costs?|budget|price|spending)', '(비용|예산|경비|돈|지출|비).{0,6}(줄|낮)']
     - [4.5, '\b(million|\d+k?) won\b|\ball.in\b|\bless (pricey|expensive)|\bcheap(est)?\b.*\b(trip|make)|\bsplurg',
        '(많이|얼마) ?나가|\d ?(백|천)? ?만(으로|이면)|가성비 ?있게|부담']
-    - [5, '<money>']
+    - [3, '<money>', '인당? ?\d{3}\b']
+    - [7, '(<money>).*\b(enough|sufficient|doable|realistic|feasible|too (much|little|tight))\b|\b(enough|too little)\b.*(<money>)',
+       '(<money>).*(충분|부족|모자[라랄]|적당|빠듯|무리|현실적)']
+    - [6, '\bhow much\b.*\bsave', '얼마나? ?(아[껴끼낄]|절약)']
     - [5, '\b(budget|money)\b.*\b(enough|sufficient|realistic)|\benough money', '(예산|돈|경비).{0,8}(충분|부족|모자[라랄]|적당|빠듯)']
   check_pace:
     - [6, '\b(pace|pacing|rushed|rushing|hectic|exhausting|exhausted|tiring|tired|ambitious|realistic|doable|feasible|manageable|sensible|overkill|overdoing|cramming|crammed|burn(ed|t)? ?out|overpacked|overloaded|breathing room|downtime|worn out)\b|\btoo (much|many|fast|tight|packed|busy|short|long|slow|little|few|full|intense)\b',
@@ -99,7 +103,7 @@ tools:
     - [5, '\b(sort out|suggest|give me|need|want|help)\b.*\b(relaxed|easy|full|lazy|perfect|whole) day|\bnothing\b.*(<day>)']
   find_directions:
     - [5, '\bhow (do|can|should|would|will|to|does)\b.{0,12}\b(get|go|travel|reach|commute)\b|\b(way|ways|directions?|getting|travel(ling)?|route|connections?|options?) (up |down |back )?(from|to|between) (the )?(<name>|get|go|reach|travel|airport|station|city)|\bhow (long|far)\b.*\b(takes?|from|to|between|ride|journey)\b|\bget (from|to|there|around)\b|\bdirections\b',
-       '어떻게 ?(가|갈|이동|넘어|찾아|들어가|와|오)|가는 ?(법|방법|길|편|데|교통|기차|버스|열차|비행기)|가려면|이동 ?(방법|수단|시간|편|은|할|하)|교통편|교통 ?수단|얼마나 ?(걸|멀)|몇 ?(시간|분).{0,4}(걸|이|가)|소요|뭐 ?타|뭘 ?타|길 ?(찾|안내|좀)']
+       '어떻게 ?(가|갈|올라|이동|넘어|찾아|들어가|와|오)|가는 ?(법|방법|길|편|데|교통|기차|버스|열차|비행기)|가려면|이동 ?(방법|수단|시간|편|은|할|하)|교통편|교통 ?수단|얼마나 ?(걸|멀)|몇 ?(시간|분).{0,4}(걸|이|가)|소요|뭐 ?타|뭘 ?타|길 ?(찾|안내|좀)']
     - [3.5, '(<name>) ?(to|->|→|-|~) ?(the )?(<name>)|\bfrom\b.*(<name>|airport|station).*\bto\b|\bbetween (the )?(<name>)|\bto (the )?(<name>) from',
        '(<name>|공항|역)(에서|부터).{0,10}(<name>|공항|시내|역)(까지|으?로|에)?|(<name>)까지']
     - [2.5, '\b(trains?|bus|metro|subway|tram|ferry|fly|flying|walk|walkable|walking distance|transfer|transport|transit|airport|tgv|sleeper|direct|journey)\b', '기차|열차|버스|지하철|메트로|트램|페리|비행기|도보|걸어|환승|갈아|공항|직행|직통|대중교통|노선|거리(?<!볼거리)(?<!먹거리)(?<!길거리)(?<!놀거리)']
@@ -113,6 +117,7 @@ tools:
        '뭐 ?(봐|보|볼|있|사)|뭘 ?(봐|보|볼|사)|(<name>).*(뭐 ?[하할해]|뭘 ?[하할해]|어디|유명|근처|주변|봐야|할 ?[거게것]|볼 ?[거게것]|좋은 ?[곳데])|어디 ?(가|갈)|놓치']
     - [1.5, '\b(recommend|recommendations?|suggest|suggestions?|ideas?)\b', '추천']
     - [1, '<name>']
+    - [3, '\bwhat(s| is) open\b', '로맨틱|낭만|데이트|문 ?(여는|연) ?(곳|데)']
     - [3, '\b(rainy|activit(y|ies)|anything (cool|fun|good|nice)|where (to|can (i|we)) (get|find|have|try)|day trips?|nightlife|romantic|kids?)\b',
        '액티비티|체험|갈 ?(데|곳)|잘하는 ?(집|곳|데)|근교|당일치기|데이트|실내|놀 ?(곳|데)']
     - [2.5, '\brainy\b.*(<name>)',

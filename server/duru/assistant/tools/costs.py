@@ -65,7 +65,9 @@ def estimate_cost(context: ToolContext, question: CostQuestion) -> AssistantRepl
         "staysCost": totals.stays_krw,
         "transportCost": totals.transport_krw,
     }
-    lines = [wording.translate(key, amount=wording.format_won(n)) for key, n in amounts.items()]
+    lines = [
+        wording.translate(key, amount=wording.format_won(n)) for key, n in amounts.items() if n
+    ]
     text = join_lines(heading, lines, wording.translate("costNote"))
     savings = [
         wording.translate(key, amount=wording.format_won(amount))

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useTranslation } from "react-i18next";
 import { UnreadCountTag } from "../../../components/chat/UnreadCountTag";
-import { findPlanner, useChat } from "../../../hooks/useChat";
+import { findChatContact, useChat } from "../../../hooks/useChat";
 import type { Trip } from "../../../sync";
 import { ListRow } from "../../../ui";
 
@@ -10,7 +10,7 @@ export function PlannerChatRow({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useChat(trip).data?.pages[0]?.unreadCount ?? 0;
-  const contact = trip.role === "planner" ? trip.members[0] : findPlanner(trip);
+  const contact = findChatContact(trip);
   return (
     <ListRow
       icon={MessagesSquare}
