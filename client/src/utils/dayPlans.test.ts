@@ -46,6 +46,23 @@ describe("the order of a day", () => {
     expect(listRowIds(trip, 12)).toEqual(["paris/interlaken"]);
   });
 
+  it("points out a ticket that is booked for another day than the visit", () => {
+    const ticket = buildBookedSegment("ticket", { placeId: "Louvre", startDate: "2027-05-11" });
+
+    const plan = getPlan(buildMayTrip({ dayItems: [LOUVRE], segments: [ticket] }), 10);
+
+    expect(plan.stopDays[0].entries[0].unmatchedTicket).toBe(ticket);
+  });
+
+  it("leaves a ticket to the second visit that it is booked for", () => {
+    const ticket = buildBookedSegment("ticket", { placeId: "Louvre", startDate: "2027-05-11" });
+    const dayItems = [LOUVRE, { ...LOUVRE, id: "again", dayOffset: 2 }];
+
+    const plan = getPlan(buildMayTrip({ dayItems, segments: [ticket] }), 10);
+
+    expect(plan.stopDays[0].entries[0].unmatchedTicket).toBeNull();
+  });
+
   it("shows both a ticket and a tour for one museum", () => {
     const segments = ["ticket", "tour"].map((type) =>
       buildBookedSegment(type, { type, placeId: "Louvre" }),

@@ -1,5 +1,5 @@
 import type { Schemas } from "../api/types";
-import type { Segment, Trip } from "../sync";
+import type { DayItem, Segment, Trip } from "../sync";
 import { countDaysBetween } from "./dates";
 import { isTransport } from "./segments";
 import { buildTimeline, type Timeline } from "./timeline";
@@ -50,12 +50,15 @@ export function buildDayPlan(trip: Trip, date: string): DayPlan | undefined {
     (warning) => warning.kind !== "closedWeekday" || items.some(({ id }) => id === warning.itemId),
   );
 
+  const unmatchedTickets = listUnmatchedTickets(trip, items, date);
+
   let placeCount = 0;
   const plans = days.map((day, dayIndex): StopDayPlan => {
     const timeline = buildTimeline({
       items: items.filter((item) => isSameStopDay(item, day)),
       events: localEvents.filter((event) => findEventDay(event, days) === day),
       serverDay: serverDay?.stopDays.find((other) => isSameStopDay(other, day)),
+      unmatchedTickets,
       warnings,
       firstNumber: placeCount + 1,
     });
@@ -83,6 +86,18 @@ function listEvents(segments: Segment[], date: string): SegmentEvent[] {
     if (segment.startDate === date) return [{ segment, phase: "start", time: segment.startTime }];
     return segment.endDate === date ? [{ segment, phase: "end", time: segment.endTime }] : [];
   });
+}
+
+/** The booked tickets of `items` that hold another date, as after the route has moved by a day. */
+function listUnmatchedTickets(trip: Trip, items: DayItem[], date: string): Segment[] {
+  return trip.segments.filter(
+    ({ status, placeId, startDate, endDate }) =>
+      status === "booked" &&
+      placeId !== null &&
+      (date < startDate || date > (endDate ?? startDate)) &&
+      items.some((item) => item.placeId === placeId) &&
+      !trip.dayItems.some((item) => item.placeId === placeId && item.date === startDate),
+  );
 }
 
 /** Index 0 holds the journeys before `days[0]`, and index `i + 1` those that leave `days[i]`. */

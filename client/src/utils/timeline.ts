@@ -26,6 +26,8 @@ export type TimelineEntry = {
   /** The item's own time, or else that of its ticket. */
   time: string | null;
   tickets: Schemas["Segment"][];
+  /** A booked ticket or tour for the place, on a date whose plan lacks the place. */
+  unmatchedTicket: Schemas["Segment"] | null;
   isClosed: boolean;
   /** Check-ins, check-outs and tickets without an item that come before this one. */
   earlierEvents: SegmentEvent[];
@@ -44,6 +46,7 @@ export type Timeline = {
 type TimelineInput = {
   items: DayItem[];
   events: SegmentEvent[];
+  unmatchedTickets: Schemas["Segment"][];
   serverDay: Schemas["StopDay"] | undefined;
   warnings: Schemas["ItineraryDay"]["warnings"];
   firstNumber: number;
@@ -76,6 +79,8 @@ export function buildTimeline({ items, events, serverDay, ...input }: TimelineIn
       number: location && nextNumber++,
       time,
       tickets: tickets.map(({ segment }) => segment),
+      unmatchedTicket:
+        input.unmatchedTickets.find(({ placeId }) => placeId === item.placeId) ?? null,
       isClosed: input.warnings.some((warning) => "itemId" in warning && warning.itemId === item.id),
       earlierEvents,
       inboundLeg,

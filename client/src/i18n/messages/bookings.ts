@@ -58,7 +58,7 @@ export const bookings = defineMessages({
     salesLeadTime: "This operator usually sells {{count}} days ahead",
     alert: "Booking alert",
     alertFor: "Alert for {{title}}",
-    alertOnDate: "On {{date}}",
+    alertOnDate: "We’ll tell you on {{date}}",
     bookOn: "Book on {{site}}",
     openSite: "Booking site",
     openSiteFor: "Booking site for {{title}}",

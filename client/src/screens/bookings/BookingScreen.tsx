@@ -89,7 +89,7 @@ function Booking({ trip, segment }: { trip: Trip; segment: Segment }) {
           <Button
             label={t("bookings.markBooked")}
             variant={segment.url ? "secondary" : "primary"}
-            size="medium"
+            size={segment.url ? "medium" : "large"}
             flex={!segment.url}
             onPress={() => actions.openForm({ status: "booked" })}
           />

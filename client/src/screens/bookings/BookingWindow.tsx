@@ -23,6 +23,8 @@ export function BookingWindow({ segment, today, actions }: Props) {
   const state = getSegmentState(segment, today);
   if (state !== "due" && state !== "upcoming") return null;
   const date = format.date(bookBy, "weekdayDayMonth");
+  const alertTiming =
+    actions?.isAlertOn && state === "upcoming" ? t("bookings.alertOnDate", { date }) : undefined;
   return (
     <ListCard inset={48}>
       <ListRow
@@ -48,7 +50,7 @@ export function BookingWindow({ segment, today, actions }: Props) {
         <ListRow
           icon={Bell}
           title={t("bookings.alert")}
-          subtitle={state === "upcoming" ? t("bookings.alertOnDate", { date }) : undefined}
+          subtitle={actions.isAlertLocked ? t("account.notifications.needsPack") : alertTiming}
           trailing={<AlertSwitch title={title} actions={actions} />}
         />
       )}

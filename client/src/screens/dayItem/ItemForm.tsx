@@ -83,7 +83,7 @@ export function ItemForm({ trip, title, kind, initial, header, onSave, onRemove 
               name="time"
               label={t("itinerary.form.time")}
               hint={t("itinerary.form.timeHint")}
-              placeholder="09:30"
+              placeholder="--:--"
               keyboardType="numbers-and-punctuation"
               onBlur={() => {
                 const time = parseTime(form.getValues("time"));

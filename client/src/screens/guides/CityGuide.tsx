@@ -108,7 +108,9 @@ export function CityGuide({ cityId, addLabel, dayNumbersByPlaceId, onAdd }: Prop
           <Column flex>
             <SearchField
               variant="floating"
-              placeholder={t("guides.searchIn", { city: getCityName(cityId) })}
+              placeholder={
+                city ? t("guides.searchIn", { city: getCityName(cityId) }) : t("guides.search")
+              }
               value={filter.searchText}
               onChange={(searchText) => changeFilter({ ...filter, searchText })}
             />

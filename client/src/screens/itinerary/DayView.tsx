@@ -5,7 +5,7 @@ import { DayHeader } from "./DayHeader";
 import { DayWarnings } from "./DayWarnings";
 import { EmptyDay } from "./EmptyDay";
 import { JourneyRow } from "./JourneyRow";
-import { NightRow } from "./StayRows";
+import { NightRow } from "./LineRows";
 import { StopDayTimeline, type TimelineProps } from "./StopDayTimeline";
 
 /** It reads nothing of the trip but `plan`, so an edit of another day does not render it. */

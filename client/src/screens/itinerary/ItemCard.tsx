@@ -1,8 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import Check from "lucide-react-native/icons/check";
-import Clock from "lucide-react-native/icons/clock";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Sortable from "react-native-sortables";
@@ -13,11 +10,11 @@ import {
 } from "../../components/itinerary/itemAppearance";
 import { useFormat } from "../../hooks/useFormat";
 import { Column, colors, Icon, IconTile, Row, radii, Tag, Text, Touchable } from "../../ui";
-import type { TimelineEntry } from "../../utils/timeline";
+import { type CardEntry, useItemTags } from "./useItemTags";
 
 type Props = {
   tripId: string;
-  entry: Pick<TimelineEntry, "item" | "time" | "tickets" | "isClosed">;
+  entry: CardEntry;
   isQueueWaiting: boolean;
   /** The screen reader's moves. With any of them, the card has a drag handle. */
   moves?: { name: "moveUp" | "moveDown"; run: () => void }[];
@@ -27,22 +24,11 @@ export function ItemCard({ tripId, entry, isQueueWaiting, moves = [] }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { item, time, tickets, isClosed } = entry;
+  const { item, time } = entry;
   const title = getItemTitle(item, format);
   const detail = getItemDetail(item, format);
 
-  const tags: (Parameters<typeof Tag>[0] & { id: string })[] = tickets.map((ticket) => {
-    const label = t(ticket.type === "tour" ? "itinerary.tour" : "itinerary.ticket");
-    return ticket.status === "booked"
-      ? { id: ticket.id, label, tone: "green", icon: Check }
-      : { id: ticket.id, label: t("itinerary.toBook", { name: label }), tone: "neutral" };
-  });
-  if (isClosed) {
-    tags.push({ id: "closed", label: t("itinerary.closed"), tone: "danger", icon: TriangleAlert });
-  }
-  if (item.isPending && isQueueWaiting) {
-    tags.push({ id: "queued", label: t("sync.queued"), tone: "amber", icon: Clock });
-  }
+  const tags = useItemTags(entry, isQueueWaiting);
 
   return (
     <Row role="listitem" style={styles.card}>

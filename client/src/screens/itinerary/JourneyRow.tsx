@@ -12,8 +12,9 @@ export function JourneyRow({ tripId, journey }: { tripId: string; journey: Journ
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, detail } = useJourneyText()(journey);
-  const { icon, tone } = getJourneyAppearance(journey);
+  const appearance = getJourneyAppearance(journey);
   const { segment, time } = journey.kind === "segment" ? journey : { segment: null, time: null };
+  const tone = segment?.flag ? "danger" : appearance.tone;
   const status = segment?.flag
     ? ({ label: t("bookings.check"), tone: "danger" } as const)
     : segment?.status === "booked"
@@ -22,7 +23,7 @@ export function JourneyRow({ tripId, journey }: { tripId: string; journey: Journ
 
   return (
     <Column paddingY={4}>
-      <TimelineRow marker={<IconMarker icon={icon} />} time={time}>
+      <TimelineRow marker={<IconMarker icon={appearance.icon} />} time={time}>
         <Touchable
           accessibilityLabel={[title, time, detail, status?.label].filter(Boolean).join(", ")}
           style={[styles.card, { backgroundColor: tones[tone].tint }]}

@@ -12,8 +12,8 @@ import type { SegmentEvent, StopDayPlan } from "../../utils/dayPlans";
 import { moveItemToIndex } from "../../utils/itemOrder";
 import { isCheckIn } from "../../utils/timeline";
 import { ItemCard } from "./ItemCard";
+import { EventRow, WaypointRow } from "./LineRows";
 import { LocalLegRow } from "./LocalLegRow";
-import { EventRow, WaypointRow } from "./StayRows";
 import { NumberMarker, TimelineRow } from "./TimelineRow";
 
 export type TimelineProps = {

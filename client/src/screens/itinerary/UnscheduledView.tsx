@@ -31,7 +31,13 @@ export function UnscheduledView({ items, ...props }: Props) {
         {items.map((item) => (
           <ItemCard
             key={item.id}
-            entry={{ item, time: item.startTime, tickets: [], isClosed: false }}
+            entry={{
+              item,
+              time: item.startTime,
+              tickets: [],
+              unmatchedTicket: null,
+              isClosed: false,
+            }}
             {...props}
           />
         ))}

@@ -117,6 +117,7 @@ function ReservationRow({ tripId, segment, today, children }: ReservationRowProp
   }
 
   const details = [
+    segment.flag && t(`bookings.flags.${segment.flag.reason}.short`),
     segment.status === "todo" && t("bookings.missed"),
     startDate < today && endDate
       ? t("onTrip.untilDate", { time: formatMoment(endDate, endTime) })

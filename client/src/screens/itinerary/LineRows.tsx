@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import Check from "lucide-react-native/icons/check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +10,7 @@ import { segmentAppearances } from "../../components/booking/SegmentIcon";
 import { waypointIcons } from "../../components/itinerary/dayMap";
 import { useJourneyText } from "../../components/itinerary/useJourneyText";
 import { useSegmentText } from "../../hooks/useSegmentText";
-import { Icon, type LucideIcon, Text, Touchable } from "../../ui";
+import { Icon, type LucideIcon, Tag, Text, Touchable } from "../../ui";
 import type { Night, SegmentEvent } from "../../utils/dayPlans";
 import { IconMarker, TimelineRow } from "./TimelineRow";
 
@@ -27,6 +28,7 @@ export function WaypointRow({ waypoint }: { waypoint: Schemas["Waypoint"] }) {
 
 /** A check-in, a check-out, or a ticket or tour without an item. */
 export function EventRow({ tripId, event }: { tripId: string; event: SegmentEvent }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { segment, time } = event;
   const { title, label } = useJourneyText()({ kind: "segment", ...event });
@@ -36,7 +38,13 @@ export function EventRow({ tripId, event }: { tripId: string; event: SegmentEven
       label={label}
       name={title}
       time={time}
-      trailing={segment.status === "booked" && <Icon icon={Check} size={16} color="green" />}
+      trailing={
+        segment.flag ? (
+          <Tag label={t("bookings.check")} tone="danger" icon={TriangleAlert} />
+        ) : (
+          segment.status === "booked" && <Icon icon={Check} size={16} color="green" />
+        )
+      }
       onPress={() => navigation.navigate("Booking", { tripId, segmentId: segment.id })}
     />
   );
