@@ -9,7 +9,7 @@ from flask_openapi.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules
 
-from duru.core.database import init_database
+from duru.core.database import init_database, init_migrations
 from duru.core.error_handlers import handle_validation_error, init_error_handlers
 from duru.core.http import document_security
 from duru.core.jobs import init_jobs
@@ -24,6 +24,18 @@ from duru.core.uploads import init_uploads
 
 
 def create_app(settings: Settings, socket_async_mode: str = "threading") -> OpenAPI:
+    app = create_job_app(settings, socket_async_mode)
+    for module in _import_domain_modules("routes"):
+        app.register_api(module.blueprint)
+    document_security(app)
+    for module in _import_domain_modules("commands"):
+        app.cli.add_command(module.cli)
+    init_migrations(app)
+    return app
+
+
+def create_job_app(settings: Settings, socket_async_mode: str = "threading") -> OpenAPI:
+    """Without the routes and commands, whose imports would only take a job worker's memory."""
     app = OpenAPI(
         "duru",
         info={"title": "Duru API", "version": "1"},
@@ -62,11 +74,6 @@ def _register_domains(app: OpenAPI) -> None:
     list(_import_domain_modules("models", "tasks", "socket_events"))
     for module in _import_domain_modules("extension"):
         module.init_app(app)
-    for module in _import_domain_modules("routes"):
-        app.register_api(module.blueprint)
-    document_security(app)
-    for module in _import_domain_modules("commands"):
-        app.cli.add_command(module.cli)
 
 
 def _import_domain_modules(*module_names: str) -> Iterator[ModuleType]:

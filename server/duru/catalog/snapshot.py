@@ -13,6 +13,9 @@ from duru.catalog.record import Record
 from duru.catalog.transit import CityTransit
 from duru.core.schemas import LocalizedText
 
+# Shared by every place, because a set for each would take as much memory as the places.
+PLACE_FIELD_NAMES = set(Place.model_fields)
+
 
 class Catalog(Record):
     """Immutable. Every mapping is keyed by record id, and `cities` is in rank order."""
@@ -63,5 +66,5 @@ def _list_places(city: City) -> list[Place]:
             "theme": record.theme,
             "rank": count_by_theme[record.theme],
         }
-        places.append(Place.model_validate(dict(record) | derived_fields))
+        places.append(Place.model_construct(PLACE_FIELD_NAMES, **dict(record) | derived_fields))
     return places

@@ -6,7 +6,6 @@ from pathlib import Path
 from typing import ClassVar, cast
 
 from flask import Flask, Response
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import Connection, sql
 from sqlalchemy import URL, DateTime, MetaData, Text, event, make_url
@@ -41,8 +40,14 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"pool_pre_ping": True, "hide_parameters": True}
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.after_request(_end_transaction)
+
+
+def init_migrations(app: Flask) -> None:
+    # Imported here, so that a job worker does not load Alembic.
+    from flask_migrate import Migrate
+
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -14,6 +14,8 @@ JobRunner = Callable[[Signature], object]
 TASK_TIME_LIMIT_SECONDS = 90
 # Redis redelivers a task that stays unacknowledged this long, so it exceeds the time limit.
 VISIBILITY_TIMEOUT_SECONDS = 120
+# A process that a large PDF grew past this is replaced once its job ends.
+MAX_WORKER_KILOBYTES = 300 * 1024
 
 
 def init_jobs(app: Flask, redis_url: str | None) -> None:
@@ -35,6 +37,7 @@ def init_jobs(app: Flask, redis_url: str | None) -> None:
         broker_transport_options={"visibility_timeout": VISIBILITY_TIMEOUT_SECONDS},
         worker_prefetch_multiplier=1,
         worker_max_tasks_per_child=100,
+        worker_max_memory_per_child=MAX_WORKER_KILOBYTES,
         worker_hijack_root_logger=False,
     )
     celery.set_default()

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from unicodedata import east_asian_width
 
 from babel.dates import get_day_names, get_month_names
 from babel.numbers import format_currency
@@ -40,6 +41,10 @@ class Formatter:
 
     def get_segment_title(self, segment: Segment) -> str:
         return get_segment_title(self.catalog, segment, self.language)
+
+    def get_display_width(self, text: str) -> int:
+        """In Latin letters. A Hangul syllable or an emoji counts as two."""
+        return sum(2 if east_asian_width(character) == "W" else 1 for character in text)
 
     def format_count(self, key: str, count: int) -> str:
         return self.translate(f"{key}One" if count == 1 else key, count=count)

@@ -8,10 +8,11 @@ from functools import cache
 from pathlib import Path
 from typing import TYPE_CHECKING, NamedTuple
 
+from duru.guidebook.contents import CONTENTS_PAGE_INDEX, build_numbered_contents
 from duru.guidebook.typesetting import join_korean_words, strip_indentation
 
 if TYPE_CHECKING:
-    from weasyprint import CSS
+    from weasyprint import CSS, Document
     from weasyprint.text.fonts import FontConfiguration
 
 ASSETS_DIRECTORY = Path(__file__).parent / "assets"
@@ -32,13 +33,20 @@ def render_pdf(html: str) -> Pdf:
 
 
 def _write_pdf(html: str) -> Pdf:
+    document = _lay_out_pages(html)
+    if contents_html := build_numbered_contents(html, document.pages):
+        pages = _lay_out_pages(contents_html).pages
+        document.pages[CONTENTS_PAGE_INDEX : CONTENTS_PAGE_INDEX + len(pages)] = pages
+    return Pdf(document.write_pdf() or b"", len(document.pages))
+
+
+def _lay_out_pages(html: str) -> "Document":
     # Imported here, so that a web process loads neither WeasyPrint nor Pango.
     from weasyprint import HTML, URLFetcher
 
     stylesheet, fonts = _load_stylesheet()
     source = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
-    document = source.render(stylesheets=[stylesheet], font_config=fonts)
-    return Pdf(document.write_pdf() or b"", len(document.pages))
+    return source.render(stylesheets=[stylesheet], font_config=fonts)
 
 
 @contextmanager

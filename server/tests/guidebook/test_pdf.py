@@ -1,5 +1,6 @@
 """Real renders, read back with Poppler."""
 
+import re
 import subprocess
 from http.server import BaseHTTPRequestHandler, HTTPServer
 from io import BytesIO
@@ -130,6 +131,22 @@ def test_trip_of_45_days_and_16_stops_prints_every_day(user, create_trip, downlo
     text = "".join(extract_pages(download_pdf(trip)))
 
     assert [number for number in range(1, 46) if f"Day {number} ·" not in text] == []
+
+
+def test_contents_of_two_pages_give_the_first_page_of_each_day(user, create_trip, download_pdf):
+    trip = create_trip(user, days=40, stops=[build_stop("paris", 38)])
+
+    pages = extract_pages(download_pdf(trip))
+
+    entries = re.findall(r"Day (\d+) .* (\d+)$", pages[1] + pages[2], re.MULTILINE)
+    assert [int(day) for day, _ in entries] == list(range(1, 41))
+    assert all(f"Day {day} ·" in pages[int(number) - 1] for day, number in entries)
+
+
+def test_pages_after_the_cover_are_numbered_in_order(short_trip, download_pdf):
+    pages = extract_pages(download_pdf(short_trip))[1:-1]
+
+    assert [int(page.split()[-1]) for page in pages] == list(range(2, len(pages) + 2))
 
 
 def test_renderer_requests_no_url():

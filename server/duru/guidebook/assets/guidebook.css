@@ -73,13 +73,13 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 .cover .kicker { font-size: 9pt; }
 .trip-title { margin: 1.5mm 0 2mm; font-size: 25pt; font-weight: 700; line-height: 1.15; letter-spacing: -0.5pt; max-lines: 3; }
 .trip-title.medium { font-size: 17pt; letter-spacing: -0.2pt; }
-.trip-title.long { font-size: 13pt; letter-spacing: 0; max-lines: 4; }
+.trip-title.long { font-size: 11.5pt; letter-spacing: 0; max-lines: 4; }
 .cover-cities { font: 700 9.5pt/1.4 Montserrat, Pretendard; color: #1d3557; }
 .cover-facts { position: absolute; bottom: 9mm; left: 13mm; width: 122mm; padding-top: 2.5mm; border-top: 0.3mm solid #e5dcc8; color: #666; }
 
 /* Contents */
 .contents a { display: block; position: relative; padding: 0.35mm 9mm 0.35mm 4mm; font-size: 8.6pt; }
-.contents a::after { content: target-counter(attr(href), page); position: absolute; right: 0; color: #666; }
+.contents a::after { content: attr(data-page); position: absolute; right: 0; width: 8mm; text-align: right; color: #666; }
 .contents .chapter { break-after: avoid; margin-top: 1.8mm; padding: 1.8mm 0 0.4mm; border-top: 0.2mm solid #e6e6e6; font-size: 10.5pt; font-weight: 700; }
 .contents .chapter::after { font-family: Montserrat; color: #0066dd; }
 .day-number { display: inline-block; width: 14mm; font-weight: 700; }

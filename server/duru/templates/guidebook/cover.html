@@ -1,5 +1,6 @@
 {% import "guidebook/parts.html" as parts with context %}
 {% set max_named_city_count = 6 %}
+{% set title_width = formatter.get_display_width(trip.title) %}
 <section class="cover">
   <img class="cover-poster" alt="" src="{{ images.get_poster_url(cities[0]) }}">
   <p class="wordmark">duru<span>.</span></p>
@@ -8,7 +9,7 @@
   </div>
   <div class="cover-text">
     <p class="kicker">{{ t("guidebook") }}</p>
-    <p class="trip-title {{ 'long' if trip.title | length > 52 else 'medium' if trip.title | length > 24 }}">{{ trip.title }}</p>
+    <p class="trip-title {{ 'long' if title_width > 68 else 'medium' if title_width > 26 }}">{{ trip.title }}</p>
     <p class="cover-cities">
       {% for city in cities[:max_named_city_count] %}{{ formatter.get_name(city) }}{{ " · " if not loop.last }}{% endfor %}
       {% if cities | length > max_named_city_count %} +{{ cities | length - max_named_city_count }}{% endif %}
