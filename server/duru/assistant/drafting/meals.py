@@ -18,14 +18,19 @@ RANK_COST = 0.3
 MIN_DINNER_MINUTES = 45
 
 
-def choose_restaurants(plan: DayPlan, restaurants: Sequence[Place], city: City) -> DayPlan:
-    """A slot without an open restaurant nearby stays a slot, and becomes a note."""
-    available = [p for p in restaurants if not is_closed(p, plan.window.date, city)]
-    for index, visit in enumerate(plan.visits):
-        if visit.meal and not visit.place and not visit.kept_item:
-            plan = _fill_slot(plan, index, available, city)
-            available = [place for place in available if place is not plan.visits[index].place]
-    return plan
+def choose_restaurants(
+    plans: Sequence[DayPlan], restaurants: Sequence[Place], city: City
+) -> list[DayPlan]:
+    """Each is used once. A slot without an open restaurant nearby stays, and becomes a note."""
+    filled_plans = []
+    for plan in plans:
+        for index, visit in enumerate(plan.visits):
+            if visit.meal and not visit.place and not visit.kept_item:
+                available = [p for p in restaurants if not is_closed(p, plan.window.date, city)]
+                plan = _fill_slot(plan, index, available, city)
+                restaurants = [p for p in restaurants if p is not plan.visits[index].place]
+        filled_plans.append(plan)
+    return filled_plans
 
 
 def _fill_slot(plan: DayPlan, index: int, restaurants: Sequence[Place], city: City) -> DayPlan:
