@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
+    { name: "benchmarks", testDir: "e2e/benchmarks", timeout: 900_000, workers: 1 },
     { name: "screenshots-en", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2 } },
     {
       name: "screenshots-ko",
