@@ -18,6 +18,7 @@ import {
   Tag,
   Text,
 } from "../../ui";
+import { memoDeep } from "../../utils/memoDeep";
 import { Flag } from "../Flag";
 import { RemoteImage } from "../RemoteImage";
 import { formatLeg } from "./formatLeg";
@@ -44,7 +45,12 @@ type Props = {
 };
 
 /** A route as a list: its stops, the legs between them, and the flights at both ends. */
-export function RouteTimeline({ stops, legs = [], flights, isLastNightOnPlane = true }: Props) {
+export const RouteTimeline = memoDeep(function RouteTimeline({
+  stops,
+  legs = [],
+  flights,
+  isLastNightOnPlane = true,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { getCityName } = useCities();
@@ -85,7 +91,7 @@ export function RouteTimeline({ stops, legs = [], flights, isLastNightOnPlane = 
       />
     </View>
   );
-}
+});
 
 function StopRow({ stop, number }: { stop: TimelineStop; number: number }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import Animated, { FadeIn, LayoutAnimationConfig } from "react-native-reanimated";
 import { SyncBanner } from "../../components/SyncBanner";
 import { TripView } from "../../components/trip/TripView";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
@@ -38,11 +39,15 @@ function Checklist({ trip }: { trip: Trip }) {
   const done = trip.checklist.filter(({ isDone }) => isDone).length;
 
   const renderList = (items: ChecklistItem[]) => (
-    <ListCard inset={50}>
-      {items.map((item) => (
-        <ChecklistRow key={item.id} tripId={trip.id} item={item} canEdit={canEdit} />
-      ))}
-    </ListCard>
+    <LayoutAnimationConfig skipEntering>
+      <ListCard inset={50}>
+        {items.map((item) => (
+          <Animated.View key={item.id} entering={FadeIn}>
+            <ChecklistRow tripId={trip.id} item={item} canEdit={canEdit} />
+          </Animated.View>
+        ))}
+      </ListCard>
+    </LayoutAnimationConfig>
   );
 
   return (
