@@ -83,7 +83,7 @@ def find_notified_purchase_ids(signed_payload: str) -> list[str]:
     try:
         transaction = decode_jws(decode_jws(signed_payload)["data"]["signedTransactionInfo"])
         return [transaction["originalTransactionId"], transaction["transactionId"]]
-    except (jwt.InvalidTokenError, KeyError, TypeError):
+    except (jwt.InvalidTokenError, KeyError, TypeError, ValueError, RecursionError):
         return []
 
 

@@ -88,7 +88,7 @@ def find_notified_purchase_ids(message_data: str) -> list[str]:
     try:
         body = json.loads(b64decode(message_data))
         return [body[kind]["purchaseToken"] for kind in NOTIFICATION_KINDS if kind in body]
-    except (ValueError, KeyError, TypeError):
+    except (KeyError, TypeError, ValueError, RecursionError):
         return []
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from duru.core.schemas import ApiModel, LocalizedText, Slug, UserText
-from duru.core.trip_limits import StartDate
+from duru.core.trip_limits import TravelDate
 from duru.itinerary.schemas import MAX_NOTE_LENGTH, LocalTime, OwnPlace
 from duru.trips.content import MAX_TITLE_LENGTH
 from duru.trips.schemas import EmptySnapshot, TripPath
@@ -67,9 +67,9 @@ class SegmentContent(ApiModel):
     from_city_id: Slug
     to_city_id: Slug | None = None
     # Each end is a local date and time in its own city. A stay's are its check-in and check-out.
-    start_date: StartDate
+    start_date: TravelDate
     start_time: LocalTime | None = None
-    end_date: StartDate | None = None
+    end_date: TravelDate | None = None
     end_time: LocalTime | None = None
     status: SegmentStatus = "todo"
     # Not needed, such as a night at a friend's: no alert, and not counted.

@@ -13,6 +13,8 @@ Days = Annotated[int, Field(ge=1, le=MAX_DAYS)]
 Nights = Annotated[int, Field(ge=0, le=MAX_DAYS - 1)]
 # Bounded so that date arithmetic cannot overflow.
 StartDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2099, 12, 31))]
+# A date within a trip, which can lie past the latest StartDate.
+TravelDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]
 
 
 def get_nights_limit(days: int) -> int:

@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints
 
 from duru.catalog.connection import TravelMode
 from duru.core.schemas import ApiModel, Slug
-from duru.core.trip_limits import MAX_DAYS, StartDate
+from duru.core.trip_limits import MAX_DAYS, TravelDate
 from duru.passes.eurail import EurailVerdict, PassSegment
 from duru.passes.swiss import SwissComparison
 from duru.passes.tables import TravelClass
@@ -106,7 +106,7 @@ class QuoteSelectionChange(ApiModel):
 class EurailDayTrip(ApiModel):
     """A return journey to `city_id` from the stop where the night of `travel_date` is spent."""
 
-    travel_date: StartDate
+    travel_date: TravelDate
     city_id: Slug
 
 

@@ -237,7 +237,13 @@ def test_forged_notification_changes_nothing(user, subscription, notify_server):
 
 @pytest.mark.parametrize(
     ("path", "body"),
-    [("app-store", {"signedPayload": "x"}), ("google-play", {"message": {"data": "W10="}})],
+    [
+        ("app-store", {"signedPayload": "x"}),
+        ("app-store", {"signedPayload": "\ud800"}),
+        ("google-play", {"message": {"data": "W10="}}),
+        # Base64 of nested brackets.
+        ("google-play", {"message": {"data": "W1tb" * 1000}}),
+    ],
 )
 def test_notification_without_a_purchase_is_acknowledged(client, path, body):
     assert client.post(f"/store-notifications/{path}", json=body).status_code == 204

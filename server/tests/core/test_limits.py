@@ -40,6 +40,12 @@ def test_refusal_of_a_trip_names_its_limit(put_body, limit, build_fields):
     assert str(limit) in response.json["message"]
 
 
+def test_longest_trip_on_the_latest_start_date_is_saved(put_body):
+    body = build_trip_body(startDate="2099-12-31", days=60, stops=[build_stop("paris", 58)])
+
+    assert put_body(json.dumps(body)).status_code == 200
+
+
 def test_body_at_the_limit_is_read(put_body):
     assert put_body(json.dumps(build_trip_body()).ljust(MAX_JSON_BODY_BYTES)).status_code == 200
 
