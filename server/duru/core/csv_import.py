@@ -85,9 +85,10 @@ def import_command(command: Callable[..., None]) -> Callable[..., None]:
 def read_rows(source: CsvSource, model: type[Row]) -> Iterator[tuple[int, Row]]:
     """Stream each data row of `source` with its line number, printing progress to stderr."""
     header = _find_header(_read_lines(source), model)
-    line_count = sum(line != "\n" for line in islice(_read_lines(source), header.line_number, None))
+    lines = (line for line in islice(_read_lines(source), header.line_number, None) if line != "\n")
+    line_count = sum(1 for _ in islice(lines, MAX_ROW_COUNT + 1))
     if line_count > MAX_ROW_COUNT:
-        raise CsvImportError(f"The file has {line_count:,} rows; the limit is {MAX_ROW_COUNT:,}")
+        raise CsvImportError(f"The file has too many rows; the limit is {MAX_ROW_COUNT:,}")
 
     row_count = 0
     for line_number, cells in _read_records(source, header):
