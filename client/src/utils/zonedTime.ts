@@ -1,5 +1,9 @@
+const HOUR_MS = 3_600_000;
+
 // Constructing a format costs far more than using one.
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+// Lists ask for the date once per row, and each use of a format is a native call on Hermes.
+const offsetsByZoneAndHour = new Map<string, number>();
 
 /** The instant, in milliseconds, at which the clocks of `timeZone` show `date` and `time`. */
 export function getZonedInstant(date: string, time: string, timeZone: string): number {
@@ -11,11 +15,16 @@ export function getZonedInstant(date: string, time: string, timeZone: string): n
 
 /** The date that the clocks of `timeZone` show at `instant`. */
 export function getZonedDate(instant: number, timeZone: string): string {
-  return new Date(getWallTime(instant, timeZone)).toISOString().slice(0, 10);
+  return new Date(instant + getZoneOffset(instant, timeZone)).toISOString().slice(0, 10);
 }
 
+/** The clocks of Europe and Korea change only on a whole hour of UTC. */
 function getZoneOffset(instant: number, timeZone: string): number {
-  return getWallTime(instant, timeZone) - instant;
+  const hourStart = instant - (instant % HOUR_MS);
+  const key = `${timeZone} ${hourStart}`;
+  const offset = offsetsByZoneAndHour.get(key) ?? getWallTime(hourStart, timeZone) - hourStart;
+  offsetsByZoneAndHour.set(key, offset);
+  return offset;
 }
 
 /** What the clocks of `timeZone` show at `instant`, to the minute, as a UTC timestamp. */

@@ -7,7 +7,7 @@ import { dismissalTimesAtom, dropExpiredKeys } from "../../alerts/history";
 import { useAlertText } from "../../hooks/useAlertText";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useUser } from "../../hooks/useSession";
-import { useTripToday } from "../../hooks/useToday";
+import { useToday, useTripToday } from "../../hooks/useToday";
 import { openAlertTarget } from "../../navigation/openAlertTarget";
 import type { Trip } from "../../sync";
 import { Banner, Button, IconButton, Row } from "../../ui";
@@ -54,8 +54,9 @@ export function AlertBanner({ trip, namesTrip }: { trip: Trip; namesTrip?: boole
 /** Stands in for notifications on a phone that does not allow them. */
 export function FallbackAlertBanners({ trips }: { trips: readonly Trip[] }) {
   const { permission } = useNotificationPermission();
+  const today = useToday();
   if (!permission || permission === "granted") return null;
-  return trips.map((trip) => (
-    <AlertBanner key={trip.id} trip={trip} namesTrip={trips.length > 1} />
-  ));
+  return trips
+    .filter(({ segments }) => segments.some(({ bookBy }) => bookBy <= today))
+    .map((trip) => <AlertBanner key={trip.id} trip={trip} namesTrip={trips.length > 1} />);
 }
