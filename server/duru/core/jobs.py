@@ -15,7 +15,7 @@ TASK_TIME_LIMIT_SECONDS = 90
 # Redis redelivers a task that stays unacknowledged this long, so it exceeds the time limit.
 VISIBILITY_TIMEOUT_SECONDS = 120
 # A process that a large PDF grew past this is replaced once its job ends.
-MAX_WORKER_KILOBYTES = 300 * 1024
+MAX_WORKER_KILOBYTES = 400 * 1024
 
 
 def init_jobs(app: Flask, redis_url: str | None) -> None:
