@@ -27,16 +27,16 @@ export function CommentRow({ comment, targetRef, onReply, onOpenMenu }: Props) {
     >
       <Avatar name={name} size={comment.parentId ? 28 : 32} />
       <Column flex gap={4} align="flex-start">
-        <Row wrap gap={6}>
+        <Row gap={6} style={styles.fullWidth}>
           <Text variant="labelSmall" numberOfLines={1}>
             {name}
           </Text>
           {comment.isByTripAuthor && <Tag label={t("comments.author")} tone="accent" />}
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.time}>
             {format.timeAgo(comment.createdAt)}
           </Text>
         </Row>
-        <Text selectable style={styles.text}>
+        <Text selectable style={styles.fullWidth}>
           {comment.text}
         </Text>
         <LinkButton
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   },
   reply: { paddingLeft: 56 },
   target: { backgroundColor: tones.accent.tint },
-  text: { alignSelf: "stretch" },
+  fullWidth: { alignSelf: "stretch" },
+  time: { flexShrink: 0 },
 });

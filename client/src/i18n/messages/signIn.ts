@@ -54,7 +54,7 @@ export const signIn = defineMessages({
     email: {
       label: "이메일",
       placeholder: "you@example.com",
-      hint: "비밀번호는 없어요. 이전 플래너 회원이라면 같은 이메일을 입력해 주세요.",
+      hint: "이전 플래너 회원이라면 같은 이메일을 입력해 주세요.",
       invalid: "you@example.com 형식으로 입력해 주세요.",
       submit: "인증번호 받기",
     },

@@ -41,7 +41,7 @@ export function ExploreScreen() {
   });
 
   function startCopy(trip: PublicTripCard): void {
-    runSignedIn(() => setTripToCopy(trip), { message: t("trips.signInToSave") });
+    runSignedIn(() => setTripToCopy(trip), { message: t("explore.signInToCopy") });
   }
 
   return (

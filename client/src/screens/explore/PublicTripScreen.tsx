@@ -79,7 +79,7 @@ function LoadedTrip({ trip, target }: { trip: PublicTrip; target: CommentTarget 
         <Button
           label={t("explore.useRoute")}
           onPress={() =>
-            runSignedIn(() => setOpenSheet("copy"), { message: t("trips.signInToSave") })
+            runSignedIn(() => setOpenSheet("copy"), { message: t("explore.signInToCopy") })
           }
           flex
         />

@@ -79,7 +79,7 @@ export function Sheet({ title, onClose, children, background = "surface", isTall
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         <Row gap={12}>
-          <Text variant="title3" role="heading" flex>
+          <Text variant="title3" role="heading" numberOfLines={2} flex>
             {title}
           </Text>
           <IconButton
