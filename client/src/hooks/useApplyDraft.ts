@@ -22,12 +22,12 @@ export function useApplyDraft(trip: Trip, days: DraftDay[]): ProposalControls {
   const { t } = useTranslation();
   const apply = useAction(async () => {
     const items = listItemsToAdd(trip, days);
-    for (const item of items) await createDayItem(trip.id, item);
+    await Promise.all(items.map((item) => createDayItem(trip.id, item)));
     if (items.length > 0) playSuccessHaptic();
     else showToast({ message: t("aiDraft.nothingToAdd") });
   });
   const undo = useAction(async () => {
-    for (const item of listItemsToRemove(trip, days)) await deleteDayItem(trip.id, item);
+    await Promise.all(listItemsToRemove(trip, days).map((item) => deleteDayItem(trip.id, item)));
   });
   return {
     // The first stored item would otherwise turn Apply into Undo while the rest are being stored.

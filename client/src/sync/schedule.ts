@@ -23,26 +23,34 @@ export function scheduleStops(
   return { stops: scheduledStops, legs };
 }
 
-/** Dates the items and sorts them as the server does: by stop, day and order, Unscheduled last. */
+/** Dates the items and sorts them. */
 export function scheduleDayItems(stops: Trip["stops"], items: readonly DayItem[]): DayItem[] {
-  const entries = items.map((item) => {
-    const stopIndex = stops.findIndex(({ id }) => id === item.stopId);
-    const stop = stops[stopIndex];
-    const isScheduled = stop && item.dayOffset <= stop.nights;
-    const date = isScheduled ? addCalendarDays(stop.arrivalDate, item.dayOffset) : null;
-    return {
-      item: date === item.date ? item : { ...item, date },
-      stopIndex: isScheduled ? stopIndex : stops.length,
-    };
-  });
-  entries.sort(
-    (first, second) =>
-      first.stopIndex - second.stopIndex ||
-      first.item.dayOffset - second.item.dayOffset ||
-      first.item.order - second.item.order ||
-      (first.item.id < second.item.id ? -1 : 1),
+  return sortDayItems(
+    stops,
+    items.map((item) => dateDayItem(stops, item)),
   );
-  return entries.map(({ item }) => item);
+}
+
+/** Gives `item` the date of its day, or null if it is Unscheduled. */
+export function dateDayItem(stops: Trip["stops"], item: DayItem): DayItem {
+  const stop = stops.find(({ id }) => id === item.stopId);
+  const isScheduled = stop && item.dayOffset <= stop.nights;
+  const date = isScheduled ? addCalendarDays(stop.arrivalDate, item.dayOffset) : null;
+  return date === item.date ? item : { ...item, date };
+}
+
+/** Sorts dated items as the server does: by stop, day and order, Unscheduled last. */
+export function sortDayItems(stops: Trip["stops"], items: readonly DayItem[]): DayItem[] {
+  const indexByStopId = new Map(stops.map(({ id }, index) => [id, index]));
+  const getStopIndex = ({ date, stopId }: DayItem) =>
+    (date ? indexByStopId.get(stopId) : undefined) ?? stops.length;
+  return [...items].sort(
+    (first, second) =>
+      getStopIndex(first) - getStopIndex(second) ||
+      first.dayOffset - second.dayOffset ||
+      first.order - second.order ||
+      (first.id < second.id ? -1 : 1),
+  );
 }
 
 /** The `order` that puts an item at the end of a day. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { sendRequest } from "../../api/client";
 import type { Schemas } from "../../api/types";
-import { scheduleDayItems } from "../schedule";
+import { dateDayItem, sortDayItems } from "../schedule";
 import { type DayItem, dayItemContentSchema } from "../trip";
 import { defineEditKind, getChangedFields } from "./editKind";
 
@@ -32,7 +32,9 @@ export const saveDayItem = defineEditKind({
       isPending: true,
     };
     const otherItems = trip.dayItems.filter((other) => other !== current);
-    return { ...trip, dayItems: scheduleDayItems(trip.stops, [...otherItems, item]) };
+    // Only this item is dated, because every change of the queue applies all pending edits again.
+    const dayItems = sortDayItems(trip.stops, [...otherItems, dateDayItem(trip.stops, item)]);
+    return { ...trip, dayItems };
   },
   getText: ({ content, place }) =>
     [(place ?? content.ownPlace)?.name, content.note].filter(Boolean).join("\n"),
