@@ -28,10 +28,11 @@ type Props = {
   tripId: string;
   /** The comment that is answered; null for a new thread. */
   parent: Comment | null;
+  onPosted: () => void;
   onClose: () => void;
 };
 
-export function CommentComposer({ tripId, parent, onClose }: Props) {
+export function CommentComposer({ tripId, parent, onPosted, onClose }: Props) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const form = useForm({ resolver: zodResolver(commentSchema), defaultValues: { text: "" } });
@@ -44,7 +45,7 @@ export function CommentComposer({ tripId, parent, onClose }: Props) {
     onSuccess: () => {
       playSuccessHaptic();
       void refreshExplore();
-      onClose();
+      onPosted();
     },
   });
 

@@ -67,6 +67,12 @@ export function CommentedBody({ tripId, isPublic, commentId, ...props }: Props) 
     isFollowingTarget.current = false;
   }
 
+  function showPostedComment(): void {
+    // A reply appears beside its parent; a new thread, at the top of the section.
+    if (parent === null) isFollowingTarget.current = true;
+    setDraft("closed");
+  }
+
   return (
     <SafeAreaInsetsContext value={isAboveTabBar ? { ...insets, bottom: 0 } : insets}>
       <ChatBody>
@@ -99,7 +105,12 @@ export function CommentedBody({ tripId, isPublic, commentId, ...props }: Props) 
         {parent === "closed" ? (
           props.footer
         ) : (
-          <CommentComposer tripId={tripId} parent={parent} onClose={() => setDraft("closed")} />
+          <CommentComposer
+            tripId={tripId}
+            parent={parent}
+            onPosted={showPostedComment}
+            onClose={() => setDraft("closed")}
+          />
         )}
       </ChatBody>
     </SafeAreaInsetsContext>
