@@ -27,11 +27,25 @@ const pin = {
   accessibilityLabel: "Paris",
 };
 
-function renderMap(props = {}) {
+function buildMap(props = {}) {
   const camera = { center: paris, zoom: 12, pitch: 60 };
-  render(
-    <GoogleMapView camera={camera} pins={[pin]} insets={{ top: 50, bottom: 300 }} {...props} />,
+  return (
+    <GoogleMapView camera={camera} pins={[pin]} insets={{ top: 50, bottom: 300 }} {...props} />
   );
+}
+
+function renderMap(props) {
+  render(buildMap(props));
+}
+
+function runNextFrame() {
+  act(() => jest.runOnlyPendingTimers());
+}
+
+function renderReadyMap() {
+  renderMap();
+  fireEvent(screen.getByTestId("map"), "mapReady");
+  runNextFrame();
 }
 
 beforeEach(() => {
@@ -46,9 +60,7 @@ it("sets no padding before the map is ready", () => {
 });
 
 it("moves to the camera once the map is ready", () => {
-  renderMap();
-
-  fireEvent(screen.getByTestId("map"), "mapReady");
+  renderReadyMap();
 
   expect(mockAnimateCamera.mock.lastCall[0]).toEqual({
     center: { latitude: 48.86, longitude: 2.35 },
@@ -56,6 +68,19 @@ it("moves to the camera once the map is ready", () => {
     pitch: 60,
     heading: 0,
   });
+});
+
+it.each([
+  ["repeats its move when the insets change", false, 2],
+  ["stays where the user panned when the insets change", true, 1],
+])("%s", (_name, isGesture, expectedMoveCount) => {
+  renderReadyMap();
+  fireEvent(screen.getByTestId("map"), "regionChangeComplete", {}, { isGesture });
+
+  screen.rerender(buildMap({ insets: { top: 50, bottom: 100 } }));
+  runNextFrame();
+
+  expect(mockAnimateCamera).toHaveBeenCalledTimes(expectedMoveCount);
 });
 
 it("stops tracking a marker's view after it is drawn", () => {

@@ -1,7 +1,6 @@
 import { Fragment, useEffect, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import MapView, {
-  type Camera,
   type LatLng,
   type MapMarkerProps,
   Marker,
@@ -9,30 +8,20 @@ import MapView, {
   PROVIDER_GOOGLE,
   type Region,
 } from "react-native-maps";
-import { useReducedMotion } from "react-native-reanimated";
 import { colors, mapColors } from "../../ui";
 import { TILE_SIZE } from "../../utils/mercator";
-import type { Coordinate, MapCamera, MapPin, MapViewProps } from "../map";
+import type { Coordinate, MapPin, MapViewProps } from "../map";
 import { PIN_Z_INDEX, PinLabel, PinView } from "../PinView";
 import { googleMapStyle } from "./googleMapStyle";
+import { convertCamera, useMapCamera } from "./useMapCamera";
 
-const DEFAULT_MOVE_DURATION_MS = 400;
 const MARKER_DRAW_DURATION_MS = 500;
 
 export function GoogleMapView({ camera, pins, lines = [], insets, ...props }: MapViewProps) {
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const { width } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
-  const { center, zoom, pitch, heading, durationMs = DEFAULT_MOVE_DURATION_MS } = camera;
-  const { lat, lng } = center;
-
-  useEffect(() => {
-    if (!isReady) return;
-    const target = convertCamera({ center: { lat, lng }, zoom, pitch, heading });
-    if (isMotionReduced) map.current?.setCamera(target);
-    else map.current?.animateCamera(target, { duration: durationMs });
-  }, [isReady, isMotionReduced, lat, lng, zoom, pitch, heading, durationMs]);
+  const handleUserMove = useMapCamera(map, { camera, insets, isReady });
 
   function reportViewport({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): void {
     props.onViewportChange?.({
@@ -52,7 +41,7 @@ export function GoogleMapView({ camera, pins, lines = [], insets, ...props }: Ma
       provider={PROVIDER_GOOGLE}
       customMapStyle={googleMapStyle}
       initialCamera={convertCamera(camera)}
-      // Android throws if padding is set before the map is ready.
+      // Android applies padding only to a map that is ready.
       mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
@@ -60,7 +49,10 @@ export function GoogleMapView({ camera, pins, lines = [], insets, ...props }: Ma
         if (action === "marker-press") return;
         props.onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
-      onRegionChangeComplete={reportViewport}
+      onRegionChangeComplete={(region, { isGesture }) => {
+        if (isGesture) handleUserMove();
+        reportViewport(region);
+      }}
       showsCompass={false}
       style={StyleSheet.absoluteFill}
       toolbarEnabled={false}
@@ -123,8 +115,4 @@ function getMarkerKey({ id, appearance, label, labelSide }: MapPin): string {
 
 function convertCoordinate({ lat, lng }: Coordinate): LatLng {
   return { latitude: lat, longitude: lng };
-}
-
-function convertCamera({ center, zoom, pitch = 0, heading = 0 }: MapCamera): Camera {
-  return { center: convertCoordinate(center), zoom, pitch, heading };
 }
