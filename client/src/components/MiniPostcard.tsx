@@ -20,6 +20,7 @@ export function MiniPostcard({ imagePath, width, rotation = 0, title, style }: P
           variant="postcardTitleMini"
           color="onDark"
           align="center"
+          allowFontScaling={false}
           numberOfLines={1}
           style={styles.title}
         >

@@ -2,6 +2,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { CityGuideScreen } from "../screens/guides/CityGuideScreen";
 import { CountryGuidesScreen } from "../screens/guides/CountryGuidesScreen";
 import { GuidesScreen } from "../screens/guides/GuidesScreen";
+import { MotionAwareStack } from "./MotionAwareStack";
 import { renderScreenLayout } from "./screenLayout";
 import { stackOptions } from "./stackOptions";
 
@@ -14,4 +15,4 @@ export const GuidesStack = createStackNavigator({
     CountryGuides: CountryGuidesScreen,
     CityGuide: { screen: CityGuideScreen, linking: "guides/:cityId" },
   },
-});
+}).with(MotionAwareStack);

@@ -36,6 +36,7 @@ import { TemplatesScreen } from "../screens/templates/TemplatesScreen";
 import { TripSettingsScreen } from "../screens/tripSettings/TripSettingsScreen";
 import { TripSetupScreen } from "../screens/tripSetup/TripSetupScreen";
 import { MainTabs } from "./MainTabs";
+import { MotionAwareStack } from "./MotionAwareStack";
 import { renderScreenLayout } from "./screenLayout";
 import { promptOptions, stackOptions } from "./stackOptions";
 
@@ -85,7 +86,7 @@ export const RootStack = createStackNavigator({
     Credits: CreditsScreen,
     Legal: LegalScreen,
   },
-});
+}).with(MotionAwareStack);
 
 type RootStackType = typeof RootStack;
 

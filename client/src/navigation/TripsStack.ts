@@ -4,6 +4,7 @@ import { InboxScreen } from "../screens/inbox/InboxScreen";
 import { OnTripScreen } from "../screens/onTrip/OnTripScreen";
 import { MyTripsScreen } from "../screens/trips/MyTripsScreen";
 import { TripDetailScreen } from "../screens/trips/TripDetailScreen";
+import { MotionAwareStack } from "./MotionAwareStack";
 import { renderScreenLayout } from "./screenLayout";
 import { stackOptions } from "./stackOptions";
 
@@ -18,4 +19,4 @@ export const TripsStack = createStackNavigator({
     TripDetail: { screen: TripDetailScreen, linking: "trips/:tripId" },
     OnTrip: { screen: OnTripScreen, linking: "trips/:tripId/today" },
   },
-});
+}).with(MotionAwareStack);

@@ -2,7 +2,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import {
   Column,
@@ -10,11 +10,15 @@ import {
   FieldError,
   Icon,
   IconButton,
+  MAX_FONT_SCALE,
   Row,
   Text,
   TextInput,
   useBottomPadding,
 } from "../../ui";
+
+const LINE_HEIGHT = 20;
+const INPUT_PADDING = 10;
 
 type Props = {
   value: string;
@@ -38,6 +42,8 @@ export function Composer({ value, onChangeText, onSend, placeholder, maxLength, 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomPadding();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const singleLineHeight = LINE_HEIGHT * fontScale + 2 * INPUT_PADDING;
   const text = value.trim();
   const isTooLong = [...text].length > maxLength;
   return (
@@ -61,7 +67,7 @@ export function Composer({ value, onChangeText, onSend, placeholder, maxLength, 
           placeholder={placeholder}
           value={value}
           onChangeText={onChangeText}
-          style={[styles.input, value === "" && styles.emptyInput]}
+          style={[styles.input, value === "" && { height: singleLineHeight }]}
         />
         <IconButton
           icon={ArrowUp}
@@ -87,10 +93,9 @@ const styles = StyleSheet.create({
     minHeight: 40,
     maxHeight: 120,
     paddingHorizontal: 14,
-    paddingVertical: 10,
-    lineHeight: 20,
+    paddingVertical: INPUT_PADDING,
+    lineHeight: LINE_HEIGHT,
     borderRadius: 20,
     backgroundColor: colors.fill,
   },
-  emptyInput: { height: 40 },
 });

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
+    paddingVertical: 4,
     borderRadius: radii.control,
   },
 });
