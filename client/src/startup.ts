@@ -32,8 +32,11 @@ export async function startApp(adapters: Adapters): Promise<void> {
   await startAccountSync(adapters.apiUrl);
   applyLanguagePreference();
   getDefaultStore().sub(languagePreferenceAtom, applyLanguagePreference);
+  // Android keeps the app running when the phone's language changes.
+  focusManager.subscribe(applyLanguagePreference);
 }
 
 function applyLanguagePreference(): void {
-  void i18next.changeLanguage(resolveLanguage(getDefaultStore().get(languagePreferenceAtom)));
+  const language = resolveLanguage(getDefaultStore().get(languagePreferenceAtom));
+  if (language !== i18next.language) void i18next.changeLanguage(language);
 }

@@ -19,7 +19,7 @@ export function createPersistedAtom<Value>(
 
   restoreFunctions.push(async () => {
     const json = await AsyncStorage.getItem(key);
-    const value = json === null ? initialValue : schema.catch(initialValue).parse(JSON.parse(json));
+    const value = json === null ? initialValue : parseStoredValue(json, schema, initialValue);
     getDefaultStore().set(valueAtom, value);
   });
 
@@ -35,4 +35,13 @@ export function createPersistedAtom<Value>(
 /** Runs once before the first screen, so that reading a persisted atom never suspends. */
 export async function restorePersistedAtoms(): Promise<void> {
   await Promise.all(restoreFunctions.map((restore) => restore()));
+}
+
+/** A damaged value gives `fallback`. Throwing would fail every launch. */
+function parseStoredValue<Value>(json: string, schema: ZodType<Value>, fallback: Value): Value {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return fallback;
+  }
 }
