@@ -1,7 +1,6 @@
 import type { Schemas } from "../api/types";
 
 export type Quote = Schemas["Quote"];
-export type QuoteSummary = Schemas["QuoteSummary"];
 export type QuoteSelectionChange = Schemas["QuoteSelectionChange"];
 
 export type QuoteSource = {

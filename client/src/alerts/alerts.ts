@@ -1,6 +1,7 @@
 import { findRenewingEntitlement, hasPack, listActiveEntitlements } from "../state/packs";
 import type { User } from "../state/session";
 import { canEditTrip, type Segment, type Trip } from "../sync";
+import { compareStrings } from "../utils/compareStrings";
 import { getSegmentState } from "../utils/segments";
 
 export type BookingAlert = {
@@ -23,7 +24,9 @@ export function listAlerts(
       .filter((segment) => ["due", "upcoming"].includes(getSegmentState(segment, today)))
       .map((segment) => ({ key: `${segment.bookBy}/${user.id}/${segment.id}`, trip, segment })),
   );
-  return alerts.sort((first, second) => first.segment.bookBy.localeCompare(second.segment.bookBy));
+  return alerts.sort((first, second) =>
+    compareStrings(first.segment.bookBy, second.segment.bookBy),
+  );
 }
 
 /** When the user's pack stops covering alerts; never, while a plan renews. */

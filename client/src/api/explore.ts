@@ -12,7 +12,6 @@ export type Feed = Schemas["Feed"];
 export type PublicTripCard = Schemas["PublicTripCard"];
 export type PublicTrip = Schemas["PublicTrip"];
 export type Comment = Schemas["Comment"];
-export type CommentThread = Schemas["CommentThread"];
 export type ContentReference = Schemas["ContentReference"];
 
 export const exploreKeys = {

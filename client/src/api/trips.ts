@@ -4,7 +4,6 @@ import type { Schemas } from "./types";
 export type TripDetail = Schemas["TripDetail"];
 export type TripMember = Schemas["TripMember"];
 export type TripStatus = TripDetail["status"];
-export type TripStop = Schemas["TripStop"];
 export type ShareLink = Schemas["ShareLink"];
 export type ShareLinkChanges = Schemas["ShareLinkChanges"];
 

@@ -1,5 +1,6 @@
 import { atom } from "jotai";
 import type { TripDetail } from "../api/trips";
+import { compareStrings } from "../utils/compareStrings";
 import { type Edit, getEditKind } from "./edit";
 import type { Trip } from "./trip";
 
@@ -40,7 +41,8 @@ export const tripsAtom = atom((get) =>
   Object.values(get(tripsByIdAtom))
     .filter((trip) => trip !== undefined)
     .filter((trip) => trip.role !== "planner")
-    .sort((first, second) =>
-      `${first.startDate}${first.id}`.localeCompare(`${second.startDate}${second.id}`),
+    .sort(
+      (first, second) =>
+        compareStrings(first.startDate, second.startDate) || compareStrings(first.id, second.id),
     ),
 );

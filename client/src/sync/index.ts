@@ -9,7 +9,6 @@ export {
   type ChecklistItem,
   canEditTrip,
   type DayItem,
-  type DayItemContent,
   type Segment,
   type Trip,
   type TripContent,

@@ -19,7 +19,7 @@ const INITIAL_JAMO = "ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ";
  * Drops case, accents, spaces and punctuation. Hangul stays decomposed into jamo, so that a
  * syllable that is still being typed matches.
  */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFKD")

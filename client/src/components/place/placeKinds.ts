@@ -30,13 +30,13 @@ import type { LucideIcon, Tone } from "../../ui";
 
 type Place = Schemas["Place"];
 
-export const placeThemeTones = {
+const placeThemeTones = {
   sight: "rose",
   food: "amber",
   shop: "teal",
 } as const satisfies Record<Place["theme"], Tone>;
 
-export const placeKindIcons: Record<Place["kind"], LucideIcon> = {
+const placeKindIcons: Record<Place["kind"], LucideIcon> = {
   landmark: Camera,
   museum: Landmark,
   gallery: Palette,

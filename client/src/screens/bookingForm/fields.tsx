@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ComponentProps } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import {
   Column,
   colors,
@@ -52,10 +52,7 @@ export function PickerField({ label, value, error, isDisabled, onPress }: Picker
       <Touchable
         accessibilityLabel={`${label}, ${value}`}
         disabled={isDisabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          onPress();
-        }}
+        onPress={() => onPress()}
         style={[styles.picker, isDisabled && styles.disabled, error ? styles.invalid : null]}
       >
         <Text color={isDisabled ? "muted" : "text"} numberOfLines={1} flex>

@@ -4,7 +4,6 @@ import Image from "lucide-react-native/icons/image";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { useAdapters } from "../../adapters";
 import { MAX_MESSAGE_LENGTH } from "../../api/chat";
 import { Composer } from "../../components/chat/Composer";
@@ -41,11 +40,6 @@ export function MessageComposer({ tripId, onSent }: { tripId: string; onSent: ()
     onSent();
   }
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <Composer
@@ -60,7 +54,7 @@ export function MessageComposer({ tripId, onSent }: { tripId: string; onSent: ()
             variant="fill"
             accessibilityLabel={t("chat.attach.title")}
             isDisabled={!isOnline}
-            onPress={openSheet}
+            onPress={() => setIsSheetOpen(true)}
           />
         }
       />

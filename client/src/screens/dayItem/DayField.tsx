@@ -3,7 +3,6 @@ import Inbox from "lucide-react-native/icons/inbox";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { DayPickerSheet } from "../../components/itinerary/DayPickerSheet";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
@@ -41,10 +40,7 @@ export function DayField({ days }: { days: StopDay[] }) {
         }
         subtitle={day && format.date(day.date, "weekdayDayMonth")}
         value={t("itinerary.form.move")}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPicking(true);
-        }}
+        onPress={() => setIsPicking(true)}
       />
       {isPicking && (
         <DayPickerSheet

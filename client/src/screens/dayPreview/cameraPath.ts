@@ -12,7 +12,7 @@ import {
 
 export const PREVIEW_PITCH = 60;
 /** Google's map draws buildings in 3D from this zoom up. */
-export const PREVIEW_ZOOM = 17;
+const PREVIEW_ZOOM = 17;
 const MIN_MOVE_MS = 1500;
 const MAX_MOVE_MS = 5000;
 const MOVE_MS_PER_KM = 700;

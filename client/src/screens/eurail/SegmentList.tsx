@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { EurailComparison } from "../../api/quotes";
 import type { EurailChoices } from "../../state/eurailChoices";
 import type { Trip } from "../../sync";
-import { ListCard, ListRow, playSelectionHaptic, SectionHeader, Text } from "../../ui";
+import { ListCard, ListRow, SectionHeader, Text } from "../../ui";
 import { DayTripSheets } from "./DayTripSheets";
 import { FareSheet } from "./FareSheet";
 import { type EurailSegment, SegmentRow } from "./SegmentRow";
@@ -25,7 +25,6 @@ export function SegmentList({ trip, comparison, pass, choices, onChange }: Props
   const { excludedSegmentIds, correctedFares, travelClass, dayTrips } = choices;
 
   function toggleSegment(id: string): void {
-    playSelectionHaptic();
     const otherIds = excludedSegmentIds.filter((excludedId) => excludedId !== id);
     onChange({
       excludedSegmentIds: excludedSegmentIds.includes(id) ? otherIds : [...otherIds, id],

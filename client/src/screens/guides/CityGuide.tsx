@@ -66,7 +66,6 @@ export function CityGuide({ cityId, addLabel, dayNumbersByPlaceId, onAdd }: Prop
   }
 
   function openPlace(place: Place): void {
-    Keyboard.dismiss();
     setSelectedPlace(place);
     setIsPlaceSheetOpen(true);
   }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { sendRequest } from "../../api/client";
+import { compareStrings } from "../../utils/compareStrings";
 import { changeSegment, createPendingSegment, segmentContentSchema } from "../segment";
 import { defineEditKind, getChangedFields } from "./editKind";
 
@@ -26,7 +27,7 @@ export const saveSegment = defineEditKind({
     if (!snapshot && !segments.some(({ id }) => id === segmentId)) {
       segments.push(createPendingSegment(segmentId, content));
     }
-    segments.sort((first, second) => first.startDate.localeCompare(second.startDate));
+    segments.sort((first, second) => compareStrings(first.startDate, second.startDate));
     return { ...trip, segments };
   },
   getText: ({ content }) =>
