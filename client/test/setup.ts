@@ -39,6 +39,8 @@ jest.mock("react-native-sortables", () => {
     );
   return { __esModule: true, default: { Grid, Handle: require("react-native").View } };
 });
+// jest-expo mocks only the iOS functions of this module.
+jest.mock("expo-haptics");
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const screen = { x: 0, y: 0, width: 390, height: 844 };
