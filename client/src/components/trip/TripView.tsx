@@ -8,10 +8,15 @@ import type { Trip } from "../../sync";
 import { IconTile, NavigationHeader, Screen, ScrollBody, StateCard } from "../../ui";
 import { QueryView } from "../QueryView";
 
-type Props = { tripId: string; title: string; children: (trip: Trip) => ReactNode };
+type Props = {
+  tripId: string;
+  title: string;
+  skeleton?: ReactNode;
+  children: (trip: Trip) => ReactNode;
+};
 
 /** Renders a trip's screen; without the trip, a screen with its loading, error or "gone" state. */
-export function TripView({ tripId, title, children }: Props) {
+export function TripView({ tripId, title, skeleton, children }: Props) {
   const { t } = useTranslation();
   const openTrip = useOpenTrip();
   const query = useTrip(tripId);
@@ -28,7 +33,9 @@ export function TripView({ tripId, title, children }: Props) {
             action={{ label: t("trips.detail.backToTrips"), onPress: openTrip }}
           />
         ) : (
-          <QueryView query={query}>{() => null}</QueryView>
+          <QueryView query={query} skeleton={skeleton}>
+            {() => null}
+          </QueryView>
         )}
       </ScrollBody>
     </Screen>

@@ -7,7 +7,17 @@ import { TripView } from "../../components/trip/TripView";
 import { useFormat } from "../../hooks/useFormat";
 import { useTripToday } from "../../hooks/useToday";
 import { canEditTrip, type Segment, type Trip } from "../../sync";
-import { IconButton, IconTile, ListCard, NavigationHeader, Screen, StateCard } from "../../ui";
+import {
+  Card,
+  IconButton,
+  IconTile,
+  ListCard,
+  NavigationHeader,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  StateCard,
+} from "../../ui";
 import { isActivity } from "../../utils/segments";
 import { getEndDate } from "../../utils/tripProgress";
 import { AlertStatusRow } from "./AlertStatusRow";
@@ -20,9 +30,27 @@ import { TicketSuggestions } from "./TicketSuggestions";
 export function BookingsScreen({ route }: StaticScreenProps<{ tripId: string }>) {
   const { t } = useTranslation();
   return (
-    <TripView tripId={route.params.tripId} title={t("bookings.title")}>
+    <TripView
+      tripId={route.params.tripId}
+      title={t("bookings.title")}
+      skeleton={<BookingsSkeleton />}
+    >
       {(trip) => <Bookings trip={trip} />}
     </TripView>
+  );
+}
+
+function BookingsSkeleton() {
+  return (
+    <>
+      <Card gap={12}>
+        <Skeleton width={120} height={20} />
+        <Skeleton height={6} />
+      </Card>
+      <Card paddingY={10}>
+        <SkeletonRows rowCount={7} thumbnail={{ width: 36, height: 36 }} />
+      </Card>
+    </>
   );
 }
 

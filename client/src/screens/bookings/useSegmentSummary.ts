@@ -20,7 +20,7 @@ export function useSegmentSummary(): (segment: Segment, today: string) => string
     const dayCount = countDaysBetween(startDate, segment.endDate ?? startDate);
     const nights =
       type === "stay" && dayCount > 0 && preventWrap(t("format.nights", { count: dayCount }));
-    const arrivalDate = format.date(segment.endDate ?? startDate, "weekdayDayMonth");
+    const arrivalDate = preventWrap(format.date(segment.endDate ?? startDate, "weekdayDayMonth"));
     const arrival = !nights && dayCount > 0 && t("bookings.arrivesOn", { date: arrivalDate });
     const daysLeft = countDaysBetween(today, bookBy);
     const countdown =

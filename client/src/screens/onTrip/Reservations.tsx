@@ -111,17 +111,17 @@ function ReservationRow({ tripId, segment, today, children }: ReservationRowProp
   const { getTitle } = useSegmentText();
   const { startDate, startTime, endDate, endTime, reference, files } = segment;
 
-  function formatMoment(date: string, time: string | null): string {
-    const day = date === today ? t("itinerary.today") : format.date(date, "weekdayDayMonth");
-    return [day, time].filter(Boolean).join(" ");
+  function formatMoment(end: "start" | "end", date: string, time: string | null): string {
+    const values = { date: format.date(date, "weekdayDayMonth"), time: time ? ` ${time}` : "" };
+    return t(`onTrip.moments.${end}${date === today ? "Today" : ""}`, values);
   }
 
   const details = [
     segment.flag && t(`bookings.flags.${segment.flag.reason}.short`),
     segment.status === "todo" && t("bookings.missed"),
     startDate < today && endDate
-      ? t("onTrip.untilDate", { time: formatMoment(endDate, endTime) })
-      : formatMoment(startDate, startTime),
+      ? formatMoment("end", endDate, endTime)
+      : formatMoment("start", startDate, startTime),
     reference,
   ];
   return (
