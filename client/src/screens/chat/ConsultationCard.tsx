@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isToday } from "date-fns";
+import { isToday } from "date-fns/isToday";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import type { ChatMessage, Consultation } from "../../api/chat";

@@ -1,4 +1,6 @@
-import { isSameDay, isSameMinute, isToday } from "date-fns";
+import { isSameDay } from "date-fns/isSameDay";
+import { isSameMinute } from "date-fns/isSameMinute";
+import { isToday } from "date-fns/isToday";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { type ChatMessage, findMessageFiles } from "../../api/chat";
