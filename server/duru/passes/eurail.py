@@ -71,9 +71,14 @@ def compare_eurail_passes(
 ) -> EurailVerdict:
     """Price each pass whose validity period spans all the covered `segments`."""
     uses = [
-        PassUse(s.id, s.departure_date, s.arrival_date, s.fare_krw - s.reservation_krw)
-        for s in segments
-        if s.is_covered
+        PassUse(
+            segment.id,
+            segment.departure_date,
+            segment.arrival_date,
+            segment.fare_krw - segment.reservation_krw,
+        )
+        for segment in segments
+        if segment.is_covered
     ]
     holder_counts = count_pass_holders(ages, table)
 
@@ -114,8 +119,10 @@ def _price_option(
     chosen_uses = choose_pass_uses(uses, product.validity)
     chosen_ids = {use.id for use in chosen_uses}
     pass_krw = sum(line.count * line.unit_krw for line in holders)
-    reservations_krw = sum(s.reservation_krw for s in segments if s.id in chosen_ids)
-    uncovered_krw = sum(s.fare_krw for s in segments if s.id not in chosen_ids)
+    reservations_krw = sum(
+        segment.reservation_krw for segment in segments if segment.id in chosen_ids
+    )
+    uncovered_krw = sum(segment.fare_krw for segment in segments if segment.id not in chosen_ids)
     total_krw = pass_krw + reservations_krw + uncovered_krw
     return EurailPassOption(
         id=product.id,

@@ -54,7 +54,9 @@ def _choose_in_period(
     uses: Sequence[PassUse], validity: PassValidity, start_date: date
 ) -> list[PassUse]:
     last_date = validity.get_last_date(start_date)
-    valid = [u for u in uses if start_date <= u.departure_date and u.arrival_date <= last_date]
+    valid = [
+        use for use in uses if start_date <= use.departure_date and use.arrival_date <= last_date
+    ]
     saving_by_date: Counter[date] = Counter()
     for use in valid:
         saving_by_date[use.departure_date] += use.saving_krw

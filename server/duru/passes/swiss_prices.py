@@ -122,7 +122,9 @@ class _SwissPricer:
         self.full_fare_count = table.count_full_fares(route.ages)
         self.half_fare_count = self.paying_count * table.half_fare_card.fare_share
         vehicles = table.car.vehicles
-        self.vehicle = next((v for v in vehicles if v.seats >= len(route.ages)), vehicles[-1])
+        self.vehicle = next(
+            (vehicle for vehicle in vehicles if vehicle.seats >= len(route.ages)), vehicles[-1]
+        )
         self.vehicle_count = ceil(len(route.ages) / self.vehicle.seats)
 
     def price_ride(self, ride: SwissRide) -> SwissRidePrice:
@@ -172,7 +174,9 @@ class _SwissPricer:
 
     def price_car(self) -> RentalCar:
         car, route = self.table.car, self.route
-        rent = sum(self.vehicle.daily_rent * car.month_factors[d.month - 1] for d in route.dates)
+        rent = sum(
+            self.vehicle.daily_rent * car.month_factors[day.month - 1] for day in route.dates
+        )
         parking = car.nightly_parking * route.night_count
         return RentalCar(
             vehicle=self.vehicle.kind,

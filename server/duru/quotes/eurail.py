@@ -37,7 +37,9 @@ from duru.trips.content import TripContent
 def calculate_eurail(trip_id: UUID, user_id: UUID, request: EurailRequest) -> EurailComparison:
     trip = get_trip(trip_id, user_id)
     require_pack(user_id, "self")
-    check_city_ids({f"dayTrips.{i}.cityId": day.city_id for i, day in enumerate(request.day_trips)})
+    check_city_ids(
+        {f"dayTrips.{index}.cityId": day.city_id for index, day in enumerate(request.day_trips)}
+    )
     return compare_trip_passes(trip, request)
 
 
@@ -54,7 +56,9 @@ def compare_trip_passes(trip: TripContent, request: EurailRequest) -> EurailComp
     return EurailComparison(
         **dict(verdict),
         segments=segments,
-        travel_day_count=len({s.departure_date for s in selected if s.is_covered}),
+        travel_day_count=len(
+            {segment.departure_date for segment in selected if segment.is_covered}
+        ),
         rates=build_rates(context.rates, context.today),
         prices_valid_from=table.valid_from,
         url=table.url,

@@ -22,7 +22,7 @@ def build_flight_offers(
 ) -> list[FlightOffer]:
     offers = [_build_offer(context, round_trip, fares) for round_trip in round_trips]
     offers.sort(key=lambda offer: (offer.site is None, _get_balance_cost(offer)))
-    # Observed fares come first: estimates only fill the places that they leave.
+    # Observed fares come first: estimates only fill up to `OFFER_COUNT`.
     if observed_count := sum(offer.site is not None for offer in offers):
         offers = offers[: max(observed_count, OFFER_COUNT)]
     return _pick_top_offers(offers)
@@ -54,7 +54,13 @@ def _pick_top_offers(offers: Sequence[FlightOffer]) -> list[FlightOffer]:
     best_value = min((offer for offer in offers if offer is not cheapest), key=_get_balance_cost)
     # Of equally fast offers, one that no other label needs is the fastest.
     fastest = min(
-        offers, key=lambda o: (_get_minutes(o), o is cheapest, o is best_value, o.price_krw)
+        offers,
+        key=lambda offer: (
+            _get_minutes(offer),
+            offer is cheapest,
+            offer is best_value,
+            offer.price_krw,
+        ),
     )
     others = [offer for offer in offers if offer is not cheapest and offer is not fastest]
     balanced, *remaining = sorted(others, key=_get_balance_cost)
@@ -65,9 +71,8 @@ def _pick_top_offers(offers: Sequence[FlightOffer]) -> list[FlightOffer]:
     }
     for label, offer in winners.items():
         offer.labels.append(label)
-    return list({offer.id: offer for offer in [*winners.values(), *remaining]}.values())[
-        :OFFER_COUNT
-    ]
+    offers_by_id = {offer.id: offer for offer in [*winners.values(), *remaining]}
+    return list(offers_by_id.values())[:OFFER_COUNT]
 
 
 def _get_minutes(offer: FlightOffer) -> int:
@@ -97,7 +102,7 @@ def _build_offer(
     lowest = next(iter(site_prices), None)
     price = lowest.price_krw if lowest else estimate_fare_krw(round_trip, out, back, context.today)
     return FlightOffer(
-        id="_".join(f"{d.airline}-{d.via or 'direct'}-{d.airport_id}" for d in (outbound, inbound)),
+        id="_".join(map(_get_direction_id, (outbound, inbound))),
         labels=[],
         dest=outbound.airport_id,
         out=out,
@@ -111,6 +116,10 @@ def _build_offer(
         search_links=build_flight_links(outbound.airport_id, inbound.airport_id, out, back, party),
         total_krw=sum(round_won(price * get_step(table.age_shares, age)) for age in party.ages),
     )
+
+
+def _get_direction_id(direction: FlightDirection) -> str:
+    return f"{direction.airline}-{direction.via or 'direct'}-{direction.airport_id}"
 
 
 def _build_direction(

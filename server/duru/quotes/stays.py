@@ -37,7 +37,11 @@ def build_stay_offers(
             stop,
             dates,
             tier,
-            [r for night in list_nights(dates) for r in rates_by_night[stop.city_id, tier, night]],
+            [
+                rate
+                for night in list_nights(dates)
+                for rate in rates_by_night[stop.city_id, tier, night]
+            ],
         )
         for stop, dates in context.dated_stops
         if stop.nights
@@ -78,7 +82,7 @@ def _build_offer(
     else:
         factor = table.dorm_bed_factor if is_dorm_bed else table.occupancy_factors[guest_count]
         total_eur = sum(
-            estimate_night_eur(city, tier, n, context.today) for n in list_nights(dates)
+            estimate_night_eur(city, tier, night, context.today) for night in list_nights(dates)
         )
         exact_krw = context.rates.convert_to_won(total_eur * factor / stop.nights, "EUR")
         nightly_krw = round_won(Decimal(exact_krw), ESTIMATE_STEP_KRW)

@@ -24,7 +24,9 @@ DatedStop = tuple[Stop, StopDates]
 def find_swiss_route(context: PricingContext) -> SwissRoute | None:
     """None unless the route has a stop in Switzerland."""
     cities = context.catalog.cities
-    stops = [(s, dates) for s, dates in context.dated_stops if cities[s.city_id].country == "CH"]
+    stops = [
+        (stop, dates) for stop, dates in context.dated_stops if cities[stop.city_id].country == "CH"
+    ]
     if not stops:
         return None
     rides = (_find_swiss_part(context, dated) for dated in list_route_rides(context))
