@@ -92,7 +92,7 @@ test("a backpacker's night train", async ({ page, t, capture }) => {
 });
 
 test("planning while loading and offline", async ({ page, t, capture }) => {
-  await page.route(`${API_URL}/**`, () => {});
+  await page.route(`${API_URL}/{cities,templates}`, () => {});
   await page.goto("/");
   await capture("start-loading");
   await pressButton(page, t("plan.start.europeTrip"));

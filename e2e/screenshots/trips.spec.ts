@@ -43,6 +43,8 @@ test("trip detail", async ({ page, t, capture, language }) => {
   await addCompanion(account, trip);
   await openTripDetail(page, trip);
   await capture("trip-detail");
+  await page.getByText(t("route.nightOnPlane")).scrollIntoViewIfNeeded();
+  await capture("trip-detail-route");
 
   await pressButton(page, t("trips.detail.menu"));
   await capture("trip-menu");

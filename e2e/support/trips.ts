@@ -56,7 +56,7 @@ export async function openTripDetail(page: Page, trip: Trip): Promise<void> {
 
 export async function expectTripDetail(page: Page, title: string): Promise<void> {
   await expect(page).toHaveURL(/\/trips\/[\w-]+/);
-  await expect(page.getByRole("heading", { name: title, exact: true })).toBeVisible();
+  await expect(page.getByRole("heading", { name: title, exact: true }).first()).toBeVisible();
 }
 
 export async function chooseTripOption(page: Page, t: TFunction, option: string): Promise<void> {

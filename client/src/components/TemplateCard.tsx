@@ -32,13 +32,15 @@ export function TemplateCard({ template, width = TEMPLATE_CARD_WIDTH }: Props) {
         <Text variant="label" numberOfLines={width === TEMPLATE_CARD_WIDTH ? 1 : 2}>
           {format.text(template.title)}
         </Text>
-        <Row gap={2}>
-          <Text variant="caption" color="muted" flex>
+        <Row wrap gap={4} justify="space-between">
+          <Text variant="caption" color="muted">
             {format.tripLength(nights, getDaysForNights(nights))}
           </Text>
-          {countries.map((country) => (
-            <Flag key={country} country={country} />
-          ))}
+          <Row gap={2}>
+            {countries.map((country) => (
+              <Flag key={country} country={country} />
+            ))}
+          </Row>
         </Row>
       </Column>
     </TouchableCard>

@@ -31,6 +31,7 @@ export * from "./components/UiProvider";
 export * from "./components/VirtualList";
 export * from "./contrast";
 export * from "./haptics";
+export * from "./motion";
 export * from "./tokens/colors";
 export * from "./tokens/fonts";
 export * from "./tokens/layout";

@@ -21,7 +21,7 @@ export type CommentTarget = {
 export type CommentedBodyHandle = { scrollToComments: () => void };
 
 type Props = CommentTarget &
-  Pick<ScrollViewProps, "refreshControl"> & {
+  Pick<ScrollViewProps, "refreshControl" | "onScroll"> & {
     ref?: Ref<CommentedBodyHandle>;
     tripId: string;
     isPublic: boolean;
@@ -82,6 +82,8 @@ export function CommentedBody({ tripId, isPublic, commentId, ...props }: Props) 
           refreshControl={props.refreshControl}
           onContentSizeChange={scrollToTarget}
           onLayout={scrollToTarget}
+          onScroll={props.onScroll}
+          scrollEventThrottle={32}
           onTouchStart={stopFollowingTarget}
         >
           <View ref={content} collapsable={false}>

@@ -6,8 +6,15 @@ const APPROXIMATE_STEP_MINUTES = 5;
 
 /** "About 5h 20m by train and ferry". */
 export function formatLeg(leg: Leg, t: TFunction, format: Formatters): string {
-  const step = leg.isApproximate ? APPROXIMATE_STEP_MINUTES : 1;
-  const duration = format.duration(Math.round(leg.scheduledMinutes / step) * step);
+  const duration = formatLegDuration(leg, t, format);
   const modes = [...new Set(leg.rides.map((ride) => t(`route.modes.${ride.mode}`)))].join(" + ");
-  return t(leg.isApproximate ? "route.approximateLeg" : "route.leg", { duration, modes });
+  return t("route.leg", { duration, modes });
+}
+
+/** "About 5h 20m". */
+export function formatLegDuration(leg: Leg, t: TFunction, format: Formatters): string {
+  if (!leg.isApproximate) return format.duration(leg.scheduledMinutes);
+  const stepCount = Math.round(leg.scheduledMinutes / APPROXIMATE_STEP_MINUTES);
+  const duration = format.duration(stepCount * APPROXIMATE_STEP_MINUTES);
+  return t("route.approximateDuration", { duration });
 }

@@ -22,6 +22,8 @@ import { getNightsLimit, getRecommendedNights } from "../../utils/tripLimits";
 const MAX_SEGMENTED_NIGHTS = 24;
 /** With a narrower group, the labels share one caption instead of standing under their groups. */
 const MIN_LABEL_WIDTH = 56;
+/** The mean width of a caption's Latin character; Hangul takes two of them. */
+const CHARACTER_WIDTH = 6;
 const NO_BREAK_SPACE = "\u00a0";
 
 type Props = {
@@ -74,7 +76,8 @@ export const NightsBar = memoDeep(function NightsBar({ stops, legs, days }: Prop
   const labels = groups.flatMap((group) => group.label ?? []);
   const caption = labels.map((label) => label.replaceAll(" ", NO_BREAK_SPACE)).join(" · ");
   const hasOwnLabels = groups.every(
-    ({ label, nights }) => !label || nights * nightWidth >= MIN_LABEL_WIDTH,
+    ({ label, nights }) =>
+      !label || nights * nightWidth >= Math.max(MIN_LABEL_WIDTH, estimateWidth(label)),
   );
 
   return (
@@ -119,12 +122,16 @@ function GroupCaption({ label, icon }: Pick<Group, "label" | "icon">) {
       {icon ? (
         <Icon icon={icon} size={14} color="muted" />
       ) : (
-        <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="captionStrong" numberOfLines={1}>
           {label}
         </Text>
       )}
     </Row>
   );
+}
+
+function estimateWidth(label: string): number {
+  return label.replace(/[가-힣]/g, "xx").length * CHARACTER_WIDTH;
 }
 
 function sumNights(groups: readonly Group[]): number {

@@ -87,7 +87,7 @@ export const eurail = defineMessages({
     title: "유레일 계산기",
     tile: {
       title: "유레일 패스",
-      question: "사는 게 이득일까요?",
+      question: "사면 이득일까요?",
       recommended: "약 {{amount}} 절약",
     },
     locked: {
@@ -106,7 +106,7 @@ export const eurail = defineMessages({
       paysOff: "패스가 이득이에요",
       singlesWin: "구간권이 나아요",
       otherPass: "이 패스는 손해예요",
-      saves: "절약",
+      saves: "절약 금액",
       costsMore: "차액",
       tie: "패스를 사도 비용이 같아요.",
       noPass: "패스로 탈 수 있는 열차를 고르거나 당일치기를 추가해 보세요.",

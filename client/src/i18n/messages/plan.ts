@@ -68,6 +68,7 @@ export const plan = defineMessages({
       continue_other: "Continue with {{count}} places",
       limitReached: "A trip can have up to {{limit}} cities.",
       noMatchTitle: "No postcard found",
+      noMatchMessage: "Try a nearby city, a region or the country.",
       showAll: "Show all postcards",
     },
     setup: {
@@ -82,6 +83,8 @@ export const plan = defineMessages({
     result: {
       bestOrder: "Best order",
       airports: "In at {{arrival}}, home from {{departure}}",
+      airport: "In and out at {{arrival}}",
+      changeSetup: "Change dates or travellers",
       expandMap: "Expand the map",
       showList: "Show the list",
       reasons: {
@@ -97,8 +100,8 @@ export const plan = defineMessages({
       showOmitted: "See list",
       nightTrains: {
         title: "Sleep on a night train",
-        message_one: "{{legs}} · saves {{count}} hotel night",
-        message_other: "{{legs}} · saves {{count}} hotel nights",
+        message_one: "{{legs}}\nSaves {{count}} hotel night",
+        message_other: "{{legs}}\nSaves {{count}} hotel nights",
         none: "No night train fits this route",
       },
       omittedMessage: "Mark one as a must-see and we’ll rebuild the route around it.",
@@ -205,6 +208,7 @@ export const plan = defineMessages({
       continue_other: "{{count}}곳으로 계속하기",
       limitReached: "도시는 {{limit}}곳까지 담을 수 있어요.",
       noMatchTitle: "찾는 엽서가 없어요",
+      noMatchMessage: "가까운 도시나 나라 이름으로 검색해 보세요.",
       showAll: "전체 엽서 보기",
     },
     setup: {
@@ -219,6 +223,8 @@ export const plan = defineMessages({
     result: {
       bestOrder: "최적 동선",
       airports: "{{arrival}} 입국, {{departure}} 출국",
+      airport: "{{arrival}} 왕복",
+      changeSetup: "날짜나 인원 바꾸기",
       expandMap: "지도 크게 보기",
       showList: "목록 보기",
       reasons: {
@@ -233,7 +239,7 @@ export const plan = defineMessages({
       showOmitted: "보기",
       nightTrains: {
         title: "야간열차에서 자면서 이동하기",
-        message_other: "{{legs}} · 숙소 {{count}}박이 줄어요",
+        message_other: "{{legs}}\n숙소 {{count}}박이 줄어요",
         none: "이 루트에 맞는 야간열차가 없어요",
       },
       omittedMessage: "꼭 가고 싶은 곳을 고르면 루트를 다시 짜 드려요.",

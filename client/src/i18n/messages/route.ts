@@ -10,7 +10,7 @@ export const route = defineMessages({
       flight: "plane",
     },
     leg: "{{duration}} by {{modes}}",
-    approximateLeg: "About {{duration}} by {{modes}}",
+    approximateDuration: "About {{duration}}",
     enRoute: "{{cities}} on the way",
     nightOnBoard: "Night on board",
     outOfSeason: "May not run in this month",
@@ -25,7 +25,7 @@ export const route = defineMessages({
   ko: {
     modes: { train: "기차", nightTrain: "야간열차", bus: "버스", ferry: "페리", flight: "비행기" },
     leg: "{{modes}} {{duration}}",
-    approximateLeg: "{{modes}} 약 {{duration}}",
+    approximateDuration: "약 {{duration}}",
     enRoute: "가는 길에 {{cities}}",
     nightOnBoard: "이동하며 1박",
     outOfSeason: "이 시기에는 운행하지 않을 수 있어요",

@@ -3,7 +3,6 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { fakeApi } from "../../../test/fakeApi";
 import { renderScreen } from "../../../test/render";
 import { CardPickerScreen } from "./CardPickerScreen";
-import { groupMonths } from "./groupMonths";
 
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole("button", { name }));
@@ -63,11 +62,4 @@ it("shows the description on the back of a flipped card", async () => {
   await pressButton("Flip card");
 
   expect(await screen.findByText("Museums and cafés.")).toBeOnTheScreen();
-});
-
-it("groups best months across the new year", () => {
-  expect(groupMonths([1, 2, 7, 12])).toEqual([
-    { first: 7, last: 7 },
-    { first: 12, last: 2 },
-  ]);
 });

@@ -109,7 +109,7 @@ function CardPicker({ catalog, suggestedIds }: { catalog: Catalog; suggestedIds:
         <ScrollBody>
           <EmptyState
             title={t("plan.picker.noMatchTitle")}
-            message={t("common.noCityFound")}
+            message={t("plan.picker.noMatchMessage")}
             action={{
               label: t("plan.picker.showAll"),
               variant: "secondary",

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     overflow: "hidden",
   },
-  caption: { paddingTop: 16, paddingHorizontal: 14, paddingBottom: 8 },
+  caption: { paddingTop: 36, paddingHorizontal: 14, paddingBottom: 8 },
   stamp: { position: "absolute", top: 12, right: 12 },
   postmark: { top: 24, right: 48 },
   pickedTag: { position: "absolute", top: 12, left: 12 },

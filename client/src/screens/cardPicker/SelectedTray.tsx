@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import Animated, { LinearTransition, ZoomIn } from "react-native-reanimated";
 import { RemoteImage } from "../../components/RemoteImage";
 import type { Card } from "../../hooks/useCards";
 import { useFormat } from "../../hooks/useFormat";
@@ -10,6 +11,7 @@ import {
   Column,
   colors,
   Icon,
+  motionDurationsMs,
   radii,
   SCREEN_MARGIN,
   shadows,
@@ -36,17 +38,22 @@ export function SelectedTray({ cards, onRemove, onContinue }: Props) {
         contentContainerStyle={styles.items}
       >
         {cards.map((card) => (
-          <Touchable
+          <Animated.View
             key={card.id}
-            accessibilityLabel={t("common.remove", { name: format.name(card) })}
-            hitSlop={2}
-            onPress={() => onRemove(card)}
-            style={styles.item}
+            entering={ZoomIn.duration(motionDurationsMs.toggle)}
+            layout={LinearTransition}
           >
-            <RemoteImage path={card.imagePath} style={styles.thumbnail} />
-            <Text variant="labelSmall">{format.name(card)}</Text>
-            <Icon icon={X} size={14} color="muted" />
-          </Touchable>
+            <Touchable
+              accessibilityLabel={t("common.remove", { name: format.name(card) })}
+              hitSlop={2}
+              onPress={() => onRemove(card)}
+              style={styles.item}
+            >
+              <RemoteImage path={card.imagePath} style={styles.thumbnail} />
+              <Text variant="labelSmall">{format.name(card)}</Text>
+              <Icon icon={X} size={14} color="muted" />
+            </Touchable>
+          </Animated.View>
         ))}
         {cards.length === 0 && (
           <>

@@ -5,7 +5,7 @@ export function groupMonths(months: number[]): { first: number; last: number }[]
   const getNext = (month: number) => (month % 12) + 1;
   const getPrevious = (month: number) => ((month + 10) % 12) + 1;
   return [...included]
-    .sort((a, b) => a - b)
+    .sort((left, right) => left - right)
     .filter((month) => !included.has(getPrevious(month)))
     .map((first) => {
       let last = first;

@@ -40,7 +40,10 @@ export function SegmentRow({ segment, isSelected, isOffPass, onToggle, onEdit }:
     return segment.dayTrip ? t("eurail.dayTrip.note") : segment.service;
   }
 
-  const details = `${format.date(segment.departureDate)} · ${getNote()}`;
+  const nightNote = segment.arrivalDate > segment.departureDate && t("route.nightOnBoard");
+  const details = [format.date(segment.departureDate), nightNote, getNote()]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <Row align="stretch">
       <Touchable

@@ -90,6 +90,7 @@ function TripQuote({ trip }: { trip: Trip }) {
           <ScrollBody>
             <OfflineBanner message={t("quote.offline")} />
             <FailedQuote quote={failed} request={request} />
+            <RouteConfirmation trip={trip} />
           </ScrollBody>
         ))
         .otherwise((pending) => (

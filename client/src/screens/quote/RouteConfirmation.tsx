@@ -8,7 +8,7 @@ import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import { canEditTrip, type Trip } from "../../sync";
 import { ListCard, ListRow } from "../../ui";
-import { getEndDate } from "../../utils/tripProgress";
+import { countNights, getEndDate } from "../../utils/tripProgress";
 
 /** What a quote will price. Each row leads to where it is changed. */
 export function RouteConfirmation({ trip, onEdit }: { trip: Trip; onEdit?: () => void }) {
@@ -18,6 +18,11 @@ export function RouteConfirmation({ trip, onEdit }: { trip: Trip; onEdit?: () =>
   const navigation = useNavigation();
   const { getCityName } = useCities();
   const { startDate, days, party, stops } = trip;
+
+  function formatStop({ cityId, nights }: Trip["stops"][number]): string {
+    const length = nights === 0 ? t("route.dayVisit") : t("format.nights", { count: nights });
+    return `${getCityName(cityId)} ${length}`;
+  }
 
   function createEditAction(screenName: "Studio" | "TripSettings"): (() => void) | undefined {
     if (!canEditTrip(trip)) return undefined;
@@ -31,8 +36,8 @@ export function RouteConfirmation({ trip, onEdit }: { trip: Trip; onEdit?: () =>
     <ListCard inset={48}>
       <ListRow
         icon={Route}
-        title={stops.map(({ cityId }) => getCityName(cityId)).join(" → ")}
-        subtitle={stops.map(({ nights }) => t("format.nights", { count: nights })).join(" · ")}
+        title={format.tripLength(countNights(trip), days)}
+        subtitle={stops.map(formatStop).join(" → ")}
         onPress={createEditAction("Studio")}
       />
       <ListRow

@@ -56,6 +56,11 @@ export function RouteResultScreen() {
     sheet.current?.snapToIndex(SNAP_INDEX.list);
   }
 
+  function showMapAndSummary(): void {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+    sheet.current?.snapToIndex(SNAP_INDEX.split);
+  }
+
   function handleSnap(index: number): void {
     setSnapIndex(index);
     if (pendingScrollY.current !== null)
@@ -72,7 +77,7 @@ export function RouteResultScreen() {
         <RouteMap
           height={bodyHeight}
           stops={query.data?.stops ?? []}
-          insets={{ top: top + 12, bottom: isMapExpanded ? COLLAPSED_SHEET_HEIGHT : sheetHeight }}
+          insets={{ top: top + 20, bottom: isMapExpanded ? COLLAPSED_SHEET_HEIGHT : sheetHeight }}
         />
         <FloatingHeader>
           <BackButton variant="floating" />
@@ -96,7 +101,13 @@ export function RouteResultScreen() {
               <RefusedRequestState fields={query.error.fields} />
             ) : (
               <QueryView query={query} skeleton={<RouteSkeleton />}>
-                {(route) => <RouteDetails route={route} onScrollTo={scrollTo} />}
+                {(route) => (
+                  <RouteDetails
+                    route={route}
+                    onScrollTo={scrollTo}
+                    onCitiesChange={showMapAndSummary}
+                  />
+                )}
               </QueryView>
             )}
           </BottomSheetScrollView>

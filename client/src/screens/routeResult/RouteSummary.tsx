@@ -1,11 +1,13 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
+import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
 import type { Recommendation } from "../../api/routes";
 import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import type { Draft } from "../../state/draft";
-import { Banner, Column, Icon, Row, radii, Tag, Text, tones } from "../../ui";
+import { Banner, Column, Icon, IconButton, Row, radii, Tag, Text, tones } from "../../ui";
 import { getEndDate } from "../../utils/tripProgress";
 
 const SAVING_STEP_MINUTES = 5;
@@ -13,13 +15,16 @@ const SAVING_STEP_MINUTES = 5;
 export function RouteSummary({ route, draft }: { route: Recommendation; draft: Draft }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const { startDate, days, companions } = draft;
+  const arrival = route.flights.arrival.airportId;
+  const departure = route.flights.departure.airportId;
   const details = [
     startDate && format.dateRange(startDate, getEndDate({ startDate, days }), { hasYear: true }),
     t(`common.companions.${companions}`),
-    t("plan.result.airports", {
-      arrival: route.flights.arrival.airportId,
-      departure: route.flights.departure.airportId,
+    t(arrival === departure ? "plan.result.airport" : "plan.result.airports", {
+      arrival,
+      departure,
     }),
   ];
   return (
@@ -32,6 +37,13 @@ export function RouteSummary({ route, draft }: { route: Recommendation; draft: D
           {route.isOptimal && route.stops.length > 1 && (
             <Tag label={t("plan.result.bestOrder")} tone="accent" isPill />
           )}
+          <IconButton
+            icon={Pencil}
+            variant="fill"
+            size={32}
+            accessibilityLabel={t("plan.result.changeSetup")}
+            onPress={() => navigation.dispatch(StackActions.popTo("TripSetup"))}
+          />
         </Row>
         <Text variant="bodySmall" color="muted">
           {details.join(" · ")}

@@ -3,7 +3,7 @@ import MoonStar from "lucide-react-native/icons/moon-star";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Leg } from "../../api/routes";
-import { formatLeg } from "../../components/route/formatLeg";
+import { formatLeg, formatLegDuration } from "../../components/route/formatLeg";
 import { travelModeIcons } from "../../components/route/travelModeIcons";
 import { useFormat } from "../../hooks/useFormat";
 import { colors, getHitSlop, Icon, Row, Skeleton, Tag, Text, Touchable } from "../../ui";
@@ -35,11 +35,12 @@ export const LegRow = memoDeep(function LegRow({
   const overnightOption = leg?.isOvernight ? undefined : options.find((other) => other.isOvernight);
   const isSameCity = leg && leg.fromCityId === leg.toCityId;
 
-  function getText(): string {
+  // The icon shows the mode, so only the accessibility label spells it out.
+  function getText(formatTitle: typeof formatLeg): string {
     if (!leg) return t("studio.leg.unknown");
     if (isSameCity) return t("studio.leg.sameCity");
     const parts = [
-      formatLeg(leg, t, format),
+      formatTitle(leg, t, format),
       leg.isOvernight && t("route.nightOnBoard"),
       formatLegDetail(leg, t, format),
     ];
@@ -53,8 +54,13 @@ export const LegRow = memoDeep(function LegRow({
       {isLoading ? (
         <Skeleton width={140} />
       ) : (
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {getText()}
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          accessibilityLabel={getText(formatLeg)}
+        >
+          {getText(formatLegDuration)}
         </Text>
       )}
       {overnightOption && (
@@ -66,7 +72,7 @@ export const LegRow = memoDeep(function LegRow({
   if (!hasChoice) return content;
   return (
     <Touchable
-      accessibilityLabel={getText()}
+      accessibilityLabel={getText(formatLeg)}
       hitSlop={getHitSlop(LEG_ROW_HEIGHT)}
       onPress={() => onOpenOptions(stopId)}
     >

@@ -5,7 +5,6 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type CityShare, getCityPopularityQuery, popularCitiesQuery } from "../../api/studio";
 import { useCities } from "../../hooks/useCatalog";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
@@ -46,7 +45,6 @@ export const PopularitySheet = memoDeep(function PopularitySheet({
   const { t } = useTranslation();
   const { getCity, getCityName, getCountryName } = useCities();
   const getErrorMessage = useErrorMessage();
-  const { bottom } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const sheet = useRef<MapSheetHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -139,7 +137,7 @@ export const PopularitySheet = memoDeep(function PopularitySheet({
           )}
         </BottomSheetScrollView>
       </MapSheet>
-      <View style={[styles.bottomInset, { height: bottom }]} />
+      <View style={[styles.bottomInset, { height: paddingBottom }]} />
     </>
   );
 });

@@ -75,7 +75,7 @@ export const StopRow = memoDeep(function StopRow({
         <Thumbnail path={getCity(stop.cityId)?.imagePath} style={styles.thumbnail} />
         <Column flex>
           <Row gap={6}>
-            <Text variant="headline" numberOfLines={1}>
+            <Text variant="headline" numberOfLines={2}>
               {city}
             </Text>
             {isSelected && <Icon icon={Ellipsis} size={18} color="accent" />}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MapViewProps } from "../../adapters/map";
-import { HEADER_HEIGHT } from "../../ui";
+import { HEADER_HEIGHT, useBottomPadding } from "../../ui";
 import { POPULARITY_ROW_HEIGHT } from "./PopularityRow";
 import { POPULARITY_HEADING_HEIGHT } from "./PopularitySheet";
 
@@ -31,7 +31,8 @@ type StudioLayout = {
 
 /** Divides the screen between the map, the route sheet and the popularity sheet. */
 export function useStudioLayout(): StudioLayout {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomPadding();
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [snapIndex, setSnapIndex] = useState<number>(SNAP_INDEX.split);
 

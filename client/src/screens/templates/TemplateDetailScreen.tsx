@@ -1,7 +1,9 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Template } from "../../api/catalog";
+import { CoverHeader, useCoverScroll } from "../../components/CoverHeader";
 import { QueryView } from "../../components/QueryView";
 import { RemoteImage } from "../../components/RemoteImage";
 import { RouteTimeline } from "../../components/route/RouteTimeline";
@@ -10,12 +12,10 @@ import { useCityDetails } from "../../hooks/useGuide";
 import { useReplaceDraft } from "../../hooks/useReplaceDraft";
 import { countTemplateNights, useTemplateLegs, useTemplates } from "../../hooks/useTemplates";
 import {
-  BackButton,
   Button,
   Card,
   Column,
   colors,
-  FloatingHeader,
   Footer,
   NavigationHeader,
   Row,
@@ -29,6 +29,7 @@ import {
 import { getDaysForNights } from "../../utils/tripLimits";
 import { UseTemplateButton } from "./UseTemplateButton";
 
+const COVER_HEIGHT_BELOW_STATUS_BAR = 230;
 const MAP_SIZE = { width: 358, height: 200 };
 
 export function TemplateDetailScreen({ route }: StaticScreenProps<{ templateId: string }>) {
@@ -53,6 +54,8 @@ function TemplateDetail({ template }: { template: Template }) {
   const navigation = useNavigation();
   const format = useFormat();
   const replaceDraft = useReplaceDraft();
+  const { isCollapsed, onScroll } = useCoverScroll();
+  const { top } = useSafeAreaInsets();
   const cityIds = template.stops.map((stop) => stop.cityId);
   const { data: route } = useTemplateLegs(template);
   const details = useCityDetails(cityIds);
@@ -65,14 +68,18 @@ function TemplateDetail({ template }: { template: Template }) {
   }));
 
   function changeCities(): void {
-    replaceDraft({ pickedIds: [...new Set(cityIds)], companions: template.companions, days });
-    navigation.navigate("CardPicker");
+    const pickedIds = [...new Set(cityIds)];
+    replaceDraft({ pickedIds, companions: template.companions, days });
+    navigation.navigate("CardPicker", { suggestedIds: pickedIds });
   }
 
   return (
     <Screen isFullBleed>
-      <ScrollView>
-        <RemoteImage path={template.imagePath} style={styles.cover} />
+      <ScrollView onScroll={onScroll} scrollEventThrottle={32}>
+        <RemoteImage
+          path={template.imagePath}
+          style={{ height: top + COVER_HEIGHT_BELOW_STATUS_BAR }}
+        />
         <Column gap={12} padding={16} style={styles.content}>
           <Card gap={6} style={shadows.floating}>
             <Row gap={6}>
@@ -98,9 +105,7 @@ function TemplateDetail({ template }: { template: Template }) {
           </Card>
         </Column>
       </ScrollView>
-      <FloatingHeader>
-        <BackButton variant="floating" />
-      </FloatingHeader>
+      <CoverHeader title={format.text(template.title)} isCollapsed={isCollapsed} />
       <Footer>
         <Button
           label={t("plan.templates.changeCities")}
@@ -115,7 +120,6 @@ function TemplateDetail({ template }: { template: Template }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 300 },
   content: { marginTop: -72 },
   map: {
     aspectRatio: MAP_SIZE.width / MAP_SIZE.height,

@@ -1,5 +1,4 @@
-import { type StaticScreenProps, useIsFocused } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
+import type { StaticScreenProps } from "@react-navigation/native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { RefreshControl, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { refreshExplore } from "../../api/explore";
 import { AlertBanner } from "../../components/booking/AlertBanner";
+import { CoverHeader, useCoverScroll } from "../../components/CoverHeader";
 import { CommentedBody } from "../../components/comments/CommentedBody";
 import { SyncBanner } from "../../components/SyncBanner";
 import { SyncStatusTag } from "../../components/SyncStatusTag";
@@ -16,7 +16,7 @@ import { TripHeading } from "../../components/trip/TripHeading";
 import { TripView } from "../../components/trip/TripView";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { refreshTrip, type Trip } from "../../sync";
-import { BackButton, Card, Column, FloatingHeader, IconButton, Screen, shadows } from "../../ui";
+import { Card, Column, IconButton, Screen, shadows } from "../../ui";
 import { TripHub } from "./hub/TripHub";
 import { TripMenu } from "./TripMenu";
 import { TripRoute } from "./TripRoute";
@@ -43,19 +43,19 @@ export function TripDetailScreen({
 function TripDetail({ trip, commentId }: { trip: Trip; commentId?: string }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const { isCollapsed, onScroll } = useCoverScroll();
   const pullToRefresh = usePullToRefresh(async () => {
     await Promise.all([refreshTrip(trip.id), refreshExplore()]);
   });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <Screen isFullBleed>
-      {isFocused && <StatusBar style="light" />}
       <CommentedBody
         tripId={trip.id}
         isPublic={trip.visibility === "public"}
         isTripOwner={trip.role === "owner"}
         commentId={commentId}
+        onScroll={onScroll}
         refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={top} />}
       >
         <TripCover stops={trip.stops} height={top + COVER_HEIGHT_BELOW_STATUS_BAR} />
@@ -74,15 +74,18 @@ function TripDetail({ trip, commentId }: { trip: Trip; commentId?: string }) {
           <TripRoute trip={trip} />
         </Column>
       </CommentedBody>
-      <FloatingHeader scrim="coverScrim">
-        <BackButton variant="floating" />
-        <IconButton
-          icon={Ellipsis}
-          variant="floating"
-          accessibilityLabel={t("trips.detail.menu")}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      </FloatingHeader>
+      <CoverHeader
+        title={trip.title}
+        isCollapsed={isCollapsed}
+        trailing={
+          <IconButton
+            icon={Ellipsis}
+            variant={isCollapsed ? "surface" : "floating"}
+            accessibilityLabel={t("trips.detail.menu")}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
       {isMenuOpen && <TripMenu trip={trip} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );

@@ -85,7 +85,7 @@ export function FloatingHeader({ children, scrim = "mapScrim" }: FloatingHeaderP
 export function SectionHeader({ title, subtitle, trailing }: Omit<HeaderProps, "leading">) {
   return (
     <Row gap={8} justify="space-between" style={styles.section}>
-      <Row gap={8} align="baseline" style={styles.titles}>
+      <Row wrap align="baseline" style={[styles.titles, { columnGap: 8 }]}>
         <Text variant="headline" role="heading">
           {title}
         </Text>
