@@ -1,9 +1,8 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, select, tuple_
-from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import undefer
 
 from duru.core.database import db
@@ -37,10 +36,9 @@ def lock_pending_quotes(created_before: datetime, trip_id: UUID | None) -> Seque
     return db.session.scalars(_lock_rows(query.order_by(QuoteRow.requester_id))).all()
 
 
-def list_latest_ready_quotes(trip_ids: Collection[UUID]) -> Sequence[QuoteRow]:
-    query = select(QuoteRow).filter_by(status="ready").where(QuoteRow.trip_id.in_(trip_ids))
-    query = query.ext(distinct_on(QuoteRow.trip_id)).order_by(QuoteRow.trip_id, *NEWEST_FIRST)
-    return db.session.scalars(query.options(undefer(QuoteRow.content))).all()
+def find_latest_ready_quote(trip_id: UUID) -> QuoteRow | None:
+    query = select(QuoteRow).filter_by(trip_id=trip_id, status="ready").order_by(*NEWEST_FIRST)
+    return db.session.scalar(query.limit(1).options(undefer(QuoteRow.content)))
 
 
 def list_quotes(trip_id: UUID, after_id: UUID | None, limit: int) -> Sequence[QuoteRow]:

@@ -78,8 +78,8 @@ def change_selection(
 
 def find_latest_quote(trip: Trip) -> Quote | None:
     """The trip's newest ready quote. The caller has checked access to `trip`."""
-    rows = repository.list_latest_ready_quotes([trip.id])
-    return build_quote(rows[0], trip) if rows else None
+    row = repository.find_latest_ready_quote(trip.id)
+    return build_quote(row, trip) if row else None
 
 
 def _require_quote(row: QuoteRow | None, trip: Trip) -> QuoteRow:

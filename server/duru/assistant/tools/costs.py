@@ -15,7 +15,7 @@ from duru.quotes.context import PricingContext
 from duru.quotes.eurail import compare_trip_passes
 from duru.quotes.pricing import price_route
 from duru.quotes.providers import get_price_provider
-from duru.quotes.repository import list_latest_ready_quotes
+from duru.quotes.repository import find_latest_ready_quote
 from duru.quotes.schemas import EurailRequest
 from duru.quotes.selection import build_default_selection, compute_totals
 
@@ -100,10 +100,10 @@ def _compare_budget(context: ToolContext, question: CostQuestion, total_krw: int
 def _get_prices(context: ToolContext) -> tuple[QuoteContent, QuoteSelection, bool]:
     """The trip's quote and True if it matches the route; otherwise new prices and False."""
     route = QuoteRoute.model_validate(context.trip)
-    for row in list_latest_ready_quotes([context.trip.id]):
-        if QuoteRoute.model_validate(row.route) == route:
-            selection = QuoteSelection.model_validate(row.selection)
-            return QuoteContent.model_validate(row.content), selection, True
+    row = find_latest_ready_quote(context.trip.id)
+    if row and QuoteRoute.model_validate(row.route) == route:
+        selection = QuoteSelection.model_validate(row.selection)
+        return QuoteContent.model_validate(row.content), selection, True
     if route.start_date < context.today:
         raise context.build_error("noPastPrices")
     pricing = PricingContext(context.catalog, route, get_rates(), context.today)

@@ -142,6 +142,7 @@ p.ticket { font-size: 7.8pt; font-weight: 700; color: #b4235a; }
 .split .stays { background: #ffc163; }
 .split .transport { background: #5fd39a; }
 .prices { margin-top: 4mm; }
+.prices.paid { break-inside: avoid; }
 .prices th { padding-bottom: 1mm; border-bottom: 0.5mm solid #1f1f1f; font-size: 10pt; }
 .prices.flights th { border-color: #5aa5ff; }
 .prices.stays th { border-color: #ffc163; }

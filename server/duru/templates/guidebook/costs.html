@@ -81,7 +81,7 @@
   {% endif %}
 
   {% if payments %}
-    <table class="prices">
+    <table class="prices paid">
       {{ render_subtotal(t("paid"), paid_krw) }}
       {% for segment in payments %}
         {{ render_line(
