@@ -45,15 +45,14 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 .reference { font-size: 9pt; letter-spacing: 0.3pt; }
 .text, .note { white-space: pre-line; }
 .note { margin-top: 1mm; padding: 1mm 2mm; border-radius: 1mm; font-size: 8.2pt; background: #fbf6e9; }
-.notice { padding: 0.3mm 0 0.3mm 2.5mm; border-left: 0.8mm solid #ffc163; font-size: 7.8pt; color: #8f5400; }
+.notice { break-after: avoid; margin-top: 1.2mm; padding: 0.3mm 0 0.3mm 2.5mm; border-left: 0.8mm solid #ffc163; font-size: 7.8pt; color: #8f5400; }
 .icon { display: block; width: 4mm; height: 4mm; margin: 0.3mm 0.4mm 0; }
 .pin { width: 4.8mm; border-radius: 2.4mm; font: 700 7pt/4.8mm Montserrat; text-align: center; color: #fff; background: #0066dd; }
-.dot { width: 2.4mm; height: 2.4mm; margin: 1mm 1.2mm; border-radius: 1.2mm; background: #8f8f8f; }
 .tag, .line { padding: 0.3mm 1.3mm; border-radius: 1mm; font-size: 6.8pt; white-space: nowrap; }
 .tag.green { color: #0f7040; background: #e3f5ea; }
 .tag.amber { color: #8f5400; background: #fff0d6; }
 .tag.white { color: #555; background: #fff; }
-.time-column { width: 12mm; }
+.numeral-column { width: 19.5mm; }
 .marker-column { width: 7.5mm; }
 .dates-column { width: 46mm; }
 .price-column { width: 30mm; }
@@ -95,29 +94,28 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 .ruled-line { height: 8mm; border-bottom: 0.2mm solid #e5dcc8; }
 
 /* Days */
-.day { margin-bottom: 6mm; border-spacing: 0 0.8mm; }
+.day { margin-bottom: 6mm; }
 .day.short { break-inside: avoid; }
-.day tbody tr:first-child { break-after: avoid; }
+.day tr { break-inside: auto; }
 .day th { padding-bottom: 1.5mm; border-bottom: 0.4mm solid #1f1f1f; vertical-align: bottom; }
-.day td { padding: 0.4mm 0; }
-.day tbody tr:first-child td { padding-top: 1.4mm; }
-.day tbody tr:first-child td.time { padding-top: 1.9mm; }
+.day td { padding-top: 1.2mm; }
 .numeral { font: 700 27pt/1 Montserrat; letter-spacing: -1pt; color: #0066dd; }
 .day-title { font-size: 14pt; line-height: 1.25; }
-.day .time { padding: 0.9mm 0 0 1.5mm; font-size: 8pt; font-weight: 700; }
-.panel { position: relative; padding: 1.6mm 2mm 1.6mm 19.5mm; border-radius: 2mm; background: #e3f5ea; }
+.entry { margin-top: 1.2mm; padding-left: 19.5mm; break-inside: avoid; }
+/* Negative margins hang these beside the entry's text, which lays out faster than table cells. */
+.time { margin: 0 0 -4.8mm -18mm; font-size: 8pt; font-weight: 700; line-height: 4.8mm; }
+.entry .pin { margin: 0 0 -4.8mm -7.5mm; }
+.entry .icon { margin: 0 0 -4.4mm -7.1mm; padding-top: 0.4mm; }
+.dot { width: 2.4mm; height: 2.4mm; margin: 2.2mm 0 -3.4mm -6.3mm; border-radius: 1.2mm; background: #8f8f8f; }
+.panel { padding: 1.6mm 2mm 1.6mm 19.5mm; border-radius: 2mm; background: #e3f5ea; }
 .panel.flight { background: #e8f1fd; }
 .panel.stay { background: #fff0d6; }
 .panel.tour, .panel.ticket { background: #fde8ef; }
-.panel .time { position: absolute; top: 1mm; left: 0; }
-.panel .icon { position: absolute; top: 1.6mm; left: 12mm; }
 p.ticket { font-size: 7.8pt; font-weight: 700; color: #b4235a; }
-.transit { break-after: avoid; }
-.day .transit td { padding: 0; }
-.transit div { margin-left: 14.2mm; padding: 0.3mm 0 0.3mm 4.9mm; border-left: 0.4mm solid #b8d3f7; font-size: 7.4pt; color: #666; }
+.transit { margin: 1.2mm 0 0 14.2mm; padding: 0.3mm 0 0.3mm 4.9mm; border-left: 0.4mm solid #b8d3f7; font-size: 7.4pt; color: #666; break-inside: avoid; break-after: avoid; }
 .transit p { margin-top: 0.4mm; }
-.tonight { break-before: avoid; }
-.day .tonight td { padding-top: 1.5mm; vertical-align: middle; }
+.tonight { margin-top: 2.5mm; break-before: avoid; }
+.tonight .detail { line-height: 4.8mm; }
 
 /* City pages */
 .city header { min-height: 64mm; padding-left: 54mm; position: relative; }

@@ -1,39 +1,37 @@
-{# The rows of a day: one macro for each kind of timeline entry. #}
+{# The entries of a day: one macro for each kind of timeline entry. #}
 {% import "guidebook/parts.html" as parts with context %}
 
 {% macro render_item(item, number=None, time=None, tickets=(), is_closed=False) %}
   {% set place = item.location %}
-  <tr>
-    <td class="time">{{ time or "" }}</td>
-    <td>{% if number %}<p class="pin">{{ number }}</p>{% elif not place %}{{ parts.render_icon("note") }}{% endif %}</td>
-    <td>
-      {% if place %}
-        {% set name = formatter.get_name(place) %}
-        <p class="title">
-          <a href="https://www.google.com/maps/search/?api=1&amp;query={{ place.lat }},{{ place.lng }}">{{ name }}</a>
-          {% if name != place.name %}<span class="detail">{{ place.name }}</span>{% endif %}
-          {% if is_closed %}<b class="tag amber">{{ t("closedToday") }}</b>{% endif %}
+  <div class="entry">
+    {% if time %}<p class="time">{{ time }}</p>{% endif %}
+    {% if number %}<p class="pin">{{ number }}</p>{% elif not place %}{{ parts.render_icon("note") }}{% endif %}
+    {% if place %}
+      {% set name = formatter.get_name(place) %}
+      <p class="title">
+        <a href="https://www.google.com/maps/search/?api=1&amp;query={{ place.lat }},{{ place.lng }}">{{ name }}</a>
+        {% if name != place.name %}<span class="detail">{{ place.name }}</span>{% endif %}
+        {% if is_closed %}<b class="tag amber">{{ t("closedToday") }}</b>{% endif %}
+      </p>
+      {% if item.place %}
+        <p class="detail">
+          {{ parts.join_details(
+            formatter.format_duration(place.visit_minutes),
+            place.book_ahead and not tickets and t("bookAhead"),
+            place.description and formatter.get_text(place.description),
+          ) }}
         </p>
-        {% if item.place %}
-          <p class="detail">
-            {{ parts.join_details(
-              formatter.format_duration(place.visit_minutes),
-              place.book_ahead and not tickets and t("bookAhead"),
-              place.description and formatter.get_text(place.description),
-            ) }}
-          </p>
-        {% else %}
-          <p class="detail">{{ "%.5f, %.5f" | format(place.lat, place.lng) }}</p>
-        {% endif %}
-        {% for ticket in tickets %}
-          <p class="ticket">{{ parts.join_details(t(ticket.type), ticket.title, ticket.start_time, t(ticket.status), ticket.reference) }}</p>
-        {% endfor %}
-        {{ parts.render_note(item.note) }}
       {% else %}
-        <p class="text">{{ item.note }}</p>
+        <p class="detail">{{ "%.5f, %.5f" | format(place.lat, place.lng) }}</p>
       {% endif %}
-    </td>
-  </tr>
+      {% for ticket in tickets %}
+        <p class="ticket">{{ parts.join_details(t(ticket.type), ticket.title, ticket.start_time, t(ticket.status), ticket.reference) }}</p>
+      {% endfor %}
+      {{ parts.render_note(item.note) }}
+    {% else %}
+      <p class="text">{{ item.note }}</p>
+    {% endif %}
+  </div>
 {% endmacro %}
 
 {% macro describe_journey(segment) -%}
@@ -52,15 +50,11 @@
 {%- endmacro %}
 
 {% macro render_panel(kind, time=None) %}
-  <tr>
-    <td colspan="3">
-      <div class="panel {{ kind }}">
-        <p class="time">{{ time or "" }}</p>
-        {{ parts.render_icon(kind) }}
-        {{ caller() }}
-      </div>
-    </td>
-  </tr>
+  <div class="entry panel {{ kind }}">
+    {% if time %}<p class="time">{{ time }}</p>{% endif %}
+    {{ parts.render_icon(kind) }}
+    {{ caller() }}
+  </div>
 {% endmacro %}
 
 {% macro render_segment(entry) %}
@@ -92,39 +86,34 @@
 {% endmacro %}
 
 {% macro render_waypoint(waypoint) %}
-  <tr>
-    <td></td>
-    <td><p class="dot"></p></td>
-    <td><b>{{ waypoint.name }}</b> <span class="detail">{{ t(waypoint.kind) }}</span></td>
-  </tr>
+  <div class="entry">
+    <p class="dot"></p>
+    <p><b>{{ waypoint.name }}</b> <span class="detail">{{ t(waypoint.kind) }}</span></p>
+  </div>
 {% endmacro %}
 
 {% macro render_transit(entry) %}
   {% set transit = entry.transit %}
-  <tr class="transit">
-    <td colspan="3">
-      <div>
-        {% if transit.kind == "walk" %}
-          {{ t("walk", duration=formatter.format_duration(transit.duration_minutes)) }} · {{ formatter.format_distance(transit.walk_meters) }}
-        {% elif transit.kind == "transit" %}
-          {{ t("transit", duration=formatter.format_duration(transit.duration_minutes)) }}
-          {% for step in transit.steps if step.line %}
-            <p>
-              {{ parts.render_line_badge(step.line, step.colour) }}
-              {{ parts.join_details(
-                step.from_station ~ " → " ~ step.to_station,
-                step.direction and t("towards", name=step.direction),
-                step.has_separate_fare and t("separateFare"),
-                step.stop_count and formatter.format_count("stops", step.stop_count),
-              ) }}
-            </p>
-          {% endfor %}
-        {% elif entry.day_trip_minutes %}
-          {{ t("dayTrip", duration=formatter.format_duration(entry.day_trip_minutes)) }}
-        {% else %}
-          {{ t("away", distance=formatter.format_distance(transit.distance_meters)) }}
-        {% endif %}
-      </div>
-    </td>
-  </tr>
+  <div class="transit">
+    {% if transit.kind == "walk" %}
+      {{ t("walk", duration=formatter.format_duration(transit.duration_minutes)) }} · {{ formatter.format_distance(transit.walk_meters) }}
+    {% elif transit.kind == "transit" %}
+      {{ t("transit", duration=formatter.format_duration(transit.duration_minutes)) }}
+      {% for step in transit.steps if step.line %}
+        <p>
+          {{ parts.render_line_badge(step.line, step.colour) }}
+          {{ parts.join_details(
+            step.from_station ~ " → " ~ step.to_station,
+            step.direction and t("towards", name=step.direction),
+            step.has_separate_fare and t("separateFare"),
+            step.stop_count and formatter.format_count("stops", step.stop_count),
+          ) }}
+        </p>
+      {% endfor %}
+    {% elif entry.day_trip_minutes %}
+      {{ t("dayTrip", duration=formatter.format_duration(entry.day_trip_minutes)) }}
+    {% else %}
+      {{ t("away", distance=formatter.format_distance(transit.distance_meters)) }}
+    {% endif %}
+  </div>
 {% endmacro %}
