@@ -1,6 +1,6 @@
 import { type CSSTransitionProperties, useReducedMotion } from "react-native-reanimated";
 
-const DURATIONS_MS = { press: 100, toggle: 180, progress: 400 } as const;
+export const motionDurationsMs = { press: 100, toggle: 180, progress: 400 } as const;
 
 /**
  * The style that makes an `Animated` view ease between values of `property`. Unlike reanimated's
@@ -8,11 +8,11 @@ const DURATIONS_MS = { press: 100, toggle: 180, progress: 400 } as const;
  */
 export function useTransitionStyle(
   property: CSSTransitionProperties["transitionProperty"],
-  speed: keyof typeof DURATIONS_MS = "toggle",
+  speed: keyof typeof motionDurationsMs = "toggle",
 ): CSSTransitionProperties {
   return {
     transitionProperty: property,
-    transitionDuration: useReducedMotion() ? 0 : DURATIONS_MS[speed],
+    transitionDuration: useReducedMotion() ? 0 : motionDurationsMs[speed],
     transitionTimingFunction: "ease-out",
   };
 }
