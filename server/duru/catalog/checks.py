@@ -91,6 +91,9 @@ def check_sources(sources: CatalogSources) -> Iterator[str]:
     yield from _check_unique_ids((item.record.city_id, item.source) for item in sources.transit)
     for item in sources.transit:
         yield from _check_references(item.source, ["cityId"], [item.record.city_id], cities)
+        for index, station in enumerate(item.record.other_stations):
+            city_ids = [*station.day_train_city_ids, *station.night_train_city_ids]
+            yield from _check_references(item.source, ["otherStations", index], city_ids, cities)
         if city := cities.get(item.record.city_id):
             yield from check_transit(item.record, item.source, city)
     yield from _check_reachability(sources, connections)

@@ -50,6 +50,13 @@ class MainStation(Record):
     lng: Longitude
 
 
+class OtherStation(MainStation):
+    """A terminus that takes the main station's place for the trains to and from some cities."""
+
+    day_train_city_ids: tuple[Slug, ...] = ()
+    night_train_city_ids: tuple[Slug, ...] = ()
+
+
 class TransitLine(Record):
     """The stretch of a line that visitors use. Each branch is a record with the same `name`."""
 
@@ -79,6 +86,7 @@ class CityTransit(Record):
     city_id: Slug
     ticket: TransitTicket
     main_station: MainStation
+    other_stations: tuple[OtherStation, ...] = ()
     # Airport name to the name of its station.
     airports: dict[str, str] = Field(default_factory=dict)
     # The city's ticket is not valid for a ride that starts or ends at one of these stations.
@@ -91,6 +99,13 @@ class CityTransit(Record):
     )
     lines: tuple[TransitLine, ...] = Field(min_length=1)
     stations: dict[str, Point]
+
+    def get_train_station(self, other_city_id: str, is_overnight: bool) -> MainStation:
+        for station in self.other_stations:
+            city_ids = station.night_train_city_ids if is_overnight else station.day_train_city_ids
+            if other_city_id in city_ids:
+                return station
+        return self.main_station
 
     def list_hop_distances_km(self, line: TransitLine) -> list[float]:
         return [

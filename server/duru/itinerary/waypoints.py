@@ -4,9 +4,9 @@ from collections.abc import Mapping
 from datetime import date, timedelta
 from typing import NamedTuple
 
+from duru.catalog.service import get_catalog
 from duru.itinerary.schemas import Waypoint
 from duru.routing.schemas import Leg
-from duru.transit.service import find_main_station
 
 # The stays with a known location, by city id and the date on which the night begins.
 StaysByNight = Mapping[tuple[str, date], Waypoint]
@@ -35,8 +35,11 @@ def find_destination(stop: StopContext, day: date, stays: StaysByNight) -> Waypo
 
 
 def _find_station(city_id: str, leg: Leg | None, ride_index: int) -> Waypoint | None:
-    """The main station, if `leg.rides[ride_index]` is a train."""
-    if not leg or not leg.rides or leg.rides[ride_index].mode not in ("train", "nightTrain"):
+    """The station of `leg.rides[ride_index]`, if it is a train and the city has transit data."""
+    ride = leg.rides[ride_index] if leg and leg.rides else None
+    transit = get_catalog().transit.get(city_id)
+    if not ride or not transit or ride.mode not in ("train", "nightTrain"):
         return None
-    station = find_main_station(city_id)
-    return station and Waypoint(kind="station", name=station.name, lat=station.lat, lng=station.lng)
+    other_city_id = ride.to_city_id if ride.from_city_id == city_id else ride.from_city_id
+    station = transit.get_train_station(other_city_id, ride.is_overnight)
+    return Waypoint(kind="station", name=station.name, lat=station.lat, lng=station.lng)

@@ -93,7 +93,7 @@ checkOut: {en: Check-out, ko: 체크아웃}
 arrival: {en: Arrival, ko: 도착}
 arrivesAt: {en: "arrives {time}", ko: "{time} 도착"}
 tonight: {en: Tonight, ko: 오늘 숙소}
-station: {en: Main station, ko: 주요 역}
+station: {en: Station, ko: 기차역}
 walk: {en: "Walk {duration}", ko: "도보 {duration}"}
 transit: {en: "Transit, about {duration}", ko: "대중교통 약 {duration}"}
 dayTrip: {en: "Day trip, about {duration} each way", ko: "근교 여행, 편도 약 {duration}"}

@@ -67,6 +67,16 @@ def test_legs_stop_at_the_station_and_resume_in_the_next_city(add_item, get_day)
     assert list_leg_ends(interlaken)[-1] == (first_id, last_id)
 
 
+def test_a_city_with_several_termini_uses_the_one_of_each_train(user, create_trip):
+    stops = [build_stop("london", 2), build_stop("paris", 2), build_stop("strasbourg", 2)]
+    days = create_trip(user, stops=stops)["itineraryDays"]
+
+    paris_days = [part for day in days for part in day["stopDays"] if part["cityId"] == "paris"]
+
+    assert paris_days[0]["origin"]["name"] == "Gare du Nord"
+    assert paris_days[-1]["destination"]["name"] == "Gare de l'Est"
+
+
 def test_place_closed_on_that_weekday_has_a_warning(add_item, get_day):
     item_id = add_item(placeId=LOUVRE, dayOffset=2)
 

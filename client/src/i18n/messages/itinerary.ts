@@ -21,7 +21,7 @@ export const itinerary = defineMessages({
     jumpToCity: "Jump to a city",
     whichCity: "In which city?",
     journeyPending: "Details follow once the route has synced",
-    waypoints: { stay: "Your stay", station: "Main station" },
+    waypoints: { stay: "Your stay", station: "Station" },
     checkStation: "Your ticket may name another station",
     added: "Added to Day {{number}}",
     addedUnscheduled: "Added to Unscheduled",

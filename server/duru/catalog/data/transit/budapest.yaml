@@ -1,6 +1,16 @@
 cityId: budapest
 ticket: {price: 500, currency: HUF, year: 2025}
 mainStation: {name: Budapest-Keleti, lat: 47.4999, lng: 19.0818}
+otherStations:
+  - name: Budapest-Nyugati
+    lat: 47.5112
+    lng: 19.0565
+    dayTrainCityIds: [esztergom, bratislava, brno, prague, warsaw]
+    nightTrainCityIds: [bratislava, berlin, krakow, warsaw]
+  - name: Budapest-Déli
+    lat: 47.5009
+    lng: 19.0246
+    dayTrainCityIds: [tihany, zagreb, ljubljana]
 airports:
   Ferenc Liszt: Liszt Ferenc Airport 2
 lines:

@@ -1,6 +1,11 @@
 cityId: dublin
 ticket: {price: 2.00, currency: EUR, year: 2025}
 mainStation: {name: Dublin Heuston, lat: 53.3467, lng: -6.2917}
+otherStations:
+  - name: Dublin Connolly
+    lat: 53.3518
+    lng: -6.2495
+    dayTrainCityIds: [belfast]
 airports:
   Dublin: Dublin Airport
 lines:

@@ -1,6 +1,15 @@
 cityId: istanbul
 ticket: {price: 27, currency: TRY, year: 2025}
 mainStation: {name: Sirkeci, lat: 41.0150, lng: 28.9760}
+otherStations:
+  - name: Halkalı
+    lat: 41.0181
+    lng: 28.7664
+    nightTrainCityIds: [sofia, plovdiv]
+  - name: Söğütlüçeşme
+    lat: 40.9906
+    lng: 29.0378
+    dayTrainCityIds: [ankara]
 airports:
   Istanbul: İstanbul Havalimanı
   Sabiha Gökçen: Sabiha Gökçen Havalimanı

@@ -1,6 +1,19 @@
 cityId: lisbon
 ticket: {price: 1.85, currency: EUR, year: 2025}
 mainStation: {name: Lisboa Santa Apolónia, lat: 38.7137, lng: -9.1225}
+otherStations:
+  - name: Rossio
+    lat: 38.714
+    lng: -9.1408
+    dayTrainCityIds: [sintra]
+  - name: Cais do Sodré
+    lat: 38.7062
+    lng: -9.1459
+    dayTrainCityIds: [cascais]
+  - name: Lisboa Oriente
+    lat: 38.7679
+    lng: -9.0997
+    dayTrainCityIds: [evora, albufeira, faro, lagos]
 airports:
   Humberto Delgado: Aeroporto
 islands:

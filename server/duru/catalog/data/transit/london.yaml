@@ -1,6 +1,34 @@
 cityId: london
 ticket: {price: 2.90, currency: GBP, year: 2025}
 mainStation: {name: St Pancras International, lat: 51.5306, lng: -0.1235}
+otherStations:
+  - name: Euston
+    lat: 51.5285
+    lng: -0.1331
+    dayTrainCityIds: [birmingham, manchester, liverpool, chester, windermere, keswick, glasgow]
+    nightTrainCityIds: [edinburgh, glasgow, inverness, fort-william]
+  - name: King's Cross
+    lat: 51.532
+    lng: -0.1233
+    dayTrainCityIds: [cambridge, lincoln, leeds, york, durham, newcastle, edinburgh]
+  - name: Paddington
+    lat: 51.5168
+    lng: -0.1767
+    dayTrainCityIds: [
+      windsor, oxford, bourton-on-the-water, bath, bristol, cardiff, plymouth, st-ives,
+    ]
+  - name: Victoria
+    lat: 51.4952
+    lng: -0.1441
+    dayTrainCityIds: [brighton, eastbourne]
+  - name: Waterloo
+    lat: 51.5033
+    lng: -0.1137
+    dayTrainCityIds: [salisbury, winchester, bournemouth, portsmouth]
+  - name: Marylebone
+    lat: 51.5222
+    lng: -0.1636
+    dayTrainCityIds: [stratford-upon-avon]
 airports:
   Heathrow: Heathrow Terminals 2 & 3
   Gatwick: Gatwick Airport

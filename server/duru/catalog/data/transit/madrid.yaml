@@ -1,6 +1,15 @@
 cityId: madrid
 ticket: {price: 1.50, currency: EUR, year: 2025}
 mainStation: {name: Madrid Puerta de Atocha, lat: 40.4070, lng: -3.6886}
+otherStations:
+  - name: Madrid Chamartín
+    lat: 40.4722
+    lng: -3.6826
+    dayTrainCityIds: [
+      segovia, avila, salamanca, valladolid, burgos, leon, oviedo, santander, bilbao,
+      vitoria-gasteiz, san-sebastian, santiago-de-compostela, a-coruna, pontevedra, vigo, cuenca,
+      valencia, alicante,
+    ]
 airports:
   Barajas: Aeropuerto T1-T2-T3
 separateFareStations: [Aeropuerto T1-T2-T3, Aeropuerto T4]

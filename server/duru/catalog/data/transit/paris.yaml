@@ -1,6 +1,38 @@
 cityId: paris
 ticket: {price: 2.55, currency: EUR, year: 2026}
 mainStation: {name: Gare de Lyon, lat: 48.8447, lng: 2.3736}
+otherStations:
+  - name: Gare du Nord
+    lat: 48.8799
+    lng: 2.3568
+    dayTrainCityIds: [
+      london, lille, brussels, antwerp, rotterdam, amsterdam, liege, aachen, cologne, dusseldorf,
+      essen, chantilly, auvers-sur-oise,
+    ]
+    nightTrainCityIds: [berlin]
+  - name: Gare de l'Est
+    lat: 48.8764
+    lng: 2.3582
+    dayTrainCityIds: [
+      strasbourg, colmar, reims, epernay, nancy, metz, luxembourg, provins, troyes, frankfurt,
+      heidelberg, stuttgart, ulm, augsburg, munich, berlin,
+    ]
+  - name: Gare Montparnasse
+    lat: 48.841
+    lng: 2.3203
+    dayTrainCityIds: [
+      versailles, chartres, tours, angers, nantes, rennes, mont-saint-michel, saint-malo, vannes,
+      quimper, la-rochelle, bordeaux, toulouse, lourdes, bayonne, biarritz,
+    ]
+  - name: Gare Saint-Lazare
+    lat: 48.8763
+    lng: 2.3254
+    dayTrainCityIds: [giverny, rouen, etretat, deauville, bayeux]
+  - name: Gare d'Austerlitz
+    lat: 48.8424
+    lng: 2.365
+    dayTrainCityIds: [blois, amboise, rocamadour, sarlat]
+    nightTrainCityIds: [cannes, nice, toulouse, lourdes]
 airports:
   Charles de Gaulle: Aéroport Charles de Gaulle 2 TGV
   Orly: Aéroport d'Orly

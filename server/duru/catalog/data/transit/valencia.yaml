@@ -1,6 +1,11 @@
 cityId: valencia
 ticket: {price: 1.50, currency: EUR, year: 2025}
 mainStation: {name: València Nord, lat: 39.4676, lng: -0.3774}
+otherStations:
+  - name: València Joaquín Sorolla
+    lat: 39.4594
+    lng: -0.3813
+    dayTrainCityIds: [madrid, cuenca, cordoba, seville, barcelona, tarragona]
 airports:
   Manises: Aeroport
 separateFareStations: [Aeroport]
