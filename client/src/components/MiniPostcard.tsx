@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.postcard,
   },
-  poster: { flex: 1, borderRadius: 4 },
+  // The background keeps the white title legible while the poster is missing.
+  poster: { flex: 1, borderRadius: 4, backgroundColor: colors.accent },
   title: { position: "absolute", left: 8, right: 8, bottom: 9 },
   fan: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
   middle: { zIndex: 1, marginHorizontal: -12 },
