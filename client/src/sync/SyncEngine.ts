@@ -11,12 +11,16 @@ const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
 const MAX_INTERNAL_ERROR_COUNT = 5;
+/** The most edits of one trip that are sent between two fetches of it. */
+const MAX_BATCH_SIZE = 20;
 
 /** The API's 500: a fault that an edit may cause on every attempt. An outage has another code. */
 export const INTERNAL_ERROR_CODE = "internal_server_error";
 
 /** `conflict`: the edit was applied over a companion's. `refusal`: it is now "Not synced". */
 export type SyncNotice = { type: "conflict" } | { type: "refusal"; error: ApiError };
+
+type Answer = { edit: Edit; refusal?: ApiError; hasConflict?: boolean };
 
 /** Sends the queued edits and refreshes the cache, one request at a time, so none can race. */
 export class SyncEngine {
@@ -59,8 +63,8 @@ export class SyncEngine {
 
   private findNextTask(): (() => Promise<void>) | null {
     if (this.signal.aborted) return null;
-    const edit = this.store.data.edits.find(({ refusalCode }) => !refusalCode);
-    if (edit) return () => this.syncEdit(edit);
+    const [edit] = this.listPendingEdits();
+    if (edit) return () => this.syncEdits(edit);
     if (this.isListStale) return () => this.fetchTripList();
     const [tripId] = this.staleTripIds;
     return tripId ? () => this.syncTrip(tripId) : null;
@@ -104,27 +108,55 @@ export class SyncEngine {
   }
 
   /** An edit that the server keeps failing on becomes "Not synced", so that the queue continues. */
-  private async syncEdit(edit: Edit): Promise<void> {
+  private async syncEdits(firstEdit: Edit): Promise<void> {
     try {
-      await this.sendEdit(edit);
+      const answers = await this.sendBatch(firstEdit);
+      // The trip is stored before its edits leave the queue, so a crash in between only replays.
+      await this.fetchTrip(firstEdit.tripId);
+      await this.dequeueEdits(answers);
     } catch (error) {
       const isInternalError = error instanceof ApiError && error.code === INTERNAL_ERROR_CODE;
       if (!isInternalError || ++this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT) throw error;
-      await this.refuseEdit(edit, error);
+      await this.refuseEdit(firstEdit, error);
     }
     this.internalErrorCount = 0;
   }
 
-  /** The trip is stored before its edit leaves the queue, so a crash in between only replays. */
-  private async sendEdit(edit: Edit): Promise<void> {
+  /** Sends `firstEdit` and the edits of the same trip that directly follow it. */
+  private async sendBatch(firstEdit: Edit): Promise<Answer[]> {
+    const laterEdits = this.listPendingEdits().slice(1, MAX_BATCH_SIZE);
+    const answers = [await this.sendEdit(firstEdit)];
+    for (const edit of laterEdits) {
+      if (edit.tripId !== firstEdit.tripId) break;
+      // An edit without an answer starts the next batch, which handles its error.
+      const answer = await this.sendEdit(edit).catch(() => null);
+      if (!answer) break;
+      answers.push(answer);
+    }
+    return answers;
+  }
+
+  private async sendEdit(edit: Edit): Promise<Answer> {
     const options = { headers: { "Idempotency-Key": edit.idempotencyKey }, signal: this.signal };
-    const outcome = await getEditKind(edit.kind)
-      .send(edit.payload, { tripId: edit.tripId, options })
-      .catch((error) => (isRefusal(error) ? error : Promise.reject(error)));
-    await this.fetchTrip(edit.tripId);
-    if (outcome instanceof ApiError) return this.refuseEdit(edit, outcome);
-    await this.store.removeEdit(edit.id);
-    if (outcome?.hasConflict) this.onNotice({ type: "conflict" });
+    const context = { tripId: edit.tripId, options };
+    try {
+      const outcome = await getEditKind(edit.kind).send(edit.payload, context);
+      return { edit, hasConflict: outcome?.hasConflict };
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      return { edit, refusal: error };
+    }
+  }
+
+  private async dequeueEdits(answers: Answer[]): Promise<void> {
+    for (const { edit, refusal } of answers) {
+      await (refusal ? this.refuseEdit(edit, refusal) : this.store.removeEdit(edit.id));
+    }
+    if (answers.some(({ hasConflict }) => hasConflict)) this.onNotice({ type: "conflict" });
+  }
+
+  private listPendingEdits(): Edit[] {
+    return this.store.data.edits.filter(({ refusalCode }) => !refusalCode);
   }
 
   private async refuseEdit(edit: Edit, error: ApiError): Promise<void> {

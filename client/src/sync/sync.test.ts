@@ -62,6 +62,19 @@ describe("the cache", () => {
     expect(fakeApi.listRequests("GET /trips/trip-1")).toHaveLength(1);
   });
 
+  it("fetches a trip once for several queued edits", async () => {
+    await startSyncWithTrips([trip]);
+    fakeApi.refuse(SAVE_ROUTE, refusals.offline);
+    for (const title of ["First", "Second", "Third"]) await updateTrip(trip, { title });
+    await waitUntilIdle();
+    fakeApi.answer(SAVE_ROUTE, trip);
+
+    await flushEdits();
+
+    // The first fetch filled the cache.
+    expect(fakeApi.listRequests("GET /trips/trip-1")).toHaveLength(2);
+  });
+
   it("ignores a response older than the cached trip", async () => {
     await startSyncWithTrips([buildTrip({ version: 2, title: "Newer" })]);
     serveTrips([trip]);
