@@ -13,6 +13,13 @@ from sqlalchemy.orm import DeclarativeBase, Session
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 COMMIT_CALLBACKS_KEY = "commit_callbacks"
+# The timeouts turn an unreachable database into a 503 before the app gives up at 20 s.
+ENGINE_OPTIONS = {
+    "pool_pre_ping": True,
+    "pool_timeout": 10,
+    "connect_args": {"connect_timeout": 5, "tcp_user_timeout": 10_000},
+    "hide_parameters": True,
+}
 
 
 class Base(DeclarativeBase):
@@ -38,7 +45,7 @@ def parse_database_url(database_url: str) -> URL:
 
 def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"pool_pre_ping": True, "hide_parameters": True}
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = ENGINE_OPTIONS
     db.init_app(app)
     app.after_request(_end_transaction)
 

@@ -5,6 +5,7 @@ from flask import Flask, Response, request
 from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from duru.core.errors import (
@@ -25,6 +26,8 @@ logger = structlog.get_logger()
 # Listing the causes in a megabyte of invalid values would take seconds.
 MAX_LISTED_ERROR_COUNT = 200
 
+OUTAGE_ERROR_TYPES = (OperationalError, PoolTimeoutError, BrokerError)
+
 STATUS_BY_ERROR_TYPE: dict[type[DomainError], int] = {
     UnauthorizedError: 401,
     PackRequiredError: 402,
@@ -39,8 +42,8 @@ STATUS_BY_ERROR_TYPE: dict[type[DomainError], int] = {
 
 def init_error_handlers(app: Flask) -> None:
     app.register_error_handler(DomainError, handle_domain_error)
-    app.register_error_handler(OperationalError, _handle_outage)
-    app.register_error_handler(BrokerError, _handle_outage)
+    for error_type in OUTAGE_ERROR_TYPES:
+        app.register_error_handler(error_type, _handle_outage)
     # Flask wraps an unhandled exception in InternalServerError after logging it.
     app.register_error_handler(HTTPException, _handle_http_error)
 
@@ -74,7 +77,7 @@ def _handle_outage(error: Exception) -> Response:
 def _handle_http_error(error: HTTPException) -> Response:
     # An outage during the commit, which runs after the view, arrives wrapped.
     cause = getattr(error, "original_exception", None)
-    if isinstance(cause, OperationalError | BrokerError):
+    if isinstance(cause, OUTAGE_ERROR_TYPES):
         return _handle_outage(cause)
     if isinstance(error, RequestEntityTooLarge):
         error.description = f"body: the limit is {request.max_content_length} bytes"

@@ -2,6 +2,7 @@ import socket
 
 import pytest
 from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from duru.core.jobs import set_job_runner
 
@@ -31,3 +32,12 @@ def test_request_whose_job_cannot_be_queued_gets_503(app, client):
     set_job_runner(app, refuse_job)
 
     assert client.post("/auth/code", json={"email": "mina@example.com"}).status_code == 503
+
+
+def test_request_that_gets_no_pooled_connection_gets_503(client, monkeypatch):
+    def time_out():
+        raise PoolTimeoutError
+
+    monkeypatch.setattr("duru.readiness.routes.check_readiness", time_out)
+
+    assert client.get("/ready").status_code == 503
