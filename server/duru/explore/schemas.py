@@ -4,12 +4,13 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from duru.catalog.place import Place
 from duru.core.schemas import ApiModel, Companions, QueryModel, Slug, UserText
 from duru.core.trip_limits import Days, StartDate
 from duru.explore.cursors import CURSOR_PATTERN
+from duru.explore.word_filter import mask_blocked_text
 from duru.routing.schemas import Leg
 from duru.trips.content import Visibility
 from duru.trips.schemas import TripPath
@@ -18,6 +19,7 @@ MAX_COMMENT_LENGTH = 1000
 
 FeedSort = Literal["newest", "mostLiked"]
 ReportReason = Literal["spam", "abuse", "privacy", "other"]
+MaskedText = Annotated[str, AfterValidator(mask_blocked_text)]
 Resolution = Literal["dismissed", "removed"]
 
 
@@ -52,7 +54,7 @@ class SharedQuote(ApiModel):
 
 
 class CommentPreview(ApiModel):
-    author_name: str
+    author_name: MaskedText
     excerpt: str
     # The start of the first reply by the trip's author.
     reply_excerpt: str | None
@@ -60,8 +62,8 @@ class CommentPreview(ApiModel):
 
 class PublicTripCard(PublicRoute):
     id: UUID
-    title: str
-    author_name: str
+    title: MaskedText
+    author_name: MaskedText
     companions: Companions
     published_at: datetime
     quote: SharedQuote | None
@@ -130,7 +132,7 @@ class Comment(ApiModel):
     id: UUID
     trip_id: UUID
     parent_id: UUID | None
-    author_name: str
+    author_name: MaskedText
     text: str
     created_at: datetime
     is_by_trip_author: bool

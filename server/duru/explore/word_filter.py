@@ -12,6 +12,7 @@ BLOCKED_WORD_PATTERN = re.compile(
     r"|씨발[놈년]|개새끼|개색기|좆|느금마|니애미|짱깨|쪽바리|깜둥이",
     re.ASCII,
 )
+MASK = "***"
 
 
 def check_public_text(**text_by_field: str) -> None:
@@ -19,7 +20,16 @@ def check_public_text(**text_by_field: str) -> None:
     causes = {
         field: "holds a word that is not allowed in public text"
         for field, text in text_by_field.items()
-        if BLOCKED_WORD_PATTERN.search(unicodedata.normalize("NFKC", text).casefold())
+        if _has_blocked_word(text)
     }
     if causes:
         raise BlockedWordError(causes)
+
+
+def mask_blocked_text(text: str) -> str:
+    """For a title or a name, which can change after `check_public_text` has passed it."""
+    return MASK if _has_blocked_word(text) else text
+
+
+def _has_blocked_word(text: str) -> bool:
+    return bool(BLOCKED_WORD_PATTERN.search(unicodedata.normalize("NFKC", text).casefold()))

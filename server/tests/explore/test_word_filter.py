@@ -24,3 +24,9 @@ def test_trip_is_not_published_under_a_blocked_name(user, trip):
     response = user.client.put(f"/trips/{trip['id']}/visibility", json={"visibility": "public"})
 
     assert response.json["code"] == "blocked_word"
+
+
+def test_title_that_turns_blocked_after_publishing_is_masked(user, reader, public_trip):
+    user.client.put(f"/trips/{public_trip['id']}", json=public_trip | {"title": "개새끼 투어"})
+
+    assert reader.client.get(f"/explore/{public_trip['id']}").json["title"] == "***"
