@@ -46,6 +46,12 @@ describe("the order of a day", () => {
     expect(listRowIds(trip, 12)).toEqual(["paris/interlaken"]);
   });
 
+  it("shows a ticket on a date without a stop", () => {
+    const ticket = buildBookedSegment("ticket", { type: "ticket", startDate: "2027-05-18" });
+
+    expect(listRowIds(buildMayTrip({ segments: [ticket] }), 18)).toEqual(["ticket"]);
+  });
+
   it("points out a ticket that is booked for another day than the visit", () => {
     const ticket = buildBookedSegment("ticket", { placeId: "Louvre", startDate: "2027-05-11" });
 

@@ -21,7 +21,7 @@ export type Night = { cityId: string; number: number; count: number; stay: Segme
 export type DayPlan = {
   date: string;
   dayNumber: number;
-  /** The journeys before the first stop. On a date without a stop, all of them. */
+  /** The journeys before the first stop. On a date without a stop, all its segments. */
   arrivals: Journey[];
   stopDays: StopDayPlan[];
   /** Null for a night on board, or after the last stop. */
@@ -68,6 +68,9 @@ export function buildDayPlan(trip: Trip, date: string): DayPlan | undefined {
   });
   const night = findNight(trip, segments, date);
   const dayNumber = getDayNumber(trip.startDate, date);
+  if (days.length === 0) {
+    arrivals.push(...localEvents.map((event): Journey => ({ kind: "segment", ...event })));
+  }
   return { date, dayNumber, arrivals, stopDays: plans, night, warnings };
 }
 

@@ -144,7 +144,7 @@ export const itinerary = defineMessages({
     jumpToCity: "도시로 바로 가기",
     whichCity: "어느 도시에 담을까요?",
     journeyPending: "루트가 동기화되면 자세히 알려 드려요",
-    waypoints: { stay: "숙소", station: "중심 역" },
+    waypoints: { stay: "숙소", station: "기차역" },
     checkStation: "실제 이용하는 역은 승차권에서 확인해 주세요",
     added: "{{number}}일차에 담았어요",
     addedUnscheduled: "날짜 미정에 담았어요",
