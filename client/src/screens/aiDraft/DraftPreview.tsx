@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Check from "lucide-react-native/icons/check";
 import Sparkles from "lucide-react-native/icons/sparkles";
@@ -9,7 +8,7 @@ import type { ItineraryDraft } from "../../api/assistant";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { useApplyDraft } from "../../hooks/useApplyDraft";
 import type { Trip } from "../../sync";
-import { Banner, Button, Column, Footer, SCREEN_MARGIN, Text } from "../../ui";
+import { Banner, Button, Column, Footer, SCREEN_MARGIN, Text, VirtualList } from "../../ui";
 import { listDraftedItems } from "../../utils/draftItems";
 import { DraftDayCard } from "./DraftDayCard";
 
@@ -45,7 +44,7 @@ export function DraftPreview({ trip, draft, redraft, onRedraft, onRestart }: Pro
           message={t(`aiDraft.states.${bannerKey}.message`)}
         />
       </Column>
-      <FlashList
+      <VirtualList
         data={[...new Set(draft.days.map(({ date }) => date))]}
         keyExtractor={(date) => date}
         contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}

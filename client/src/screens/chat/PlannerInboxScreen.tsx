@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Headset from "lucide-react-native/icons/headset";
 import { useTranslation } from "react-i18next";
 import { loadNextPage, NextPageStatus } from "../../components/NextPageStatus";
@@ -6,7 +5,15 @@ import { OfflineBanner } from "../../components/OfflineBanner";
 import { QueryView } from "../../components/QueryView";
 import { usePlannerInbox } from "../../hooks/useChat";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { Column, IconTile, NavigationHeader, SCREEN_MARGIN, Screen, StateCard } from "../../ui";
+import {
+  Column,
+  IconTile,
+  NavigationHeader,
+  SCREEN_MARGIN,
+  Screen,
+  StateCard,
+  VirtualList,
+} from "../../ui";
 import { ConsultationCard } from "./ConsultationCard";
 
 export function PlannerInboxScreen() {
@@ -19,12 +26,11 @@ export function PlannerInboxScreen() {
   return (
     <Screen>
       <NavigationHeader title={t("chat.inbox.title")} />
-      <FlashList
+      <VirtualList
         {...pullToRefresh}
         data={consultations}
         keyExtractor={({ tripId }) => tripId}
         renderItem={({ item }) => <ConsultationCard consultation={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
         onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +23,7 @@ import {
   Skeleton,
   SkeletonGroup,
   TabHeader,
+  VirtualList,
 } from "../../ui";
 import { CopyRouteSheet } from "./CopyRouteSheet";
 import { FeedCard } from "./FeedCard";
@@ -60,14 +60,13 @@ export function ExploreScreen() {
         <FilterBar filters={filters} onChange={setFilters} />
       </Column>
       {feed.data?.length ? (
-        <FlashList
+        <VirtualList
           // Other filters start at the top.
           key={JSON.stringify(filters)}
           {...pullToRefresh}
           data={feed.data}
           keyExtractor={(trip) => trip.id}
           getItemType={(trip) => (trip.quote ? "quote" : "trip")}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 }}
           onEndReached={() => loadNextPage(feed)}
           onEndReachedThreshold={1.5}

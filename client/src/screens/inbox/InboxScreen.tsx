@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { useTranslation } from "react-i18next";
@@ -19,6 +18,7 @@ import {
   Screen,
   ScrollBody,
   StateCard,
+  VirtualList,
 } from "../../ui";
 import { NotificationRow } from "./NotificationRow";
 import { useOpenNotification } from "./useOpenNotification";
@@ -50,11 +50,10 @@ export function InboxScreen() {
         }
       />
       {inbox.data?.notifications.length ? (
-        <FlashList
+        <VirtualList
           {...pullToRefresh}
           data={inbox.data.notifications}
           keyExtractor={(notification) => notification.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 }}
           onEndReached={() => loadNextPage(inbox)}
           ListHeaderComponent={

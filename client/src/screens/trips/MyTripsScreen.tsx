@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { FallbackAlertBanners } from "../../components/booking/AlertBanner";
@@ -21,6 +20,7 @@ import {
   Skeleton,
   SkeletonGroup,
   TabHeader,
+  VirtualList,
 } from "../../ui";
 import { InboxButton } from "./InboxButton";
 import { NoTrips } from "./NoTrips";
@@ -80,11 +80,10 @@ function TripList({ trips }: { trips: Trip[] }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       {...pullToRefresh}
       data={rows}
       keyExtractor={({ trip }) => trip.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
       ListHeaderComponent={
         <Column gap={12} paddingY={4}>
