@@ -79,7 +79,7 @@ export const account = defineMessages({
     notifications: {
       title: "알림 설정",
       prepAlerts: "여행 준비 알림",
-      prepAlertsDetail: "항공권, 기차, 숙소를 예약할 때",
+      prepAlertsDetail: "항공권, 기차, 숙소, 입장권을 예약할 때",
       needsPack: "예약 알림은 셀프팩에 들어 있어요",
       hint: "항목별 알림은 예약 화면에서 끌 수 있어요.",
     },
@@ -100,7 +100,7 @@ export const account = defineMessages({
       tripsDetail: "견적, 일정, 예약 기록도 지워지고, 공개한 여행은 둘러보기에서 사라져요.",
       companions: "동행도 내 여행을 볼 수 없어요",
       companionsDetail: "초대받아 참여한 여행은 만든 사람에게 남아요.",
-      sharedTrips: "동행에게 먼저 복제해 두라고 알려 주세요: {{titles}}",
+      sharedTrips: "동행에게 복사본을 먼저 만들어 두라고 알려 주세요: {{titles}}",
       posts: "댓글, 메시지, 파일이 지워져요",
       postsDetail: "다른 사람이 단 답글은 남아요.",
       billing: "스토어 결제는 멈추지 않아요",

@@ -104,7 +104,7 @@ export const aiDraft = defineMessages({
     viewItinerary: "일정 보기",
     restart: "새로 만들기",
     checkHours:
-      "시간은 예상치이니 방문 전에 영업시간을 확인하세요. 예약에 항공과 기차 시간을 넣으면 더 정확해져요.",
+      "시간은 예상치이니 방문 전에 운영 시간을 확인해 주세요. 예약에 항공과 기차 시간을 넣으면 더 정확해져요.",
     viewOnly: { title: "보기 전용", message: "편집 권한이 있어야 일정을 짤 수 있어요." },
     errors: { draft_failed: "초안을 만들지 못했어요. 오늘 이용 횟수는 차감되지 않아요." },
   },

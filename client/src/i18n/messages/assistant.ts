@@ -51,7 +51,7 @@ export const assistant = defineMessages({
   },
   ko: {
     title: "AI 어시스턴트",
-    rowHint: "이 여행 물어보기",
+    rowHint: "무엇이든 물어보기",
     placeholder: "이 여행에 대해 물어보세요",
     welcome: {
       title: "무엇을 도와드릴까요?",

@@ -39,8 +39,8 @@ export const bookings = defineMessages({
     },
     quoted: "Quoted",
     quotedRoundTrip: "Quoted for the round trip",
-    underQuote: "{{amount}} under the quote",
-    overQuote: "{{amount}} over the quote",
+    underQuote: "Paid items: {{amount}} under quote",
+    overQuote: "Paid items: {{amount}} over quote",
     booked: "Booked",
     toBook: "To book",
     check: "Check",
@@ -85,7 +85,7 @@ export const bookings = defineMessages({
     exportCalendar: "Export to calendar",
     unsyncedTitle: "Your list is on its way",
     unsyncedMessage: "Flights, trains and stays appear here once this trip has synced.",
-    goneTitle: "This booking is gone",
+    goneTitle: "This booking is no longer here",
     seeAll: "See all bookings",
     ends: {
       departs: "Departure",
@@ -97,7 +97,7 @@ export const bookings = defineMessages({
     },
     flags: {
       dateChanged: {
-        short: "Route has other dates",
+        short: "Route dates changed",
         advice:
           "Your route now needs this for {{dates}}. Change it with the seller, then edit it here.",
       },
@@ -132,7 +132,7 @@ export const bookings = defineMessages({
     },
     invalid: {
       titleRequired: "Give it a name, such as Louvre entry.",
-      cityRequired: "Choose where it goes.",
+      cityRequired: "Choose a destination.",
       time: "Enter a time such as 09:30.",
       endsBeforeStart: "This is before the start. Is it on the next day?",
       checkOut: "Check-out comes after check-in.",
@@ -199,8 +199,8 @@ export const bookings = defineMessages({
     },
     quoted: "견적",
     quotedRoundTrip: "왕복 견적",
-    underQuote: "견적보다 {{amount}} 아꼈어요",
-    overQuote: "견적보다 {{amount}} 더 썼어요",
+    underQuote: "해당 항목 견적보다 {{amount}} 절약",
+    overQuote: "해당 항목 견적보다 {{amount}} 초과",
     booked: "예약 완료",
     toBook: "예약 전",
     check: "확인 필요",

@@ -17,7 +17,7 @@ export const chat = defineMessages({
       message: "A Duru planner joins this trip and answers your questions in chat.",
       advice: "Advice on your own route",
       adviceDetail: "The planner reads your days, notes and bookings, and can’t change them.",
-      files: "Swap photos and files",
+      files: "Share photos and files",
       filesDetail: "Send a screenshot or a ticket, up to 20 MB each.",
       companions: "Companions join in",
       companionsDetail: "Everyone who can edit the trip is in the chat.",
@@ -30,7 +30,7 @@ export const chat = defineMessages({
     },
     start: {
       title: "{{name}} is your planner",
-      message: "Say what you’d like help with. Replies also arrive in your notifications.",
+      message: "Say what you’d like help with. Replies also arrive in your Inbox.",
       plannerTitle: "{{name}} asked for a planner",
       plannerMessage: "Look through the trip, then say hello.",
     },

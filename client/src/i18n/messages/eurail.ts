@@ -141,7 +141,7 @@ export const eurail = defineMessages({
       note: "당일치기",
     },
     passes: {
-      title: "맞는 패스",
+      title: "내 루트에 맞는 패스",
       globalPass: "글로벌 패스",
       price: "패스 {{amount}}",
       saves: "{{amount}} 절약",

@@ -42,7 +42,7 @@ export const explore = defineMessages({
     goneTitle: "This trip isn’t here any more",
     goBack: "Go back",
     errors: {
-      public_trip_not_found: "This trip is no longer available. It may be private or deleted.",
+      public_trip_not_found: "Its author may have made it private or deleted it.",
     },
   },
   ko: {

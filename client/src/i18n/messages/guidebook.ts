@@ -7,7 +7,7 @@ export const guidebook = defineMessages({
     statuses: {
       locked: "Self Pack",
       none: "Not made yet",
-      rendering: "Making it",
+      rendering: "Preparing…",
       failed: "Didn’t finish",
       outdated: "Trip has changed",
       ready: "Ready",
@@ -25,7 +25,7 @@ export const guidebook = defineMessages({
     buttons: {
       locked: "Unlock with the Self Pack",
       none: "Make my guidebook",
-      rendering: "Making it",
+      rendering: "Preparing…",
       failed: "Try again",
       outdated: "Update",
     },
@@ -112,7 +112,7 @@ export const guidebook = defineMessages({
     },
     inside: "담기는 내용",
     chapters: {
-      route: { title: "여행 루트", detail: "지도와 떠나기 전 준비물" },
+      route: { title: "여행 루트", detail: "지도, 출발 전 준비 사항" },
       days: { title: "날짜별 일정", detail: "장소, 메모, 가는 길" },
       bookings: { title: "예약", detail: "시간, 주소, 예약 번호" },
       cities: { title: "도시 가이드", detail: "볼거리, 먹을거리, 쇼핑" },

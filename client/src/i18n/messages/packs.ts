@@ -99,7 +99,7 @@ export const packs = defineMessages({
       unpriced: "{{name}} 시작하기",
     },
     held: "이미 이용 중이에요",
-    billedByStore: "앱 스토어에서 결제돼요",
+    billedByStore: "스토어 계정으로 결제돼요",
     monthlyKeepsRenewing: "이용 중인 월 구독은 스토어에서 해지할 때까지 계속 갱신돼요.",
     signInReason: "팩은 계정에 저장돼서 어느 휴대폰에서나 쓸 수 있어요.",
     offline: "구매하려면 인터넷 연결이 필요해요.",

@@ -35,7 +35,7 @@ export const publish = defineMessages({
       private: "비공개",
       public: "공개 중",
     },
-    privacyTitle: "개인 정보는 공개되지 않아요",
+    privacyTitle: "개인정보는 공개되지 않아요",
     privacyMessage:
       "정확한 날짜와 메모, 예약, 동행은 보이지 않아요. 제목과 루트, 장소를 바꾸면 바로 반영돼요.",
     shareQuote: "견적도 함께 공개",

@@ -20,7 +20,7 @@ export const share = defineMessages({
     resetHint: "The current link stops working",
     resetTitle: "Reset the link?",
     resetMessage: "The current link stops working. People who already joined stay.",
-    resetDone: "The link is new",
+    resetDone: "New link created",
     members: "Members",
     you: "{{name}} (you)",
     roles: { owner: "Owner", editor: "Can edit", viewer: "View only", planner: "Planner" },

@@ -54,7 +54,7 @@ export const signIn = defineMessages({
     email: {
       label: "이메일",
       placeholder: "you@example.com",
-      hint: "이전 플래너 회원이라면 같은 이메일을 입력해 주세요.",
+      hint: "이전 서비스 회원이라면 같은 이메일을 입력해 주세요.",
       invalid: "you@example.com 형식으로 입력해 주세요.",
       submit: "인증번호 받기",
     },
@@ -80,7 +80,7 @@ export const signIn = defineMessages({
     },
     linked: {
       title: "{{name}}님, 다시 만나 반가워요",
-      message: "이전 플래너에서 쓰던 계정을 찾아 {{email}} 계정에 연결했어요.",
+      message: "이전 서비스에서 쓰던 계정을 찾아 {{email}} 계정에 연결했어요.",
     },
     errors: {
       incorrect_code: "인증번호가 맞지 않아요. 가장 최근 메일을 확인해 주세요.",

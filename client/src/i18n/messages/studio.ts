@@ -89,7 +89,7 @@ export const studio = defineMessages({
     edit: "스튜디오에서 편집",
     tileSubtitle_other: "도시 {{count}}곳",
     saved: "루트를 저장했어요",
-    unsaved: "저장 안 한 변경",
+    unsaved: "저장 전",
     restoredTitle: "편집하던 루트를 불러왔어요",
     restoredMessage: "아직 저장 전이에요. 되돌리면 저장된 루트가 보여요.",
     viewOnlyTitle: "보기만 할 수 있는 여행이에요",

@@ -18,7 +18,7 @@ export const tripForm = defineMessages({
     travellers_other: "{{count}} travellers",
     rooms_one: "{{count}} room",
     rooms_other: "{{count}} rooms",
-    ages: "Age {{ages}}",
+    ages: "Aged {{ages}}",
     traveller: "Traveller {{number}}",
     age: "Age",
     addTraveller: "Add a traveller",

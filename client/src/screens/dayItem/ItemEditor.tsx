@@ -39,7 +39,11 @@ export function ItemEditor({ trip, snapshot, isRemoved }: Props) {
       ? t("itinerary.moved", { number: day.dayNumber })
       : t("itinerary.movedToUnscheduled");
     if (isRemoved) await createDayItem(trip.id, { ...snapshot, ...changes });
-    else await changeItems([{ item: snapshot, changes }], isMoved ? movedMessage : t("sync.saved"));
+    else
+      await changeItems(
+        [{ item: snapshot, changes }],
+        isMoved ? movedMessage : t("itinerary.saved"),
+      );
     return true;
   }
 

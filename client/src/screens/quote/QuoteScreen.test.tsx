@@ -39,6 +39,17 @@ it("updates the total when another flight is chosen", async () => {
   expect(await screen.findByText("₩3,000,000")).toBeOnTheScreen();
 });
 
+it("shares the total as an estimate", async () => {
+  const { adapters } = await openQuote(createFakeQuoteSource(trip));
+  await requestFreeQuote();
+
+  fireEvent.press(await screen.findByRole("button", { name: "Share this quote" }));
+
+  expect(adapters.shareText).toHaveBeenCalledWith(
+    expect.stringContaining("Estimated total ₩3,400,000"),
+  );
+});
+
 it("requests one quote for a double tap", async () => {
   const source = createFakeQuoteSource(trip);
   await openQuote(source);

@@ -8,6 +8,7 @@ import { useCities } from "../../hooks/useCatalog";
 import { useFormat } from "../../hooks/useFormat";
 import { canEditTrip, type Trip } from "../../sync";
 import { ListCard, ListRow } from "../../ui";
+import { preventWrap } from "../../utils/preventWrap";
 import { countNights, getEndDate } from "../../utils/tripProgress";
 
 /** What a quote will price. Each row leads to where it is changed. */
@@ -21,7 +22,7 @@ export function RouteConfirmation({ trip, onEdit }: { trip: Trip; onEdit?: () =>
 
   function formatStop({ cityId, nights }: Trip["stops"][number]): string {
     const length = nights === 0 ? t("route.dayVisit") : t("format.nights", { count: nights });
-    return `${getCityName(cityId)} ${length}`;
+    return preventWrap(`${getCityName(cityId)} ${length}`);
   }
 
   function createEditAction(screenName: "Studio" | "TripSettings"): (() => void) | undefined {

@@ -10,11 +10,14 @@ import { Column, colors, Icon, Row, radii, Tag, Text, Touchable } from "../../ui
 
 type Offer = Pick<Schemas["FlightOffer"], "range" | "sitePrices" | "searchLinks">;
 
+type Props = { offer: Offer; isNightly?: boolean };
+
 /** The prices seen on booking sites or the estimate's range, then each site's live search. */
-export function SitePanel({ offer }: { offer: Offer }) {
+export function SitePanel({ offer, isNightly }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const labels = usePriceLabels();
+  const range = offer.range && labels.range(offer.range);
   return (
     <Column paddingX={12} paddingY={2} style={styles.panel}>
       {offer.sitePrices.map(({ site, url, priceKrw, observedOn }, index) => (
@@ -35,8 +38,10 @@ export function SitePanel({ offer }: { offer: Offer }) {
         </Row>
       ))}
       <Text variant="caption" color="muted" style={styles.caption}>
-        {offer.range
-          ? t("quote.rangeAndLive", { range: labels.range(offer.range) })
+        {range
+          ? t("quote.rangeAndLive", {
+              range: isNightly ? t("quote.nightlyRange", { range }) : range,
+            })
           : t("quote.live")}
       </Text>
       <Row wrap style={styles.links}>

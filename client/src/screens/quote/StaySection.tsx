@@ -48,7 +48,7 @@ export function StaySection({ quote, onChange }: SectionProps) {
         </Row>
         <Card padding={12} gap={8} style={styles.summary}>
           <PriceLine label={factors.join(" × ")} amount={selected.totalKrw} isStrong />
-          <SitePanel offer={selected} />
+          <SitePanel offer={selected} isNightly />
         </Card>
       </Fragment>
     );

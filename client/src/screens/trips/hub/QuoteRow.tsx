@@ -5,7 +5,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useHasPack } from "../../../hooks/usePacks";
 import { useQuote } from "../../../hooks/useQuotes";
 import { useUser } from "../../../hooks/useSession";
-import type { Trip } from "../../../sync";
+import { canEditTrip, type Trip } from "../../../sync";
 import { ListRow } from "../../../ui";
 
 export function QuoteRow({ trip }: { trip: Trip }) {
@@ -18,6 +18,7 @@ export function QuoteRow({ trip }: { trip: Trip }) {
 
   function getValue(): string | undefined {
     if (quote === undefined) return undefined;
+    if (quote === null && !canEditTrip(trip)) return t("quote.statuses.notRequested");
     if (quote === null) return t(isFree ? "quote.statuses.free" : "quote.statuses.none");
     if (quote.status !== "ready") return t(`quote.statuses.${quote.status}`);
     const amount = format.won(quote.totalKrw ?? 0);
