@@ -8,7 +8,7 @@ import { gradients, HEADER_HEIGHT, IconButton, Row, SCREEN_MARGIN, Screen } from
 import { MiniPostcard } from "./MiniPostcard";
 
 const SHORT_SCREEN_HEIGHT = 700;
-const SHORT_SCREEN_POSTER_WIDTH = 56;
+const COMPACT_POSTER_WIDTH = 56;
 
 type Props = {
   action?: ReactNode;
@@ -40,11 +40,11 @@ export function useIsShortScreen(): boolean {
   return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 }
 
-type FanProps = { cityIds: string[]; width?: number };
+type FanProps = { cityIds: string[]; width?: number; isCompact?: boolean };
 
 /** Three posters, the outer two tucked low so that they clear the header's buttons. */
-export function PosterFan({ cityIds, width: fullWidth = 114 }: FanProps) {
-  const width = useIsShortScreen() ? SHORT_SCREEN_POSTER_WIDTH : fullWidth;
+export function PosterFan({ cityIds, width: fullWidth = 114, isCompact }: FanProps) {
+  const width = useIsShortScreen() || isCompact ? COMPACT_POSTER_WIDTH : fullWidth;
   const [left, middle, right] = cityIds.map((cityId) => `/posters/${cityId}.svg`);
   const sideWidth = width * 0.82;
   const middleStyle = { zIndex: 1, marginHorizontal: -0.22 * width, marginBottom: 0.03 * width };

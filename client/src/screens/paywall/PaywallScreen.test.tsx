@@ -121,3 +121,11 @@ it("locks a cancelled plan after it ends, without asking the server", async () =
 
   expect(await screen.findByRole("button", { name: BUY_LABEL })).toBeOnTheScreen();
 });
+
+it("names the selected pack in the heading", async () => {
+  await openCalculator();
+
+  fireEvent.press(await screen.findByRole("radio", { name: "AI Self Pack" }));
+
+  expect(screen.getByText("Included in the AI Self Pack, for all your trips.")).toBeOnTheScreen();
+});

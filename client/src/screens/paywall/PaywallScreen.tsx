@@ -2,7 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Store from "lucide-react-native/icons/store";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { PRODUCT_IDS } from "../../adapters/billing";
@@ -12,7 +12,14 @@ import { useSignInGate } from "../../hooks/useSignInGate";
 import type { PaywallParams } from "../../navigation/prompts";
 import { findRenewingEntitlement } from "../../state/packs";
 import type { Pack, Plan } from "../../state/session";
-import { Banner, Button, IllustratedMessage, SCREEN_MARGIN, SegmentedControl } from "../../ui";
+import {
+  Banner,
+  Button,
+  Divider,
+  IllustratedMessage,
+  SCREEN_MARGIN,
+  SegmentedControl,
+} from "../../ui";
 import { BenefitList } from "./BenefitList";
 import { PlanOptions, PlanOptionsSkeleton } from "./PlanOptions";
 import { PurchaseFooter } from "./PurchaseFooter";
@@ -30,8 +37,10 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
   const keepsRenewing = findRenewingEntitlement(useUser()) && plan === "year";
   // On a short screen the plans come first, so that both show without scrolling.
   const isShortScreen = useIsShortScreen();
-  const scrollView = useRef<ScrollView>(null);
+  const [hasShownNotice, setHasShownNotice] = useState(false);
   useCloseOnUnlock(requiredPack);
+  // The Self Pack lacks an AI feature, so the heading keeps naming the pack that has it.
+  const headingPack = feature && requiredPack === "aiSelf" ? requiredPack : pack;
 
   const planProducts = {
     year: products.data?.find(({ id }) => id === PRODUCT_IDS[pack].year),
@@ -49,11 +58,13 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
 
   return (
     <PostcardScreen action={restoreButton} isHeaderFloating>
-      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content}>
         <IllustratedMessage
-          illustration={<PosterFan cityIds={["prague", "santorini", "venice"]} />}
-          title={t(`packs.headlines.${feature ?? requiredPack}`)}
-          message={t("packs.includedIn", { name: t(`packs.names.${requiredPack}`) })}
+          illustration={
+            <PosterFan cityIds={["prague", "santorini", "venice"]} isCompact={hasShownNotice} />
+          }
+          title={t(`packs.headlines.${feature ?? headingPack}`)}
+          message={t("packs.includedIn", { name: t(`packs.names.${headingPack}`) })}
         />
         <SegmentedControl<Pack>
           value={pack}
@@ -88,11 +99,12 @@ export function PaywallScreen({ route }: StaticScreenProps<PaywallParams>) {
         )}
         {isShortScreen && <BenefitList pack={pack} />}
       </ScrollView>
+      {isShortScreen && <Divider />}
       <PurchaseFooter
         pack={pack}
         plan={plan}
         price={planProducts[plan]?.displayPrice}
-        onNoticeLayout={() => isShortScreen || scrollView.current?.scrollToEnd()}
+        onNoticeLayout={() => setHasShownNotice(true)}
       />
     </PostcardScreen>
   );

@@ -16,7 +16,7 @@ type Props = {
   pack: Pack;
   plan: Plan;
   price: string | undefined;
-  /** A notice takes room from the plans above, which then need scrolling into view. */
+  /** A notice takes room from the plans above, so the posters shrink. */
   onNoticeLayout: () => void;
 };
 
