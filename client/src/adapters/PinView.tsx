@@ -11,6 +11,7 @@ const PIN_BOX_SIZE = 44;
 function getPinSize(appearance: PinAppearance): number {
   return match(appearance)
     .with({ isSelected: true }, () => 40)
+    .with({ isCompact: true }, () => 20)
     .with({ kind: "number" }, { kind: "icon" }, () => 28)
     .with({ kind: "candidate" }, { kind: "position" }, () => 20)
     .with({ kind: "waypoint" }, () => 10)

@@ -3,7 +3,7 @@ import type { Foreground, LucideIcon } from "../ui";
 export type Coordinate = { lat: number; lng: number };
 
 export type PinAppearance =
-  | { kind: "number"; number: number; isSelected?: boolean }
+  | { kind: "number"; number: number; isSelected?: boolean; isCompact?: boolean }
   | { kind: "icon"; icon: LucideIcon; color: Foreground; isSelected?: boolean }
   /** A city that can be added. */
   | { kind: "candidate" }

@@ -46,3 +46,19 @@ it("keeps every stop, however close", () => {
   const stops = [buildPin("Milan", 45.46, 9.19, "number"), buildPin("Como", 45.81, 9.08, "number")];
   expect(listIds(layOutPins(stops, [], { zoom: 3, bounds: EUROPE }))).toEqual(["Milan", "Como"]);
 });
+
+it("shows a candidate whose pin just clears a stop's", () => {
+  const stops = [buildPin("Interlaken", 46.69, 7.86, "number")];
+  const candidates = [buildPin("Milan", 45.46, 9.19)];
+  const pins = layOutPins(stops, candidates, { zoom: 4.4, bounds: EUROPE });
+  expect(listIds(pins)).toEqual(["Interlaken", "Milan"]);
+});
+
+it.each([
+  [4, true],
+  [8, undefined],
+])("at zoom %d sets isCompact of two neighbouring stops to %s", (zoom, expected) => {
+  const stops = [buildPin("Milan", 45.46, 9.19, "number"), buildPin("Como", 45.81, 9.08, "number")];
+  const pins = layOutPins(stops, [], { zoom, bounds: EUROPE });
+  expect(pins.map((pin) => pin.appearance.isCompact)).toEqual([expected, expected]);
+});

@@ -8,8 +8,11 @@ export type Box = { left: number; right: number; top: number; bottom: number };
 export const MAX_CANDIDATE_COUNT = 30;
 
 // Distances from a pin's centre, and upper estimates of the label sizes that `PinLabel` draws.
-const STOP_METRICS = { radius: 16, labelOffset: 18, padding: 20, fontSize: 12, height: 26 };
-const CANDIDATE_METRICS = { radius: 17, labelOffset: 14, padding: 6, fontSize: 11, height: 22 };
+const STOP_METRICS = { radius: 14, labelOffset: 18, padding: 20, fontSize: 12, height: 26 };
+const COMPACT_STOP_METRICS = { ...STOP_METRICS, radius: 12, labelOffset: 14 };
+const CANDIDATE_METRICS = { radius: 10, labelOffset: 14, padding: 6, fontSize: 11, height: 20 };
+/** Kept free around a candidate, so that no later pin's centre lies under its touch target. */
+const CANDIDATE_CLEARANCE_RADIUS = 17;
 const LATIN_WIDTH_EM = 0.6;
 const HANGUL_PATTERN = /[가-힣]/g;
 
@@ -27,7 +30,8 @@ export function layOutPins(
   const topLeft = getPoint({ lat: bounds.north, lng: bounds.west }, zoom);
   const bottomRight = getPoint({ lat: bounds.south, lng: bounds.east }, zoom);
   const frame = { left: topLeft.x, top: topLeft.y, right: bottomRight.x, bottom: bottomRight.y };
-  const occupiedBoxes = stopPins.map((pin) => getPinBox(pin, zoom));
+  const sizedStopPins = compactOverlappingPins(stopPins, zoom);
+  const occupiedBoxes = sizedStopPins.map((pin) => getPinBox(pin, zoom));
 
   function isBoxFree(box: Box, ownBox?: Box): boolean {
     return occupiedBoxes.every((other) => other === ownBox || !doBoxesOverlap(box, other));
@@ -43,7 +47,7 @@ export function layOutPins(
     return undefined;
   }
 
-  const pins = stopPins.map(
+  const pins = sizedStopPins.map(
     (pin, index) => reserveLabel(pin, occupiedBoxes[index]) ?? { ...pin, label: undefined },
   );
   for (const candidate of candidatesByRank) {
@@ -51,10 +55,29 @@ export function layOutPins(
     const box = getPinBox(candidate, zoom);
     const pin = isBoxInside(box, frame) && isBoxFree(box) && reserveLabel(candidate);
     if (!pin) continue;
-    occupiedBoxes.push(box);
+    occupiedBoxes.push(getPinBox(candidate, zoom, CANDIDATE_CLEARANCE_RADIUS));
     pins.push(pin);
   }
   return pins;
+}
+
+/** If the numbered pins of two coordinates overlap at `zoom`, makes all numbered pins compact. */
+function compactOverlappingPins(pins: MapPin[], zoom: number): MapPin[] {
+  const points = pins
+    .filter((pin) => pin.appearance.kind === "number")
+    .map((pin) => getPoint(pin.coordinate, zoom));
+  const hasOverlap = points.some((first) =>
+    points.some((second) => {
+      const distance = Math.hypot(first.x - second.x, first.y - second.y);
+      return distance > 0 && distance < 2 * STOP_METRICS.radius;
+    }),
+  );
+  if (!hasOverlap) return pins;
+  return pins.map((pin) =>
+    pin.appearance.kind === "number"
+      ? { ...pin, appearance: { ...pin.appearance, isCompact: true } }
+      : pin,
+  );
 }
 
 export function getLabelBox(pin: MapPin, zoom: number, fontScale: number): Box {
@@ -87,14 +110,15 @@ function isBoxInside(box: Box, frame: Box): boolean {
   );
 }
 
-function getPinBox(pin: MapPin, zoom: number): Box {
+function getPinBox(pin: MapPin, zoom: number, radius = getMetrics(pin).radius): Box {
   const { x, y } = getPoint(pin.coordinate, zoom);
-  const { radius } = getMetrics(pin);
   return { left: x - radius, right: x + radius, top: y - radius, bottom: y + radius };
 }
 
-function getMetrics(pin: MapPin): typeof STOP_METRICS {
-  return pin.appearance.kind === "candidate" ? CANDIDATE_METRICS : STOP_METRICS;
+function getMetrics({ appearance }: MapPin): typeof STOP_METRICS {
+  if (appearance.kind === "candidate") return CANDIDATE_METRICS;
+  const isCompact = appearance.kind === "number" && appearance.isCompact && !appearance.isSelected;
+  return isCompact ? COMPACT_STOP_METRICS : STOP_METRICS;
 }
 
 function getPoint(coordinate: MapPin["coordinate"], zoom: number): Point {
