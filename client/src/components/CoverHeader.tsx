@@ -14,7 +14,10 @@ export function useCoverScroll(): { isCollapsed: boolean; onScroll: ScrollViewPr
   const [isCollapsed, setIsCollapsed] = useState(false);
   return {
     isCollapsed,
-    onScroll: ({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+    onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+      // A scroll view that another screen has hidden reports a height and an offset of 0.
+      if (layoutMeasurement.height > 0) setIsCollapsed(contentOffset.y > COLLAPSE_OFFSET);
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { NotificationTarget } from "../adapters/notifier";
 import type { BookingAlert } from "../alerts/alerts";
+import { preventWrap } from "../utils/preventWrap";
 import { useFormat } from "./useFormat";
 import { useSegmentText } from "./useSegmentText";
 
@@ -20,7 +21,7 @@ export function useAlertText(): (alerts: readonly BookingAlert[], date: string) 
       const { trip, segment } = first;
       return {
         title: t(`alerts.single.${timing}`, { name: t(`alerts.nouns.${segment.type}`) }),
-        body: `${getTitle(segment)}, ${format.date(segment.startDate, "weekdayDayMonth")}`,
+        body: `${getTitle(segment)}, ${preventWrap(format.date(segment.startDate, "weekdayDayMonth"))}`,
         target: { tripId: trip.id, segmentId: segment.id },
       };
     }

@@ -19,7 +19,8 @@ export function createTabOptions(
       title,
       tabBarAccessibilityLabel: title,
       tabBarIcon: ({ focused }) => (
-        <View>
+        // The padding keeps the badge from covering the icon.
+        <View style={{ paddingHorizontal: 4 }}>
           <Icon
             icon={icon}
             size={24}

@@ -16,15 +16,15 @@ import {
   Text,
 } from "../../ui";
 import { memoDeep } from "../../utils/memoDeep";
+import { preventWrap } from "../../utils/preventWrap";
 import { getNightsLimit, getRecommendedNights } from "../../utils/tripLimits";
 
 /** Past this many nights, one segment a night would be thinner than the gaps. */
 const MAX_SEGMENTED_NIGHTS = 24;
 /** With a narrower group, the labels share one caption instead of standing under their groups. */
-const MIN_LABEL_WIDTH = 56;
+const MIN_LABEL_WIDTH = 62;
 /** The mean width of a caption's Latin character; Hangul takes two of them. */
 const CHARACTER_WIDTH = 6;
-const NO_BREAK_SPACE = "\u00a0";
 
 type Props = {
   stops: readonly { id: string; cityId: string; nights: number }[];
@@ -74,10 +74,10 @@ export const NightsBar = memoDeep(function NightsBar({ stops, legs, days }: Prop
   const gap = isSegmented ? 6 : 2;
   const nightWidth = (width - gap * (groups.length - 1)) / totalNights;
   const labels = groups.flatMap((group) => group.label ?? []);
-  const caption = labels.map((label) => label.replaceAll(" ", NO_BREAK_SPACE)).join(" · ");
+  const caption = labels.map(preventWrap).join(" · ");
   const hasOwnLabels = groups.every(
     ({ label, nights }) =>
-      !label || nights * nightWidth >= Math.max(MIN_LABEL_WIDTH, estimateWidth(label)),
+      !label || nights * nightWidth + gap >= Math.max(MIN_LABEL_WIDTH, estimateWidth(label)),
   );
 
   return (

@@ -43,12 +43,12 @@ export function DraftPreview({ trip, draft, redraft, onRedraft, onRestart }: Pro
           title={t(`aiDraft.states.${bannerKey}.title`)}
           message={t(`aiDraft.states.${bannerKey}.message`)}
         />
+        <OfflineBanner message={t("aiDraft.offline")} />
       </Column>
       <VirtualList
         data={[...new Set(draft.days.map(({ date }) => date))]}
         keyExtractor={(date) => date}
         contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
-        ListHeaderComponent={<OfflineBanner message={t("aiDraft.offline")} />}
         ListFooterComponent={
           <Column paddingY={12}>
             <Text variant="caption" color="muted">

@@ -78,5 +78,5 @@ export const gradients = {
   skyToSurface: ["#CFE3FB", "#FFFFFF"],
   mapScrim: ["rgba(255, 255, 255, 0.8)", "rgba(255, 255, 255, 0)"],
   coverScrim: ["rgba(11, 27, 58, 0.8)", "rgba(11, 27, 58, 0)"],
-  titleScrim: ["rgba(11, 27, 58, 0)", "rgba(11, 27, 58, 0.55)"],
+  titleScrim: ["rgba(11, 27, 58, 0)", "rgba(11, 27, 58, 0.5)", "rgba(11, 27, 58, 0.65)"],
 } as const;
