@@ -16,11 +16,17 @@ from duru.core.jobs import init_jobs
 from duru.core.mail import init_mail
 from duru.core.rate_limits import init_rate_limits
 from duru.core.request_bodies import init_request_bodies
-from duru.core.request_logging import init_request_logging
+from duru.core.request_logging import init_request_logging, log_request_exception
 from duru.core.schemas import ErrorResponse
 from duru.core.settings import Settings
 from duru.core.sockets import init_sockets
 from duru.core.uploads import init_uploads
+
+
+class Application(OpenAPI):
+    def log_exception(self, exc_info: object) -> None:
+        """Flask's own log line holds the request's path."""
+        log_request_exception(exc_info)
 
 
 def create_app(settings: Settings, socket_async_mode: str = "threading") -> OpenAPI:
@@ -36,7 +42,7 @@ def create_app(settings: Settings, socket_async_mode: str = "threading") -> Open
 
 def create_job_app(settings: Settings, socket_async_mode: str = "threading") -> OpenAPI:
     """Without the routes and commands, whose imports would only take a job worker's memory."""
-    app = OpenAPI(
+    app = Application(
         "duru",
         info={"title": "Duru API", "version": "1"},
         security_schemes={"bearer": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}},

@@ -55,7 +55,7 @@ class Choice(BaseModel):
     message: ModelMessage
 
 
-class Completion(BaseModel):
+class Completion(BaseModel, hide_input_in_errors=True):
     choices: list[Choice] = Field(min_length=1)
 
 

@@ -35,6 +35,15 @@ def init_request_logging(app: Flask) -> None:
     app.after_request(_finish_request_log)
 
 
+def log_request_exception(exc_info: object) -> None:
+    logger.error("request_failed", method=request.method, route=_get_route(), exc_info=exc_info)
+
+
+def _get_route() -> str | None:
+    """The rule, not the path: a path can hold a share token."""
+    return request.url_rule.rule if request.url_rule else None
+
+
 def _start_request_log() -> None:
     g.request_id = uuid.uuid4().hex
     g.request_start_time = time.perf_counter()
@@ -45,8 +54,7 @@ def _finish_request_log(response: Response) -> Response:
     logger.info(
         "request",
         method=request.method,
-        # The rule, not the path: a path can hold a share token.
-        route=request.url_rule and request.url_rule.rule,
+        route=_get_route(),
         status=response.status_code,
         duration_ms=round((time.perf_counter() - g.request_start_time) * 1000, 1),
         client_address=request.remote_addr,

@@ -24,6 +24,8 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         allow_inf_nan=False,
+        # A logged ValidationError would otherwise quote users' text.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import ConfigDict, TypeAdapter
 
 from duru.catalog.service import find_places
 from duru.core.errors import InvalidInputError
@@ -24,7 +24,7 @@ MAX_DAY_ITEM_COUNT = 50
 # Bounds the Unscheduled list too.
 MAX_TRIP_ITEM_COUNT = MAX_DAY_ITEM_COUNT * MAX_DAYS
 
-DAY_ITEM_LIST = TypeAdapter(list[DayItem])
+DAY_ITEM_LIST = TypeAdapter(list[DayItem], config=ConfigDict(hide_input_in_errors=True))
 
 
 def list_day_items(trip: Trip, schedule: RouteSchedule) -> list[DayItem]:
