@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, exists, insert, select
 
-from duru.accounts.models import EarlierAccountRow, SessionRow, SocketRow, UserRow
+from duru.accounts.models import EarlierAccountRow, SessionRow, SignInCodeRow, SocketRow, UserRow
 from duru.accounts.user import CurrentUser
 from duru.core.database import db
 from duru.core.schemas import Language
@@ -49,6 +49,7 @@ def delete_user(user: UserRow) -> None:
         EarlierAccountRow.auth_id == user.auth_id
     )
     db.session.execute(delete(EarlierAccountRow).where(is_earlier_account))
+    db.session.execute(delete(SignInCodeRow).where(SignInCodeRow.email == user.email))
     db.session.execute(delete(UserRow).where(UserRow.id == user.id))
 
 
