@@ -18,11 +18,13 @@ ENGLISH_UNITS = {"million": 10**6, "mil": 10**6, "m": 10**6, "thousand": 10**3, 
 KOREAN_DIGITS = "일이삼사오육칠팔구"
 KOREAN_UNITS = {"천": 1000, "백": 100, "십": 10}
 KOREAN_TERM = rf"({NUMBER}|[{KOREAN_DIGITS}])? ?([천백십])"
+# A number below 10,000, such as "500", "1천5백" or "오백". It can be empty.
+KOREAN_GROUP = rf"(?:{KOREAN_TERM} ?){{0,3}}(?:{NUMBER})?"
 
-# "500만", "1천5백만" and "오백만". Without 만, "500원" and "3000유로" match the pattern below.
+# "500만" and "1만 5천 유로". Without 만, "500원" and "3000유로" match the pattern below.
 KOREAN_AMOUNT_PATTERN = re.compile(
-    rf"(?<![가-힣\d])(?P<terms>(?:{KOREAN_TERM} ?){{0,3}})(?P<rest>{NUMBER})? ?(?<=[\d천백십 ])만"
-    rf" ?(?P<currency>{CURRENCY})?",
+    rf"(?<![가-힣\d])(?<!\d억 )(?P<high>{KOREAN_GROUP}) ?(?<=[\d천백십 ])만"
+    rf"(?: ?(?P<low>{KOREAN_GROUP}) ?(?P<currency>{CURRENCY}))?",
     re.ASCII,
 )
 AMOUNT_PATTERN = re.compile(
@@ -40,16 +42,21 @@ class Amount(NamedTuple):
 def find_amount(text: str) -> Amount | None:
     """The first number with a currency, 만 or million. Without a currency, it is in won."""
     for match in KOREAN_AMOUNT_PATTERN.finditer(text):
-        terms = re.findall(KOREAN_TERM, match["terms"])
-        value = sum(_parse_number(digit or "1") * KOREAN_UNITS[unit] for digit, unit in terms)
-        if value := value + _parse_number(match["rest"] or "0"):
-            return Amount(value * 10_000, _parse_currency(match["currency"]))
+        if high := _parse_korean_group(match["high"]):
+            value = high * 10_000 + _parse_korean_group(match["low"] or "")
+            return Amount(value, _parse_currency(match["currency"]))
     for match in AMOUNT_PATTERN.finditer(text):
         symbol = match["suffix"] or match["prefix"]
         if symbol or match["unit"] in ("million", "mil"):
             value = _parse_number(match["number"]) * ENGLISH_UNITS.get(match["unit"], 1)
             return Amount(value, _parse_currency(symbol))
     return None
+
+
+def _parse_korean_group(group: str) -> Decimal:
+    terms = re.findall(KOREAN_TERM, group)
+    remainder = _parse_number(re.sub(KOREAN_TERM, "", group).strip() or "0")
+    return remainder + sum(_parse_number(digit or "1") * KOREAN_UNITS[unit] for digit, unit in terms)
 
 
 def _parse_number(word: str) -> Decimal:
