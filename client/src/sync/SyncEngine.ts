@@ -92,16 +92,16 @@ export class SyncEngine {
   }
 
   private scheduleRefresh(): void {
-    const refresh = () => runInBackground(this.refreshAllTrips());
-    this.retryTimeout = setTimeout(refresh, MAX_RETRY_DELAY_MS);
+    const refreshTrips = () => runInBackground(this.refreshAllTrips());
+    this.retryTimeout = setTimeout(refreshTrips, MAX_RETRY_DELAY_MS);
   }
 
-  /** A trip that gets a 500 or does not parse is skipped, so that the others are still fetched. */
+  /** A trip with an internal error is skipped, so that the others are still fetched. */
   private async syncTrip(tripId: string): Promise<void> {
     try {
       await this.fetchTrip(tripId);
     } catch (error) {
-      if (!hasErrorCode(error, INTERNAL_ERROR_CODE) && !(error instanceof ZodError)) throw error;
+      if (!isInternalError(error)) throw error;
       this.staleTripIds.delete(tripId);
       this.tripErrors.set(tripId, error);
     }
@@ -115,9 +115,11 @@ export class SyncEngine {
       await this.fetchTrip(firstEdit.tripId);
       await this.dequeueEdits(answers);
     } catch (error) {
-      const isInternalError = error instanceof ApiError && error.code === INTERNAL_ERROR_CODE;
-      if (!isInternalError || ++this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT) throw error;
-      await this.refuseEdit(firstEdit, error);
+      if (!isInternalError(error) || ++this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT) {
+        throw error;
+      }
+      const body = { code: INTERNAL_ERROR_CODE, message: error.message };
+      await this.refuseEdit(firstEdit, new ApiError(500, body));
     }
     this.internalErrorCount = 0;
   }
@@ -128,6 +130,8 @@ export class SyncEngine {
     const answers = [await this.sendEdit(firstEdit)];
     for (const edit of laterEdits) {
       if (edit.tripId !== firstEdit.tripId) break;
+      // If the batch were replayed after a deletion, its earlier edits would get a 404.
+      if (edit.kind === "deleteTrip") break;
       // An edit without an answer starts the next batch, which handles its error.
       const answer = await this.sendEdit(edit).catch(() => null);
       if (!answer) break;
@@ -200,6 +204,11 @@ export class SyncEngine {
 /** For a sync that nobody awaits: its error is in `syncErrorAtom`, and the engine retries. */
 export function runInBackground(run: Promise<void>): void {
   run.catch(() => {});
+}
+
+/** A 500, or a trip that does not parse. Either can recur on every attempt. */
+function isInternalError(error: unknown): error is Error {
+  return hasErrorCode(error, INTERNAL_ERROR_CODE) || error instanceof ZodError;
 }
 
 function isRefusal(error: unknown): error is ApiError {

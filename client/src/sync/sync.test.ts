@@ -255,6 +255,38 @@ describe("the queue", () => {
     expect(get(refusedEditsAtom).map(({ kind }) => kind)).toEqual(["updateTrip"]);
   });
 
+  it("continues past an edit whose trip never parses", async () => {
+    await startSyncWithTrips([trip]);
+    fakeApi.answer(SAVE_ROUTE, {});
+    fakeApi.answer("GET /trips/trip-1", { id: trip.id });
+
+    await updateTrip(trip, { title: "New" });
+    for (let attempt = 0; attempt < 6; attempt++) await waitUntilIdle();
+
+    expect(get(refusedEditsAtom).map(({ kind }) => kind)).toEqual(["updateTrip"]);
+  });
+
+  it("refuses no earlier edit when the connection drops after the trip's deletion", async () => {
+    const tripNotFound = { status: 404, body: { code: "trip_not_found", message: "Gone." } };
+    await startSyncWithTrips([trip]);
+    fakeApi.refuse(SAVE_ROUTE, refusals.offline);
+    await updateTrip(trip, { title: "New" });
+    await deleteTrip(trip);
+    await waitUntilIdle();
+    fakeApi.answer(SAVE_ROUTE, {});
+    fakeApi.answer("DELETE /trips/trip-1", () => {
+      fakeApi.refuse(SAVE_ROUTE, tripNotFound);
+      fakeApi.refuse("GET /trips/trip-1", refusals.offline);
+    });
+    await waitUntilIdle();
+
+    fakeApi.answer("DELETE /trips/trip-1", null);
+    fakeApi.refuse("GET /trips/trip-1", tripNotFound);
+    await flushEdits();
+
+    expect([get(pendingEditsAtom), get(refusedEditsAtom)]).toEqual([[], []]);
+  });
+
   it("redoes an edit that got a 500 with the same key", async () => {
     await queueFailingEdit(refusals.serverError);
     fakeApi.answer(SAVE_ROUTE, {});
