@@ -10,6 +10,7 @@ import { addSignOutListener, restoreSession } from "./api/session";
 import { i18next, resolveLanguage } from "./i18n";
 import { installSessionInterceptors } from "./navigation/interceptors";
 import { deleteChatStorage } from "./state/chat";
+import { draftAtom, EMPTY_DRAFT } from "./state/draft";
 import { languagePreferenceAtom } from "./state/language";
 import { restorePersistedAtoms } from "./state/persistedAtom";
 import { deleteTripScopedValues } from "./state/tripScopedAtom";
@@ -28,6 +29,7 @@ export async function startApp(adapters: Adapters): Promise<void> {
   await restoreSession(adapters.tokenStore);
   addSignOutListener(deleteChatStorage);
   addSignOutListener(deleteTripScopedValues);
+  addSignOutListener(() => getDefaultStore().set(draftAtom, EMPTY_DRAFT));
   addSignOutListener((userId) => adapters.fileStore.deleteDirectory(getAccountPath(userId)));
   await startAccountSync(adapters.apiUrl);
   applyLanguagePreference();

@@ -7,6 +7,7 @@ import {
   submitCode,
   submitEmail,
 } from "../support/accounts";
+import { openRouteResult } from "../support/planning";
 import { expect, pressButton, test } from "../support/test";
 
 test("a guest signs up, the action resumes, and the session survives a restart", async ({
@@ -51,6 +52,23 @@ test("a traveller renames themselves and switches to Korean", async ({ page, t }
   await expect
     .poll(() => account.callApi("GET", "/me"))
     .toMatchObject({ displayName: "민아", language: "ko" });
+});
+
+test("signing out leaves no draft for the next account", async ({ page, t }) => {
+  await signInPhone(page);
+  await openRouteResult(page, t);
+  await page.goto("/account");
+  await pressButton(page, t("account.signOut.action"));
+  await page
+    .getByRole("button", { name: t("account.signOut.action") })
+    .last()
+    .click();
+  await expect(page.getByText(t("account.guestTitle"))).toBeVisible();
+
+  await page.getByRole("tab", { name: t("common.tabs.start") }).click();
+
+  await expect(page.getByRole("button", { name: t("plan.start.europeTrip") })).toBeVisible();
+  await expect(page.getByRole("button", { name: t("plan.start.continueDraft") })).toBeHidden();
 });
 
 test("a traveller exports their data and deletes the account", async ({ page, t }) => {
