@@ -28,7 +28,7 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def serve(is_scratch: bool) -> None:
+def serve_api(is_scratch: bool) -> None:
     if is_scratch:
         database_url = add_database_suffix(create_dev_settings().database_url, "scratch")
         os.environ["DATABASE_URL"] = database_url
@@ -57,4 +57,4 @@ def serve(is_scratch: bool) -> None:
 
 configure_logging(structlog.dev.ConsoleRenderer(colors=False))
 logging.getLogger("werkzeug").setLevel(logging.WARNING)
-serve(parse_arguments().scratch)
+serve_api(parse_arguments().scratch)

@@ -74,16 +74,24 @@ def measure_local_travel(days: Sequence[DraftDay]) -> tuple[int, int]:
     drafted_minutes = baseline_minutes = 0
     for _, stop_days in groupby(days, key=lambda day: day.stop_id):
         paths = [
-            [(i.place, i.meal) for i in day.items if i.place and not i.place.is_excursion]
+            [
+                (item.place, item.meal)
+                for item in day.items
+                if item.place and not item.place.is_excursion
+            ]
             for day in stop_days
         ]
         sights = [place for path in paths for place, meal in path if not meal]
         ranked = iter(sorted(sights, key=lambda place: (place.theme != "sight", place.rank)))
         for path in paths:
             drafted_minutes += _sum_leg_minutes([place for place, _ in path])
-            baseline_minutes += _sum_leg_minutes([p if meal else next(ranked) for p, meal in path])
+            baseline_minutes += _sum_leg_minutes(
+                [place if meal else next(ranked) for place, meal in path]
+            )
     return drafted_minutes, baseline_minutes
 
 
 def _sum_leg_minutes(places: Sequence[Place]) -> int:
-    return sum(estimate_leg_minutes(find_leg(a.city_id, a, b)) for a, b in pairwise(places))
+    return sum(
+        estimate_leg_minutes(find_leg(start.city_id, start, end)) for start, end in pairwise(places)
+    )

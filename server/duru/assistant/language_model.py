@@ -118,7 +118,10 @@ def _request_completion(messages: list[dict[str, Any]], timeout_seconds: float) 
 
 def _describe_places(context: ToolContext, result: AssistantReply) -> list[str]:
     format_value = context.wording.format_value
-    return [f"{format_value(p)}: {format_value(p.description or p.kind)}" for p in result.places]
+    return [
+        f"{format_value(place)}: {format_value(place.description or place.kind)}"
+        for place in result.places
+    ]
 
 
 def _build_reply(content: str | None, results: Sequence[AssistantReply]) -> AssistantReply:

@@ -16,7 +16,7 @@ MAX_OWN_ITEM_COUNT = 200
 
 
 def save_item(edit: Edit, trip_id: UUID, item_id: UUID, request: SaveChecklistItemRequest) -> None:
-    def write(trip: Trip) -> None:
+    def write_item(trip: Trip) -> None:
         items = list_checklist_items(trip, repository.get_records(trip.id))
         current = next((item for item in items if item.id == item_id), None)
         if current is None and request.base_snapshot:
@@ -35,7 +35,7 @@ def save_item(edit: Edit, trip_id: UUID, item_id: UUID, request: SaveChecklistIt
         )
         repository.save_checklist_item(trip.id, item_id, merged)
 
-    edit_trip(edit, trip_id, write)
+    edit_trip(edit, trip_id, write_item)
 
 
 def delete_item(edit: Edit, trip_id: UUID, item_id: UUID) -> None:

@@ -29,7 +29,7 @@ def find_segment(trip: Trip, segment_id: UUID, records: BookingRecords) -> Segme
 def save_segment(edit: Edit, trip_id: UUID, segment_id: UUID, request: SaveSegmentRequest) -> bool:
     """Create, merge or replace, as `request.base_snapshot` selects. Return `hasConflict`."""
 
-    def write(trip: Trip) -> bool:
+    def write_segment(trip: Trip) -> bool:
         _check_content(request)
         records = repository.get_records(trip.id)
         current = find_segment(trip, segment_id, records)
@@ -46,7 +46,7 @@ def save_segment(edit: Edit, trip_id: UUID, segment_id: UUID, request: SaveSegme
         store_segment(trip, segment_id, content, records, has_left_route)
         return has_conflict
 
-    return edit_trip(edit, trip_id, write)
+    return edit_trip(edit, trip_id, write_segment)
 
 
 def delete_segment(edit: Edit, trip_id: UUID, segment_id: UUID) -> None:

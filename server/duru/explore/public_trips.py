@@ -91,7 +91,7 @@ def unlike_trip(trip_id: UUID, user_id: UUID) -> None:
 def copy_public_trip(edit: Edit, trip_id: UUID, request: CopyPublicTripRequest) -> None:
     """Copy only what is public: the title, the party type, the route and the guide places."""
 
-    def write() -> bool:
+    def write_copy() -> bool:
         source = _load_visible_trip(trip_id, edit.user_id)
         schedule = get_schedule(source.stops, source.start_date)
         stops_by_source_id = _copy_stops(source, schedule)
@@ -117,7 +117,7 @@ def copy_public_trip(edit: Edit, trip_id: UUID, request: CopyPublicTripRequest) 
         save_items(request.id, items)
         return False
 
-    run_once(edit, write)
+    run_once(edit, write_copy)
 
 
 def _load_visible_trip(trip_id: UUID, viewer_id: UUID | None) -> Trip:

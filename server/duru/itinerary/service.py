@@ -45,7 +45,7 @@ def get_item_contents(trip_id: UUID) -> dict[UUID, DayItemContent]:
 def save_day_item(edit: Edit, trip_id: UUID, item_id: UUID, request: SaveDayItemRequest) -> bool:
     """Create, merge or replace, as `request.base_snapshot` selects. Return `hasConflict`."""
 
-    def write(trip: Trip) -> bool:
+    def write_item(trip: Trip) -> bool:
         if request.place_id and not find_places([request.place_id]):
             raise InvalidInputError({"placeId": f"no place has id {request.place_id!r}"})
         current = _find_item_content(trip.id, item_id)
@@ -59,19 +59,19 @@ def save_day_item(edit: Edit, trip_id: UUID, item_id: UUID, request: SaveDayItem
         repository.save_items(trip.id, {item_id: item})
         return has_conflict
 
-    return edit_trip(edit, trip_id, write)
+    return edit_trip(edit, trip_id, write_item)
 
 
 def delete_day_item(
     edit: Edit, trip_id: UUID, item_id: UUID, snapshot: DayItemContent | None
 ) -> None:
-    def write(trip: Trip) -> None:
+    def write_deletion(trip: Trip) -> None:
         current = _find_item_content(trip.id, item_id)
         if current and snapshot:
             check_note_unchanged(snapshot.note, current.note)
         repository.delete_item(trip.id, item_id)
 
-    edit_trip(edit, trip_id, write)
+    edit_trip(edit, trip_id, write_deletion)
 
 
 def _build_day_items(trip: Trip, schedule: RouteSchedule, rows: list[dict]) -> list[DayItem]:

@@ -65,12 +65,12 @@ def replace_stays_with_night_trains(
     """Select each suitable night train, and take its night from the longer stay at its ends."""
     result = [stop.model_copy() for stop in stops]
     for origin, destination in pairwise(result):
-        donor = max(destination, origin, key=lambda stop: stop.nights)
-        if origin.outbound_connection_id or donor.nights <= profile.shortest_stay_nights:
+        longer_stop = max(destination, origin, key=lambda stop: stop.nights)
+        if origin.outbound_connection_id or longer_stop.nights <= profile.shortest_stay_nights:
             continue
         if leg := _find_night_train(period, origin.city_id, destination.city_id):
             origin.outbound_connection_id = leg.connection_id
-            donor.nights -= 1
+            longer_stop.nights -= 1
     return result
 
 

@@ -59,7 +59,7 @@ def copy_trip(edit: Edit, trip_id: UUID, request: CopyTripRequest) -> None:
     def get_copied_id(source_id: UUID) -> UUID:
         return uuid5(request.id, str(source_id))
 
-    def write() -> bool:
+    def write_copy() -> bool:
         source = get_trip(trip_id, edit.user_id)
         stops = tuple(
             stop.model_copy(update={"id": get_copied_id(stop.id)}) for stop in source.stops
@@ -78,4 +78,4 @@ def copy_trip(edit: Edit, trip_id: UUID, request: CopyTripRequest) -> None:
         save_items(request.id, items)
         return False
 
-    run_once(edit, write)
+    run_once(edit, write_copy)

@@ -31,7 +31,7 @@ def save_trip(edit: Edit, trip_id: UUID, request: SaveTripRequest) -> bool:
     """Create, merge or replace, as `request.base_snapshot` selects. Return `hasConflict`."""
     incoming, snapshot = request.get_content(), request.base_snapshot
 
-    def write() -> bool:
+    def write_trip() -> bool:
         if not isinstance(snapshot, TripInput) and repository.find_trip(trip_id) is None:
             check_start_date(incoming)
             create_trip(trip_id, edit.user_id, incoming)
@@ -43,7 +43,7 @@ def save_trip(edit: Edit, trip_id: UUID, request: SaveTripRequest) -> bool:
                 return _merge_content(trip, snapshot.get_content(), incoming)
             raise TripExistsError(f"baseSnapshot is empty, but trip {trip_id} exists.")
 
-    return run_once(edit, write)
+    return run_once(edit, write_trip)
 
 
 def create_trip(trip_id: UUID, owner_id: UUID, content: TripContent) -> None:

@@ -10,12 +10,12 @@ ACCOUNTS = HEADER + "007, Doyun@Example.com ,김도윤\n"
 
 @pytest.fixture
 def import_text(app, tmp_path):
-    def run(text, *options, encoding="utf-8"):
+    def import_text(text, *options, encoding="utf-8"):
         path = tmp_path / "accounts.csv"
         path.write_text(text, encoding=encoding)
         return app.test_cli_runner().invoke(args=["accounts", "import", str(path), *options])
 
-    return run
+    return import_text
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 import pytest
 
 from duru.assistant.matching.amounts import find_amount
-from tests.fixtures.assistant import ask
+from tests.fixtures.assistant import ask_assistant
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def test_amount_is_read_with_its_currency(text, expected):
     ],
 )
 def test_budget_is_compared_with_the_total(ai_user, trip, question, expected_start):
-    assert ask(ai_user, trip, question)["reply"]["text"].startswith(expected_start)
+    assert ask_assistant(ai_user, trip, question)["reply"]["text"].startswith(expected_start)
 
 
 @pytest.mark.parametrize(
@@ -51,4 +51,4 @@ def test_budget_is_compared_with_the_total(ai_user, trip, question, expected_sta
     ["Is 100,000 won a day enough?", "Is 1 million won enough for Paris?", "Is our budget enough?"],
 )
 def test_reply_has_no_verdict_without_a_budget_for_the_whole_trip(ai_user, trip, question):
-    assert ask(ai_user, trip, question)["reply"]["text"].startswith("My estimate")
+    assert ask_assistant(ai_user, trip, question)["reply"]["text"].startswith("My estimate")

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.fixtures.assistant import ask, count_ai_calls, export_records
+from tests.fixtures.assistant import ask_assistant, count_ai_calls, export_records
 
 
 def get_history(user, trip, **query):
@@ -47,7 +47,7 @@ def get_history(user, trip, **query):
     ],
 )
 def test_question_is_answered_from_the_trip(ai_user, trip, question, expected_text):
-    assert expected_text in ask(ai_user, trip, question)["reply"]["text"]
+    assert expected_text in ask_assistant(ai_user, trip, question)["reply"]["text"]
 
 
 @pytest.mark.parametrize(
@@ -73,7 +73,7 @@ def test_question_is_answered_from_the_trip(ai_user, trip, question, expected_te
     ],
 )
 def test_change_is_proposed_as_a_route(ai_user, trip, question, expected_route):
-    [proposal] = ask(ai_user, trip, question)["reply"]["proposals"]
+    [proposal] = ask_assistant(ai_user, trip, question)["reply"]["proposals"]
 
     stops = proposal["after"]["stops"]
     assert ", ".join(f"{stop['cityId']} {stop['nights']}" for stop in stops) == expected_route
@@ -89,7 +89,7 @@ def test_change_is_proposed_as_a_route(ai_user, trip, question, expected_route):
     ],
 )
 def test_requested_day_is_drafted(ai_user, trip, question, day_index):
-    [proposal] = ask(ai_user, trip, question)["reply"]["proposals"]
+    [proposal] = ask_assistant(ai_user, trip, question)["reply"]["proposals"]
 
     assert proposal["days"][0]["date"] == trip["itineraryDays"][day_index]["date"]
 
@@ -107,33 +107,33 @@ def test_requested_day_is_drafted(ai_user, trip, question, day_index):
     ],
 )
 def test_reply_admits_what_it_does_not_know(ai_user, trip, question, expected_text):
-    assert expected_text in ask(ai_user, trip, question)["reply"]["text"]
+    assert expected_text in ask_assistant(ai_user, trip, question)["reply"]["text"]
 
 
 def test_date_outside_the_trip_drafts_no_other_day(ai_user, trip):
     day = date.fromisoformat(trip["startDate"]) + timedelta(days=40)
 
-    reply = ask(ai_user, trip, f"Make a schedule for {day.day} {day:%B}")["reply"]
+    reply = ask_assistant(ai_user, trip, f"Make a schedule for {day.day} {day:%B}")["reply"]
 
     assert "Pick a day" in reply["text"]
 
 
 def test_replacement_card_names_the_removed_city(ai_user, trip):
-    [proposal] = ask(ai_user, trip, "Swap Rome for Barcelona")["reply"]["proposals"]
+    [proposal] = ask_assistant(ai_user, trip, "Swap Rome for Barcelona")["reply"]["proposals"]
 
     assert proposal["title"] == "Replace Rome with Barcelona for 3 nights"
 
 
 def test_follow_up_repeats_the_question_for_another_city(ai_user, trip):
-    ask(ai_user, trip, "Where can we eat in Paris?")
+    ask_assistant(ai_user, trip, "Where can we eat in Paris?")
 
-    places = ask(ai_user, trip, "And Rome?")["reply"]["places"]
+    places = ask_assistant(ai_user, trip, "And Rome?")["reply"]["places"]
 
     assert {(place["cityId"], place["theme"]) for place in places} == {("rome", "food")}
 
 
 def test_proposal_changes_nothing_until_it_is_saved(ai_user, trip):
-    [proposal] = ask(ai_user, trip, "Add Florence")["reply"]["proposals"]
+    [proposal] = ask_assistant(ai_user, trip, "Add Florence")["reply"]["proposals"]
     path = f"/trips/{trip['id']}"
 
     assert ai_user.client.get(path).json["version"] == trip["version"]
@@ -144,7 +144,7 @@ def test_viewer_gets_no_proposal(user, trip, add_member, grant_pack):
     viewer = add_member(user, trip, "viewer")
     grant_pack(viewer, "aiSelf")
 
-    assert ask(viewer, trip, "Add Florence")["reply"]["proposals"] == []
+    assert ask_assistant(viewer, trip, "Add Florence")["reply"]["proposals"] == []
 
 
 def test_owners_pack_does_not_unlock_a_companion(ai_user, trip, editor):
@@ -154,7 +154,7 @@ def test_owners_pack_does_not_unlock_a_companion(ai_user, trip, editor):
 def test_chat_is_hidden_from_other_members(ai_user, trip, editor, connect_socket):
     socket = connect_socket(editor.token)
 
-    ask(ai_user, trip, "Do I need a visa?")
+    ask_assistant(ai_user, trip, "Do I need a visa?")
 
     assert get_history(editor, trip)["exchanges"] == []
     assert export_records(editor)["aiCalls"] == []
@@ -162,7 +162,7 @@ def test_chat_is_hidden_from_other_members(ai_user, trip, editor, connect_socket
 
 
 def test_chat_is_hidden_from_the_planner(ai_user, trip, planner):
-    exchange = ask(ai_user, trip, "Do I need a visa?")
+    exchange = ask_assistant(ai_user, trip, "Do I need a visa?")
 
     assert get_history(planner, trip)["exchanges"] == []
     assert planner.client.get(f"/chat/{exchange['id']}").status_code == 404
@@ -170,7 +170,7 @@ def test_chat_is_hidden_from_the_planner(ai_user, trip, planner):
 
 def test_id_of_another_users_question_is_refused(ai_user, trip, editor, grant_pack):
     grant_pack(editor, "aiSelf")
-    body = {"tripId": trip["id"], "text": "Hi", "id": ask(ai_user, trip, "Visa?")["id"]}
+    body = {"tripId": trip["id"], "text": "Hi", "id": ask_assistant(ai_user, trip, "Visa?")["id"]}
 
     assert editor.client.post("/chat", json=body).status_code == 409
 
@@ -178,13 +178,15 @@ def test_id_of_another_users_question_is_refused(ai_user, trip, editor, grant_pa
 def test_repeated_id_makes_one_call(ai_user, trip):
     call_id = str(uuid4())
 
-    assert ask(ai_user, trip, "Visa?", id=call_id) == ask(ai_user, trip, "Visa?", id=call_id)
+    assert ask_assistant(ai_user, trip, "Visa?", id=call_id) == ask_assistant(
+        ai_user, trip, "Visa?", id=call_id
+    )
     assert count_ai_calls(ai_user) == 1
 
 
 def test_daily_limit_refuses_the_next_question(ai_user, trip, monkeypatch):
     monkeypatch.setattr("duru.billing.usage.MAX_DAILY_AI_CALLS", 1)
-    ask(ai_user, trip, "Visa?")
+    ask_assistant(ai_user, trip, "Visa?")
 
     response = ai_user.client.post("/chat", json={"tripId": trip["id"], "text": "Visa?"})
 
@@ -201,7 +203,7 @@ def test_invalid_text_is_refused(ai_user, trip, text):
 def test_history_pages_from_the_newest(ai_user, trip, monkeypatch):
     monkeypatch.setattr("duru.assistant.service.PAGE_SIZE", 2)
     for text in "123":
-        ask(ai_user, trip, text)
+        ask_assistant(ai_user, trip, text)
 
     first = get_history(ai_user, trip)
     second = get_history(ai_user, trip, cursor=first["nextCursor"])
@@ -211,7 +213,7 @@ def test_history_pages_from_the_newest(ai_user, trip, monkeypatch):
 
 
 def test_cleared_chat_is_empty(ai_user, trip):
-    ask(ai_user, trip, "Visa?")
+    ask_assistant(ai_user, trip, "Visa?")
 
     ai_user.client.delete(f"/trips/{trip['id']}/assistant-chat")
 
@@ -219,13 +221,13 @@ def test_cleared_chat_is_empty(ai_user, trip):
 
 
 def test_export_holds_the_users_questions(ai_user, trip):
-    ask(ai_user, trip, "Visa?")
+    ask_assistant(ai_user, trip, "Visa?")
 
     assert [call["request"]["text"] for call in export_records(ai_user)["aiCalls"]] == ["Visa?"]
 
 
 def test_reported_answer_is_mailed_to_support(ai_user, trip, settings, mail_sink):
-    exchange = ask(ai_user, trip, "Do I need a visa?")
+    exchange = ask_assistant(ai_user, trip, "Do I need a visa?")
 
     ai_user.client.post(f"/chat/{exchange['id']}/report")
 

@@ -9,7 +9,7 @@ from pydantic import SecretStr
 from werkzeug.serving import make_server
 
 from duru.assistant.language_model import MAX_ROUND_COUNT
-from tests.fixtures.assistant import ask, count_ai_calls
+from tests.fixtures.assistant import ask_assistant, count_ai_calls
 
 
 class MockModel:
@@ -57,7 +57,7 @@ def model(settings):
 def test_model_words_the_answer_and_the_tool_supplies_the_card(ai_user, trip, model):
     model.responses = [build_tool_call("add_city", '{"city": "피렌체"}'), build_answer("Try this.")]
 
-    reply = ask(ai_user, trip, "More Renaissance, please")["reply"]
+    reply = ask_assistant(ai_user, trip, "More Renaissance, please")["reply"]
 
     assert reply["text"] == "Try this."
     assert "florence" in [stop["cityId"] for stop in reply["proposals"][0]["after"]["stops"]]
@@ -67,9 +67,9 @@ def test_model_words_the_answer_and_the_tool_supplies_the_card(ai_user, trip, mo
 def test_request_holds_the_key_and_the_history(ai_user, trip, model, settings):
     settings.llm_api_key = SecretStr("secret")
     model.responses = [build_answer("Hello.")]
-    ask(ai_user, trip, "Hi")
+    ask_assistant(ai_user, trip, "Hi")
 
-    ask(ai_user, trip, "Again")
+    ask_assistant(ai_user, trip, "Again")
 
     sent = model.requests[-1]
     assert sent["authorization"] == "Bearer secret"
@@ -80,7 +80,7 @@ def test_notes_are_not_sent_to_the_model(ai_user, trip, model, create_day_item):
     create_day_item(ai_user, trip, dayOffset=1, note="Door code 4471#")
     model.responses = [build_tool_call("draft_day", '{"day_number": 2}'), build_answer("Done.")]
 
-    ask(ai_user, trip, "Plan day 2")
+    ask_assistant(ai_user, trip, "Plan day 2")
 
     assert "Door code" not in json.dumps(model.requests)
 
@@ -98,7 +98,7 @@ def test_notes_are_not_sent_to_the_model(ai_user, trip, model, create_day_item):
 def test_malformed_call_is_returned_to_the_model(ai_user, trip, model, name, arguments):
     model.responses = [build_tool_call(name, arguments), build_answer("Sorry.")]
 
-    assert ask(ai_user, trip, "Hi")["reply"]["proposals"] == []
+    assert ask_assistant(ai_user, trip, "Hi")["reply"]["proposals"] == []
     assert "error" in model.get_last_tool_result()
 
 
@@ -106,7 +106,7 @@ def test_louvre_on_a_day_in_rome_is_rejected(ai_user, trip, model):
     arguments = '{"day_number": 7, "places": ["Louvre"]}'
     model.responses = [build_tool_call("draft_day", arguments), build_answer("Done.")]
 
-    assert ask(ai_user, trip, "Plan day 7")["reply"]["proposals"] == []
+    assert ask_assistant(ai_user, trip, "Plan day 7")["reply"]["proposals"] == []
     assert "isn't in Rome" in model.get_last_tool_result()["error"]
 
 
@@ -115,7 +115,7 @@ def test_tools_have_only_the_callers_rights(user, trip, model, add_member, grant
     grant_pack(viewer, "aiSelf")
     model.responses = [build_tool_call("remove_city", '{"city": "Rome"}'), build_answer("Done.")]
 
-    assert ask(viewer, trip, "Remove Rome")["reply"]["proposals"] == []
+    assert ask_assistant(viewer, trip, "Remove Rome")["reply"]["proposals"] == []
 
 
 @pytest.mark.parametrize(
@@ -127,20 +127,20 @@ def test_failed_call_does_not_count(ai_user, trip, model, settings, response):
     settings.llm_timeout_seconds = 0.3
     model.responses = [response]
 
-    assert ask(ai_user, trip, "Hi")["status"] == "failed"
+    assert ask_assistant(ai_user, trip, "Hi")["status"] == "failed"
     assert count_ai_calls(ai_user) == 0
 
 
 def test_endless_tool_loop_is_stopped(ai_user, trip, model):
     model.responses = [build_tool_call("check_pace")]
 
-    assert ask(ai_user, trip, "Hi")["status"] == "failed"
+    assert ask_assistant(ai_user, trip, "Hi")["status"] == "failed"
     assert len(model.requests) == MAX_ROUND_COUNT
 
 
 def test_failed_question_is_retried_under_its_id(ai_user, trip, model):
     model.responses = [({}, 429), build_answer("Hello.")]
-    failed = ask(ai_user, trip, "Hi")
+    failed = ask_assistant(ai_user, trip, "Hi")
 
-    assert ask(ai_user, trip, "Hi", id=failed["id"])["reply"]["text"] == "Hello."
+    assert ask_assistant(ai_user, trip, "Hi", id=failed["id"])["reply"]["text"] == "Hello."
     assert count_ai_calls(ai_user) == 1

@@ -26,31 +26,31 @@ def store(request):
 
 @pytest.fixture
 def buy_product(mock_stores, user):
-    def buy(product_id="duru.self.month", **changes):
+    def buy_product(product_id="duru.self.month", **changes):
         purchase_id = str(1000 + len(mock_stores.purchases))
         purchase = MockPurchase(purchase_id, product_id, str(user.id), NOW, MONTH_END)
         mock_stores.purchases[purchase_id] = replace(purchase, **changes)
         return mock_stores.purchases[purchase_id]
 
-    return buy
+    return buy_product
 
 
 @pytest.fixture
 def submit_purchase(store, user):
-    def submit(purchase, caller=user):
+    def submit_purchase(purchase, caller=user):
         body = {"store": store, "productId": purchase.product_id, "purchaseId": purchase.id}
         return caller.client.post("/purchases", json=body)
 
-    return submit
+    return submit_purchase
 
 
 @pytest.fixture
 def notify_server(store, client):
-    def notify(purchase):
+    def notify_server(purchase):
         path, body = build_notification(store, purchase)
         assert client.post(path, json=body).status_code == 204
 
-    return notify
+    return notify_server
 
 
 @pytest.fixture

@@ -19,28 +19,28 @@ from duru.core.errors import DomainError, PackRequiredError
 
 @pytest.fixture
 def run_transaction(app):
-    def run(function, *arguments, **options):
+    def run_transaction(function, *arguments, **options):
         with app.app_context():
             result = function(*arguments, **options)
             db.session.commit()
             return result
 
-    return run
+    return run_transaction
 
 
 @pytest.fixture
 def attempt_free_quote(user, run_transaction):
-    def attempt(is_ready):
+    def attempt_free_quote(is_ready):
         quote_id = uuid4()
         run_transaction(reserve_quote, user.id, quote_id)
         run_transaction(settle_free_quote, user.id, quote_id, is_ready=is_ready)
 
-    return attempt
+    return attempt_free_quote
 
 
 @pytest.fixture
 def count_successes(run_transaction):
-    def count(call_count, function):
+    def count_successes(call_count, function):
         def is_successful(_index):
             try:
                 run_transaction(function)
@@ -51,7 +51,7 @@ def count_successes(run_transaction):
         with ThreadPoolExecutor(10) as executor:
             return sum(executor.map(is_successful, range(call_count)))
 
-    return count
+    return count_successes
 
 
 def test_missing_pack_answers_402_with_the_required_pack(user, run_transaction):

@@ -14,7 +14,7 @@ LINE = build_line("1", "AB")
 def find_problem(tmp_path):
     """Returns the only problem of a catalog with city `a` and the given transit file."""
 
-    def find(transit):
+    def find_problem(transit):
         contents = {
             "cities/fr/a.yaml": build_city("a"),
             "airports.yaml": [build_airport("AAA", "a")],
@@ -28,7 +28,7 @@ def find_problem(tmp_path):
         (problem,) = raised.value.problems
         return problem
 
-    return find
+    return find_problem
 
 
 def test_unknown_stop_names_its_file_and_line(find_problem):

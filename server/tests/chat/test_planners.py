@@ -30,12 +30,12 @@ def run_command(app):
 
 @pytest.fixture
 def create_consultation(create_trip, user):
-    def create(**fields):
+    def create_consultation(**fields):
         trip = create_trip(user, **fields)
         request_planner(user, trip)
         return trip
 
-    return create
+    return create_consultation
 
 
 def test_request_makes_a_consultation_trip(user, trip, planner):

@@ -19,22 +19,22 @@ class SampleRow(BaseModel):
 
 @pytest.fixture
 def read_text(tmp_path):
-    def read(text, saved_encoding="utf-8", encoding="utf-8-sig", **value_format):
+    def read_text(text, saved_encoding="utf-8", encoding="utf-8-sig", **value_format):
         path = tmp_path / "rows.csv"
         path.write_bytes(text.encode(saved_encoding))
         source = CsvSource(path, encoding, ValueFormat(**value_format))
         return [row for _, row in read_rows(source, SampleRow)]
 
-    return read
+    return read_text
 
 
 @pytest.fixture
 def read_cell(read_text):
-    def read(column, text, **value_format):
+    def read_cell(column, text, **value_format):
         rows = read_text(f"city_name;nights;{column}\nRome;3;{text}\n", **value_format)
         return getattr(rows[0], column)
 
-    return read
+    return read_cell
 
 
 @pytest.mark.parametrize(

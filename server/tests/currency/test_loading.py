@@ -14,11 +14,11 @@ from duru.currency.tasks import refresh_rates
 
 @pytest.fixture
 def read_rates(app):
-    def read():
+    def read_rates():
         with app.app_context():
             return get_rates()
 
-    return read
+    return read_rates
 
 
 def test_loaded_rates_replace_the_bundled_ones(load_rates, read_rates):

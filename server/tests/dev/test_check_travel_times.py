@@ -11,13 +11,13 @@ def bundled_catalog():
 
 @pytest.fixture
 def compare_row(bundled_catalog, tmp_path):
-    def compare(row):
+    def compare_row(row):
         csv_path = tmp_path / "travel_times.csv"
         header = "origin,destination,mode,duration_minutes,source"
         csv_path.write_text(f"{header}\n{row}\n", encoding="utf-8")
         return list(compare_train_times(bundled_catalog, csv_path))
 
-    return compare
+    return compare_row
 
 
 def test_names_match_without_diacritics(compare_row):

@@ -52,11 +52,11 @@ def test_blocked_authors_trips_leave_the_feed(reader, public_trip):
 
 
 def test_bystanders_block_hides_the_comment_only_from_them(client, create_user, public_trip, spam):
-    bystander = create_user()
+    other_user = create_user()
 
-    bystander.client.post("/blocks", json=spam)
+    other_user.client.post("/blocks", json=spam)
 
-    assert list_threads(bystander.client, public_trip) == []
+    assert list_threads(other_user.client, public_trip) == []
     assert len(list_threads(client, public_trip)) == 1
 
 

@@ -10,8 +10,8 @@ from duru.trips.repository import find_trip
 def get_html(app):
     """`get_html(trip, "ko")` returns the guidebook before its layout."""
 
-    def get(trip, language="en"):
+    def get_html(trip, language="en"):
         with app.app_context():
             return render_html(find_trip(UUID(trip["id"])), language)
 
-    return get
+    return get_html

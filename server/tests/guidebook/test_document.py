@@ -41,11 +41,11 @@ def process_timezone(request):
 def get_text(get_html):
     """`get_text(trip, "day-2")` returns the text of the section or table with that id."""
 
-    def get(trip, element_id, language="en"):
+    def get_text(trip, element_id, language="en"):
         pattern = rf'<(section|table)[^>]* id="{element_id}">.*?</\1>'
         return Markup(re.search(pattern, get_html(trip, language), re.DOTALL)[0]).striptags()
 
-    return get
+    return get_text
 
 
 def assert_order(text, *parts):

@@ -33,12 +33,12 @@ def extract_pages(content):
 def download_pdf(user, grant_pack):
     grant_pack(user)
 
-    def download(trip, language="en"):
+    def download_pdf(trip, language="en"):
         path = f"/trips/{trip['id']}/guidebook.pdf?language={language}"
         assert user.client.get(path).status_code == 202
         return user.client.get(path, buffered=True).data
 
-    return download
+    return download_pdf
 
 
 @pytest.fixture

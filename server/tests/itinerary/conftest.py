@@ -20,8 +20,8 @@ def may_trip(clock, user, create_trip):
 def add_item(user, may_trip, create_day_item):
     """`add_item(placeId=...)` adds an item, by default to Monday in Paris, and returns its id."""
 
-    def add(stop_index=0, **fields):
+    def add_item(stop_index=0, **fields):
         day = {"stopId": may_trip["stops"][stop_index]["id"], "dayOffset": 1}
         return create_day_item(user, may_trip, **day | fields)["id"]
 
-    return add
+    return add_item

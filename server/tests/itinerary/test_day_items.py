@@ -12,7 +12,7 @@ def get_path(trip, item):
     return f"/trips/{trip['id']}/day-items/{item['id']}"
 
 
-def save(user, trip, snapshot, **changes):
+def save_item(user, trip, snapshot, **changes):
     body = snapshot | changes | {"baseSnapshot": snapshot}
     return user.client.put(get_path(trip, snapshot), json=body)
 
@@ -74,7 +74,7 @@ def test_fractional_order_inserts_between_two_items(user, trip, create_day_item)
 def test_item_moved_without_an_order_joins_the_end_of_its_day(user, trip, item, create_day_item):
     create_day_item(user, trip, stopId=item["stopId"], dayOffset=2, order=5)
 
-    assert save(user, trip, item, dayOffset=2, order=None).json["order"] == 6
+    assert save_item(user, trip, item, dayOffset=2, order=None).json["order"] == 6
 
 
 def test_two_items_for_one_place_both_show(user, trip, create_day_item, retired_place):
@@ -113,43 +113,43 @@ def test_item_is_unscheduled_when_its_day_disappears(user, trip, item):
 def test_item_of_a_stop_that_a_companion_removed_stays_writable(user, trip, item, editor):
     change_trip(editor, trip, stops=trip["stops"][:2])
 
-    saved = save(user, trip, item, note="My text").json
+    saved = save_item(user, trip, item, note="My text").json
 
     assert (saved["note"], saved["date"], saved["stopId"]) == ("My text", None, item["stopId"])
 
 
 def test_concurrent_note_additions_both_survive(user, trip, item, editor):
-    save(user, trip, item, note="a\nb\nmine")
+    save_item(user, trip, item, note="a\nb\nmine")
 
-    assert save(editor, trip, item, note="a\nb\ntheirs").json["note"] == "a\nb\nmine\ntheirs"
+    assert save_item(editor, trip, item, note="a\nb\ntheirs").json["note"] == "a\nb\nmine\ntheirs"
 
 
 def test_move_and_note_edit_both_survive(user, trip, item, editor):
-    save(user, trip, item, dayOffset=2)
+    save_item(user, trip, item, dayOffset=2)
 
-    saved = save(editor, trip, item, note="new").json
+    saved = save_item(editor, trip, item, note="new").json
 
     assert (saved["dayOffset"], saved["note"], saved["hasConflict"]) == (2, "new", False)
 
 
 def test_stop_and_day_offset_merge_as_one_field(user, trip, item, editor):
-    save(user, trip, item, stopId=trip["stops"][0]["id"])
+    save_item(user, trip, item, stopId=trip["stops"][0]["id"])
 
-    saved = save(editor, trip, item, dayOffset=3).json
+    saved = save_item(editor, trip, item, dayOffset=3).json
 
     assert (saved["stopId"], saved["dayOffset"], saved["hasConflict"]) == (item["stopId"], 3, True)
 
 
 def test_deleting_lines_of_a_changed_note_is_refused(user, trip, item, editor):
-    save(user, trip, item, note="a\nb\nc")
+    save_item(user, trip, item, note="a\nb\nc")
 
-    response = save(editor, trip, item, note="a")
+    response = save_item(editor, trip, item, note="a")
 
     assert (response.status_code, response.json["code"]) == (409, "note_changed")
 
 
 def test_deleting_an_item_whose_note_changed_is_refused(user, trip, item, editor):
-    save(user, trip, item, note="Door code 1234")
+    save_item(user, trip, item, note="Door code 1234")
 
     response = editor.client.delete(get_path(trip, item), json={"baseSnapshot": item})
 
@@ -164,13 +164,13 @@ def test_deletion_needs_no_body(user, trip, item):
 def test_non_empty_snapshot_never_creates(user, trip, item):
     user.client.delete(get_path(trip, item))
 
-    response = save(user, trip, item, note="new")
+    response = save_item(user, trip, item, note="new")
 
     assert (response.status_code, response.json["code"]) == (409, "item_deleted")
 
 
 def test_recreating_an_item_that_still_exists_keeps_both_notes(user, trip, item):
-    save(user, trip, item, note="a\nb\nc")
+    save_item(user, trip, item, note="a\nb\nc")
 
     response = user.client.put(get_path(trip, item), json=item | {"baseSnapshot": {}})
 
@@ -178,9 +178,9 @@ def test_recreating_an_item_that_still_exists_keeps_both_notes(user, trip, item)
 
 
 def test_merged_note_over_the_limit_is_refused(user, trip, item, editor):
-    save(user, trip, item, note="x" * 3000)
+    save_item(user, trip, item, note="x" * 3000)
 
-    assert save(editor, trip, item, note="y" * 3000).status_code == 409
+    assert save_item(editor, trip, item, note="y" * 3000).status_code == 409
 
 
 def test_lost_creation_response_gives_one_item_with_the_final_text(user, trip):
@@ -189,7 +189,7 @@ def test_lost_creation_response_gives_one_item_with_the_final_text(user, trip):
 
     user.client.put(get_path(trip, item), **creation)
     user.client.put(get_path(trip, item), **creation)
-    save(user, trip, item, note="final")
+    save_item(user, trip, item, note="final")
 
     assert [item["note"] for item in list_items(user, trip)] == ["final"]
 
@@ -226,7 +226,7 @@ def test_item_id_of_another_trip_does_not_reach_that_trip(
     ],
 )
 def test_invalid_item_is_refused_by_field(user, trip, item, fields, expected_field):
-    response = save(user, trip, item, **fields)
+    response = save_item(user, trip, item, **fields)
 
     assert (response.status_code, list(response.json["fields"])) == (422, [expected_field])
 

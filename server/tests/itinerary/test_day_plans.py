@@ -10,11 +10,11 @@ NOTRE_DAME = "paris.notre-dame-de-paris"
 
 @pytest.fixture
 def get_day(user, may_trip):
-    def get(day_of_may):
+    def get_day(day_of_may):
         days = user.client.get(f"/trips/{may_trip['id']}").json["itineraryDays"]
         return next(day for day in days if day["date"] == f"2027-05-{day_of_may:02}")
 
-    return get
+    return get_day
 
 
 def list_leg_ends(stop_day):

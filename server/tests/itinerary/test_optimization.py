@@ -5,11 +5,11 @@ import pytest
 def add_spot(add_item):
     """Adds an own place `position` steps of about 370 m along one parallel."""
 
-    def add(position, **fields):
+    def add_spot(position, **fields):
         place = {"name": "Spot", "lat": 48.86, "lng": 2.33 + position * 0.005}
         return add_item(ownPlace=place, **fields)
 
-    return add
+    return add_spot
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ def notify_user(app, user, trip, create_user):
     """`notify_user("comment", "Hello")` notifies `user` of an action of Hyun on `trip`."""
     actor = create_user(display_name="Hyun")
 
-    def notify(kind, text=""):
+    def notify_user(kind, text=""):
         with app.app_context():
             create_notification(
                 kind,
@@ -23,4 +23,4 @@ def notify_user(app, user, trip, create_user):
             )
             db.session.commit()
 
-    return notify
+    return notify_user

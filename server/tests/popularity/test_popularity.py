@@ -10,7 +10,7 @@ def get_paris_popularity(client):
     return client.get("/cities/paris/popularity").json
 
 
-def recommend(client, cities, days):
+def recommend_route(client, cities, days):
     start_date = str(get_today() + timedelta(days=100))
     body = {"cities": cities, "companions": "couple", "startDate": start_date, "days": days}
     return client.post("/recommend", json=body).json
@@ -95,16 +95,19 @@ def test_unknown_city_is_not_found(client):
 
 
 def test_imported_history_changes_the_recommended_nights(client, import_trips):
-    nights_before = get_nights(recommend(client, ["paris", "interlaken"], 10), "interlaken")
+    nights_before = get_nights(recommend_route(client, ["paris", "interlaken"], 10), "interlaken")
 
     import_trips(20, {"paris": 2, "interlaken": 7})
 
-    assert get_nights(recommend(client, ["paris", "interlaken"], 10), "interlaken") > nights_before
+    assert (
+        get_nights(recommend_route(client, ["paris", "interlaken"], 10), "interlaken")
+        > nights_before
+    )
 
 
 def test_imported_history_changes_the_suggested_city(client, import_trips):
-    assert recommend(client, ["paris"], 10)["suggestedCities"][0]["cityId"] != "reims"
+    assert recommend_route(client, ["paris"], 10)["suggestedCities"][0]["cityId"] != "reims"
 
     import_trips(20, {"paris": 3, "reims": 2})
 
-    assert recommend(client, ["paris"], 10)["suggestedCities"][0]["cityId"] == "reims"
+    assert recommend_route(client, ["paris"], 10)["suggestedCities"][0]["cityId"] == "reims"

@@ -24,7 +24,7 @@ def dev_prices(app, monkeypatch):
 def price_stops(app, catalog):
     """`price_stops(("paris", 3), ("rome", 2), ages=(30,))` prices a route with the models."""
 
-    def price(*stops, ages=(30, 30), start_date=date(2027, 5, 9), today=date(2027, 1, 10)):
+    def price_stops(*stops, ages=(30, 30), start_date=date(2027, 5, 9), today=date(2027, 1, 10)):
         route = QuoteRoute(
             start_date=start_date,
             days=60,
@@ -42,16 +42,16 @@ def price_stops(app, catalog):
         with app.app_context():
             return price_route(PricingContext(catalog, route, RATES, today), ImportedPrices())
 
-    return price
+    return price_stops
 
 
 @pytest.fixture
 def import_prices(app, tmp_path):
     """`import_prices("import-fares", header, row, ...)` returns the command's output."""
 
-    def run(command, *lines):
+    def import_prices(command, *lines):
         path = tmp_path / "prices.csv"
         path.write_text("\n".join(lines))
         return app.test_cli_runner().invoke(args=["quotes", command, str(path)]).output
 
-    return run
+    return import_prices

@@ -101,7 +101,7 @@ def test_ride_from_the_airport_city_is_priced_with_the_flight(price_stops):
 
 
 @pytest.mark.parametrize(
-    ("cheaper", "dearer"),
+    ("cheaper", "costlier"),
     [
         ({"start_date": date(2027, 11, 9)}, {"start_date": date(2027, 7, 13)}),
         ({"start_date": date(2027, 5, 11)}, {"start_date": date(2027, 5, 14)}),
@@ -109,14 +109,14 @@ def test_ride_from_the_airport_city_is_priced_with_the_flight(price_stops):
     ],
     ids=["season", "weekday", "lead time"],
 )
-def test_flight_stay_and_train_prices_vary_with_the_date(price_stops, cheaper, dearer):
+def test_flight_stay_and_train_prices_vary_with_the_date(price_stops, cheaper, costlier):
     def list_prices(arguments):
         content = price_stops(("paris", 2), ("london", 0), **arguments)
         return [
             offers[0].total_krw for offers in (content.flights, content.stays, content.leg_links)
         ]
 
-    pairs = zip(list_prices(cheaper), list_prices(dearer), strict=True)
+    pairs = zip(list_prices(cheaper), list_prices(costlier), strict=True)
     assert all(low < high for low, high in pairs)
 
 

@@ -6,7 +6,7 @@ def post_route(client, path, city_ids, **fields):
     return client.post(f"/routes/{path}", json={"stops": stops, "startDate": "2027-05-09"} | fields)
 
 
-def optimize(client, city_ids, **fields):
+def optimize_route(client, city_ids, **fields):
     order = post_route(client, "optimization", city_ids, **fields).json["order"]
     return [city_ids[index] for index in order]
 
@@ -60,7 +60,7 @@ def test_second_visit_is_not_inserted_beside_the_first(client):
 
 
 def test_optimization_removes_a_zigzag(client):
-    order = optimize(client, ["milan", "florence", "bologna", "rome"], isFirstFixed=True)
+    order = optimize_route(client, ["milan", "florence", "bologna", "rome"], isFirstFixed=True)
 
     assert order == ["milan", "bologna", "florence", "rome"]
 
@@ -68,13 +68,13 @@ def test_optimization_removes_a_zigzag(client):
 def test_optimization_keeps_both_fixed_ends(client):
     city_ids = ["florence", "naples", "milan", "venice", "rome"]
 
-    order = optimize(client, city_ids, isFirstFixed=True, isLastFixed=True)
+    order = optimize_route(client, city_ids, isFirstFixed=True, isLastFixed=True)
 
     assert (order[0], order[-1]) == ("florence", "rome")
 
 
 def test_optimal_order_is_kept_and_saves_nothing(client):
-    city_ids = optimize(client, ["milan", "rome", "florence", "naples"])
+    city_ids = optimize_route(client, ["milan", "rome", "florence", "naples"])
 
     result = post_route(client, "optimization", city_ids).json
 
@@ -82,7 +82,7 @@ def test_optimal_order_is_kept_and_saves_nothing(client):
 
 
 def test_optimization_keeps_two_visits_of_a_city_apart(client):
-    order = optimize(client, ["munich", "vienna", "salzburg", "munich", "budapest"])
+    order = optimize_route(client, ["munich", "vienna", "salzburg", "munich", "budapest"])
 
     assert "munich,munich" not in ",".join(order)
 

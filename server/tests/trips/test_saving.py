@@ -10,13 +10,13 @@ from duru.trips import service
 from tests.fixtures.trips import build_stop, build_trip_body
 
 
-def save(user, snapshot, key=None, **changes):
+def save_trip(user, snapshot, key=None, **changes):
     body = snapshot | changes | {"baseSnapshot": snapshot}
     headers = {"Idempotency-Key": key or str(uuid4())}
     return user.client.put(f"/trips/{snapshot['id']}", json=body, headers=headers)
 
 
-def read(user, trip):
+def read_trip(user, trip):
     return user.client.get(f"/trips/{trip['id']}").json
 
 
@@ -57,7 +57,7 @@ def test_save_without_a_snapshot_replaces_the_trip(user, trip):
 def test_non_empty_snapshot_never_creates(user, trip):
     user.client.delete(f"/trips/{trip['id']}")
 
-    assert save(user, trip, title="Back").status_code == 404
+    assert save_trip(user, trip, title="Back").status_code == 404
 
 
 def test_empty_snapshot_never_overwrites(user, trip):
@@ -69,80 +69,82 @@ def test_empty_snapshot_never_overwrites(user, trip):
 
 
 def test_companions_edits_of_different_stops_both_survive(user, trip, editor):
-    save(user, trip, stops=set_nights(trip, 0, 2))
+    save_trip(user, trip, stops=set_nights(trip, 0, 2))
 
-    saved = save(editor, trip, stops=set_nights(trip, 2, 4)).json
+    saved = save_trip(editor, trip, stops=set_nights(trip, 2, 4)).json
 
     assert (list_nights(saved), saved["hasConflict"]) == ([2, 2, 4], False)
 
 
 def test_last_write_to_a_stop_wins_and_reports_the_conflict(user, trip, editor):
-    save(user, trip, stops=set_nights(trip, 0, 2))
+    save_trip(user, trip, stops=set_nights(trip, 0, 2))
 
-    saved = save(editor, trip, stops=set_nights(trip, 0, 1)).json
+    saved = save_trip(editor, trip, stops=set_nights(trip, 0, 1)).json
 
     assert (list_nights(saved), saved["hasConflict"]) == ([1, 2, 3], True)
 
 
 def test_second_added_night_is_refused_when_only_one_fits(user, trip, editor):
-    save(user, trip, stops=set_nights(trip, 0, 4))
+    save_trip(user, trip, stops=set_nights(trip, 0, 4))
 
-    response = save(editor, trip, title="Renamed", stops=set_nights(trip, 2, 4))
+    response = save_trip(editor, trip, title="Renamed", stops=set_nights(trip, 2, 4))
 
     assert (response.status_code, response.json["code"]) == (409, "merge_conflict")
-    current = read(user, trip)
+    current = read_trip(user, trip)
     assert (current["title"], list_nights(current)) == (trip["title"], [4, 2, 3])
 
 
 def test_concurrent_removals_cannot_empty_the_route(user, trip, editor):
-    save(user, trip, stops=trip["stops"][:1])
+    save_trip(user, trip, stops=trip["stops"][:1])
 
-    assert save(editor, trip, stops=trip["stops"][1:]).status_code == 409
+    assert save_trip(editor, trip, stops=trip["stops"][1:]).status_code == 409
 
 
 def test_simultaneous_additions_all_survive(user, trip):
     cities = ["prague", "vienna", "venice", "florence"]
 
     def add_day_visit(city_id):
-        return save(user, trip, days=20, stops=[*trip["stops"], build_stop(city_id, 0)])
+        return save_trip(user, trip, days=20, stops=[*trip["stops"], build_stop(city_id, 0)])
 
     with ThreadPoolExecutor() as pool:
         list(pool.map(add_day_visit, cities))
 
-    assert {stop["cityId"] for stop in read(user, trip)["stops"]} >= set(cities)
+    assert {stop["cityId"] for stop in read_trip(user, trip)["stops"]} >= set(cities)
 
 
 def test_replay_returns_current_data_without_writing(user, trip):
-    save(user, trip, key="first", title="First")
-    latest = save(user, trip, title="Second").json
+    save_trip(user, trip, key="first", title="First")
+    latest = save_trip(user, trip, title="Second").json
 
-    replayed = save(user, trip, key="first", title="First").json
+    replayed = save_trip(user, trip, key="first", title="First").json
 
     assert (replayed["title"], replayed["version"]) == ("Second", latest["version"])
 
 
 def test_simultaneous_requests_with_one_key_apply_once(user, trip):
     with ThreadPoolExecutor() as pool:
-        responses = list(pool.map(lambda _: save(user, trip, key="one", title="New"), range(4)))
+        responses = list(
+            pool.map(lambda _: save_trip(user, trip, key="one", title="New"), range(4))
+        )
 
     assert {response.json["version"] for response in responses} == {trip["version"] + 1}
 
 
 def test_replay_repeats_a_refusal_even_if_the_edit_would_now_fit(user, trip, editor):
-    longer = save(user, trip, stops=set_nights(trip, 0, 4)).json
-    refusal = save(editor, trip, key="refused", stops=set_nights(trip, 2, 4))
-    save(user, longer, stops=trip["stops"])
+    longer = save_trip(user, trip, stops=set_nights(trip, 0, 4)).json
+    refusal = save_trip(editor, trip, key="refused", stops=set_nights(trip, 2, 4))
+    save_trip(user, longer, stops=trip["stops"])
 
-    replayed = save(editor, trip, key="refused", stops=set_nights(trip, 2, 4))
+    replayed = save_trip(editor, trip, key="refused", stops=set_nights(trip, 2, 4))
 
     assert (replayed.status_code, replayed.json) == (409, refusal.json)
 
 
 def test_replay_repeats_the_conflict_flag(user, trip, editor):
-    save(user, trip, title="Mine")
-    save(editor, trip, key="late", title="Theirs")
+    save_trip(user, trip, title="Mine")
+    save_trip(editor, trip, key="late", title="Theirs")
 
-    assert save(editor, trip, key="late", title="Theirs").json["hasConflict"]
+    assert save_trip(editor, trip, key="late", title="Theirs").json["hasConflict"]
 
 
 def test_replayed_creation_does_not_restore_a_deleted_trip(user):
@@ -163,33 +165,33 @@ def test_replayed_deletion_succeeds(user, trip):
 
 
 def test_replay_shows_a_removed_member_nothing(user, trip, editor):
-    save(editor, trip, key="edit", title="New")
+    save_trip(editor, trip, key="edit", title="New")
     user.client.delete(f"/trips/{trip['id']}/members/{editor.id}")
 
-    assert save(editor, trip, key="edit", title="New").status_code == 404
+    assert save_trip(editor, trip, key="edit", title="New").status_code == 404
 
 
 def test_keys_are_scoped_to_the_account(user, trip, editor):
-    save(user, trip, key="same", title="New")
+    save_trip(user, trip, key="same", title="New")
 
-    assert save(editor, trip, key="same", days=11).json["days"] == 11
+    assert save_trip(editor, trip, key="same", days=11).json["days"] == 11
 
 
 def test_key_reused_for_another_trip_is_refused(user, trip, create_trip):
-    save(user, trip, key="same", title="New")
+    save_trip(user, trip, key="same", title="New")
 
-    response = save(user, create_trip(user), key="same", title="New")
+    response = save_trip(user, create_trip(user), key="same", title="New")
 
     assert (response.status_code, list(response.json["fields"])) == (422, ["Idempotency-Key"])
 
 
 def test_unchanged_start_date_may_lie_in_the_past(user, trip):
     with time_machine.travel(get_now() + timedelta(days=125)):
-        assert save(user, trip, title="On the road").status_code == 200
+        assert save_trip(user, trip, title="On the road").status_code == 200
 
 
 def test_start_date_cannot_move_into_the_past(user, trip):
-    response = save(user, trip, startDate=str(get_today() - timedelta(days=1)))
+    response = save_trip(user, trip, startDate=str(get_today() - timedelta(days=1)))
 
     assert (response.status_code, response.json["code"]) == (422, "start_date_in_past")
 

@@ -12,7 +12,7 @@ from duru.core.clock import get_now
 from duru.core.database import db
 from duru.guidebook.pdf import Pdf
 from duru.popularity.models import PastTripRow
-from tests.fixtures.assistant import ask
+from tests.fixtures.assistant import ask_assistant
 from tests.fixtures.bookings import put_ticket_file
 from tests.fixtures.chat import mark_read, request_planner, send_file
 from tests.fixtures.explore import post_comment, publish_trip
@@ -81,7 +81,7 @@ def trip_data(user, settings, tmp_path, monkeypatch, create_day_item, create_seg
     user.client.put(f"{path}/checklist-items/{uuid4()}", json={"text": "SIM", "isDone": False})
     create_quote(user, trip)
     user.client.post(f"{path}/guidebooks")
-    ask(user, trip, "Do I need a visa?")
+    ask_assistant(user, trip, "Do I need a visa?")
     request_planner(user, trip)
     mark_read(user, trip, send_file(user, trip).json["sequence"])
 

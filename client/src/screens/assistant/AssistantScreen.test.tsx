@@ -42,7 +42,7 @@ it("disables send while offline", async () => {
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
 });
 
-it("keeps the text of a send that timed out, and repeats it under the same id", async () => {
+it("repeats a send that timed out with the same text and id", async () => {
   await openChat([]);
   fakeApi.refuse("POST /chat", refusals.timeout);
   typeQuestion("Visa?");

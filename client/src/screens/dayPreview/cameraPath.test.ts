@@ -18,13 +18,14 @@ function buildPath(dayIndex, fields) {
 
 const frames = buildPath(1, { dayItems: [START, EAST, NOTE, FAR_SOUTH] });
 
-it("visits the places in order with a tilted camera, and skips notes", () => {
-  expect(frames.map(({ camera }) => camera)).toMatchObject(
-    [START, EAST, FAR_SOUTH].map(({ place: { lat, lng } }) => ({
-      center: { lat, lng },
-      pitch: PREVIEW_PITCH,
-    })),
+it("visits only the places, in order", () => {
+  expect(frames.map(({ camera }) => camera.center)).toMatchObject(
+    [START, EAST, FAR_SOUTH].map(({ place: { lat, lng } }) => ({ lat, lng })),
   );
+});
+
+it("tilts the camera", () => {
+  expect(frames.map(({ camera }) => camera.pitch)).toEqual(Array(3).fill(PREVIEW_PITCH));
 });
 
 it("faces the direction of travel", () => {

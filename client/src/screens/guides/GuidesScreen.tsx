@@ -32,7 +32,7 @@ import { CityCard } from "./CityCard";
 
 const POPULAR_CITY_COUNT = 12;
 const COUNTRY_PREVIEW_CITY_COUNT = 3;
-const SHELF_CARD_WIDTH = 140;
+const CAROUSEL_CARD_WIDTH = 140;
 
 export function GuidesScreen() {
   const { t } = useTranslation();
@@ -91,8 +91,11 @@ function GuideIndex({ catalog }: { catalog: Catalog }) {
   return (
     <>
       <OfflineBanner message={t("guides.offline")} />
-      {tripCities.length > 0 && <CityShelf title={t("guides.tripCities")} cities={tripCities} />}
-      <CityShelf title={t("guides.popular")} cities={popularCities.slice(0, POPULAR_CITY_COUNT)} />
+      {tripCities.length > 0 && <CityCarousel title={t("guides.tripCities")} cities={tripCities} />}
+      <CityCarousel
+        title={t("guides.popular")}
+        cities={popularCities.slice(0, POPULAR_CITY_COUNT)}
+      />
       <SectionHeader
         title={t("guides.byCountry")}
         subtitle={t("guides.guideCount", { count: catalog.cities.length })}
@@ -102,7 +105,7 @@ function GuideIndex({ catalog }: { catalog: Catalog }) {
   );
 }
 
-function CityShelf({ title, cities }: { title: string; cities: City[] }) {
+function CityCarousel({ title, cities }: { title: string; cities: City[] }) {
   return (
     <>
       <SectionHeader title={title} />
@@ -110,11 +113,11 @@ function CityShelf({ title, cities }: { title: string; cities: City[] }) {
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        style={styles.shelf}
-        contentContainerStyle={styles.shelfContent}
+        style={styles.carousel}
+        contentContainerStyle={styles.carouselContent}
       >
         {cities.map((city) => (
-          <CityCard key={city.id} city={city} width={SHELF_CARD_WIDTH} />
+          <CityCard key={city.id} city={city} width={CAROUSEL_CARD_WIDTH} />
         ))}
       </ScrollView>
     </>
@@ -156,8 +159,8 @@ function ResultDivider() {
 
 const styles = StyleSheet.create({
   search: { paddingBottom: 8 },
-  shelf: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  shelfContent: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  carousel: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  carouselContent: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
   results: {
     marginTop: 4,
     marginHorizontal: SCREEN_MARGIN,

@@ -24,7 +24,7 @@ export function EntryCard() {
     >
       <LinearGradient colors={gradients.sky} style={styles.art}>
         <Svg
-          style={styles.trail}
+          style={styles.flightPath}
           viewBox="0 0 358 176"
           preserveAspectRatio="none"
           width="100%"
@@ -61,7 +61,7 @@ export function EntryCard() {
 
 const styles = StyleSheet.create({
   art: { height: 176, justifyContent: "center", overflow: "hidden" },
-  trail: { position: "absolute" },
+  flightPath: { position: "absolute" },
   plane: { position: "absolute", top: 12, right: 12 },
   arrow: {
     width: 44,

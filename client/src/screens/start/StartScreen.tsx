@@ -18,7 +18,7 @@ import {
 } from "../../ui";
 import { DraftCard } from "./DraftCard";
 import { EntryCard } from "./EntryCard";
-import { TemplateShelf } from "./TemplateShelf";
+import { TemplateCarousel } from "./TemplateCarousel";
 
 export function StartScreen() {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function StartScreen() {
         <DraftCard />
         <EntryCard />
         <TasteQuizCard />
-        <TemplateShelf />
+        <TemplateCarousel />
       </ScrollBody>
     </Screen>
   );

@@ -47,7 +47,7 @@ def list_day_trips(
     ]
     preferred = [place for place in excursions if place.rank <= MAX_PREFERRED_RANK]
     day_trips: list[DayTrip] = []
-    for option in [*preferred, *areas, *(p for p in excursions if p not in preferred)]:
+    for option in [*preferred, *areas, *(place for place in excursions if place not in preferred)]:
         others = day_trips if isinstance(option, Place) else [*day_trips, *visited]
         if all(get_distance_km(option, other) > SAME_AREA_KM for other in others):
             day_trips.append(option)
@@ -76,7 +76,9 @@ def add_day_trips(
 ) -> list[DayPlan]:
     """Use free full days, alternating from the second, so that the city itself comes first."""
     plans = list(plans)
-    free = [i for i, plan in enumerate(plans) if plan.window.is_full_day and not plan.visits]
+    free = [
+        index for index, plan in enumerate(plans) if plan.window.is_full_day and not plan.visits
+    ]
     free = free[1::2] + free[::2][::-1]
     for option in day_trips:
         if count <= 0:

@@ -49,7 +49,9 @@ def build_fixed_visits(
             listed_place_ids.add(place.id)
         visit = _build_ticket_visit(day, ticket, place)
         later_indexes = (
-            i for i, other in enumerate(visits) if other.earliest_start > visit.earliest_start
+            index
+            for index, other in enumerate(visits)
+            if other.earliest_start > visit.earliest_start
         )
         visits.insert(next(later_indexes, len(visits)), visit)
     return tuple(visits)

@@ -74,7 +74,11 @@ def _draft_stop(
     profile = build_profile(options.preferences, trip.party)
     items = [*trip.day_items, *(item for day in drafted_days for item in day.items)]
     places = _list_unused_places(catalog.places_by_city[city.id], items, trip)
-    suitable = [p for p in places if profile.is_suitable(p) or p.id in options.requested_place_ids]
+    suitable = [
+        place
+        for place in places
+        if profile.is_suitable(place) or place.id in options.requested_place_ids
+    ]
     factors = {item.place.id: REJECTED_FACTOR for item in options.rejected_items if item.place}
     factors |= dict.fromkeys(options.requested_place_ids, REQUESTED_FACTOR)
     appeals = {
@@ -83,7 +87,9 @@ def _draft_stop(
         if not place.is_excursion and place.kind not in MEAL_KINDS
     }
 
-    excursions = [p for p in suitable if p.is_excursion and factors.get(p.id, 1) >= 1]
+    excursions = [
+        place for place in suitable if place.is_excursion and factors.get(place.id, 1) >= 1
+    ]
     requested = [place for place in excursions if place.id in options.requested_place_ids]
     visited = _list_visited_locations(catalog, trip, city, [*items, *options.rejected_items])
     day_trips = requested or list_day_trips(city, excursions, visited, options.language)
@@ -96,7 +102,7 @@ def _draft_stop(
     for meal in ("lunch", "dinner"):
         plans = [plan.add_meal_slot(meal, city.country) for plan in plans]
     plans = fill_days(plans, appeals, city, Random(options.seed))
-    plans = choose_restaurants(plans, [p for p in places if p.kind in MEAL_KINDS], city)
+    plans = choose_restaurants(plans, [place for place in places if place.kind in MEAL_KINDS], city)
     return [build_draft_day(plan, city, Wording(options.language)) for plan in plans]
 
 

@@ -26,9 +26,13 @@ def choose_restaurants(
     for plan in plans:
         for index, visit in enumerate(plan.visits):
             if visit.meal and not visit.place and not visit.kept_item:
-                available = [p for p in restaurants if not is_closed(p, plan.window.date, city)]
+                available = [
+                    place for place in restaurants if not is_closed(place, plan.window.date, city)
+                ]
                 plan = _fill_slot(plan, index, available, city)
-                restaurants = [p for p in restaurants if p is not plan.visits[index].place]
+                restaurants = [
+                    place for place in restaurants if place is not plan.visits[index].place
+                ]
         filled_plans.append(plan)
     return filled_plans
 
@@ -44,12 +48,16 @@ def _fill_slot(plan: DayPlan, index: int, restaurants: Sequence[Place], city: Ci
             for place in restaurants
             if place.kind != "foodMarket" and place.visit_minutes >= MIN_DINNER_MINUTES
         ]
-    nearest = sorted(restaurants, key=lambda p: sum(get_distance_km(p, n) for n in neighbours))
+    nearest = sorted(
+        restaurants,
+        key=lambda place: sum(get_distance_km(place, neighbour) for neighbour in neighbours),
+    )
     # The walk to a meal is not sightseeing, so the pace's limit does not apply to it.
     unlimited = replace(plan, limits=plan.limits._replace(sightseeing_minutes=MIDNIGHT))
     options = []
     for place in nearest[:NEAREST_COUNT]:
-        detour = sum(plan.get_travel_minutes(n, place) for n in neighbours) - direct_minutes
+        leg_minutes = [plan.get_travel_minutes(neighbour, place) for neighbour in neighbours]
+        detour = sum(leg_minutes) - direct_minutes
         minutes = min(place.visit_minutes, MEAL_SLOT_MINUTES)
         meal = replace(slot, location=place, place=place, duration_minutes=minutes)
         filled = unlimited.replace_visits((*before, meal, *after))

@@ -57,8 +57,10 @@ def fill_days(
     appeal_order = [min(appeals[place], MAX_ORDERING_APPEAL) for place, _ in options]
     best = _insert_places(plans, options)
     for _ in range(min(ITERATIONS_PER_DAY * len(usable_plans), MAX_ITERATION_COUNT)):
-        noisy = [-appeal * random.gauss(1, APPEAL_NOISE) for appeal in appeal_order]
-        shuffled = [options[index] for index in sorted(range(len(noisy)), key=noisy.__getitem__)]
+        sort_keys = [-appeal * random.gauss(1, APPEAL_NOISE) for appeal in appeal_order]
+        shuffled = [
+            options[index] for index in sorted(range(len(sort_keys)), key=sort_keys.__getitem__)
+        ]
         candidate = _insert_places(_remove_visits(best, random), shuffled)
         if _get_score(candidate) > _get_score(best):
             best = candidate
@@ -108,13 +110,20 @@ def _find_insertion(
         if (plan := plans[day_index].insert_visit(index, visit))
     )
     return min(
-        islice(insertions, COMPARED_POSITION_COUNT), key=lambda i: i.added_cost, default=None
+        islice(insertions, COMPARED_POSITION_COUNT),
+        key=lambda insertion: insertion.added_cost,
+        default=None,
     )
 
 
 def _remove_visits(plans: Sequence[DayPlan], random: Random) -> list[DayPlan]:
     """Remove the visits nearest to a random one, and sometimes the rest of its day."""
-    movable = [(v, v.location, p) for p in plans for v in p.visits if v.value and v.location]
+    movable = [
+        (visit, visit.location, plan)
+        for plan in plans
+        for visit in plan.visits
+        if visit.value and visit.location
+    ]
     if not movable:
         return list(plans)
     _, centre, centre_plan = random.choice(movable)
@@ -125,7 +134,8 @@ def _remove_visits(plans: Sequence[DayPlan], random: Random) -> list[DayPlan]:
     return [
         plan
         if removed.isdisjoint(plan.visits)
-        else plan.replace_visits(tuple(v for v in plan.visits if v not in removed)) or plan
+        else plan.replace_visits(tuple(visit for visit in plan.visits if visit not in removed))
+        or plan
         for plan in plans
     ]
 

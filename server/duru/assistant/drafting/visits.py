@@ -104,7 +104,9 @@ def build_timetable(
 
 def list_gaps(visits: Sequence[PlannedVisit], timetable: Timetable, rest_minutes: int) -> list[Gap]:
     """One for each index at which a visit can be inserted."""
-    occupied_minutes = [v.duration_minutes + (0 if v.is_fixed else rest_minutes) for v in visits]
+    occupied_minutes = [
+        visit.duration_minutes + (0 if visit.is_fixed else rest_minutes) for visit in visits
+    ]
     starts = [0, *map(add, timetable.start_minutes, occupied_minutes)]
     # An insertion replaces the way to the next location, so `end` leaves that way out.
     end = end_with_way = UNBOUNDED_MINUTE

@@ -30,8 +30,10 @@ def list_day_windows(trip: TripDetail, places: Mapping[str, Place]) -> list[DayW
     windows = []
     arrival_minute = _get_first_arrival_minute(trip)
     for index, stop in enumerate(trip.stops):
-        dates = [stop.arrival_date + timedelta(days=n) for n in range(stop.nights + 1)]
-        fixed = [_list_fixed_visits(trip, stop, n, day, places) for n, day in enumerate(dates)]
+        dates = [stop.arrival_date + timedelta(days=offset) for offset in range(stop.nights + 1)]
+        fixed = [
+            _list_fixed_visits(trip, stop, offset, day, places) for offset, day in enumerate(dates)
+        ]
         if index == len(trip.legs):
             departure_minute, next_arrival_minute = _get_last_departure_minute(trip), 0
         else:
@@ -60,7 +62,9 @@ def list_day_windows(trip: TripDetail, places: Mapping[str, Place]) -> list[DayW
 def _list_fixed_visits(
     trip: TripDetail, stop: TripStop, day_offset: int, day: date, places: Mapping[str, Place]
 ) -> tuple[PlannedVisit, ...]:
-    items = [i for i in trip.day_items if (i.stop_id, i.day_offset) == (stop.id, day_offset)]
+    items = [
+        item for item in trip.day_items if (item.stop_id, item.day_offset) == (stop.id, day_offset)
+    ]
     tickets = [
         ticket
         for ticket in list_booked_tickets(trip.segments)
@@ -135,7 +139,11 @@ def _find_entered_arrival(trip: TripDetail, stop: TripStop) -> int | None:
 
 
 def _list_journeys(trip: TripDetail) -> list[Segment]:
-    return [s for s in trip.segments if s.type in TRANSPORT_TYPES and not s.is_skipped]
+    return [
+        segment
+        for segment in trip.segments
+        if segment.type in TRANSPORT_TYPES and not segment.is_skipped
+    ]
 
 
 def _get_end_minute(segment: Segment, end_time: str, day: date) -> int:

@@ -55,8 +55,8 @@ def find_amount(text: str) -> Amount | None:
 
 def _parse_korean_group(group: str) -> Decimal:
     terms = re.findall(KOREAN_TERM, group)
-    remainder = _parse_number(re.sub(KOREAN_TERM, "", group).strip() or "0")
-    return remainder + sum(_parse_number(digit or "1") * KOREAN_UNITS[unit] for digit, unit in terms)
+    value = sum(_parse_number(digit or "1") * KOREAN_UNITS[unit] for digit, unit in terms)
+    return value + _parse_number(re.sub(KOREAN_TERM, "", group).strip() or "0")
 
 
 def _parse_number(word: str) -> Decimal:

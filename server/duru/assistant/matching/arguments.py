@@ -180,11 +180,11 @@ def _extract_nights_change(_context: ToolContext, mentions: Mentions) -> Argumen
     if len(city_ids) > 1:
         # The first city gives the nights if the words up to the second city say so.
         head = text[: [match.start() for match in re.finditer("@(stop|city)", text)][1]]
-        is_donor_first = re.search(
+        is_source_first = re.search(
             rf"{FEWER_PATTERN}|\bfrom @|@stop(에서)?.*[박루밤][을를] $", head
         )
-        donor, city = city_ids[:2] if is_donor_first else city_ids[1::-1]
-        return {"city": city, "donor_city": donor, "added_nights": count}
+        source, city = city_ids[:2] if is_source_first else city_ids[1::-1]
+        return {"city": city, "source_city": source, "added_nights": count}
     city = next(iter(city_ids), None)
     if counts and (re.search(ABSOLUTE_PATTERN, text) or not re.search(RELATIVE_PATTERN, text)):
         return {"city": city, "nights": count if "instead of" in text else counts[-1]}

@@ -180,7 +180,9 @@ def _match_name(
                 return city, count, particle
             is_introduced = len(particle) > 1 or (index and words[index - 1] in INTRODUCING_WORDS)
             options = _index_names(catalog).get(name, [])
-            for location in sorted(options, key=lambda o: not _is_in_trip(o, trip_city_ids)):
+            for location in sorted(
+                options, key=lambda option: not _is_in_trip(option, trip_city_ids)
+            ):
                 if _is_in_trip(location, trip_city_ids) or (
                     _is_well_known(catalog, location)
                     and (name not in COMMON_WORDS or is_introduced)

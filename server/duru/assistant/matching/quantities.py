@@ -69,7 +69,7 @@ def find_date(text: str, trip_dates: Sequence[date], today: date) -> date | None
         if re.search(pattern, text):
             return day
     upcoming = [day for day in trip_dates if day >= today]
-    return next((d for d in upcoming if re.search(WEEKDAY_PATTERNS[d.weekday()], text)), None)
+    return next((day for day in upcoming if re.search(WEEKDAY_PATTERNS[day.weekday()], text)), None)
 
 
 def _build_date_pattern(day: date) -> str:

@@ -57,4 +57,4 @@ class ToolContext:
     def get_current_stop_index(self) -> int:
         """Today's stop during the trip, and otherwise the first."""
         stops = enumerate(self.detail.stops)
-        return next((i for i, stop in stops if self.today < stop.departure_date), 0)
+        return next((index for index, stop in stops if self.today < stop.departure_date), 0)

@@ -66,7 +66,9 @@ def estimate_cost(context: ToolContext, question: CostQuestion) -> AssistantRepl
         "transportCost": totals.transport_krw,
     }
     lines = [
-        wording.translate(key, amount=wording.format_won(n)) for key, n in amounts.items() if n
+        wording.translate(key, amount=wording.format_won(amount))
+        for key, amount in amounts.items()
+        if amount
     ]
     text = join_lines(heading, lines, wording.translate("costNote"))
     savings = [
@@ -121,6 +123,7 @@ def _list_savings(
     by_price = sorted(content.stays, key=lambda stay: -stay.total_krw)
     cheapest_stay_ids = list({stay.stop_id: stay.id for stay in by_price}.values())
     yield "saveOnStays", get_total() - get_total(stay_ids=cheapest_stay_ids)
-    yield "saveOnFlight", get_total() - min(get_total(flight_id=f.id) for f in content.flights)
+    lowest_total = min(get_total(flight_id=flight.id) for flight in content.flights)
+    yield "saveOnFlight", get_total() - lowest_total
     passes = compare_trip_passes(context.trip, EurailRequest()).passes
     yield "saveWithPass", passes[0].saving_krw if passes else 0

@@ -27,7 +27,9 @@ class DayChoice(BaseModel):
 def draft_day(context: ToolContext, choice: DayChoice) -> AssistantReply:
     """Propose a timed plan for one day from the city guide, around its existing items."""
     wording = context.wording
-    places = [p for p in map(context.get_location, choice.places) if isinstance(p, Place)]
+    places = [
+        place for place in map(context.get_location, choice.places) if isinstance(place, Place)
+    ]
     day = _choose_day(context, choice, places)
     city_ids = [stop_day.city_id for stop_day in day.stop_days]
     city = context.catalog.cities[city_ids[-1]]

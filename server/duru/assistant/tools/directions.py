@@ -118,7 +118,9 @@ def _describe_local_leg(
         raise context.build_error("noLocalLeg", origin=first, destination=last, km=kilometers)
     duration = wording.format_duration(leg.duration_minutes)
     heading = wording.translate("localLeg", origin=first, destination=last, duration=duration)
-    return AssistantReply(text=join_lines(heading, [_format_step(wording, s) for s in leg.steps]))
+    return AssistantReply(
+        text=join_lines(heading, [_format_step(wording, step) for step in leg.steps])
+    )
 
 
 def _format_step(wording: Wording, step: TransitStep) -> str:

@@ -32,7 +32,7 @@ class NightsChange(BaseModel):
     city: str | None = None
     nights: int | None = Field(default=None, ge=0, description="The new number of nights.")
     added_nights: int = Field(default=1, description="Used without `nights`. May be negative.")
-    donor_city: str | None = Field(default=None, description="The stop that gives up the nights.")
+    source_city: str | None = Field(default=None, description="The stop that gives up the nights.")
 
 
 class RouteOrder(BaseModel):
@@ -88,8 +88,8 @@ def change_nights(context: ToolContext, change: NightsChange) -> AssistantReply:
     current = stops[index].nights
     added = change.added_nights if change.nights is None else change.nights - current
     additions = {index: added}
-    if change.donor_city and (donor_index := context.get_stop_index(change.donor_city)) != index:
-        additions[donor_index] = -added
+    if change.source_city and (source_index := context.get_stop_index(change.source_city)) != index:
+        additions[source_index] = -added
     for stop_index, added_nights in additions.items():
         stop = stops[stop_index]
         if stop.nights + added_nights < 0:
@@ -170,7 +170,9 @@ def _propose_route(context: ToolContext, title: str, stops: Sequence[Stop]) -> A
         sentences.append(wording.translate("longerTrip", before=trip.days, after=days))
     elif (freed_count := current.total_nights - schedule.total_nights) > 0:
         sentences.append(wording.translate("freed", nights=wording.format_nights(freed_count)))
-    before, after = (sum(leg.door_to_door_minutes for leg in s.legs) for s in (current, schedule))
+    before, after = (
+        sum(leg.door_to_door_minutes for leg in route.legs) for route in (current, schedule)
+    )
     if after != before:
         duration = wording.format_duration(abs(after - before))
         key = "moreTravel" if after > before else "lessTravel"

@@ -6,7 +6,7 @@ import { TEMPLATE_CARD_WIDTH, TemplateCard } from "../../components/TemplateCard
 import { useTemplates } from "../../hooks/useTemplates";
 import { LinkButton, Row, SCREEN_MARGIN, SectionHeader, Skeleton, SkeletonGroup } from "../../ui";
 
-export function TemplateShelf() {
+export function TemplateCarousel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useTemplates();
@@ -18,7 +18,7 @@ export function TemplateShelf() {
           <LinkButton label={t("common.seeAll")} onPress={() => navigation.navigate("Templates")} />
         }
       />
-      <QueryView query={query} skeleton={<ShelfSkeleton />}>
+      <QueryView query={query} skeleton={<CarouselSkeleton />}>
         {(templates) => (
           <FlatList
             horizontal
@@ -30,8 +30,8 @@ export function TemplateShelf() {
               </Row>
             )}
             showsHorizontalScrollIndicator={false}
-            style={styles.shelf}
-            contentContainerStyle={styles.shelfContent}
+            style={styles.carousel}
+            contentContainerStyle={styles.carouselContent}
           />
         )}
       </QueryView>
@@ -39,7 +39,7 @@ export function TemplateShelf() {
   );
 }
 
-function ShelfSkeleton() {
+function CarouselSkeleton() {
   return (
     <SkeletonGroup>
       <Row gap={12}>
@@ -51,6 +51,6 @@ function ShelfSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  shelf: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  shelfContent: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  carousel: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  carouselContent: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
 });
