@@ -51,17 +51,7 @@ def _estimate_half(option: AirportFlight, day: date, today: date) -> Decimal:
 def _pick_top_offers(offers: Sequence[FlightOffer]) -> list[FlightOffer]:
     """The best balance, then the fastest and the cheapest. One offer can be both of those."""
     cheapest = min(offers, key=lambda offer: (offer.price_krw, _get_minutes(offer)))
-    best_value = min((offer for offer in offers if offer is not cheapest), key=_get_balance_cost)
-    # Of equally fast offers, one that no other label needs is the fastest.
-    fastest = min(
-        offers,
-        key=lambda offer: (
-            _get_minutes(offer),
-            offer is cheapest,
-            offer is best_value,
-            offer.price_krw,
-        ),
-    )
+    fastest = min(offers, key=lambda offer: (_get_minutes(offer), offer.price_krw))
     others = [offer for offer in offers if offer is not cheapest and offer is not fastest]
     balanced, *remaining = sorted(others, key=_get_balance_cost)
     winners: dict[FlightLabel, FlightOffer] = {

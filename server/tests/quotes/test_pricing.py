@@ -196,3 +196,15 @@ def test_best_balance_is_not_dearer_than_an_equally_fast_flight(price_stops):
     balanced, fastest, _ = price_stops(*HONEYMOON).flights
 
     assert balanced.price_krw <= fastest.price_krw
+
+
+def test_fastest_is_the_cheapest_of_equally_fast_flights(price_stops):
+    flights = price_stops(("paris", 4), ("rome", 4)).flights
+
+    [fastest] = [flight for flight in flights if "fastest" in flight.labels]
+    assert fastest.price_krw == min(
+        flight.price_krw
+        for flight in flights
+        if flight.outbound.minutes + flight.inbound.minutes
+        == fastest.outbound.minutes + fastest.inbound.minutes
+    )
