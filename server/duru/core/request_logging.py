@@ -1,6 +1,7 @@
 """JSON logs on standard output, with a request id on every line of a request."""
 
 import logging
+import re
 import sys
 import time
 import uuid
@@ -10,6 +11,11 @@ from flask import Flask, Response, g, request
 
 logger = structlog.get_logger()
 
+# PostgreSQL quotes the failing row here. It ends at the statement or at the next exception.
+DATABASE_DETAIL_PATTERN = re.compile(
+    r"^DETAIL: .*?(?=^\[SQL: |^The above exception |\Z)", re.MULTILINE | re.DOTALL
+)
+
 
 def configure_logging(renderer: structlog.typing.Processor | None = None) -> None:
     """Send structlog's and the standard library's records through `renderer` (default: JSON)."""
@@ -18,6 +24,7 @@ def configure_logging(renderer: structlog.typing.Processor | None = None) -> Non
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
+        remove_database_detail,
     ]
     renderer = renderer or structlog.processors.JSONRenderer()
     structlog.configure(
@@ -28,6 +35,14 @@ def configure_logging(renderer: structlog.typing.Processor | None = None) -> Non
         structlog.stdlib.ProcessorFormatter(foreign_pre_chain=processors, processor=renderer)
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+
+
+def remove_database_detail(
+    _logger: object, _method_name: str, event: structlog.typing.EventDict
+) -> structlog.typing.EventDict:
+    if "exception" in event:
+        event["exception"] = DATABASE_DETAIL_PATTERN.sub("", event["exception"])
+    return event
 
 
 def init_request_logging(app: Flask) -> None:

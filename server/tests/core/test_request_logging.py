@@ -1,7 +1,13 @@
+import traceback
+
 import pytest
 import structlog
 from pydantic import ValidationError
+from sqlalchemy import text
+from sqlalchemy.exc import IntegrityError
 
+from duru.core.database import db
+from duru.core.request_logging import remove_database_detail
 from duru.explore.schemas import CommentRequest
 
 
@@ -34,3 +40,13 @@ def test_validation_error_does_not_quote_the_text():
         CommentRequest(text="Door code 4821\x00")
 
     assert "4821" not in str(error.value)
+
+
+def test_constraint_error_is_logged_without_the_failing_row(app):
+    name = "Door code\n4711"
+    statement = text("INSERT INTO users (id, display_name) VALUES (gen_random_uuid(), :name)")
+    with app.app_context(), pytest.raises(IntegrityError) as raised:
+        db.session.execute(statement, {"name": name})
+    event = {"exception": "".join(traceback.format_exception(raised.value))}
+
+    assert "4711" not in remove_database_detail(None, "error", event)["exception"]
