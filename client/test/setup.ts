@@ -33,9 +33,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 // It needs parts of reanimated that reanimated's mock lacks. Playwright covers dragging.
 jest.mock("react-native-sortables", () => {
   const { createElement, Fragment } = require("react");
-  const Grid = ({ data, renderItem }) =>
+  const Grid = ({ data, keyExtractor = (item) => item.id, renderItem }) =>
     data.map((item, index) =>
-      createElement(Fragment, { key: item.id }, renderItem({ item, index })),
+      createElement(Fragment, { key: keyExtractor(item) }, renderItem({ item, index })),
     );
   return { __esModule: true, default: { Grid, Handle: require("react-native").View } };
 });

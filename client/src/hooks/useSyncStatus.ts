@@ -22,6 +22,13 @@ export function useSyncStatus(tripId?: string): SyncStatus {
   return { ...counts, state: isOnline && !hasFailed ? "saving" : "waiting" };
 }
 
+/** Whether edits of `tripId` wait for a connection or a retry, and are not just being sent. */
+export function useIsQueueWaiting(tripId: string): boolean {
+  const isOnline = useIsOnline();
+  const { state, pendingCount } = useSyncStatus(tripId);
+  return state === "waiting" || (!isOnline && pendingCount > 0);
+}
+
 /** The edits that exist only on this phone, waiting or refused. */
 export function useUnsyncedCount(): number {
   return useAtomValue(accountDataAtom).edits.length;

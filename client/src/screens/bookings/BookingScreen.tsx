@@ -64,7 +64,7 @@ function Booking({ trip, segment }: { trip: Trip; segment: Segment }) {
       <ScrollBody>
         <SyncBanner tripId={trip.id} />
         <FlagNotice segment={segment} actions={actions} />
-        <SegmentCard segment={segment} />
+        <SegmentCard tripId={trip.id} segment={segment} />
         <BookingWindow segment={segment} today={today} actions={actions} />
         <SegmentFacts segment={segment} />
         {segment.note ? (

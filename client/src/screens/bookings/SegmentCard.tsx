@@ -4,14 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { SegmentIcon } from "../../components/booking/SegmentIcon";
 import { useFormat } from "../../hooks/useFormat";
 import { useSegmentText } from "../../hooks/useSegmentText";
+import { useIsQueueWaiting } from "../../hooks/useSyncStatus";
 import type { Segment } from "../../sync";
 import { Card, Column, colors, Row, radii, Tag, Text } from "../../ui";
 import { countDaysBetween } from "../../utils/dates";
 import { isActivity } from "../../utils/segments";
 
 /** A booking as a ticket: its name above the perforation, its two ends below. */
-export function SegmentCard({ segment }: { segment: Segment }) {
+export function SegmentCard({ tripId, segment }: { tripId: string; segment: Segment }) {
   const { t } = useTranslation();
+  const isQueueWaiting = useIsQueueWaiting(tripId);
   const format = useFormat();
   const { getTitle, getCityName } = useSegmentText();
   const { type, startDate, startTime, endTime, durationMinutes, operatorName } = segment;
@@ -51,7 +53,7 @@ export function SegmentCard({ segment }: { segment: Segment }) {
         <Column gap={4} align="flex-end">
           {isBooked && <Tag label={t("bookings.booked")} tone="green" icon={Check} />}
           {segment.isSkipped && <Tag label={t("bookings.skipped")} />}
-          {segment.isPending && <Tag label={t("sync.queued")} tone="amber" />}
+          {segment.isPending && isQueueWaiting && <Tag label={t("sync.queued")} tone="amber" />}
         </Column>
       </Row>
       <Row aria-hidden gap={6} style={styles.perforation}>

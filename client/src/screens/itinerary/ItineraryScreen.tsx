@@ -13,7 +13,7 @@ import { TripView } from "../../components/trip/TripView";
 import { useDayPlan } from "../../hooks/useDayPlan";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useIsQueueWaiting } from "../../hooks/useSyncStatus";
 import { useTripToday } from "../../hooks/useToday";
 import { canEditTrip, refreshTrip, type Trip } from "../../sync";
 import {
@@ -55,7 +55,7 @@ function Itinerary({ trip, initialDate }: { trip: Trip; initialDate?: string }) 
   const isOnline = useIsOnline();
   const scrollView = useAnimatedRef<Animated.ScrollView>();
   const pullToRefresh = usePullToRefresh(() => refreshTrip(trip.id));
-  const { state, pendingCount } = useSyncStatus(trip.id);
+  const isQueueWaiting = useIsQueueWaiting(trip.id);
   const today = useTripToday(trip);
   const days = useMemo(() => listStripDays(trip), [trip]);
   const [selection, setSelection] = useState(initialDate);
@@ -66,7 +66,6 @@ function Itinerary({ trip, initialDate }: { trip: Trip; initialDate?: string }) 
   const unscheduledItems = trip.dayItems.filter(({ date }) => date === null);
   const canEdit = canEditTrip(trip);
   const canAdd = canEdit && plan !== undefined && plan.stopDays.length > 0;
-  const isQueueWaiting = state === "waiting" || (!isOnline && pendingCount > 0);
 
   return (
     <Screen isFullBleed>
